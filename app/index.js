@@ -1,0 +1,6 @@
+import './src/device/polyfills';
+import { AppRegistry } from 'react-native';
+import { name } from './app.json';
+import App from './src/App';
+
+AppRegistry.registerComponent(name, () => App);

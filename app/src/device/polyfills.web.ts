@@ -1,0 +1,2 @@
+// Browsers have plural rules and every time zone built in.
+export {};
