@@ -1,0 +1,6 @@
+export * from './adherence';
+export * from './dueDays';
+export * from './marks';
+export * from './percent';
+export * from './plan';
+export * from './revisions';

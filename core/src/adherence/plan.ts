@@ -1,0 +1,36 @@
+import { weekdayOf, type LocalDate } from '../calendar';
+import type { Task } from '../records';
+
+/** Every version of every task, by `taskId`, earliest first. */
+export type Plan = ReadonlyMap<string, readonly Task[]>;
+
+export const buildPlan = (tasks: readonly Task[]): Plan => {
+  const plan = new Map<string, Task[]>();
+  for (const task of [...tasks].sort((a, b) => (a.from < b.from ? -1 : 1))) {
+    const versions = plan.get(task.taskId) ?? [];
+    versions.push(task);
+    plan.set(task.taskId, versions);
+  }
+  return plan;
+};
+
+/** Undefined before the task's first version. */
+export const versionOn = (versions: readonly Task[], date: LocalDate): Task | undefined =>
+  versions.filter((version) => version.from <= date).at(-1);
+
+const versionsOn = (plan: Plan, date: LocalDate): Task[] =>
+  [...plan.values()].flatMap((versions) => versionOn(versions, date) ?? []);
+
+export const tasksDueOn = (plan: Plan, date: LocalDate): Task[] => {
+  const weekday = weekdayOf(date);
+  return versionsOn(plan, date).filter((task) => task.active && task.repeatDays.includes(weekday));
+};
+
+export const firstPlannedDate = (plan: Plan): LocalDate | undefined =>
+  [...plan.values()].flatMap((versions) => versions[0]?.from ?? []).sort()[0];
+
+/** Tasks that are active today or will be. */
+export const countActiveTasks = (plan: Plan, today: LocalDate): number =>
+  [...plan.values()].filter(
+    (versions) => versionOn(versions, today)?.active || versions.some(({ from, active }) => from > today && active),
+  ).length;

@@ -1,0 +1,97 @@
+import { dateAt, instantOf, laterDate, shiftDate, type LocalDate } from '../calendar';
+import { datedId, type Task, type TaskDetails } from '../records';
+import { versionOn } from './plan';
+
+export type TaskVersion = Omit<Task, 'updatedAt'>;
+
+/** The versions to write and the ids of those to delete, in one step. */
+export interface Revision {
+  save: TaskVersion[];
+  remove: string[];
+}
+
+type TaskState = Pick<Task, 'active' | 'deleted'>;
+
+const customVersion = (taskId: string, from: LocalDate, details: TaskDetails, state: TaskState): TaskVersion => ({
+  id: datedId(taskId, from),
+  taskId,
+  from,
+  source: 'custom',
+  kind: details.kind,
+  title: details.title,
+  slot: details.slot,
+  repeatDays: [...new Set(details.repeatDays)].sort(),
+  reminderTimes: [...new Set(details.reminderTimes)].sort(),
+  dose: (details.kind === 'supplement' && details.dose) || undefined,
+  active: state.active,
+  deleted: state.deleted,
+});
+
+const replacingFrom = (versions: readonly Task[], today: LocalDate, save: TaskVersion[]): Revision => ({
+  save,
+  remove: versions.filter(({ id, from }) => from >= today && !save.some((kept) => kept.id === id)).map(({ id }) => id),
+});
+
+export const createTask = (taskId: string, details: TaskDetails, firstDay: LocalDate): Revision => ({
+  save: [customVersion(taskId, firstDay, details, { active: true })],
+  remove: [],
+});
+
+const endsOf = (versions: readonly Task[]): [first: Task, latest: Task] => {
+  const [first, latest] = [versions[0], versions.at(-1)];
+  if (!first || !latest) {
+    throw new Error('A task has at least one version');
+  }
+  return [first, latest];
+};
+
+interface EditOptions {
+  today: LocalDate;
+  isDoneToday: boolean;
+  /** Moves the start of a task that has not begun. */
+  firstDay?: LocalDate;
+}
+
+/** An edit holds from today, except that a dose which was already taken today stays on record as it was. */
+export const editTask = (versions: readonly Task[], details: TaskDetails, options: EditOptions): Revision => {
+  const { today, isDoneToday, firstDay } = options;
+  const [first, latest] = endsOf(versions);
+  const current = versionOn(versions, today);
+  const from = current ? today : laterDate(today, firstDay ?? first.from);
+  const edited = customVersion(first.taskId, from, details, current ?? latest);
+  if (!current || !isDoneToday || (current.dose ?? undefined) === edited.dose) {
+    return replacingFrom(versions, today, [edited]);
+  }
+  return replacingFrom(versions, today, [
+    { ...edited, kind: current.kind, dose: current.dose },
+    customVersion(first.taskId, shiftDate(today, 1), details, current),
+  ]);
+};
+
+const STATES = {
+  paused: { active: false },
+  active: { active: true },
+  deleted: { active: false, deleted: true },
+} satisfies Record<string, TaskState>;
+
+/** Pauses, resumes or deletes from today. A dose that was to start tomorrow is kept for when the task resumes. */
+export const setTaskState = (versions: readonly Task[], state: keyof typeof STATES, today: LocalDate): Revision => {
+  const [first, latest] = endsOf(versions);
+  const from = laterDate(today, first.from);
+  return replacingFrom(versions, today, [customVersion(first.taskId, from, latest, STATES[state])]);
+};
+
+/**
+ * A patient's edit, and any stop, removes the versions that were still to come when it was made.
+ * The server applies this too, since the phone that made the change may not have known them all.
+ */
+export const supersededVersions = (versions: readonly Task[], zone: string): Task[] =>
+  versions.filter((later) =>
+    versions.some(
+      (change) =>
+        change.from < later.from &&
+        (change.source === 'custom' || !change.active) &&
+        instantOf(change.updatedAt) > instantOf(later.updatedAt) &&
+        dateAt(instantOf(change.updatedAt), zone) < later.from,
+    ),
+  );

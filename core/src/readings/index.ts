@@ -1,0 +1,2 @@
+export * from './typedNumber';
+export * from './units';

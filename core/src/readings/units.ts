@@ -1,0 +1,26 @@
+import type { Reading, ReadingType, Unit } from '../records';
+
+const MG_PER_MMOL = 18.016;
+
+/** Unrounded, so that averages and the index lose nothing. Only glucose has two units. */
+export const convertGlucose = (value: number, from: Unit, to: Unit): number => {
+  if (from === to) {
+    return value;
+  }
+  return to === 'mmol/L' ? value / MG_PER_MMOL : value * MG_PER_MMOL;
+};
+
+export const decimalsOf = (unit: Unit): number => (unit === 'mmol/L' ? 1 : 0);
+
+export const roundIn = (value: number, unit: Unit): number => {
+  const scale = 10 ** decimalsOf(unit);
+  return Math.round(value * scale) / scale;
+};
+
+export const shownUnit = (type: ReadingType, glucoseUnit: Unit): Unit => (type === 'ketone' ? 'mmol/L' : glucoseUnit);
+
+/** Null for a meter's HI or LO. */
+export const shownValue = (reading: Pick<Reading, 'type' | 'value' | 'unit'>, glucoseUnit: Unit): number | null => {
+  const unit = shownUnit(reading.type, glucoseUnit);
+  return reading.value === null ? null : roundIn(convertGlucose(reading.value, reading.unit, unit), unit);
+};

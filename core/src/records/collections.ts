@@ -1,0 +1,64 @@
+import type { z } from 'zod';
+import { assessmentSchema, careTeamMemberSchema, reportSchema } from './clinic';
+import { contentSchema } from './content';
+import { attachmentSchema, journalEntrySchema, mealSchema } from './diary';
+import { profileSchema } from './profile';
+import { readingSchema } from './readings';
+import { targetsSchema } from './targets';
+import { completionSchema, splitDatedId, taskSchema } from './tasks';
+import { deviceSchema, wearableDaySchema } from './wearables';
+
+export type Writer = 'patient' | 'clinic' | 'server';
+
+export interface CollectionRules {
+  schema: z.ZodObject;
+  /** The server may write to any collection. */
+  writers: readonly Writer[];
+  /** The field whose first ten characters are the day that the record belongs to. */
+  dayField?: string;
+  /** The field that holds a time that the patient lived. */
+  livedField?: string;
+  /** Fields that the id spells out, which are therefore not stored. */
+  fieldsOfId?: (id: string) => Record<string, string>;
+}
+
+const byPatient = (livedField: string): Omit<CollectionRules, 'schema'> => ({
+  writers: ['patient'],
+  dayField: livedField,
+  livedField,
+});
+
+const table = {
+  profile: { schema: profileSchema, writers: ['patient'] },
+  tasks: {
+    schema: taskSchema,
+    writers: ['patient', 'clinic'],
+    fieldsOfId: (id: string): Record<string, string> => {
+      const { taskId, date } = splitDatedId(id);
+      return { taskId, from: date };
+    },
+  },
+  completions: { schema: completionSchema, ...byPatient('completedAt'), dayField: 'date', fieldsOfId: splitDatedId },
+  readings: { schema: readingSchema, ...byPatient('measuredAt') },
+  meals: { schema: mealSchema, ...byPatient('eatenAt') },
+  'journal-entries': { schema: journalEntrySchema, ...byPatient('createdAt') },
+  attachments: { schema: attachmentSchema, writers: [] },
+  reports: { schema: reportSchema, writers: ['clinic'] },
+  assessments: { schema: assessmentSchema, writers: ['clinic'] },
+  'care-team': { schema: careTeamMemberSchema, writers: ['clinic'] },
+  targets: { schema: targetsSchema, writers: ['clinic'] },
+  content: { schema: contentSchema, writers: ['clinic'] },
+  'wearable-days': { schema: wearableDaySchema, writers: [], dayField: 'date' },
+  devices: { schema: deviceSchema, writers: [] },
+} satisfies Record<string, CollectionRules>;
+
+export type Collection = keyof typeof table;
+export type RecordOf<C extends Collection> = z.output<(typeof table)[C]['schema']>;
+
+/** A record before it is stamped. Fields that have a default may be left out. */
+export type DraftOf<C extends Collection> = Omit<z.input<(typeof table)[C]['schema']>, 'updatedAt'>;
+
+export const COLLECTIONS: Record<Collection, CollectionRules> = table;
+export const COLLECTION_NAMES = Object.keys(table) as Collection[];
+
+export const isCollection = (name: string): name is Collection => Object.hasOwn(table, name);

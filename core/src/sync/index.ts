@@ -1,0 +1,3 @@
+export * from './rows';
+export * from './stamps';
+export * from './wire';
