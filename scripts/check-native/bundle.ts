@@ -1,0 +1,69 @@
+import { readFile, stat } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
+import { join } from 'node:path';
+import { packageFolder, runScript, runTool, type Platform } from './workspace';
+
+export interface Bundle {
+  file: string;
+  /** The folder of each npm package that has code in the bundle, by name. */
+  libraries: Map<string, string>;
+}
+
+// Fixed, because the settings are part of Metro's cache key.
+const settings = { SERVER_URL: 'https://check-native.example.org', SENTRY_DSN: '' };
+
+const hermescByHost: Partial<Record<NodeJS.Platform, string>> = {
+  darwin: 'osx-bin/hermesc',
+  linux: 'linux64-bin/hermesc',
+  win32: 'win64-bin/hermesc.exe',
+};
+
+function librariesOf(sources: string[]): Map<string, string> {
+  const libraries = new Map<string, string>();
+  for (const source of sources) {
+    const [folder, name] = /^.*node_modules\/((?:@[^/]+\/)?[^/]+)/.exec(source.replaceAll('\\', '/')) ?? [];
+    if (folder && name) {
+      libraries.set(name, folder);
+    }
+  }
+  return libraries;
+}
+
+export async function makeReleaseBundle(platform: Platform, outputFolder: string): Promise<Bundle> {
+  const file = join(outputFolder, `${platform}.js`);
+  const options = {
+    platform,
+    'entry-file': 'index.js',
+    dev: 'false',
+    minify: 'false',
+    'bundle-output': file,
+    'sourcemap-output': `${file}.map`,
+    'assets-dest': join(outputFolder, `${platform}-assets`),
+    // Two platforms share the cores.
+    'max-workers': String(Math.ceil(availableParallelism() / 2)),
+  };
+  const args = Object.entries(options).flatMap(([name, value]) => [`--${name}`, value]);
+  await runScript('react-native', 'cli.js', ['bundle', ...args], settings);
+
+  if (!(await readFile(file, 'utf8')).includes(settings.SERVER_URL)) {
+    throw new Error('SERVER_URL did not reach the bundle');
+  }
+  const { sources } = JSON.parse(await readFile(`${file}.map`, 'utf8')) as { sources: string[] };
+  const browserFile = sources.find((source) => /\.web\.tsx?$/.test(source) && !source.includes('node_modules'));
+  if (browserFile) {
+    throw new Error(`A browser module is in the bundle: ${browserFile}`);
+  }
+  return { file, libraries: librariesOf(sources) };
+}
+
+/** Gives the size of the bytecode in bytes. */
+export async function compileWithHermes({ file }: Bundle): Promise<number> {
+  const hermesc = hermescByHost[process.platform];
+  if (!hermesc) {
+    throw new Error(`React Native ships no hermesc for ${process.platform}`);
+  }
+  const bytecode = `${file}.hbc`;
+  const compiler = join(packageFolder('hermes-compiler'), 'hermesc', hermesc);
+  await runTool(compiler, ['-O', '-w', '-emit-binary', '-out', bytecode, file]);
+  return (await stat(bytecode)).size;
+}
