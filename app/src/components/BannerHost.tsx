@@ -1,0 +1,105 @@
+import { useEffect, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { NotifierRoot } from 'react-native-notifier';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radii, sizes, space, tones } from '../constants/theme';
+import { useAnnouncement } from './announce';
+import { hideBanner, useBanner, type BannerContent } from './banner';
+import Button from './Button';
+import Icon from './Icon';
+import { TONE_ICONS } from './Notice';
+import Text from './Text';
+
+/** Clears the tab bar, and a form's Save button. */
+const BOTTOM_CLEARANCE = 100;
+const UNTIL_DISMISSED = 0;
+
+const displayMs = ({ message, tone, action }: BannerContent): number =>
+  tone === 'danger' ? UNTIL_DISMISSED : (action ? 12_000 : 5_000) + message.length * 80;
+
+const useKeyboardHeight = (): number => {
+  const [height, setHeight] = useState(0);
+  useEffect(() => {
+    const listeners = [
+      Keyboard.addListener('keyboardDidShow', (event) => setHeight(event.endCoordinates.height)),
+      Keyboard.addListener('keyboardDidHide', () => setHeight(0)),
+    ];
+    return (): void => listeners.forEach((listener) => listener.remove());
+  }, []);
+  return height;
+};
+
+const Message = ({ message, tone = 'info', action }: BannerContent): ReactElement => (
+  <View style={styles.message}>
+    <Icon name={TONE_ICONS[tone]} color={tones[tone].accent} />
+    <Text maxScale={1.5} style={styles.grow}>
+      {message}
+    </Text>
+    {!action && <Icon name="close" color={colors.secondary} />}
+  </View>
+);
+
+/** The notifier makes its whole content one button that dismisses it, so the action stands beside it. */
+const Banner = ({ content }: { content: BannerContent }): ReactElement => {
+  const notifier = useRef<NotifierRoot>(null);
+  useAnnouncement(content.message);
+  useLayoutEffect(() => {
+    notifier.current?.showNotification({
+      Component: Message,
+      componentProps: content,
+      containerStyle: styles.inPlace,
+      duration: displayMs(content),
+      swipeEnabled: false,
+      onStartHiding: hideBanner,
+    });
+  }, [content]);
+
+  const { action, tone = 'info' } = content;
+  return (
+    <View style={[styles.banner, { borderColor: tones[tone].accent }]}>
+      <View style={styles.grow}>
+        <NotifierRoot ref={notifier} omitGlobalMethodsHookup />
+      </View>
+      {action && (
+        <Button
+          variant="link"
+          label={action.label}
+          style={styles.action}
+          onPress={() => {
+            hideBanner();
+            action.onPress();
+          }}
+        />
+      )}
+    </View>
+  );
+};
+
+const BannerHost = (): ReactElement => {
+  const { t } = useTranslation();
+  const { content, serial } = useBanner();
+  const bottom = Math.max(useSafeAreaInsets().bottom, useKeyboardHeight()) + BOTTOM_CLEARANCE;
+  return (
+    <View role="status" aria-live="polite" aria-label={t('common.messages')} style={[styles.host, { bottom }]}>
+      {content && <Banner key={serial} content={content} />}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  host: { position: 'absolute', left: space.gutter, right: space.gutter },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    backgroundColor: colors.raised,
+    borderRadius: radii.card,
+    borderWidth: 1,
+  },
+  inPlace: { position: 'relative', transform: [{ translateY: 0 }] },
+  message: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: sizes.control, padding: space.md },
+  grow: { flex: 1 },
+  action: { maxWidth: '45%', paddingHorizontal: space.lg },
+});
+
+export default BannerHost;

@@ -1,0 +1,71 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, sizes, space } from '../constants/theme';
+import { useAnnouncement } from './announce';
+import Icon from './Icon';
+import Text from './Text';
+
+export interface FieldProps {
+  label: string;
+  hint?: string;
+  error?: string;
+}
+
+/** The label above a control, and its error and hint below. `notesId` lets the control point at those. */
+const Field = ({
+  label,
+  hint,
+  error,
+  notesId,
+  children,
+}: FieldProps & { notesId?: string; children: ReactNode }): ReactElement => {
+  useAnnouncement(error);
+  return (
+    <View style={styles.field}>
+      <Text variant="label">{label}</Text>
+      {children}
+      {!!(error || hint) && (
+        <View id={notesId} style={styles.notes}>
+          {!!error && (
+            <View role="alert" aria-live="assertive" style={styles.error}>
+              <Icon name="alert-circle" size={20} color={colors.danger} />
+              <Text variant="label" color="danger" style={styles.errorText}>
+                {error}
+              </Text>
+            </View>
+          )}
+          {!!hint && (
+            <Text variant="detail" color="secondary">
+              {hint}
+            </Text>
+          )}
+        </View>
+      )}
+    </View>
+  );
+};
+
+export const frameStyles = StyleSheet.create({
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: sizes.control,
+    paddingHorizontal: space.lg,
+    backgroundColor: colors.card,
+    borderRadius: radii.field,
+    borderWidth: 1.5,
+    borderColor: colors.outline,
+  },
+  focused: { borderColor: colors.action },
+  invalid: { borderColor: colors.danger },
+});
+
+const styles = StyleSheet.create({
+  field: { gap: space.sm },
+  notes: { gap: space.xs },
+  error: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  errorText: { flex: 1 },
+});
+
+export default Field;

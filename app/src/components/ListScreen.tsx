@@ -1,0 +1,47 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../constants/theme';
+import Screen, { keyboardScrolling, useBodyPadding } from './Screen';
+import type { ScreenHeaderProps } from './ScreenHeader';
+
+interface ListScreenProps<Item> extends ScreenHeaderProps, Omit<FlashListProps<Item>, 'children'> {
+  footer?: ReactNode;
+  listRef?: Ref<FlashListRef<Item>>;
+  /** Shown above the rows, and scrolls with them. */
+  children?: ReactNode;
+}
+
+const RowGap = (): ReactElement => <View style={styles.gap} />;
+
+/** A screen whose body is a long list, of which only the rows in view are mounted. */
+const ListScreen = <Item,>({
+  title,
+  actions,
+  onBack,
+  footer,
+  listRef,
+  children,
+  ...list
+}: ListScreenProps<Item>): ReactElement => (
+  <Screen title={title} actions={actions} onBack={onBack} footer={footer} scroll={false}>
+    <FlashList
+      ref={listRef}
+      {...keyboardScrolling}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={useBodyPadding(!!footer)}
+      // Left on, a row added at the top would land above the view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      ItemSeparatorComponent={RowGap}
+      ListHeaderComponent={children ? <View style={styles.top}>{children}</View> : null}
+      {...list}
+    />
+  </Screen>
+);
+
+const styles = StyleSheet.create({
+  gap: { height: space.sm },
+  top: { gap: space.lg, paddingBottom: space.lg },
+});
+
+export default ListScreen;

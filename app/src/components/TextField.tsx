@@ -1,0 +1,79 @@
+import { useId, useState, type ReactElement, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { colors, space } from '../constants/theme';
+import Field, { frameStyles, type FieldProps } from './Field';
+import Icon, { type IconName } from './Icon';
+import Text, { variantStyle } from './Text';
+
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
+  /** Large figures, for a code or a measurement. */
+  large?: boolean;
+  icon?: IconName;
+  /** A unit, shown after the text. */
+  suffix?: string;
+  ref?: Ref<TextInput>;
+}
+
+const TextField = ({
+  label,
+  hint,
+  error,
+  large,
+  icon,
+  suffix,
+  onFocus,
+  onBlur,
+  ...input
+}: TextFieldProps): ReactElement => {
+  const [focused, setFocused] = useState(false);
+  const notesId = useId();
+  return (
+    <Field label={label} hint={hint} error={error} notesId={notesId}>
+      <View style={[frameStyles.frame, focused && frameStyles.focused, !!error && frameStyles.invalid]}>
+        {icon && <Icon name={icon} color={colors.secondary} />}
+        <TextInput
+          aria-label={label}
+          aria-invalid={!!error}
+          aria-describedby={error || hint ? notesId : undefined}
+          accessibilityHint={error ?? hint}
+          keyboardAppearance="dark"
+          placeholderTextColor={colors.muted}
+          selectionColor={colors.action}
+          style={[styles.input, large && styles.large, input.multiline && styles.multiline]}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          {...input}
+        />
+        {!!suffix && (
+          <Text variant="strong" color="secondary">
+            {suffix}
+          </Text>
+        )}
+      </View>
+    </Field>
+  );
+};
+
+// A line height would push single-line text off centre on iOS.
+const styles = StyleSheet.create({
+  input: {
+    ...variantStyle('body'),
+    lineHeight: undefined,
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    paddingHorizontal: 0,
+    paddingVertical: space.md,
+    color: colors.text,
+  },
+  large: { ...variantStyle('hero'), lineHeight: undefined },
+  multiline: { minHeight: 120, textAlignVertical: 'top' },
+});
+
+export default TextField;

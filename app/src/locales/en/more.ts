@@ -1,0 +1,4 @@
+export const more = {
+  title: 'More',
+  settingsDetail: 'Units and your account',
+} as const;

@@ -1,0 +1,21 @@
+export const readings = {
+  title: 'Add a reading',
+  type: 'Type',
+  types: { ketone: 'Ketone', glucose: 'Glucose' },
+  value: 'Value',
+  unit: 'Unit',
+  context: 'Context',
+  contexts: { fasting: 'Fasting', 'post-meal': 'Post-meal', random: 'Random' },
+  note: 'Note (optional)',
+  allowed: 'From {{min}} to {{max}} {{unit}}',
+  problems: {
+    empty: 'Enter the number from your meter',
+    'not-a-number': 'Use digits only, with at most one point or comma',
+    'maybe-thousands': 'Use at most two digits after the point or comma',
+    'out-of-range': 'Value out of range',
+  },
+  saved: 'Reading added',
+  recent: 'Last 30 readings',
+  none: 'Your readings will be listed here.',
+  qualifiers: { high: 'HI', low: 'LO' },
+} as const;

@@ -1,0 +1,25 @@
+export const signIn = {
+  title: 'Sign in',
+  welcome: 'Your daily plan, readings and progress, in one place.',
+  expired: 'Everything you recorded is still on this device, and will sync once you sign in.',
+  email: 'E-mail',
+  emailHint: 'We will send you a six-digit code. There is no password to remember.',
+  sendCode: 'Send code',
+  codeSent: 'We sent a six-digit code to {{email}}. It works for 10 minutes.',
+  code: 'Code',
+  codeFormat: 'Enter the six digits from the e-mail',
+  submit: 'Sign in',
+  resend: 'Resend code',
+  resendIn: 'Resend code in {{seconds}} s',
+  resent: 'A new code is on its way.',
+  otherAddress: 'Use another address',
+  invalidCode: 'Code invalid or expired',
+  unreachable: 'The server could not be reached. Check your connection, then try again.',
+  switchAccount: {
+    title: 'Sign in as someone else?',
+    message_one: '1 change made by {{email}} is only on this device. Signing in with another address erases it.',
+    message_other:
+      '{{count}} changes made by {{email}} are only on this device. Signing in with another address erases them.',
+    confirm: 'Erase and continue',
+  },
+} as const;
