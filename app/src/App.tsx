@@ -1,0 +1,30 @@
+import { useEffect, type ReactElement } from 'react';
+import { StatusBar, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { BannerHost, ConfirmHost, hideBanner } from './components';
+import { colors } from './constants/theme';
+import { useOpenStore } from './hooks/useSession';
+import './locales';
+import RootNavigator from './navigation/RootNavigator';
+import { session } from './store';
+
+const App = (): ReactElement => {
+  useOpenStore();
+  // A banner can name a task or a reading, and its Undo belongs to the account that is leaving.
+  useEffect(() => session.onWipe(async () => hideBanner()), []);
+  return (
+    <GestureHandlerRootView style={styles.app}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar barStyle="light-content" />
+        <RootNavigator />
+        <BannerHost />
+        <ConfirmHost />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+};
+
+const styles = StyleSheet.create({ app: { flex: 1, backgroundColor: colors.page } });
+
+export default App;

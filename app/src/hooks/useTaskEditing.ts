@@ -1,0 +1,44 @@
+import { countActiveTasks, createTask, editTask, setTaskState, type Revision } from '@protocol/core/adherence';
+import type { LocalDate } from '@protocol/core/calendar';
+import { datedId, LIMITS, type Task, type TaskDetails } from '@protocol/core/records';
+import { newId } from '../device/ids';
+import { replica, type Change } from '../store';
+import { usePlan } from './usePlan';
+import { useToday } from './useToday';
+
+const commitRevision = ({ save, remove }: Revision): Promise<void> =>
+  replica.commit([
+    ...save.map((version): Change => ({ collection: 'tasks', save: version })),
+    ...remove.map((id): Change => ({ collection: 'tasks', remove: id })),
+  ]);
+
+interface TaskEditing {
+  /** The task's latest version. Undefined for a new task. */
+  task?: Task;
+  /** The day on which the task starts, for as long as that can still be chosen. */
+  openFirstDay?: LocalDate;
+  isAtLimit: boolean;
+  save: (details: TaskDetails, firstDay: LocalDate) => Promise<void>;
+  remove: () => Promise<void>;
+}
+
+export const useTaskEditing = (taskId: string | undefined): TaskEditing => {
+  const plan = usePlan();
+  const today = useToday();
+  const versions = (taskId ? plan.get(taskId) : undefined) ?? [];
+  const [first] = versions;
+
+  const save = async (details: TaskDetails, firstDay: LocalDate): Promise<void> => {
+    if (!first) return commitRevision(createTask(newId(), details, firstDay));
+    const tick = await replica.find('completions', datedId(first.taskId, today));
+    return commitRevision(editTask(versions, details, { today, firstDay, isDoneToday: tick?.status === 'done' }));
+  };
+
+  return {
+    task: versions.at(-1),
+    openFirstDay: !first ? today : first.from > today ? first.from : undefined,
+    isAtLimit: !first && countActiveTasks(plan, today) >= LIMITS.activeTasks,
+    save,
+    remove: () => commitRevision(setTaskState(versions, 'deleted', today)),
+  };
+};

@@ -1,0 +1,105 @@
+import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useContext, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
+import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+import { Icon, Tappable, Text } from '../components';
+import { colors, motion, radii, space } from '../constants/theme';
+import { GlassBackground } from '../device/blur';
+import type { TabDefinition } from './types';
+
+/** Five labels at their usual size just fill this width; wider screens let them grow in proportion. */
+const NARROWEST_SCREEN = 320;
+const LARGEST_LABEL_SCALE = 1.3;
+
+const ActivePill = ({ x, width }: Pick<LayoutRectangle, 'x' | 'width'>): ReactElement => {
+  const { spring } = motion;
+  const position = useAnimatedStyle(() => ({
+    width: withSpring(width, spring),
+    transform: [{ translateX: withSpring(x, spring) }],
+  }));
+  return <Animated.View style={[styles.pill, position]} />;
+};
+
+const CapsuleTabBar = ({
+  state,
+  navigation,
+  insets,
+  tabs,
+}: BottomTabBarProps & { tabs: TabDefinition[] }): ReactElement => {
+  const { t } = useTranslation();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const labelScale = Math.max(1, Math.min(useWindowDimensions().width / NARROWEST_SCREEN, LARGEST_LABEL_SCALE));
+  const [layouts, setLayouts] = useState<Record<number, LayoutRectangle>>({});
+  const active = layouts[state.index];
+
+  const open = (index: number): void => {
+    const route = state.routes[index];
+    if (!route) return;
+    // The tab's stack hears this, and returns to its first page if the tab was already showing.
+    const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (index !== state.index && !event.defaultPrevented) navigation.navigate(route.name);
+  };
+
+  return (
+    <View
+      role="navigation"
+      aria-label={t('common.tabBar')}
+      onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
+      style={[styles.dock, { paddingBottom: Math.max(insets.bottom, space.md) }]}
+    >
+      <View style={styles.capsule}>
+        <GlassBackground />
+        <View>
+          {active && <ActivePill x={active.x} width={active.width} />}
+          <View role="tablist" style={styles.tabs}>
+            {tabs.map(({ label, icon }, index) => {
+              const color = index === state.index ? 'text' : 'secondary';
+              return (
+                <Tappable
+                  key={label}
+                  role="tab"
+                  aria-label={t(label)}
+                  aria-selected={index === state.index}
+                  accessibilityShowsLargeContentViewer
+                  accessibilityLargeContentTitle={t(label)}
+                  onPress={() => open(index)}
+                  onLayout={({ nativeEvent: { layout } }) => setLayouts((known) => ({ ...known, [index]: layout }))}
+                  style={styles.tab}
+                >
+                  <Icon name={icon} size={26} color={colors[color]} />
+                  <Text variant="captionStrong" color={color} maxScale={labelScale} numberOfLines={1}>
+                    {t(label)}
+                  </Text>
+                </Tappable>
+              );
+            })}
+          </View>
+        </View>
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  dock: { position: 'absolute', left: 0, right: 0, bottom: 0, paddingHorizontal: space.sm, pointerEvents: 'box-none' },
+  capsule: {
+    padding: space.xs,
+    overflow: 'hidden',
+    borderRadius: radii.capsule,
+    borderWidth: 1,
+    borderColor: colors.glassBorder,
+  },
+  tabs: { flexDirection: 'row' },
+  tab: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', minHeight: 60, paddingHorizontal: space.xs },
+  pill: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    borderRadius: radii.capsule - space.xs,
+    backgroundColor: colors.highlight,
+  },
+});
+
+export default CapsuleTabBar;

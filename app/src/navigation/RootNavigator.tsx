@@ -1,0 +1,39 @@
+import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { colors } from '../constants/theme';
+import { useSession } from '../hooks/useSession';
+import SignIn from '../screens/SignIn';
+import StartUp from '../screens/StartUp';
+import { navigationRef } from './navigationRef';
+import { forms, pages } from './routes';
+import { guardedScreen, Stack, stackScreens, useStackOptions } from './stack';
+import SyncBadge from './SyncBadge';
+import Tabs from './Tabs';
+
+const theme: Theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.page, primary: colors.action } };
+
+const RootNavigator = (): ReactElement => {
+  const { status, account } = useSession();
+  const options = useStackOptions();
+  if (status !== 'signed-in' && status !== 'expired' && status !== 'signed-out') return <StartUp status={status} />;
+
+  // An expired session keeps its screens, since everything but sync still works.
+  return (
+    <NavigationContainer key={account?.id} ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={options} screenLayout={guardedScreen}>
+        {account ? (
+          <>
+            <Stack.Screen name="Tabs" component={Tabs} />
+            {/* Pages are here too, so that a form can open one and come back. */}
+            {stackScreens({ ...forms, ...pages })}
+          </>
+        ) : (
+          <Stack.Screen name="SignIn" component={SignIn} />
+        )}
+      </Stack.Navigator>
+      {account && <SyncBadge />}
+    </NavigationContainer>
+  );
+};
+
+export default RootNavigator;

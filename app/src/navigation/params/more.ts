@@ -1,0 +1,3 @@
+export type MoreParams = {
+  More: undefined;
+};

@@ -1,0 +1,3 @@
+export type ProgressParams = {
+  Progress: undefined;
+};

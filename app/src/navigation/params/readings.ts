@@ -1,0 +1,5 @@
+import type { ReadingType } from '@protocol/core/records';
+
+export type ReadingsParams = {
+  ReadingEntry: { type: ReadingType };
+};

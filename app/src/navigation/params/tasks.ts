@@ -1,0 +1,4 @@
+export type TasksParams = {
+  /** Without an id it adds a task. */
+  TaskEditor: { taskId: string } | undefined;
+};

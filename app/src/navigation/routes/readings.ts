@@ -1,0 +1,6 @@
+import ReadingEntry from '../../screens/ReadingEntry';
+import type { FeatureRoutes } from '../types';
+
+export const readings: FeatureRoutes = {
+  forms: { ReadingEntry },
+};

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { MenuRow, Screen } from '../../components';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import SyncNotices from '../shared/SyncNotices';
+import { styles } from './styles';
+
+const More = (): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <Screen title={t('more.title')}>
+      <SyncNotices />
+      <View style={styles.menu}>
+        <MenuRow
+          icon="cog-outline"
+          label={t('settings.title')}
+          detail={t('more.settingsDetail')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </View>
+    </Screen>
+  );
+};
+
+export default More;

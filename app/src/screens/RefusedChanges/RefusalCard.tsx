@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Card, confirm, Text, trySaving } from '../../components';
+import { usePlan } from '../../hooks/usePlan';
+import { replica, type Refusal } from '../../store';
+import { describeRefusal } from './describeRefusal';
+import { styles } from './styles';
+
+const RefusalCard = ({ refusal }: { refusal: Refusal }): ReactElement => {
+  const { t } = useTranslation();
+  const { title, detail } = describeRefusal(refusal, usePlan());
+
+  const discard = async (): Promise<void> => {
+    const agreed = await confirm({
+      title: t('sync.refused.discardTitle'),
+      message: t('sync.refused.discardMessage'),
+      confirmLabel: t('sync.refused.discardConfirm'),
+      destructive: true,
+    });
+    if (agreed) await trySaving(() => replica.discardRefused(refusal));
+  };
+
+  return (
+    <Card aria-label={`${title} ${detail}`}>
+      <View style={styles.words}>
+        <Text variant="strong">{title}</Text>
+        {!!detail && <Text color="secondary">{detail}</Text>}
+        <Text color="fair">{t('sync.refused.reason', { reason: refusal.reason })}</Text>
+      </View>
+      <View style={styles.buttons}>
+        <Button
+          variant="secondary"
+          label={t('common.tryAgain')}
+          style={styles.button}
+          onPress={() => trySaving(() => replica.retryRefused(refusal))}
+        />
+        <Button variant="dangerLink" label={t('sync.refused.discard')} style={styles.button} onPress={discard} />
+      </View>
+    </Card>
+  );
+};
+
+export default RefusalCard;

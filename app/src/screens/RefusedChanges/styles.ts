@@ -1,0 +1,8 @@
+import { StyleSheet } from 'react-native';
+import { space } from '../../constants/theme';
+
+export const styles = StyleSheet.create({
+  words: { gap: space.xs },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  button: { flexGrow: 1 },
+});

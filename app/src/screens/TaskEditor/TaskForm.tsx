@@ -1,0 +1,103 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { dateField, EVERY_DAY, LIMITS, SLOTS, TASK_KINDS, taskDetailsFields } from '@protocol/core/records';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import {
+  Button,
+  confirm,
+  DateField,
+  FormTextField,
+  Notice,
+  Screen,
+  SingleChoice,
+  trySaving,
+  useLeaveGuard,
+} from '../../components';
+import { SLOT_ICONS, TASK_KIND_ICONS } from '../../constants/symbols';
+import { useTaskEditing } from '../../hooks/useTaskEditing';
+import { useToday } from '../../hooks/useToday';
+import ReminderTimes from './ReminderTimes';
+import RepeatField from './RepeatField';
+
+// The form always holds these two, so it drops their defaults.
+const taskForm = z.object({
+  ...taskDetailsFields,
+  slot: taskDetailsFields.slot.unwrap(),
+  reminderTimes: taskDetailsFields.reminderTimes.unwrap(),
+  firstDay: dateField,
+});
+
+const TaskForm = ({ taskId }: { taskId?: string }): ReactElement => {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { task, openFirstDay, isAtLimit, save, remove } = useTaskEditing(taskId);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(taskForm),
+    defaultValues: {
+      title: task?.title ?? '',
+      kind: task?.kind ?? 'routine',
+      dose: task?.dose ?? '',
+      slot: task?.slot ?? 'morning',
+      repeatDays: task?.repeatDays ?? [...EVERY_DAY],
+      reminderTimes: task?.reminderTimes ?? [],
+      firstDay: openFirstDay ?? today,
+    },
+  });
+  const kind = useController({ control, name: 'kind' }).field;
+  const slot = useController({ control, name: 'slot' }).field;
+  const days = useController({ control, name: 'repeatDays' }).field;
+  const times = useController({ control, name: 'reminderTimes' }).field;
+  const firstDay = useController({ control, name: 'firstDay' }).field;
+  const leave = useLeaveGuard(formState.isDirty);
+
+  const submit = handleSubmit(async (values) => {
+    if (await trySaving(() => save(values, values.firstDay))) leave();
+  });
+
+  const deleteTask = async (): Promise<void> => {
+    const agreed = await confirm({
+      title: t('tasks.deleteTitle'),
+      message: t('tasks.deleteMessage', { title: task?.title ?? '' }),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    });
+    if (agreed && (await trySaving(remove))) leave();
+  };
+
+  return (
+    <Screen
+      title={t(task ? 'tasks.editTitle' : 'tasks.newTitle')}
+      footer={<Button label={t('common.save')} busy={formState.isSubmitting} disabled={isAtLimit} onPress={submit} />}
+    >
+      {isAtLimit && <Notice tone="fair" message={t('tasks.tooMany', { most: LIMITS.activeTasks })} />}
+      <FormTextField control={control} name="title" label={t('tasks.title')} />
+      <SingleChoice
+        tiles
+        label={t('tasks.kind')}
+        options={TASK_KINDS.map((value) => ({ value, label: t(`tasks.kinds.${value}`), icon: TASK_KIND_ICONS[value] }))}
+        value={kind.value}
+        onChange={kind.onChange}
+      />
+      {kind.value === 'supplement' && (
+        <FormTextField control={control} name="dose" label={t('tasks.dose')} hint={t('tasks.doseHint')} />
+      )}
+      <SingleChoice
+        tiles
+        label={t('tasks.slot')}
+        options={SLOTS.map((value) => ({ value, label: t(`tasks.slots.${value}`), icon: SLOT_ICONS[value] }))}
+        value={slot.value}
+        onChange={slot.onChange}
+      />
+      <RepeatField days={days.value} error={formState.errors.repeatDays?.message} onChange={days.onChange} />
+      {openFirstDay && (
+        <DateField label={t('tasks.firstDay')} min={today} value={firstDay.value} onChange={firstDay.onChange} />
+      )}
+      <ReminderTimes times={times.value} slot={slot.value} onChange={times.onChange} />
+      {task && <Button variant="dangerLink" icon="trash-can-outline" label={t('tasks.delete')} onPress={deleteTask} />}
+    </Screen>
+  );
+};
+
+export default TaskForm;
