@@ -1,0 +1,17 @@
+import { createElement } from 'react';
+import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
+import App from '../src/App';
+
+// Off by default in a browser, where the Tab key would then reach the controls of hidden tabs.
+enableScreens();
+
+const root = document.getElementById('root');
+if (root) createRoot(root).render(createElement(App));
+
+// Browsers offer service workers on HTTPS and localhost only. Without one, the app needs the server to open.
+if ('serviceWorker' in navigator) {
+  navigator.serviceWorker
+    .register('/service-worker.js')
+    .catch((error: unknown) => console.warn('The app will not open offline.', error));
+}

@@ -1,0 +1,49 @@
+// Keeps the app's own files so that it opens offline. API calls and media pass by untouched.
+export {};
+
+interface WorkerEvent {
+  request: Request;
+  waitUntil(work: Promise<unknown>): void;
+  respondWith(response: Promise<Response>): void;
+}
+
+declare const SHELL: { version: string; files: string[] };
+declare const self: {
+  location: URL;
+  clients: { claim(): Promise<void> };
+  skipWaiting(): Promise<void>;
+  addEventListener(type: 'install' | 'activate' | 'fetch', listener: (event: WorkerEvent) => void): void;
+};
+
+const CACHE_PREFIX = 'shell-';
+const CACHE_NAME = CACHE_PREFIX + SHELL.version;
+const PAGE_TIMEOUT_MS = 3000;
+
+const storeShell = async (): Promise<void> => {
+  const cache = await caches.open(CACHE_NAME);
+  await cache.addAll(SHELL.files);
+  await self.skipWaiting();
+};
+
+const dropOlderShells = async (): Promise<void> => {
+  const older = (await caches.keys()).filter((name) => name.startsWith(CACHE_PREFIX) && name !== CACHE_NAME);
+  await Promise.all(older.map((name) => caches.delete(name)));
+  await self.clients.claim();
+};
+
+const storedFile = async (path: string): Promise<Response> =>
+  (await caches.match(path, { cacheName: CACHE_NAME, ignoreVary: true })) ?? fetch(path);
+
+/** The page comes from the server when it answers, so that a new release shows on the next load. */
+const newestPage = async (): Promise<Response> => {
+  const response = await fetch('/', { signal: AbortSignal.timeout(PAGE_TIMEOUT_MS) }).catch(() => undefined);
+  return response?.ok ? response : storedFile('/');
+};
+
+self.addEventListener('install', (event) => event.waitUntil(storeShell()));
+self.addEventListener('activate', (event) => event.waitUntil(dropOlderShells()));
+self.addEventListener('fetch', (event) => {
+  const { origin, pathname } = new URL(event.request.url);
+  if (event.request.method !== 'GET' || origin !== self.location.origin || !SHELL.files.includes(pathname)) return;
+  event.respondWith(pathname === '/' ? newestPage() : storedFile(pathname));
+});
