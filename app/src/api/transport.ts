@@ -1,0 +1,63 @@
+import { ApiError, UNREACHABLE } from './apiError';
+
+export type Method = 'GET' | 'POST' | 'PUT' | 'DELETE';
+
+export interface CallOptions {
+  /** Sent as JSON. */
+  body?: unknown;
+  signal?: AbortSignal;
+  timeoutMs?: number;
+  reply?: 'json' | 'bytes';
+}
+
+export type Transport = <T>(method: Method, path: string, options?: CallOptions, token?: string) => Promise<T>;
+
+const TIMEOUT_MS = 10_000;
+
+const messageOf = async (response: Response): Promise<string> => {
+  // A proxy in front of the server answers with its own page, not with JSON.
+  const reply = (await response.json().catch(() => null)) as { message?: string } | null;
+  return reply?.message ?? `The server answered ${response.status}`;
+};
+
+const readReply = async (response: Response, kind: CallOptions['reply']): Promise<unknown> => {
+  if (!response.ok) {
+    throw new ApiError(response.status, await messageOf(response));
+  }
+  if (kind === 'bytes') {
+    return new Uint8Array(await response.arrayBuffer());
+  }
+  return response.status === 204 ? undefined : response.json();
+};
+
+/** One HTTP call with a time limit that covers the whole reply. Every failure is an `ApiError`. */
+export const createTransport =
+  (serverUrl: string, send: typeof fetch): Transport =>
+  async <T>(method: Method, path: string, options: CallOptions = {}, token?: string): Promise<T> => {
+    const { body, signal, timeoutMs = TIMEOUT_MS, reply } = options;
+    const controller = new AbortController();
+    const abort = (): void => controller.abort();
+    const timer = setTimeout(abort, timeoutMs);
+    signal?.addEventListener('abort', abort);
+    if (signal?.aborted) {
+      abort();
+    }
+    try {
+      const response = await send(serverUrl + path, {
+        method,
+        signal: controller.signal,
+        body: body === undefined ? undefined : JSON.stringify(body),
+        headers: {
+          ...(body !== undefined && { 'Content-Type': 'application/json' }),
+          ...(token && { Authorization: `Bearer ${token}` }),
+        },
+      });
+      return (await readReply(response, reply)) as T;
+    } catch (error) {
+      const isTimeout = controller.signal.aborted && !signal?.aborted;
+      throw error instanceof ApiError ? error : new ApiError(UNREACHABLE, 'The server could not be reached', isTimeout);
+    } finally {
+      clearTimeout(timer);
+      signal?.removeEventListener('abort', abort);
+    }
+  };

@@ -1,0 +1,21 @@
+/** The name of the AsyncStorage database. */
+export const DATABASE_NAME = 'patient-protocol';
+
+/** Raise this, and add a migration, whenever a key or a value's shape changes. */
+export const STORE_FORMAT = 1;
+
+export const RECORDS_PREFIX = 'records/';
+export const LOCATIONS_PREFIX = 'locations/';
+
+export const PAGE_KEYS = {
+  account: 'account',
+  syncState: 'sync',
+  queueEnds: 'queue',
+  refusals: 'refusals',
+  queueSegment: (segment: number): string => `queue/${segment}`,
+  records: (series: string, period: string): string => `${RECORDS_PREFIX}${series}/${period}`,
+  locations: (collection: string, shard: number): string => `${LOCATIONS_PREFIX}${collection}/${shard}`,
+  marks: (year: number): string => `marks/${year}`,
+  dayCounts: (series: string): string => `day-counts/${series}`,
+  local: (name: string): string => `local/${name}`,
+} as const;

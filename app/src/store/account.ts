@@ -1,0 +1,24 @@
+import { PROFILE_ID, type User } from '@protocol/core/records';
+import { packRecord } from '@protocol/core/sync';
+import { PAGE_KEYS, STORE_FORMAT } from '../constants/storageKeys';
+import { placeRows } from './placeRows';
+import type { Transaction } from './transaction';
+
+/** Whose data this device holds, and in which format. */
+export interface Account extends Pick<User, 'id' | 'email' | 'createdAt'> {
+  format: number;
+}
+
+export const readAccount = (tx: Transaction): Promise<Account | undefined> => tx.readCell(PAGE_KEYS.account);
+
+export const writeAccount = async (tx: Transaction, user: User): Promise<Account> => {
+  const { id, email, createdAt, updatedAt } = user;
+  // A device that already has the profile may hold an unsent change to it.
+  if (!(await readAccount(tx))) {
+    const values = packRecord('profile', user);
+    await placeRows(tx, [{ collection: 'profile', id: PROFILE_ID, stamp: Date.parse(updatedAt), values }], 'server');
+  }
+  const account: Account = { id, email, createdAt, format: STORE_FORMAT };
+  await tx.writeCell(PAGE_KEYS.account, account);
+  return account;
+};

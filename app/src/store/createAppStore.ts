@@ -1,0 +1,41 @@
+import { ApiClient } from '../api/client';
+import { createTransport } from '../api/transport';
+import { Database } from './database';
+import type { KeyValueStorage } from './pageFiles';
+import { Replica } from './replica';
+import { Session, type SessionParts } from './session';
+import { SyncLoop } from './syncLoop';
+import { TokenVault, type SecureStore } from './tokenVault';
+
+/** All that the store needs of a device. Tests and benchmarks pass their own. */
+export interface DeviceParts extends Pick<SessionParts, 'claimStorage'> {
+  storage: KeyValueStorage;
+  secureStore: SecureStore;
+  serverUrl: string;
+  send: typeof fetch;
+  clock: () => number;
+}
+
+export interface AppStore {
+  database: Database;
+  replica: Replica;
+  session: Session;
+  syncLoop: SyncLoop;
+  api: ApiClient;
+}
+
+export const createAppStore = (device: DeviceParts): AppStore => {
+  const { storage, secureStore, serverUrl, send, clock, claimStorage } = device;
+  const database = new Database(storage);
+  const vault = new TokenVault(secureStore);
+  const transport = createTransport(serverUrl, send);
+  const api: ApiClient = new ApiClient(transport, {
+    current: () => vault.pair,
+    renew: (old, renewed) => vault.renew(old, renewed),
+    end: (pair, cause) => void session.end(pair, cause),
+  });
+  const syncLoop = new SyncLoop(database, api, clock);
+  const session: Session = new Session({ database, vault, syncLoop, transport, claimStorage });
+  const replica = new Replica(database, clock, () => syncLoop.soon());
+  return { database, replica, session, syncLoop, api };
+};

@@ -1,0 +1,30 @@
+import { COLLECTIONS, isCollection } from '@protocol/core/records';
+import { fieldOfValues, type Row } from '@protocol/core/sync';
+import { LOCATIONS_PREFIX, RECORDS_PREFIX } from '../constants/storageKeys';
+import type { Entry, Location } from './locations';
+import type { Transaction } from './transaction';
+
+const isAssignedTask = ({ collection, values }: Row): boolean =>
+  collection === 'tasks' && values !== null && fieldOfValues(collection, values, 'source') === 'assigned';
+
+/** Every record and delete marker on this device that the patient may write: what a restored server is sent. */
+export const heldRows = async (tx: Transaction): Promise<Row[]> => {
+  const rows: Row[] = [];
+  for (const key of await tx.storedKeys()) {
+    const collection = key.split('/')[1] ?? '';
+    if (!isCollection(collection) || !COLLECTIONS[collection].writers.includes('patient')) {
+      continue;
+    }
+    await tx.load([key]);
+    if (key.startsWith(RECORDS_PREFIX)) {
+      tx.page<Entry>(key).forEach(([stamp, values], id) => rows.push({ collection, id, stamp, values }));
+    } else if (key.startsWith(LOCATIONS_PREFIX)) {
+      tx.page<Location>(key).forEach((location, id) => {
+        if (typeof location === 'number') {
+          rows.push({ collection, id, stamp: location, values: null });
+        }
+      });
+    }
+  }
+  return rows.filter((row) => !isAssignedTask(row));
+};

@@ -1,0 +1,72 @@
+import { dayOfRow, stampAfter, type Row } from '@protocol/core/sync';
+import { digestPageOf, updateDigest } from './digests';
+import { firstPageOf, pageFromIndex, type Entry, type Location } from './locations';
+import { pageOfDate, seriesOf, type DatedSeries } from './series';
+import type { Transaction } from './transaction';
+
+interface Placement {
+  row: Row;
+  page: string;
+  isIndex: boolean;
+  digest: string | undefined;
+}
+
+const NEVER_STORED: Entry = [0, null];
+
+const dayOf = ({ collection, id, values }: Row): string | undefined =>
+  values ? dayOfRow(collection, id, values) : undefined;
+
+const pagesToMove = (tx: Transaction, { row, page }: Placement): string[] => {
+  const day = dayOf(row);
+  const pages = [pageFromIndex(row, tx.page(page)), day && pageOfDate(seriesOf(row) as DatedSeries, day)];
+  return pages.filter((key) => key !== undefined);
+};
+
+const takeIndexed = (tx: Transaction, { row, page }: Placement): Entry => {
+  const oldPage = pageFromIndex(row, tx.page(page));
+  if (!oldPage) {
+    return [tx.page<number>(page).get(row.id) ?? 0, null];
+  }
+  const entry = tx.page<Entry>(oldPage).get(row.id) ?? NEVER_STORED;
+  tx.edit(oldPage).delete(row.id);
+  return entry;
+};
+
+const putIndexed = (tx: Transaction, index: string, row: Row): void => {
+  const day = dayOf(row);
+  if (tx.page<Location>(index).get(row.id) !== (day ?? row.stamp)) {
+    tx.edit<Location>(index).set(row.id, day ?? row.stamp);
+  }
+  if (day) {
+    tx.edit<Entry>(pageOfDate(seriesOf(row) as DatedSeries, day)).set(row.id, [row.stamp, row.values]);
+  }
+};
+
+/**
+ * Stores rows in their pages, with the index and digests that follow from them, and returns them as stored.
+ * The server's rows keep their stamps. This device's are moved past the stamp of the copy that they replace.
+ */
+export const placeRows = async (tx: Transaction, rows: readonly Row[], from: 'device' | 'server'): Promise<Row[]> => {
+  const placements = rows.map((row): Placement => ({ row, ...firstPageOf(row), digest: digestPageOf(row) }));
+  const needed = new Set<string>();
+  placements.forEach(({ page, digest }) => needed.add(page).add(digest ?? page));
+  await tx.load(needed);
+  await tx.load(placements.flatMap((placement) => (placement.isIndex ? pagesToMove(tx, placement) : [])));
+
+  return placements.map((placement) => {
+    const { row, page, isIndex, digest } = placement;
+    const [oldStamp, oldValues] = isIndex
+      ? takeIndexed(tx, placement)
+      : (tx.page<Entry>(page).get(row.id) ?? NEVER_STORED);
+    const placed = from === 'device' ? { ...row, stamp: stampAfter(oldStamp, row.stamp) } : row;
+    if (isIndex) {
+      putIndexed(tx, page, placed);
+    } else {
+      tx.edit<Entry>(page).set(row.id, [placed.stamp, placed.values]);
+    }
+    if (digest) {
+      updateDigest(tx, digest, placed, oldValues);
+    }
+    return placed;
+  });
+};

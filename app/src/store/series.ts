@@ -1,0 +1,80 @@
+import { datesIn, mondayOf, monthOf, monthsIn, type DateRange, type LocalDate } from '@protocol/core/calendar';
+import { sensorDateOf, type Collection, type RecordOf } from '@protocol/core/records';
+import type { RowKey } from '@protocol/core/sync';
+import { PAGE_KEYS } from '../constants/storageKeys';
+
+/** A wearable's many glucose values are kept apart, so that they never slow or bury the finger-stick readings. */
+export type Series = Collection | 'sensor-readings';
+export type RecordIn<S extends Series> = RecordOf<S extends Collection ? S : 'readings'>;
+
+interface Period {
+  of: (date: LocalDate) => string;
+  within: (range: DateRange) => string[];
+}
+
+// A download asks for each date's week once for every task.
+const mondays = new Map<LocalDate, LocalDate>();
+const rememberedMonday = (date: LocalDate): LocalDate => {
+  const monday = mondays.get(date) ?? mondayOf(date);
+  mondays.set(date, monday);
+  return monday;
+};
+
+const DAY: Period = { of: (date) => date, within: datesIn };
+const WEEK: Period = { of: rememberedMonday, within: ({ from, to }) => datesIn({ from: mondayOf(from), to }, 7) };
+const MONTH: Period = { of: monthOf, within: monthsIn };
+
+const PERIODS = {
+  completions: WEEK,
+  readings: MONTH,
+  'sensor-readings': DAY,
+  meals: MONTH,
+  'journal-entries': MONTH,
+  'wearable-days': MONTH,
+} satisfies Partial<Record<Series, Period>>;
+
+export type DatedSeries = keyof typeof PERIODS;
+export type UndatedSeries = Exclude<Series, DatedSeries>;
+
+// The number of shards and the hash are part of the storage format.
+const SHARDS = 32;
+const SHARDED_SERIES: readonly Series[] = ['content', 'attachments'];
+
+const shardOf = (id: string): number => {
+  let hash = 0;
+  for (let index = 0; index < id.length; index++) {
+    hash = (hash * 31 + id.charCodeAt(index)) % 65_521;
+  }
+  return hash % SHARDS;
+};
+
+export const isDated = (series: Series): series is DatedSeries => series in PERIODS;
+
+export const collectionOf = (series: Series): Collection => (series === 'sensor-readings' ? 'readings' : series);
+
+export const seriesOf = ({ collection, id }: RowKey): Series =>
+  collection === 'readings' && sensorDateOf(id) ? 'sensor-readings' : collection;
+
+export const pageOfDate = (series: DatedSeries, date: LocalDate): string =>
+  PAGE_KEYS.records(series, PERIODS[series].of(date));
+
+export const pagesOfRange = (series: DatedSeries, range: DateRange): string[] =>
+  PERIODS[series].within(range).map((period) => PAGE_KEYS.records(series, period));
+
+export const pagesOfSeries = (series: UndatedSeries): string[] =>
+  SHARDED_SERIES.includes(series)
+    ? Array.from({ length: SHARDS }, (_, shard) => PAGE_KEYS.records(series, String(shard)))
+    : [PAGE_KEYS.records(series, 'all')];
+
+/** Undefined for a record whose date can be edited: the locations index knows where that one is. */
+export const dateInId = (series: DatedSeries, id: string): LocalDate | undefined => {
+  if (series === 'sensor-readings') {
+    return sensorDateOf(id);
+  }
+  return series === 'completions' || series === 'wearable-days' ? id.slice(-10) : undefined;
+};
+
+export const pageOfUndated = (series: UndatedSeries, id: string): string =>
+  PAGE_KEYS.records(series, SHARDED_SERIES.includes(series) ? String(shardOf(id)) : 'all');
+
+export const locationsPageOf = ({ collection, id }: RowKey): string => PAGE_KEYS.locations(collection, shardOf(id));

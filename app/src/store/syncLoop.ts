@@ -1,0 +1,120 @@
+import { LIMITS } from '@protocol/core/records';
+import { ROWS_PER_PULL, type SyncReply, type SyncRequest } from '@protocol/core/sync';
+import { createStore } from 'zustand/vanilla';
+import { ApiError } from '../api/apiError';
+import type { ApiClient } from '../api/client';
+import { applyReply } from './applyReply';
+import type { Database } from './database';
+import { peekQueue, type QueuedWrite } from './queue';
+import { readSyncState } from './syncState';
+
+export interface SyncActivity {
+  isSyncing: boolean;
+  /** Why the last try failed, if it did. */
+  problem: 'server' | 'storage' | null;
+}
+
+const AFTER_CHANGE_MS = 300;
+const WHEN_IDLE_MS = 60_000;
+const FIRST_RETRY_MS = 1000;
+const LONGEST_RETRY_MS = 30_000;
+
+// At three bytes a character this is still under the server's limit for a body.
+const CHARACTERS_PER_BATCH = 1_000_000;
+const SMALLEST_SHARE = 1 / 256;
+
+const takeByLength = (writes: QueuedWrite[], longest: number): QueuedWrite[] => {
+  let length = 0;
+  const tooMany = writes.findIndex((write) => (length += JSON.stringify(write).length) > longest);
+  return tooMany === -1 ? writes : writes.slice(0, Math.max(1, tooMany));
+};
+
+/** Sends the queue and pulls changes: soon after a change, on request, and again after a failure. */
+export class SyncLoop {
+  readonly activity = createStore<SyncActivity>(() => ({ isSyncing: false, problem: null }));
+  private session: AbortController | undefined;
+  private running: Promise<boolean> = Promise.resolve(true);
+  private waiting: Promise<boolean> | undefined;
+  private timer: ReturnType<typeof setTimeout> | undefined;
+  private failures = 0;
+  /** The part of a full batch that this connection is trusted to carry in time. */
+  private share = 1;
+
+  constructor(
+    private readonly database: Database,
+    private readonly api: ApiClient,
+    private readonly clock: () => number,
+  ) {}
+
+  start(): void {
+    this.session ??= new AbortController();
+    void this.syncNow();
+  }
+
+  /** Once this resolves, nothing more is sent or stored. */
+  async stop(): Promise<void> {
+    this.session?.abort();
+    this.session = undefined;
+    clearTimeout(this.timer);
+    await this.running;
+    this.failures = 0;
+    this.activity.setState({ problem: null });
+  }
+
+  soon(): void {
+    this.runAfter(AFTER_CHANGE_MS);
+  }
+
+  /** Resolves to whether everything queued before the call was answered. Never rejects. */
+  syncNow(): Promise<boolean> {
+    this.waiting ??= this.running.then(() => {
+      this.waiting = undefined;
+      return this.session ? this.run(this.session.signal) : false;
+    });
+    this.running = this.waiting;
+    return this.waiting;
+  }
+
+  private async run(signal: AbortSignal): Promise<boolean> {
+    clearTimeout(this.timer);
+    this.timer = undefined;
+    this.activity.setState({ isSyncing: true });
+    try {
+      while (await this.round(signal)) {
+        this.activity.setState({ problem: null });
+      }
+      this.failures = 0;
+      this.activity.setState({ isSyncing: false, problem: null });
+    } catch (error) {
+      if (error instanceof ApiError && (error.isTimeout || error.status === 413)) {
+        this.share = Math.max(SMALLEST_SHARE, this.share / 4);
+      }
+      this.failures++;
+      this.activity.setState({ isSyncing: false, problem: error instanceof ApiError ? 'server' : 'storage' });
+    }
+    if (this.timer === undefined) {
+      const retry = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** (this.failures - 1));
+      this.runAfter(this.failures > 0 ? retry : WHEN_IDLE_MS);
+    }
+    return this.failures === 0;
+  }
+
+  private async round(signal: AbortSignal): Promise<boolean> {
+    const { cursor, queued } = await this.database.transact(async (tx) => ({
+      cursor: (await readSyncState(tx)).cursor,
+      queued: await peekQueue(tx, Math.ceil(LIMITS.writesPerSync * this.share)),
+    }));
+    const writes = takeByLength(queued, CHARACTERS_PER_BATCH * this.share);
+    const body: SyncRequest = { cursor, writes, limit: Math.ceil(ROWS_PER_PULL * this.share) };
+    const reply = await this.api.request<SyncReply>('POST', '/sync', { body, signal });
+    const clockOffset = reply.now - this.clock();
+    // It grows slowly, or every other batch on a weak connection would time out again.
+    this.share = Math.min(1, this.share * 1.2);
+    return this.database.transact((tx) => applyReply(tx, writes, reply, clockOffset), { isBulk: true });
+  }
+
+  private runAfter(delay: number): void {
+    clearTimeout(this.timer);
+    this.timer = this.session && setTimeout(() => void this.syncNow(), delay);
+  }
+}
