@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, space } from '../constants/theme';
 import { useAnnouncement } from './announce';
 import Icon from './Icon';
+import { RevealContext } from './ScrollBody';
 import Text from './Text';
 
 export interface FieldProps {
@@ -19,9 +20,14 @@ const Field = ({
   notesId,
   children,
 }: FieldProps & { notesId?: string; children: ReactNode }): ReactElement => {
+  const field = useRef<View>(null);
+  const reveal = useContext(RevealContext);
   useAnnouncement(error);
+  useEffect(() => {
+    if (error && field.current) reveal?.(field.current);
+  }, [error, reveal]);
   return (
-    <View style={styles.field}>
+    <View ref={field} style={styles.field}>
       <Text variant="label">{label}</Text>
       {children}
       {!!(error || hint) && (

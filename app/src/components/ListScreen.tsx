@@ -2,8 +2,9 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../constants/theme';
-import Screen, { keyboardScrolling, useBodyPadding } from './Screen';
+import Screen, { useBodyPadding } from './Screen';
 import type { ScreenHeaderProps } from './ScreenHeader';
+import { keyboardScrolling } from './ScrollBody';
 
 interface ListScreenProps<Item> extends ScreenHeaderProps, Omit<FlashListProps<Item>, 'children'> {
   footer?: ReactNode;

@@ -1,9 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View, type ScrollView, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, space } from '../constants/theme';
 import ScreenHeader, { type ScreenHeaderProps } from './ScreenHeader';
+import ScrollBody from './ScrollBody';
 
 export interface ScreenProps extends ScreenHeaderProps {
   /** Stays in view above the keyboard: a form's Save button. */
@@ -29,9 +30,6 @@ export const useBodyPadding = (hasFooter: boolean): ViewStyle => {
   };
 };
 
-/** A browser's arrow keys scroll only what can take the focus. */
-export const keyboardScrolling = Platform.OS === 'web' ? ({ tabIndex: 0 } as const) : {};
-
 const Screen = ({ footer, scroll = true, scrollRef, children, ...header }: ScreenProps): ReactElement => {
   const { top, left, right } = useSafeAreaInsets();
   const clearance = useBottomClearance();
@@ -45,14 +43,9 @@ const Screen = ({ footer, scroll = true, scrollRef, children, ...header }: Scree
       >
         <ScreenHeader {...header} />
         {scroll ? (
-          <ScrollView
-            ref={scrollRef}
-            {...keyboardScrolling}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.body, padding]}
-          >
+          <ScrollBody ref={scrollRef} contentContainerStyle={[styles.body, padding]}>
             {children}
-          </ScrollView>
+          </ScrollBody>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, space } from '../constants/theme';
 import IconButton from './IconButton';
+import ScrollBody from './ScrollBody';
 import Text from './Text';
 
 interface SheetProps {
@@ -44,9 +45,7 @@ const Sheet = ({ visible, title, onClose, footer, children }: SheetProps): React
             </Text>
             <IconButton icon="close" color="secondary" label={t('common.close')} onPress={onClose} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-            {children}
-          </ScrollView>
+          <ScrollBody contentContainerStyle={styles.body}>{children}</ScrollBody>
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
@@ -76,7 +75,7 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   body: { gap: space.lg, padding: space.gutter },
-  footer: { gap: space.sm, paddingHorizontal: space.gutter },
+  footer: { gap: space.sm, paddingTop: space.sm, paddingHorizontal: space.gutter },
 });
 
 export default Sheet;

@@ -31,6 +31,7 @@ const Text = ({
     {...(heading && { role: 'heading', 'aria-level': heading })}
     maxFontSizeMultiplier={maxScale}
     style={[
+      styles.text,
       maxScale === undefined ? variantStyles[variant] : variantStyle(variant, maxScale),
       colorStyles[color],
       centered && styles.centered,
@@ -48,6 +49,10 @@ const sheetOf = <Name extends string>(
 
 const variantStyles = sheetOf(typeScale, (variant) => variantStyle(variant));
 const colorStyles = sheetOf(colors, (name) => ({ color: colors[name] }));
-const styles = StyleSheet.create({ centered: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  // Without it a browser lets a long word push its neighbours out of the row.
+  text: { minWidth: 0 },
+  centered: { textAlign: 'center' },
+});
 
 export default Text;

@@ -8,6 +8,7 @@ import { z } from 'zod';
 import { requestCode } from '../../api/signIn';
 import { Button, confirm, FormTextField, Icon, Notice, Screen, Text } from '../../components';
 import { colors } from '../../constants/theme';
+import { useTextScale } from '../../device/textSize';
 import { useSession } from '../../hooks/useSession';
 import { useUnsentCount } from '../../hooks/useSyncStatus';
 import { api } from '../../store';
@@ -24,6 +25,8 @@ interface EmailStepProps {
 const EmailStep = ({ email: firstEmail, onSent }: EmailStepProps): ReactElement => {
   const { t } = useTranslation();
   const { account } = useSession();
+  // With very large text the welcome would push the field off the screen.
+  const hasRoomForWelcome = useTextScale() < 1.5;
   const unsent = useUnsentCount();
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(emailForm),
@@ -56,9 +59,8 @@ const EmailStep = ({ email: firstEmail, onSent }: EmailStepProps): ReactElement 
       title={t('signIn.title')}
       footer={<Button label={t('signIn.sendCode')} busy={formState.isSubmitting} onPress={submit} />}
     >
-      {account ? (
-        <Notice message={t('signIn.expired')} />
-      ) : (
+      {account && <Notice message={t('signIn.expired')} />}
+      {!account && hasRoomForWelcome && (
         <View style={styles.brand}>
           <View style={styles.mark}>
             <Icon name="progress-check" size={52} color={colors.cyan} />

@@ -27,7 +27,7 @@ const Today = ({ route }: RouteProps<'Today'>): ReactElement => {
           label={t('today.previousDay')}
           onPress={() => show(shiftDate(date, -1))}
         />
-        <Text variant="strong" centered aria-live="polite" style={styles.grow}>
+        <Text variant="strong" centered maxScale={1.5} aria-live="polite" style={styles.grow}>
           {formatLongDate(date)}
         </Text>
         <IconButton filled icon="chevron-right" label={t('today.nextDay')} onPress={() => show(shiftDate(date, 1))} />
