@@ -1,0 +1,36 @@
+import { expect } from '@playwright/test';
+import { button, field } from './controls';
+
+// Each step starts on Today.
+
+export const task = (page, title) => page.getByRole('checkbox', { name: title, exact: true });
+
+export const addTask = async (page, title) => {
+  await button(page, 'Add task').click();
+  await field(page, 'Title').fill(title);
+  await button(page, 'Save').click();
+  await expect(task(page, title)).toBeVisible();
+};
+
+export const tick = async (page, title) => {
+  await task(page, title).click();
+  await expect(task(page, title)).toBeChecked();
+};
+
+export const enterGlucose = async (page, value) => {
+  await button(page, 'Glucose').click();
+  await field(page, 'Value').fill(value);
+  await button(page, 'Save').click();
+};
+
+export const addGlucose = async (page, value) => {
+  await enterGlucose(page, value);
+  await expect(page.getByText(`${value} mg/dL`, { exact: true })).toBeVisible();
+  await button(page, 'Back').click();
+};
+
+export const expectListedReading = async (page, shown) => {
+  await button(page, 'Glucose').click();
+  await expect(page.getByText(shown, { exact: true })).toBeVisible();
+  await button(page, 'Back').click();
+};
