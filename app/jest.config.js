@@ -21,6 +21,7 @@ const uncompiledPackages = [
 const projectFor = (platform) => ({
   ...preset,
   displayName: platform,
+  globals: { __PROJECT_PLATFORM__: platform },
   rootDir: __dirname,
   roots: ['<rootDir>/__tests__', '<rootDir>/__mocks__', '<rootDir>/src'],
   // Tests beside the source belong to Vitest.

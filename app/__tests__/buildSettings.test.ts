@@ -1,7 +1,9 @@
 import { transformFileSync } from '@babel/core';
 import path from 'node:path';
-import { Platform } from 'react-native';
 import { sentryDsn, serverUrl } from '../src/device/buildSettings';
+
+// From jest.config.js, so that a project running as the wrong platform fails here.
+declare const __PROJECT_PLATFORM__: 'ios' | 'android';
 
 const shellEnvironment = process.env;
 
@@ -24,7 +26,7 @@ function build(envName: 'development' | 'production', settings: Record<string, s
 }
 
 test('a debug build with no settings uses the server on the computer that built it', () => {
-  expect(serverUrl).toBe(Platform.OS === 'android' ? 'http://10.0.2.2:8080' : 'http://localhost:8080');
+  expect(serverUrl).toBe(__PROJECT_PLATFORM__ === 'android' ? 'http://10.0.2.2:8080' : 'http://localhost:8080');
   expect(sentryDsn).toBeUndefined();
 });
 

@@ -1,6 +1,7 @@
 import { readFile, stat } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
+import { runInNewContext } from 'node:vm';
 import { packageFolder, runScript, runTool, type Platform } from './workspace';
 
 export interface Bundle {
@@ -29,6 +30,12 @@ function librariesOf(sources: string[]): Map<string, string> {
   return libraries;
 }
 
+/** Runs the polyfills that precede the first module. Expo's fetch needs this global for forms and streams. */
+function definesReadableStream(code: string): boolean {
+  const polyfills = code.slice(0, code.indexOf('\n__d('));
+  return runInNewContext(`${polyfills};typeof ReadableStream`) === 'function';
+}
+
 export async function makeReleaseBundle(platform: Platform, outputFolder: string): Promise<Bundle> {
   const file = join(outputFolder, `${platform}.js`);
   const options = {
@@ -45,7 +52,11 @@ export async function makeReleaseBundle(platform: Platform, outputFolder: string
   const args = Object.entries(options).flatMap(([name, value]) => [`--${name}`, value]);
   await runScript('react-native', 'cli.js', ['bundle', ...args], settings);
 
-  if (!(await readFile(file, 'utf8')).includes(settings.SERVER_URL)) {
+  const code = await readFile(file, 'utf8');
+  if (!definesReadableStream(code)) {
+    throw new Error('The bundle lacks ReadableStream: see getPolyfills in metro.config.js');
+  }
+  if (!code.includes(settings.SERVER_URL)) {
     throw new Error('SERVER_URL did not reach the bundle');
   }
   const { sources } = JSON.parse(await readFile(`${file}.map`, 'utf8')) as { sources: string[] };

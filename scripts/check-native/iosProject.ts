@@ -1,6 +1,6 @@
 import { existsSync, readFileSync, readdirSync } from 'node:fs';
 import { basename, join } from 'node:path';
-import { parse as parsePlist } from 'plist';
+import plist from 'plist';
 import { appFolder } from './workspace';
 
 export interface IosProject {
@@ -23,7 +23,7 @@ function readText(file: string): string {
 }
 
 function readPlist(file: string): Record<string, unknown> {
-  return parsePlist(readText(file)) as Record<string, unknown>;
+  return plist.parse(readText(file)) as Record<string, unknown>;
 }
 
 function filesIn(folder: string, extension: string): string[] {

@@ -1,6 +1,10 @@
 import '@shopify/flash-list/jestSetup';
 import { keychainFake, netInfoFake } from './fakes';
 
+// Nothing plays a native animation here, so a screen that fades in would stay transparent.
+const { default: nativeAnimation } = require('react-native/src/private/animated/NativeAnimatedHelper');
+nativeAnimation.shouldUseNativeDriver = () => false;
+
 beforeEach(() => {
   keychainFake.emptyKeychain();
   netInfoFake.setConnected(true);

@@ -1,0 +1,3 @@
+export * from './fakes';
+export * from './records';
+export * from './renderApp';

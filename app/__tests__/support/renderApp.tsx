@@ -1,0 +1,56 @@
+import type { User } from '@protocol/core/records';
+import { CommonActions } from '@react-navigation/native';
+import { act, cleanup, render } from '@testing-library/react-native';
+import App from '../../src/App';
+import { navigationRef } from '../../src/navigation/navigationRef';
+import type { ScreenParams } from '../../src/navigation/params';
+import { tabs } from '../../src/navigation/routes';
+import { replica, session, type Change } from '../../src/store';
+import { NOW, patient } from './records';
+
+interface Scene {
+  /** Saved through the store, so they wait in its queue. */
+  records?: Change[];
+  user?: Partial<User>;
+}
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: Date.parse(NOW) });
+});
+
+afterEach(async () => {
+  cleanup();
+  // The store is one per file, so the next test gets it back empty.
+  await session.signOut();
+  jest.clearAllTimers();
+  jest.useRealTimers();
+});
+
+/** Lets storage reads, transitions and the sync loop's short delay finish. */
+export async function settle(milliseconds = 1000): Promise<void> {
+  await act(() => jest.advanceTimersByTimeAsync(milliseconds));
+}
+
+/** Starts the app on whatever the device holds: Sign in, unless the test has signed in before. */
+export async function launchApp(): Promise<void> {
+  render(<App />);
+  await settle();
+}
+
+/** The whole app, signed in and on Today, with no server in reach. */
+export async function renderApp({ records = [], user }: Scene = {}): Promise<void> {
+  await session.signIn({ token: 'token', refreshToken: 'refresh-token', user: { ...patient, ...user } });
+  await replica.commit(records);
+  await launchApp();
+}
+
+export async function openScreen<Name extends keyof ScreenParams>(
+  name: Name,
+  params?: ScreenParams[Name],
+): Promise<void> {
+  const action = tabs.some(({ firstPage }) => firstPage === name)
+    ? CommonActions.navigate('Tabs', { screen: `${name}Tab`, params: { screen: name, params } }, { pop: true })
+    : CommonActions.navigate(name, params);
+  await act(async () => navigationRef.dispatch(action));
+  await settle();
+}
