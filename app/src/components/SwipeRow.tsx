@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { colors, radii, space } from '../constants/theme';
 import Icon from './Icon';
-import Tappable from './Tappable';
+import Tappable, { SwipedAsideContext } from './Tappable';
 import Text from './Text';
 
 interface SwipeRowProps {
@@ -52,14 +52,12 @@ const SwipeRow = ({ onDelete, children }: SwipeRowProps): ReactElement => {
       onSwipeableOpenStartDrag={reveal}
       onSwipeableClose={() => setRevealed(false)}
     >
-      <View style={revealed && styles.inert}>{children}</View>
+      <SwipedAsideContext value={revealed}>{children}</SwipedAsideContext>
     </Swipeable>
   );
 };
 
 const styles = StyleSheet.create({
-  // A browser would otherwise end a mouse drag with a click on the row.
-  inert: { pointerEvents: 'none' },
   slot: { width: 104, paddingLeft: space.sm },
   action: {
     flex: 1,
