@@ -14,7 +14,7 @@ const partKeys = (key: string, count: number): string[] =>
 
 const splitIntoParts = (text: string): string[] => {
   const parts: string[] = [];
-  for (let start = 0; start < text.length; ) {
+  for (let start = 0; start < text.length;) {
     // Half of a surrogate pair would not survive the trip to native code.
     const end = start + LONGEST_PART - ((text.codePointAt(start + LONGEST_PART - 1) ?? 0) > 0xffff ? 1 : 0);
     parts.push(text.slice(start, end));

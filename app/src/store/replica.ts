@@ -12,8 +12,7 @@ import { pagesOfRange, pagesOfSeries, type DatedSeries, type RecordIn, type Unda
 import { readSyncState } from './syncState';
 
 export type Change =
-  | { [C in Collection]: { collection: C; save: DraftOf<C> } }[Collection]
-  | { collection: Collection; remove: string };
+  { [C in Collection]: { collection: C; save: DraftOf<C> } }[Collection] | { collection: Collection; remove: string };
 
 const toRow = (change: Change, stamp: number): Row => {
   const { collection } = change;

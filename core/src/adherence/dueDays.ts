@@ -7,7 +7,7 @@ export type DueVisitor = (task: Task, dayNumber: number, outcome: Outcome) => vo
 
 const visitVersion = (task: Task, marks: Marks, first: number, last: number, visit: DueVisitor): void => {
   const weekdays = task.repeatDays.reduce((mask, weekday) => mask | (1 << weekday), 0);
-  for (let day = first; day <= last; ) {
+  for (let day = first; day <= last;) {
     const date = new Date(day * DAY_MS);
     const [year, month] = [date.getUTCFullYear(), date.getUTCMonth()];
     const firstOfMonth = day - date.getUTCDate() + 1;

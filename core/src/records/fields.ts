@@ -11,7 +11,10 @@ const isInSupportedYears = (text: string): boolean => {
 
 export const idField = z
   .string()
-  .regex(/^[A-Za-z0-9][\w.:@+-]{0,159}$/, 'Use 1 to 160 letters, digits and . _ : @ + -, starting with a letter or digit');
+  .regex(
+    /^[A-Za-z0-9][\w.:@+-]{0,159}$/,
+    'Use 1 to 160 letters, digits and . _ : @ + -, starting with a letter or digit',
+  );
 
 export const taskIdField = z
   .string()

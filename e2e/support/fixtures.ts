@@ -1,0 +1,33 @@
+import { randomUUID } from 'node:crypto';
+import { fileURLToPath } from 'node:url';
+import { test as base, expect } from '@playwright/test';
+import { startTestServer } from '../../server/test/support/testServer';
+
+const webRoot = fileURLToPath(new URL('../../dist/web/', import.meta.url));
+
+/** Each test gets a real server of its own, serving the browser build. */
+export const test = base.extend({
+  /** Server settings, for `test.use({ environment: {...} })`. */
+  environment: [{}, { option: true }],
+  server: async ({ environment }, provide) => {
+    const server = await startTestServer({ environment, webRoot });
+    await provide(server);
+    await server.stop();
+  },
+  baseURL: ({ server }, provide) => provide(server.url),
+});
+
+/** Signs in through the screens, and returns the address. */
+export const signIn = async (page, server, email = `${randomUUID()}@example.com`) => {
+  await page.goto(server.url);
+  await page.getByRole('textbox', { name: /e-mail/i }).fill(email);
+  await page.keyboard.press('Enter');
+  const codeField = page.getByRole('textbox', { name: /code/i });
+  await codeField.waitFor();
+  await codeField.fill(server.codeFor(email));
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();
+  return email;
+};
+
+export { expect };

@@ -1,0 +1,70 @@
+import { builtinModules } from 'node:module';
+import reactNative from '@react-native/eslint-config/flat';
+import tseslint from 'typescript-eslint';
+
+const SOURCE = ['core/src/**/*.ts', 'server/src/**/*.ts', 'app/src/**/*.{ts,tsx}'];
+const TESTS = ['**/*.test.{ts,tsx}'];
+
+const NODE = {
+  group: ['node:*', ...builtinModules.map((name) => `/${name}`)],
+  message: 'Only the server may use Node.',
+};
+const APP = { group: ['@protocol/app', '**/app/src/**'], message: 'Nothing imports the app.' };
+const SERVER = { group: ['@protocol/server', '**/server/src/**'], message: 'Nothing imports the server.' };
+const REACT = { group: ['react', 'react-*', '@react-*/**', 'zustand'], message: 'Only the app may use React.' };
+const SCREENS = { group: ['**/screens/**'], message: 'Only navigation and other screens import a screen.' };
+const VIEWS = { group: ['**/components', '**/components/**', '**/hooks/**'], message: 'The store knows no views.' };
+const STORAGE = { group: ['@react-native-async-storage/*'], message: 'Only the store touches storage.' };
+
+const forbid = (files, ...patterns) => ({
+  files,
+  ignores: TESTS,
+  rules: { 'no-restricted-imports': ['error', { patterns }] },
+});
+
+export default [
+  { ignores: ['**/dist/', '**/build/', 'app/android/', 'app/ios/', 'test-results/'] },
+  // The preset reads plain JavaScript as Flow, which this project does not use.
+  ...reactNative.filter((block) => !block.plugins?.['ft-flow']),
+  {
+    rules: {
+      // `void` marks a promise that is left to run, and marks are bit sets.
+      'no-void': 'off',
+      'no-bitwise': 'off',
+    },
+  },
+  {
+    files: ['**/*.{js,mjs}'],
+    languageOptions: { globals: { Buffer: 'readonly', self: 'readonly', caches: 'readonly' } },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: SOURCE,
+    ignores: TESTS,
+    languageOptions: {
+      parser: tseslint.parser,
+      parserOptions: {
+        project: ['core/tsconfig.json', 'server/tsconfig.json', 'app/tsconfig.json', 'app/tsconfig.web.json'],
+      },
+    },
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+    },
+  },
+  // Health data must never reach a log.
+  { files: SOURCE, ignores: ['server/src/cli/**'], rules: { 'no-console': 'error' } },
+
+  forbid(['core/src/**'], APP, SERVER, NODE, REACT),
+  forbid(['server/src/**'], APP, REACT),
+  forbid(['app/src/**'], SERVER, NODE, STORAGE),
+  forbid(['app/src/{components,hooks,device}/**'], SERVER, NODE, STORAGE, SCREENS),
+  forbid(['app/src/{store,api}/**'], SERVER, NODE, SCREENS, VIEWS),
+];

@@ -1,0 +1,35 @@
+import { livedTimeField, PROFILE_ID, profileFields, userSchema } from '@protocol/core/records';
+import { z } from 'zod';
+import type { Routes } from '../http/routes';
+import { readUser } from './accounts';
+import { eraseAccount } from './eraseAccount';
+
+export const meRoutes: Routes = (api, services) => {
+  api.get('/me', { schema: { summary: 'The signed-in user', response: { 200: userSchema } } }, ({ patient }) =>
+    readUser(services, patient.id),
+  );
+
+  api.put(
+    '/me',
+    {
+      schema: {
+        summary: 'Change settings. Fields that are left out stay as they are',
+        body: z.object({ ...profileFields, updatedAt: livedTimeField }).partial(),
+        response: { 200: userSchema },
+      },
+    },
+    async ({ patient, body: { updatedAt, ...changes } }) => {
+      await patient.records.transaction(async (records) => {
+        const record = { ...(await records.profile()), ...changes };
+        const stamp = updatedAt ? Date.parse(updatedAt) : null;
+        await records.writeAll('patient', [{ collection: 'profile', id: PROFILE_ID, stamp, record }]);
+      });
+      return readUser(services, patient.id);
+    },
+  );
+
+  api.delete('/me', { schema: { summary: 'Delete the account and all its data' } }, async ({ patient }, reply) => {
+    await eraseAccount(services, patient.id);
+    return reply.code(204).send();
+  });
+};

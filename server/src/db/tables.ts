@@ -1,0 +1,37 @@
+import type { Collection, Task } from '@protocol/core/records';
+
+// Times are milliseconds since 1970. A part with tables of its own adds them to `Tables` by declaration merging.
+
+export interface RecordsTable {
+  owner: string;
+  collection: Collection;
+  id: string;
+  /** Its place in the owner's feed of changes. */
+  seq: number;
+  stamp: number;
+  /** Empty if the record belongs to no day, and null for a delete marker. */
+  day: string | null;
+  /** The packed values as JSON, or null for a delete marker. */
+  data: string | null;
+  /** The side that a task belongs to. It outlives a delete. */
+  task_source: Task['source'] | null;
+  /** JSON: the stamps, as sent, of writes that the server lowered. */
+  lowered_stamps: string | null;
+}
+
+export interface Tables {
+  users: { id: string; email: string; created_at: number };
+  deleted_accounts: { id_hash: string; deleted_at: number };
+  sessions: {
+    id: string;
+    user_id: string;
+    token_hash: string;
+    refresh_hash: string;
+    previous_refresh_hash: string | null;
+    refreshed_at: number;
+  };
+  sign_in_codes: { address_hash: string; code_hash: string; tries: number; expires_at: number };
+  rate_limits: { key: string; count: number; expires_at: number };
+  feeds: { owner: string; epoch: string; seq: number };
+  records: RecordsTable;
+}

@@ -1,0 +1,123 @@
+import { idField, type Collection, type Writer } from '@protocol/core/records';
+import { fieldOfValues, keyOfRow, type RowKey, type Values } from '@protocol/core/sync';
+import type { Db } from '../db/database';
+import { HttpError } from '../http/httpError';
+import { checkWrite, type CheckedWrite, type Write } from './checkWrite';
+import { reservePlaces } from './feeds';
+import { loadRows, saveRows, type SentRow } from './storedRows';
+import { TaskRules } from './taskRules';
+import { WorkingSet } from './workingSet';
+
+export interface WriteResult {
+  refusals: { index: number; error: HttpError }[];
+  /** The rows that stand, wherever they differ from what the writer last sent. */
+  corrections: SentRow[];
+  removed: RowKey[];
+  /** The feed's counter before and after these writes. */
+  seqBefore: number;
+  seqAfter: number;
+}
+
+interface Context {
+  db: Db;
+  owner: string;
+  writer: Writer;
+  now: number;
+  timeZone: () => Promise<string>;
+}
+
+/** A write to one of these can change its neighbours. */
+const LOADED_WHOLE: readonly Collection[] = ['tasks', 'reports'];
+
+const orRefusal = <T>(work: () => T): T | HttpError => {
+  try {
+    return work();
+  } catch (error) {
+    if (error instanceof HttpError) {
+      return error;
+    }
+    throw error;
+  }
+};
+
+const keepOneCurrentReport = (rows: WorkingSet, write: CheckedWrite, now: number): void => {
+  if (write.data !== null && fieldOfValues('reports', JSON.parse(write.data) as Values, 'isCurrent')) {
+    for (const report of rows.recordsOf('reports').filter(({ id, isCurrent }) => isCurrent && id !== write.id)) {
+      const record = { ...report, isCurrent: false };
+      rows.put(checkWrite('server', { collection: 'reports', id: report.id, stamp: null, record }, now));
+    }
+  }
+};
+
+const correctionsOf = (
+  rows: WorkingSet,
+  keys: readonly RowKey[],
+  checked: readonly (CheckedWrite | HttpError)[],
+): SentRow[] => {
+  const lastSent = new Map<string, CheckedWrite>();
+  const corrections = new Map<string, SentRow>(rows.changed);
+  for (const write of checked) {
+    if (!(write instanceof HttpError)) {
+      lastSent.set(keyOfRow(write), write);
+    }
+  }
+  for (const { collection, id } of keys) {
+    const key = keyOfRow({ collection, id });
+    const standing = rows.get({ collection, id }) ?? { collection, id, stamp: 0, data: null };
+    const sent = lastSent.get(key);
+    if (sent?.stamp === standing.stamp && sent.data === standing.data) {
+      corrections.delete(key);
+    } else {
+      corrections.set(key, standing);
+    }
+  }
+  return [...corrections.values()];
+};
+
+/** Applies writes in order, inside the caller's transaction. A refused write does not hold up the others. */
+export const applyWrites = async (context: Context, writes: readonly Write[]): Promise<WriteResult> => {
+  const { db, owner, writer, now } = context;
+  const checked = writes.map((write) => orRefusal(() => checkWrite(writer, write, now)));
+  const keys = writes.filter(
+    ({ id }, index) => !(checked[index] instanceof HttpError) || idField.safeParse(id).success,
+  );
+
+  const { seq: seqBefore } = await reservePlaces(db, owner, writes.length);
+  const rows = new WorkingSet(await loadRows(db, owner, keys, LOADED_WHOLE), now);
+  const hasTasks = keys.some(({ collection }) => collection === 'tasks');
+  const taskRules = hasTasks ? new TaskRules(rows, await context.timeZone(), now) : undefined;
+
+  const apply = (write: CheckedWrite): void => {
+    // Publishing the same thing again changes nothing, so it gives phones nothing to download.
+    const isRepeat = writer !== 'patient' && write.stamp === null && rows.get(write)?.data === write.data;
+    if (isRepeat || !rows.wins(write)) {
+      return;
+    }
+    if (write.collection === 'tasks') {
+      taskRules?.put(writer, write);
+      return;
+    }
+    rows.put(write);
+    if (write.collection === 'reports') {
+      keepOneCurrentReport(rows, write, now);
+    }
+  };
+  const refusals = checked.flatMap((write, index) => {
+    const error = write instanceof HttpError ? write : orRefusal(() => apply(write));
+    return error instanceof HttpError ? [{ index, error }] : [];
+  });
+  taskRules?.removeSuperseded();
+
+  const changed = [...rows.changed.values()];
+  if (changed.length > writes.length) {
+    await reservePlaces(db, owner, changed.length - writes.length);
+  }
+  await saveRows(db, owner, changed, seqBefore);
+  return {
+    refusals,
+    corrections: correctionsOf(rows, keys, checked),
+    removed: changed.filter(({ data }) => data === null),
+    seqBefore,
+    seqAfter: seqBefore + Math.max(writes.length, changed.length),
+  };
+};

@@ -1,0 +1,160 @@
+import type { DateRange } from '@protocol/core/calendar';
+import {
+  PROFILE_ID,
+  type Collection,
+  type DraftOf,
+  type Profile,
+  type RecordOf,
+  type Writer,
+} from '@protocol/core/records';
+import type { RowKey } from '@protocol/core/sync';
+import type { SelectQueryBuilder } from 'kysely';
+import { inTransaction, type Db } from '../db/database';
+import type { Tables } from '../db/tables';
+import { accountDeleted } from '../http/httpError';
+import type { Services } from '../services';
+import { applyWrites, type WriteResult } from './applyWrites';
+import type { Write } from './checkWrite';
+import { LIBRARY, readFeeds, reservePlaces, type Feed } from './feeds';
+import { recordOfRow, type SentRow } from './storedRows';
+
+type StoreContext = Pick<Services, 'db' | 'now' | 'removalListeners'>;
+type RowQuery = SelectQueryBuilder<Tables, 'records', Omit<SentRow, 'collection'> & { day: string | null }>;
+
+/** A place in a collection's order, which is by day and then by id. */
+export type ListPosition = [day: string, id: string];
+
+export const saving = <C extends Collection>(collection: C, record: DraftOf<C>): Write => ({
+  collection,
+  id: (record as { id: string }).id,
+  stamp: null,
+  record,
+});
+
+export const removing = (collection: Collection, id: string): Write => ({ collection, id, stamp: null, record: null });
+
+/** One owner's records, and the shared library. Nothing here can reach another patient's rows. */
+export class RecordStore {
+  constructor(
+    private readonly context: StoreContext,
+    readonly owner: string,
+  ) {}
+
+  /** The row, even if it is a delete marker. */
+  row(collection: Collection, id: string): Promise<Omit<SentRow, 'collection'> | undefined> {
+    return this.rowsOf(collection).where('id', '=', id).executeTakeFirst();
+  }
+
+  async get<C extends Collection>(collection: C, id: string): Promise<RecordOf<C> | undefined> {
+    const row = await this.row(collection, id);
+    return row?.data ? recordOfRow(collection, row) : undefined;
+  }
+
+  async profile(): Promise<Profile> {
+    const profile = await this.get('profile', PROFILE_ID);
+    if (!profile) {
+      throw accountDeleted();
+    }
+    return profile;
+  }
+
+  /** Every live record, or those whose day is in the range. In no set order. */
+  async all<C extends Collection>(collection: C, range?: DateRange): Promise<RecordOf<C>[]> {
+    return (await this.liveRows(collection, range)).map((row) => recordOfRow(collection, row));
+  }
+
+  /** As `all`, but still packed, for a caller that needs one field of many rows. */
+  liveRows(collection: Collection, range?: DateRange): Promise<Omit<SentRow, 'collection'>[]> {
+    const live = this.rowsOf(collection).where('day', '>=', range?.from ?? '');
+    return (range ? live.where('day', '<=', range.to) : live).execute();
+  }
+
+  async page<C extends Collection>(
+    collection: C,
+    [day, id]: ListPosition,
+    limit: number,
+  ): Promise<{ items: RecordOf<C>[]; next: ListPosition | null }> {
+    const rows = await this.rowsOf(collection)
+      .where('day', '>=', day)
+      .where((eb) => eb('day', '>', day).or('id', '>', id))
+      .orderBy('day')
+      .orderBy('id')
+      .limit(limit + 1)
+      .execute();
+    const last = rows.length > limit ? rows[limit - 1] : undefined;
+    return {
+      items: rows.slice(0, limit).map((row) => recordOfRow(collection, row)),
+      next: last ? [last.day ?? '', last.id] : null,
+    };
+  }
+
+  feeds(): Promise<{ own: Feed; library: Feed }> {
+    return readFeeds(this.context.db, this.owner);
+  }
+
+  /** The rows after place `after`, up to and including place `through`, in order. */
+  changes(
+    feed: 'own' | 'library',
+    after: number,
+    through: number,
+    limit: number,
+  ): Promise<(SentRow & { seq: number })[]> {
+    return this.context.db
+      .selectFrom('records')
+      .select(['collection', 'id', 'stamp', 'data', 'seq'])
+      .where('owner', '=', feed === 'own' ? this.owner : LIBRARY)
+      .where('seq', '>', after)
+      .where('seq', '<=', through)
+      .orderBy('seq')
+      .limit(limit)
+      .execute();
+  }
+
+  /** Stores the writes that pass and reports the others. */
+  async write(writer: Writer, writes: readonly Write[]): Promise<WriteResult> {
+    const { owner, context } = this;
+    const result = await inTransaction(context.db, (db) => {
+      const timeZone = async (): Promise<string> =>
+        (await new RecordStore({ ...context, db }, owner).profile()).timezone;
+      return applyWrites({ db, owner, writer, now: context.now(), timeZone }, writes);
+    });
+    await this.announce(result.removed);
+    return result;
+  }
+
+  /** Stores every write, or throws the first refusal and stores none. */
+  writeAll(writer: Writer, writes: readonly Write[]): Promise<void> {
+    return this.transaction(async (records) => {
+      const [refusal] = (await records.write(writer, writes)).refusals;
+      if (refusal) {
+        throw refusal.error;
+      }
+    });
+  }
+
+  /** Runs `work` alone among this owner's writers. Inside it, use only the store and `db` that it is given. */
+  async transaction<T>(work: (records: RecordStore, db: Db) => Promise<T>): Promise<T> {
+    const removed: RowKey[][] = [];
+    const removalListeners = [async (_owner: string, keys: RowKey[]): Promise<void> => void removed.push(keys)];
+    const result = await inTransaction(this.context.db, async (db) => {
+      await reservePlaces(db, this.owner, 0);
+      return work(new RecordStore({ db, now: this.context.now, removalListeners }, this.owner), db);
+    });
+    await this.announce(removed.flat());
+    return result;
+  }
+
+  private async announce(removed: RowKey[]): Promise<void> {
+    for (const listener of removed.length > 0 ? this.context.removalListeners : []) {
+      await listener(this.owner, removed);
+    }
+  }
+
+  private rowsOf(collection: Collection): RowQuery {
+    return this.context.db
+      .selectFrom('records')
+      .select(['id', 'stamp', 'data', 'day'])
+      .where('owner', '=', collection === 'content' ? LIBRARY : this.owner)
+      .where('collection', '=', collection);
+  }
+}

@@ -1,0 +1,99 @@
+import { COLLECTIONS, idField, livedTimeField, type Collection, type Writer } from '@protocol/core/records';
+import { z } from 'zod';
+import { HttpError, notFound, parseOrRefuse } from '../http/httpError';
+import { TASK_SOURCES, type Write } from './checkWrite';
+import { presentRecords } from './presentRecords';
+import { removing, type ListPosition, type RecordStore } from './recordStore';
+import { recordOfRow } from './storedRows';
+
+// What the REST routes do with a record, for the patient and for the clinic alike.
+
+const ITEMS_PER_PAGE = 1000;
+
+export const listQuerySchema = z.object({
+  cursor: z
+    .string()
+    .regex(/^[\d-]{0,10}~[\w-]{1,220}$/, 'Send back the "next" of the last reply')
+    .optional(),
+});
+
+export const recordParamsSchema = z.object({ id: idField });
+
+const envelopeSchema = z.looseObject({ id: z.string().optional(), updatedAt: livedTimeField.optional() });
+
+/** Describes a PUT's body but lets it through: the record is checked once the path has supplied its id. */
+export const putBodySchema = (collection: Collection): z.ZodType => {
+  const { schema, fieldsOfId } = COLLECTIONS[collection];
+  const optional = [
+    'id',
+    'updatedAt',
+    ...Object.keys(fieldsOfId?.('') ?? {}),
+    ...(collection === 'tasks' ? ['source'] : []),
+  ];
+  const described = z.toJSONSchema(schema, { io: 'input' });
+  const required = described.required?.filter((name) => !optional.includes(name));
+  return z.unknown().meta({ type: 'object', properties: described.properties, required });
+};
+
+export const listRecords = async (
+  records: RecordStore,
+  collection: Collection,
+  cursor = '~',
+): Promise<{ items: object[]; next: string | null }> => {
+  const [day = '', encodedId = ''] = cursor.split('~');
+  const id = Buffer.from(encodedId, 'base64url').toString();
+  const after: ListPosition = [day, id && parseOrRefuse(z.object({ cursor: idField }), { cursor: id }).cursor];
+  const { items, next } = await records.page(collection, after, ITEMS_PER_PAGE);
+  return {
+    items: await presentRecords(records, collection, items),
+    next: next && `${next[0]}~${Buffer.from(next[1]).toString('base64url')}`,
+  };
+};
+
+/** The record, or its marker if a delete stands. */
+const standingRecord = async (
+  records: RecordStore,
+  collection: Collection,
+  id: string,
+): Promise<object | undefined> => {
+  const row = await records.row(collection, id);
+  if (!row?.data) {
+    return row && { id, updatedAt: new Date(row.stamp).toISOString(), deleted: true };
+  }
+  return (await presentRecords(records, collection, [recordOfRow(collection, row)]))[0];
+};
+
+export const getRecord = async (records: RecordStore, collection: Collection, id: string): Promise<object> => {
+  const record = await records.get(collection, id);
+  const [presented] = await presentRecords(records, collection, record ? [record] : []);
+  if (!presented) {
+    throw notFound();
+  }
+  return presented;
+};
+
+/** The write that a PUT's body stands for. What the id spells out, and a task's source, may be left out. */
+export const writeOfBody = (writer: Writer, collection: Collection, id: string, body: unknown): Write => {
+  const sent = parseOrRefuse(envelopeSchema, body);
+  if (sent.id !== undefined && sent.id !== id) {
+    throw new HttpError(400, 'id: Must be the id in the path');
+  }
+  const implied = {
+    ...COLLECTIONS[collection].fieldsOfId?.(id),
+    ...(collection === 'tasks' && { source: TASK_SOURCES[writer] }),
+  };
+  return { collection, id, stamp: sent.updatedAt ? Date.parse(sent.updatedAt) : null, record: { ...implied, ...sent } };
+};
+
+export const putRecord = async (records: RecordStore, writer: Writer, write: Write): Promise<object | undefined> => {
+  await records.writeAll(writer, [write]);
+  return standingRecord(records, write.collection, write.id);
+};
+
+export const deleteRecord = (store: RecordStore, writer: Writer, collection: Collection, id: string): Promise<void> =>
+  store.transaction(async (records) => {
+    if (COLLECTIONS[collection].writers.includes(writer) && !(await records.row(collection, id))) {
+      throw notFound();
+    }
+    await records.writeAll(writer, [removing(collection, id)]);
+  });

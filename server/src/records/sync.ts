@@ -1,0 +1,95 @@
+import { isCollection } from '@protocol/core/records';
+import { toColumns, unpackRecord, type SyncReply, type SyncRequest, type WireWrite } from '@protocol/core/sync';
+import { HttpError } from '../http/httpError';
+import type { Write } from './checkWrite';
+import type { Feed } from './feeds';
+import type { RecordStore } from './recordStore';
+import type { SentRow } from './storedRows';
+
+interface Pull {
+  rows: SentRow[];
+  seq: number;
+  more: boolean;
+}
+
+// A page of long journal entries or articles must arrive as quickly as a page of ticks.
+const CHARACTERS_PER_ROW = 200;
+const LIBRARY_ROW_WEIGHT = 20;
+
+const CURSOR_SHAPE = /^([\w-]+)\.(\d{1,15})\.([\w-]+)\.(\d{1,15})$/;
+
+/** A place means nothing in another epoch, nor past the feed's end, where a restore by hand would leave it. */
+const placeIn = (feed: Feed, epoch: string | undefined, seq: string | undefined): number | undefined =>
+  epoch === feed.epoch && Number(seq) <= feed.seq ? Number(seq) : undefined;
+
+const pull = async (
+  records: RecordStore,
+  feed: 'own' | 'library',
+  after: number,
+  through: number,
+  limit: number,
+): Promise<Pull> => {
+  const most = feed === 'own' ? limit : Math.ceil(limit / LIBRARY_ROW_WEIGHT);
+  const found = after < through ? await records.changes(feed, after, through, most) : [];
+  let room = limit * CHARACTERS_PER_ROW;
+  const overflow = found.findIndex(({ data }) => (room -= data?.length ?? 0) < 0);
+  const rows = overflow === -1 ? found : found.slice(0, overflow + 1);
+  const last = rows.at(-1);
+  const more = last !== undefined && last.seq < through && (rows.length === most || rows.length < found.length);
+  return { rows, seq: more ? last.seq : through, more };
+};
+
+const sortWrites = (sent: WireWrite[]): { writes: Write[]; indexes: number[]; refused: SyncReply['refused'] } => {
+  const sorted: ReturnType<typeof sortWrites> = { writes: [], indexes: [], refused: [] };
+  sent.forEach(([collection, id, stamp, values], index) => {
+    if (isCollection(collection)) {
+      sorted.writes.push({ collection, id, stamp, record: values && unpackRecord(collection, id, stamp, values) });
+      sorted.indexes.push(index);
+    } else {
+      sorted.refused.push({ index, message: 'collection: There is no such collection' });
+    }
+  });
+  return sorted;
+};
+
+/** Stored values are already JSON, so they go into the reply without being parsed. */
+const replyText = (head: Omit<SyncReply, 'changes'>, rows: SentRow[]): string => {
+  const changes = toColumns(rows.map((row) => ({ ...row, values: row.data ?? 'null' }))).map(
+    ({ values, ...columns }) => `${JSON.stringify(columns).slice(0, -1)},"values":[${values.join(',')}]}`,
+  );
+  return `${JSON.stringify(head).slice(0, -1)},"changes":[${changes.join(',')}]}`;
+};
+
+/** Applies a device's writes, and returns the JSON text of a `SyncReply`. */
+export const sync = async (records: RecordStore, request: SyncRequest, now: () => number): Promise<string> => {
+  const cursor = request.cursor ? CURSOR_SHAPE.exec(request.cursor) : [];
+  if (!cursor) {
+    throw new HttpError(400, 'cursor: Send back the cursor of the last reply, or null');
+  }
+  const feeds = await records.feeds();
+  const ownPlace = placeIn(feeds.own, cursor[1], cursor[2]);
+  const { writes, indexes, refused } = sortWrites(request.writes);
+  const written = writes.length > 0 ? await records.write('patient', writes) : undefined;
+  written?.refusals.forEach(({ index, error }) =>
+    refused.push({ index: indexes[index] ?? index, message: error.message }),
+  );
+
+  // The places that these writes took are passed over: the device has those rows, or gets them as corrections.
+  const own = await pull(records, 'own', ownPlace ?? 0, written?.seqBefore ?? feeds.own.seq, request.limit);
+  const ownSeq = own.more ? own.seq : (written?.seqAfter ?? own.seq);
+  const libraryPlace = placeIn(feeds.library, cursor[3], cursor[4]) ?? 0;
+  const library = own.more
+    ? { rows: [], seq: libraryPlace, more: true }
+    : await pull(records, 'library', libraryPlace, feeds.library.seq, request.limit);
+
+  return replyText(
+    {
+      now: now(),
+      cursor: `${feeds.own.epoch}.${ownSeq}.${feeds.library.epoch}.${library.seq}`,
+      more: library.more,
+      restarted: Boolean(request.cursor) && ownPlace === undefined,
+      refused,
+    },
+    [...own.rows, ...(written?.corrections ?? []), ...library.rows],
+  );
+};

@@ -1,0 +1,80 @@
+import { buildPlan, countActiveTasks, supersededVersions } from '@protocol/core/adherence';
+import { dateAt, type LocalDate } from '@protocol/core/calendar';
+import { LIMITS, splitDatedId, type Task, type Writer } from '@protocol/core/records';
+import { HttpError } from '../http/httpError';
+import { TASK_SOURCES, type CheckedWrite } from './checkWrite';
+import { recordOfRow } from './storedRows';
+import type { WorkingSet } from './workingSet';
+
+/** The rules that hold between a patient's task versions. It needs all of them in the working set. */
+export class TaskRules {
+  private readonly today: LocalDate;
+  private readonly sources = new Map<string, Task['source']>();
+  private readonly versions = new Map<string, Map<string, Task>>();
+  private readonly active = new Set<string>();
+  private readonly touched = new Set<string>();
+
+  constructor(
+    private readonly rows: WorkingSet,
+    private readonly zone: string,
+    now: number,
+  ) {
+    this.today = dateAt(now, zone);
+    for (const { id, task_source } of rows.rowsOf('tasks')) {
+      if (task_source) {
+        this.sources.set(splitDatedId(id).taskId, task_source);
+      }
+    }
+    for (const [taskId, versions] of buildPlan(rows.recordsOf('tasks'))) {
+      this.setVersions(taskId, new Map(versions.map((version) => [version.id, version])));
+    }
+  }
+
+  /** Throws the refusal, or stores the write. */
+  put(writer: Writer, write: CheckedWrite): void {
+    const { taskId, date } = splitDatedId(write.id);
+    const side = TASK_SOURCES[writer];
+    if (side && [this.sources.get(taskId), write.task_source].some((source) => source && source !== side)) {
+      throw new HttpError(403, `source: The ${writer} can write only ${side} tasks`);
+    }
+    if (writer === 'clinic' && date < this.today) {
+      throw new HttpError(400, `from: The clinic's changes start today (${this.today}) or later`);
+    }
+    const versions = new Map(this.versions.get(taskId));
+    versions.delete(write.id);
+    if (write.data !== null) {
+      versions.set(write.id, recordOfRow('tasks', { ...write, stamp: 0 }));
+    }
+    if (!this.active.has(taskId) && this.active.size >= LIMITS.activeTasks && this.isActive(versions)) {
+      throw new HttpError(400, `active: A patient has at most ${LIMITS.activeTasks} active tasks`);
+    }
+
+    const row = this.rows.put(write);
+    if (row.data !== null && row.task_source) {
+      versions.set(row.id, recordOfRow('tasks', row));
+      this.sources.set(taskId, row.task_source);
+    }
+    this.setVersions(taskId, versions);
+    this.touched.add(taskId);
+  }
+
+  removeSuperseded(): void {
+    for (const taskId of this.touched) {
+      for (const { id } of supersededVersions([...(this.versions.get(taskId)?.values() ?? [])], this.zone)) {
+        this.rows.put({ collection: 'tasks', id, stamp: null, day: null, data: null, task_source: null });
+      }
+    }
+  }
+
+  private isActive(versions: ReadonlyMap<string, Task>): boolean {
+    return countActiveTasks(buildPlan([...versions.values()]), this.today) > 0;
+  }
+
+  private setVersions(taskId: string, versions: Map<string, Task>): void {
+    this.versions.set(taskId, versions);
+    this.active.delete(taskId);
+    if (this.isActive(versions)) {
+      this.active.add(taskId);
+    }
+  }
+}

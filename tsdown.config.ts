@@ -1,0 +1,11 @@
+import { defineConfig } from 'tsdown';
+
+export default defineConfig({
+  entry: { 'patient-protocol': 'server/src/cli/main.ts' },
+  platform: 'node',
+  target: 'node20',
+  tsconfig: 'server/tsconfig.json',
+  // The browser build shares this folder.
+  clean: ['dist/*.mjs'],
+  dts: false,
+});
