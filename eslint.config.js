@@ -49,7 +49,7 @@ export default [
     languageOptions: {
       parser: tseslint.parser,
       parserOptions: {
-        project: ['core/tsconfig.json', 'server/tsconfig.json', 'app/tsconfig.json', 'app/tsconfig.web.json'],
+        project: ['core/tsconfig.json', 'server/tsconfig.json', 'app/tsconfig.json'],
       },
     },
     rules: {
@@ -59,6 +59,8 @@ export default [
       '@typescript-eslint/no-floating-promises': 'error',
     },
   },
+  // Jest fakes React Native's own modules, and runs compiled code to see what a build setting became.
+  { files: ['app/__tests__/**'], rules: { '@react-native/no-deep-imports': 'off', 'no-new-func': 'off' } },
   // Health data must never reach a log.
   { files: SOURCE, ignores: ['server/src/cli/**'], rules: { 'no-console': 'error' } },
 

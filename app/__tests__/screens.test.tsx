@@ -2,7 +2,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { getGenericPassword } from 'react-native-keychain';
-import { DATABASE_NAME } from '../src/constants/storageKeys';
+import { DATABASE_NAME } from '../src/constants/pageKeys';
 import { replica } from '../src/store';
 import { TODAY, openScreen, reading, renderApp, launchApp, settle, task, tick } from './support';
 

@@ -1,7 +1,7 @@
 import type { Marks, YearMarks } from '@protocol/core/adherence';
 import { yearOf, yearsIn, type DateRange } from '@protocol/core/calendar';
 import { useMemo } from 'react';
-import { PAGE_KEYS } from '../constants/storageKeys';
+import { PAGE_KEYS } from '../constants/pageKeys';
 import type { Page } from '../store/pageFiles';
 import { usePages } from './usePages';
 

@@ -1,7 +1,7 @@
 import type { DateRange } from '@protocol/core/calendar';
 import type { Collection, RecordOf } from '@protocol/core/records';
 import { useMemo } from 'react';
-import { PAGE_KEYS } from '../constants/storageKeys';
+import { PAGE_KEYS } from '../constants/pageKeys';
 import { dayCountsIn, type CountedSeries, type DayCounts } from '../store/digests';
 import { firstPageOf, pageFromIndex } from '../store/locations';
 import { recordInPage, recordsInPages } from '../store/pageRecords';

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import { PAGE_KEYS } from '../constants/storageKeys';
+import { PAGE_KEYS } from '../constants/pageKeys';
 import { syncLoop, type Refusal } from '../store';
 import { queueLength, type QueueEnds } from '../store/queue';
 import type { SyncState } from '../store/syncState';

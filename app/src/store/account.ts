@@ -1,6 +1,6 @@
 import { PROFILE_ID, type User } from '@protocol/core/records';
 import { packRecord } from '@protocol/core/sync';
-import { PAGE_KEYS, STORE_FORMAT } from '../constants/storageKeys';
+import { PAGE_KEYS, STORE_FORMAT } from '../constants/pageKeys';
 import { placeRows } from './placeRows';
 import type { Transaction } from './transaction';
 

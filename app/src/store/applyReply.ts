@@ -1,5 +1,5 @@
 import { fromColumns, keyOfRow, type SyncReply } from '@protocol/core/sync';
-import { PAGE_KEYS } from '../constants/storageKeys';
+import { PAGE_KEYS } from '../constants/pageKeys';
 import { heldRows } from './heldRows';
 import { placeRows } from './placeRows';
 import { dequeue, enqueue, queuedKeys, type QueuedWrite } from './queue';

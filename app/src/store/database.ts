@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { RECORDS_PREFIX } from '../constants/storageKeys';
+import { RECORDS_PREFIX } from '../constants/pageKeys';
 import { PageFiles, type KeyValueStorage, type Page } from './pageFiles';
 import { Transaction } from './transaction';
 

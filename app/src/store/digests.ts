@@ -2,7 +2,7 @@ import { withOutcome, type Outcome, type YearMarks } from '@protocol/core/adhere
 import { dayOfMonth, monthOf, yearOf, type LocalDate } from '@protocol/core/calendar';
 import { splitDatedId } from '@protocol/core/records';
 import { dayOfRow, fieldOfValues, type Row, type Values } from '@protocol/core/sync';
-import { PAGE_KEYS } from '../constants/storageKeys';
+import { PAGE_KEYS } from '../constants/pageKeys';
 import type { Page } from './pageFiles';
 import { isDated, seriesOf, type DatedSeries } from './series';
 import type { Transaction } from './transaction';

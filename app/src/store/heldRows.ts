@@ -1,6 +1,6 @@
 import { COLLECTIONS, isCollection } from '@protocol/core/records';
 import { fieldOfValues, type Row } from '@protocol/core/sync';
-import { LOCATIONS_PREFIX, RECORDS_PREFIX } from '../constants/storageKeys';
+import { LOCATIONS_PREFIX, RECORDS_PREFIX } from '../constants/pageKeys';
 import type { Entry, Location } from './locations';
 import type { Transaction } from './transaction';
 

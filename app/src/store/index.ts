@@ -1,5 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { DATABASE_NAME } from '../constants/storageKeys';
+import { DATABASE_NAME } from '../constants/pageKeys';
 import { serverUrl } from '../device/buildSettings';
 import { claimStorage } from '../device/storageClaim';
 import { clearSecret, readSecret, writeSecret } from '../device/secureStore';

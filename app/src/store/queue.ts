@@ -1,6 +1,6 @@
 import type { Collection } from '@protocol/core/records';
 import { keyOfRow, type Row, type Values } from '@protocol/core/sync';
-import { PAGE_KEYS } from '../constants/storageKeys';
+import { PAGE_KEYS } from '../constants/pageKeys';
 import type { Transaction } from './transaction';
 
 export type QueuedWrite = [collection: Collection, id: string, stamp: number, values: Values | null];

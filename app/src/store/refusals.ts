@@ -1,5 +1,5 @@
 import { keyOfRow, type RowKey } from '@protocol/core/sync';
-import { PAGE_KEYS } from '../constants/storageKeys';
+import { PAGE_KEYS } from '../constants/pageKeys';
 import type { QueuedWrite } from './queue';
 import type { Transaction } from './transaction';
 

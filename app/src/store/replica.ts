@@ -1,7 +1,7 @@
 import type { DateRange } from '@protocol/core/calendar';
 import { COLLECTIONS, type Collection, type DraftOf, type RecordOf } from '@protocol/core/records';
 import { packRecord, type Row, type RowKey } from '@protocol/core/sync';
-import { PAGE_KEYS } from '../constants/storageKeys';
+import { PAGE_KEYS } from '../constants/pageKeys';
 import type { Database } from './database';
 import { firstPageOf, pageFromIndex } from './locations';
 import { recordInPage, recordsInPages } from './pageRecords';

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { ApiError } from '../api/apiError';
 import type { TokenPair } from '../api/client';
 import type { Transport } from '../api/transport';
-import { PAGE_KEYS, STORE_FORMAT } from '../constants/storageKeys';
+import { PAGE_KEYS, STORE_FORMAT } from '../constants/pageKeys';
 import { readAccount, writeAccount, type Account } from './account';
 import type { Database } from './database';
 import { pagesOfSeries } from './series';
