@@ -1,13 +1,33 @@
 import { meRoutes } from './auth/meRoutes';
 import { signInRoutes } from './auth/signInRoutes';
+import { clinicRoutes } from './clinic';
+import { configRoutes } from './http/configRoutes';
 import type { Routes } from './http/routes';
 import { statusRoutes } from './http/statusRoutes';
+import { mediaRoutes, openMediaRoutes } from './media';
 import { adherenceRoutes } from './records/adherenceRoutes';
 import { collectionRoutes } from './records/collectionRoutes';
 import { syncRoutes } from './records/syncRoutes';
+import { summaryRoutes } from './summary';
+import { openWearableRoutes, wearableRoutes } from './wearables';
 
 /** Open to anyone, or guarded in a way of their own. */
-export const OPEN_ROUTES: Routes[] = [statusRoutes, signInRoutes];
+export const OPEN_ROUTES: Routes[] = [
+  statusRoutes,
+  configRoutes,
+  signInRoutes,
+  openMediaRoutes,
+  clinicRoutes,
+  openWearableRoutes,
+];
 
 /** These need a patient's token, and get `request.patient`. */
-export const PATIENT_ROUTES: Routes[] = [meRoutes, collectionRoutes, syncRoutes, adherenceRoutes];
+export const PATIENT_ROUTES: Routes[] = [
+  meRoutes,
+  collectionRoutes,
+  syncRoutes,
+  adherenceRoutes,
+  summaryRoutes,
+  mediaRoutes,
+  wearableRoutes,
+];

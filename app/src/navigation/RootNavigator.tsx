@@ -4,6 +4,7 @@ import { colors } from '../constants/theme';
 import { useSession } from '../hooks/useSession';
 import SignIn from '../screens/SignIn';
 import StartUp from '../screens/StartUp';
+import BackgroundWork from './BackgroundWork';
 import { navigationRef } from './navigationRef';
 import { forms, pages } from './routes';
 import { guardedScreen, Stack, stackScreens, useStackOptions } from './stack';
@@ -32,6 +33,7 @@ const RootNavigator = (): ReactElement => {
         )}
       </Stack.Navigator>
       {account && <SyncBadge />}
+      {account && <BackgroundWork />}
     </NavigationContainer>
   );
 };

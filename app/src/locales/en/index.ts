@@ -1,7 +1,17 @@
+import { clinic } from './clinic';
 import { common } from './common';
+import { devices } from './devices';
+import { history } from './history';
+import { journal } from './journal';
+import { learn } from './learn';
+import { meals } from './meals';
+import { media } from './media';
 import { more } from './more';
+import { passkeys } from './passkeys';
 import { progress } from './progress';
+import { readingFiles } from './readingFiles';
 import { readings } from './readings';
+import { reminders } from './reminders';
 import { settings } from './settings';
 import { signIn } from './signIn';
 import { startUp } from './startUp';
@@ -11,10 +21,20 @@ import { today } from './today';
 
 // One file per feature. A key is its path here, such as 'common.save'.
 export const en = {
+  clinic,
   common,
+  devices,
+  history,
+  journal,
+  learn,
+  meals,
+  media,
   more,
+  passkeys,
   progress,
+  readingFiles,
   readings,
+  reminders,
   settings,
   signIn,
   startUp,

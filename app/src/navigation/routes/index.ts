@@ -1,7 +1,14 @@
 import type { FeatureRoutes, ScreenTable, TabDefinition } from '../types';
 import { account } from './account';
+import { clinic } from './clinic';
+import { devices } from './devices';
+import { history } from './history';
+import { journal } from './journal';
+import { learn } from './learn';
+import { meals } from './meals';
 import { more } from './more';
 import { progress } from './progress';
+import { readingFiles } from './readingFiles';
 import { readings } from './readings';
 import { settings } from './settings';
 import { tasks } from './tasks';
@@ -11,9 +18,16 @@ const features: FeatureRoutes[] = [
   // Tabs appear in this order.
   today,
   progress,
+  journal,
+  learn,
   more,
   // Features without a tab.
   account,
+  clinic,
+  devices,
+  history,
+  meals,
+  readingFiles,
   readings,
   settings,
   tasks,

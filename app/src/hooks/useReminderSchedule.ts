@@ -1,0 +1,1 @@
+export const useReminderSchedule = (): void => undefined;

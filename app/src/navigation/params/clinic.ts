@@ -1,0 +1,6 @@
+export type ClinicParams = {
+  Reports: undefined;
+  Assessments: undefined;
+  CareTeam: undefined;
+  Forums: undefined;
+};

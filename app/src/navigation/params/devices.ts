@@ -1,0 +1,3 @@
+export type DevicesParams = {
+  Devices: undefined;
+};

@@ -1,0 +1,6 @@
+import type { LocalDate } from '@protocol/core/calendar';
+
+export type HistoryParams = {
+  History: undefined;
+  Day: { date: LocalDate };
+};

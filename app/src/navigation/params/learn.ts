@@ -1,0 +1,3 @@
+export type LearnParams = {
+  Learn: undefined;
+};

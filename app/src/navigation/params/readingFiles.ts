@@ -1,0 +1,5 @@
+export type ReadingFilesParams = {
+  ImportReadings: undefined;
+  ExportReadings: undefined;
+  VisitSummary: undefined;
+};

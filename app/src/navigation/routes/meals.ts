@@ -1,0 +1,3 @@
+import type { FeatureRoutes } from '../types';
+
+export const meals: FeatureRoutes = {};

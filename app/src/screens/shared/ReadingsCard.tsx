@@ -1,0 +1,3 @@
+const ReadingsCard = (): null => null;
+
+export default ReadingsCard;

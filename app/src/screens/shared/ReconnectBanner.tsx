@@ -1,0 +1,3 @@
+const ReconnectBanner = (): null => null;
+
+export default ReconnectBanner;

@@ -1,0 +1,3 @@
+const ReminderNotice = (): null => null;
+
+export default ReminderNotice;

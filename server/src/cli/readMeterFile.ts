@@ -1,0 +1,3 @@
+import { Command } from 'commander';
+
+export const readMeterFileCommand = (): Command => new Command('read-meter-file');

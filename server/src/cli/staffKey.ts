@@ -1,0 +1,3 @@
+import { Command } from 'commander';
+
+export const staffKeyCommand = (): Command => new Command('staff-key');
