@@ -1,0 +1,5 @@
+export * from './planChanges';
+export * from './slips';
+export * from './streaks';
+export * from './taskHistory';
+export * from './weeks';
