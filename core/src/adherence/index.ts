@@ -1,4 +1,5 @@
 export * from './adherence';
+export * from './dayTasks';
 export * from './dueDays';
 export * from './marks';
 export * from './percent';

@@ -11,4 +11,5 @@ export const today = {
   doneAt: 'Done at {{time}}',
   editTask: 'Edit {{title}}',
   viewTask: 'About {{title}}',
+  grades: { good: 'Good', fair: 'Fair', low: 'Low' },
 } as const;

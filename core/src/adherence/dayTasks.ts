@@ -1,0 +1,55 @@
+import { dateOf, minutesOfDay, clockTimeOf, shiftDate, type LivedTime, type LocalDate } from '../calendar';
+import { SLOTS, type Completion, type Task } from '../records';
+import type { Outcome } from './marks';
+import { tasksDueOn, versionOn, type Plan } from './plan';
+
+/** `notScheduled` is a tick for a task that was not due. It is shown, and counts nowhere. */
+export type DayTaskStatus = Outcome | 'notScheduled';
+
+export interface DayTask {
+  /** The version in force on the day, so it has the title and dose of that time. */
+  task: Task;
+  status: DayTaskStatus;
+  /** The tick or the skip. Absent while the task is open. */
+  completion?: Completion;
+  isEnteredLater: boolean;
+}
+
+const NIGHT_ENDS = minutesOfDay('04:00');
+
+/** The day whose evening is still going on: yesterday until 04:00, and none after that. */
+export const lastNightAt = (lived: LivedTime): LocalDate | undefined =>
+  minutesOfDay(clockTimeOf(lived)) < NIGHT_ENDS ? shiftDate(dateOf(lived), -1) : undefined;
+
+const isEnteredLater = ({ slot }: Task, { date, completedAt }: Completion): boolean =>
+  dateOf(completedAt) > date && !(slot === 'evening' && lastNightAt(completedAt) === date);
+
+/** By routine, then by title. Never by status, so that no row moves when it is ticked. */
+export const compareTasks = (a: Task, b: Task): number =>
+  SLOTS.indexOf(a.slot) - SLOTS.indexOf(b.slot) || a.title.localeCompare(b.title) || a.taskId.localeCompare(b.taskId);
+
+/** What happened to each task on a date. Completions of other dates are ignored. */
+export const dayTasksOn = (plan: Plan, completions: readonly Completion[], date: LocalDate): DayTask[] => {
+  const unmatched = new Map(completions.filter((each) => each.date === date).map((each) => [each.taskId, each]));
+  const items = tasksDueOn(plan, date).map((task): DayTask => {
+    const completion = unmatched.get(task.taskId);
+    unmatched.delete(task.taskId);
+    return completion
+      ? { task, status: completion.status, completion, isEnteredLater: isEnteredLater(task, completion) }
+      : { task, status: 'open', isEnteredLater: false };
+  });
+  for (const completion of unmatched.values()) {
+    const versions = plan.get(completion.taskId) ?? [];
+    const task = versionOn(versions, date) ?? versions[0];
+    if (task && completion.status === 'done') {
+      items.push({ task, status: 'notScheduled', completion, isEnteredLater: isEnteredLater(task, completion) });
+    }
+  }
+  return items.sort((a, b) => compareTasks(a.task, b.task));
+};
+
+export const countDayTasks = (items: readonly DayTask[]): Record<Outcome | 'due', number> => {
+  const count = (wanted: Outcome): number => items.filter(({ status }) => status === wanted).length;
+  const [done, skipped, open] = [count('done'), count('skipped'), count('open')];
+  return { due: done + skipped + open, done, skipped, open };
+};
