@@ -1,0 +1,4 @@
+export * from './dateSpellings';
+export * from './table';
+export * from './timeSpellings';
+export * from './toCsv';

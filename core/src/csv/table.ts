@@ -1,0 +1,121 @@
+import { splitRows, type SplitRow } from './lines';
+import { unescapeFormula } from './toCsv';
+
+/**
+ * For each column, the names that it goes by, written as `plainName` gives them. A string must match the whole name.
+ * The first column that matches a heading takes it.
+ */
+export type ColumnNames<Column extends string> = Record<Column, readonly (string | RegExp)[]>;
+
+export interface Heading<Column extends string> {
+  /** As the file spells it. */
+  title: string;
+  /** Undefined for a heading that is not in the table of names. */
+  column: Column | undefined;
+}
+
+export interface TableRow<Column extends string> {
+  /** Where the row starts in the file, counting from 1. */
+  line: number;
+  /** Trimmed, in the order of the headings. */
+  cells: string[];
+  /** The cell under the column's first heading, or '' if there is none. */
+  get: (column: Column) => string;
+  /** There is text beyond the last heading, so the cells may have slipped, as after an unquoted comma. */
+  hasExtraCells: boolean;
+  /** How much of the file has been read, from 0 to 1. */
+  progress: number;
+}
+
+export interface Table<Column extends string> {
+  /** If no name is known, those of the row that looks most like a header, to show in a message. */
+  headings: Heading<Column>[];
+  has: (column: Column) => boolean;
+  /** Read as they are asked for. Empty rows, `#` comments and repeats of the header are left out. */
+  rows: () => Generator<TableRow<Column>>;
+}
+
+const SEPARATORS = [',', ';', '\t', '|'];
+const ROWS_SEARCHED_FOR_HEADER = 50;
+const LONGEST_HEADING = 200;
+
+/** Lower case, with no accents, and single spaces for punctuation: `Glycémie_(mg/dL)` gives `glycemie mg dl`. */
+export const plainName = (text: string): string =>
+  text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f\u200b]/g, '')
+    .toLowerCase()
+    .replace(/[\s_\-–./()[\]:,*?"']+/g, ' ')
+    .trim();
+
+const columnOf = <Column extends string>(title: string, names: ColumnNames<Column>): Column | undefined => {
+  const name = plainName(title.slice(0, LONGEST_HEADING));
+  return (Object.keys(names) as Column[]).find((column) =>
+    names[column].some((known) => (typeof known === 'string' ? known === name : known.test(name))),
+  );
+};
+
+interface Header<Column extends string> {
+  separator: string;
+  row: SplitRow;
+  headings: Heading<Column>[];
+  known: number;
+  filled: number;
+}
+
+/** The row and separator that give the most known columns. Papa's own guess is misled by title rows and decimal commas. */
+const findHeader = <Column extends string>(text: string, names: ColumnNames<Column>): Header<Column> | undefined => {
+  const declared = /^"?sep=([^\n"])/i.exec(text)?.[1];
+  let best: Header<Column> | undefined;
+  for (const separator of new Set(declared ? [declared, ...SEPARATORS] : SEPARATORS)) {
+    let searched = 0;
+    for (const row of splitRows(text, separator)) {
+      const headings = row.cells.map((cell) => ({ title: cell.trim(), column: columnOf(cell, names) }));
+      const known = new Set(headings.flatMap(({ column }) => column ?? [])).size;
+      const filled = headings.filter(({ title }) => title).length;
+      if (!best || known > best.known || (known === 0 && best.known === 0 && filled > best.filled)) {
+        best = { separator, row, headings, known, filled };
+      }
+      if (++searched === ROWS_SEARCHED_FOR_HEADER) {
+        break;
+      }
+    }
+  }
+  return best;
+};
+
+/** Reads a table as people and spreadsheets save one: any separator or line end, with title rows above the header. */
+export const readTable = <Column extends string>(fileText: string, names: ColumnNames<Column>): Table<Column> => {
+  const text = fileText.replace(/\uFEFF/g, '').replace(/\r+\n?/g, '\n');
+  const header = findHeader(text, names);
+  const headings = header?.headings ?? [];
+  const places = new Map(headings.map(({ column }, place) => [column, place] as const).reverse());
+
+  const isData = (cells: string[]): boolean => {
+    const isAlone = cells.every((cell, place) => place === 0 || cell === '');
+    const isComment = cells[0]?.startsWith('#') && (isAlone || cells.length < headings.length);
+    const isHeader = headings.every(({ title }, place) => title === cells[place]);
+    return !(isAlone && !cells[0]) && !isComment && !isHeader;
+  };
+
+  function* rows(): Generator<TableRow<Column>> {
+    if (!header) {
+      return;
+    }
+    const firstLine = text.slice(0, header.row.end).split('\n').length;
+    for (const row of splitRows(text, header.separator, header.row.end, firstLine)) {
+      const cells = row.cells.map((cell) => unescapeFormula(cell.trim()));
+      if (isData(cells)) {
+        yield {
+          line: row.line,
+          cells,
+          get: (column) => cells[places.get(column) ?? -1] ?? '',
+          hasExtraCells: cells.some((cell, place) => place >= headings.length && cell !== ''),
+          progress: Math.min(1, row.end / text.length),
+        };
+      }
+    }
+  }
+
+  return { headings, has: (column) => places.has(column), rows };
+};
