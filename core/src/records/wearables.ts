@@ -26,5 +26,29 @@ export const deviceSchema = z.object({
   lastSyncAt: livedTimeField.nullable().default(null),
 });
 
+/** The reply of `GET /config`. */
+export const clinicConfigSchema = z.object({ forumUrl: z.string().nullable(), wearables: z.array(z.enum(PROVIDERS)) });
+
+/** The reply of `POST /devices/sync`. A `running` sync goes on after the reply; ask again to learn how it ended. */
+export const deviceSyncSchema = z.object({
+  state: z.enum(['done', 'running', 'throttled']),
+  nextSyncAt: livedTimeField.nullable(),
+  devices: z.array(
+    deviceSchema.extend({
+      /** Why the last run failed, when reconnecting would not help. */
+      problem: z.enum(['unavailable', 'setup', 'membership']).nullable(),
+    }),
+  ),
+});
+
+/** Where the system browser hands a consent back to the phone app. */
+export const APP_RETURN_URL = 'patientprotocol://devices';
+
+/** Where a consent window hands it back to the browser build. */
+export const CONSENT_CHANNEL = 'device-consent';
+
 export type WearableDay = z.output<typeof wearableDaySchema>;
 export type Device = z.output<typeof deviceSchema>;
+export type ClinicConfig = z.output<typeof clinicConfigSchema>;
+export type DeviceSync = z.output<typeof deviceSyncSchema>;
+export type DeviceProblem = NonNullable<DeviceSync['devices'][number]['problem']>;
