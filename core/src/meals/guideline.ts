@@ -5,7 +5,7 @@ export const FAST_HOURS = 12;
 export const HOURS_BEFORE_BED = 3;
 
 const NIGHT_ENDS = '04:00';
-const MINUTES_A_DAY = 24 * 60;
+export const MINUTES_A_DAY = 24 * 60;
 
 export const GUIDELINE_REASONS = {
   fast: 'Fast under 12 h',
@@ -30,7 +30,7 @@ const isNearBedtime = ({ eatenAt, bedtime }: Meal): boolean => {
 const isAtNight = (meal: Meal): boolean => clockTimeOf(meal.eatenAt) < NIGHT_ENDS;
 
 /** The day's first meal ends the fast. So does the first after a midnight snack, which would otherwise excuse it. */
-const endsFast = (meal: Meal, previous: Meal): boolean => {
+export const endsFast = (meal: Meal, previous: Meal): boolean => {
   const [date, previousDate] = [dateOf(meal.eatenAt), dateOf(previous.eatenAt)];
   return date === previousDate ? isAtNight(previous) && !isAtNight(meal) : previousDate === shiftDate(date, -1);
 };

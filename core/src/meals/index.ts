@@ -1,1 +1,3 @@
+export * from './fastingWindow';
 export * from './guideline';
+export * from './mealTime';

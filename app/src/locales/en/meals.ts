@@ -1,1 +1,36 @@
-export const meals = {} as const;
+import { GUIDELINE_REASONS } from '@protocol/core/meals';
+
+export const meals = {
+  title: 'Meals',
+  newTitle: 'Log a meal',
+  editTitle: 'Edit meal',
+  gone: 'This meal no longer exists.',
+  type: 'Meal type',
+  types: { breakfast: 'Breakfast', lunch: 'Lunch', dinner: 'Dinner', snack: 'Snack' },
+  description: 'Description',
+  descriptionHint: 'What did you eat? For example: eggs and avocado',
+  date: 'Date',
+  time: 'Time',
+  inFuture: 'That time has not come yet. Choose an earlier one.',
+  tags: 'Tags',
+  tagNames: { 'keto-friendly': 'Keto-friendly', sugar: 'Contains sugar', grains: 'Grains', processed: 'Processed' },
+  check: 'Guideline check, as last saved',
+  ok: 'Within the guideline',
+  warnings: GUIDELINE_REASONS,
+  saved: '{{type}} saved. {{result}}.',
+  delete: 'Delete meal',
+  deleteTitle: 'Delete this meal?',
+  deleteMessage: '“{{description}}” will be removed from your history.',
+  fast: {
+    title: 'Fasting window',
+    duration: '{{hours}} h {{minutes}} min',
+    sinceLastMeal: '{{duration}} since your last meal',
+    reachedAt: 'You reached 12 h at {{time}}.',
+    reachesAt: 'You reach 12 h at {{time}}.',
+    reachesTomorrowAt: 'If you eat nothing more, you reach 12 h tomorrow at {{time}}.',
+    overnight: 'Overnight fast: {{duration}}',
+    unknown: 'The overnight fast is unknown: no meal was logged the day before.',
+    noMeals: 'No meals were logged on this day.',
+    stopEating: 'Finish eating by {{time}}, 3 h before bed.',
+  },
+} as const;

@@ -1,3 +1,6 @@
+import MealLog from '../../screens/MealLog';
 import type { FeatureRoutes } from '../types';
 
-export const meals: FeatureRoutes = {};
+export const meals: FeatureRoutes = {
+  forms: { MealLog },
+};

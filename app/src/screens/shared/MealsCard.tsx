@@ -1,5 +1,30 @@
-import type { LocalDate } from '@protocol/core/calendar';
+import { dateOf, type LocalDate } from '@protocol/core/calendar';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Section, SwipeRow } from '../../components';
+import { useMealsUpTo } from '../../hooks/useMeals';
+import { useToday } from '../../hooks/useToday';
+import { confirmMealDeletion } from './confirmMealDeletion';
+import FastingCard from './FastingCard';
+import MealRow from './MealRow';
 
-const MealsCard = (_props: { date: LocalDate }): null => null;
+/** A day's fasting window and meals. A day that is still to come has neither. */
+const MealsCard = ({ date }: { date: LocalDate }): ReactElement | null => {
+  const { t } = useTranslation();
+  const today = useToday();
+  const meals = useMealsUpTo(date);
+  const ofDay = meals?.filter(({ eatenAt }) => dateOf(eatenAt) === date) ?? [];
+  if (!meals || (date > today && ofDay.length === 0)) return null;
+  return (
+    <Section title={t('meals.title')} icon="silverware-fork-knife">
+      <FastingCard date={date} meals={meals} />
+      {ofDay.map((meal) => (
+        <SwipeRow key={meal.id} onDelete={() => confirmMealDeletion(meal)}>
+          <MealRow meal={meal} />
+        </SwipeRow>
+      ))}
+    </Section>
+  );
+};
 
 export default MealsCard;

@@ -1,0 +1,65 @@
+import { dateAt, dateOf, MINUTE_MS, type LocalDate } from '@protocol/core/calendar';
+import { overnightFastMinutes, runningFast, stopEatingTime, type RunningFast } from '@protocol/core/meals';
+import type { Meal } from '@protocol/core/records';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card, Icon, Text } from '../../components';
+import { colors, space } from '../../constants/theme';
+import { useFromClock } from '../../hooks/useToday';
+import { useUser } from '../../hooks/useUser';
+import { formatLivedTime, formatTime } from '../../locales/format';
+
+interface FastingCardProps {
+  date: LocalDate;
+  /** Of that day and the day before, in time order. */
+  meals: readonly Meal[];
+}
+
+const FastingCard = ({ date, meals }: FastingCardProps): ReactElement => {
+  const { t } = useTranslation();
+  const { timezone, bedtime } = useUser();
+  const minute = useFromClock((now) => now);
+  const isToday = date === dateAt(minute, timezone);
+  // Counted to the end of this minute, so that a meal with seconds in its time is never "still to come".
+  const running = isToday ? runningFast(meals, minute + MINUTE_MS - 1, timezone) : undefined;
+  const overnight = overnightFastMinutes(meals, date);
+  const isUnknown = overnight === undefined && !meals.some(({ eatenAt }) => dateOf(eatenAt) < date);
+
+  const duration = (minutes: number): string =>
+    t('meals.fast.duration', { hours: Math.floor(minutes / 60), minutes: minutes % 60 });
+  const goal = ({ isComplete, completeAt }: RunningFast): string => {
+    const ahead = dateOf(completeAt) > date ? 'reachesTomorrowAt' : 'reachesAt';
+    return t(`meals.fast.${isComplete ? 'reachedAt' : ahead}`, { time: formatLivedTime(completeAt) });
+  };
+  const details = [
+    running && goal(running),
+    isToday && t('meals.fast.stopEating', { time: formatTime(stopEatingTime(bedtime)) }),
+    overnight !== undefined && t('meals.fast.overnight', { duration: duration(overnight) }),
+    isUnknown && t('meals.fast.unknown'),
+    !isToday && !isUnknown && overnight === undefined && t('meals.fast.noMeals'),
+  ].filter((line) => typeof line === 'string');
+
+  return (
+    <Card aria-label={t('meals.fast.title')} tone={running?.isComplete ? 'good' : undefined} style={styles.card}>
+      <Icon name="timer-sand" size={26} color={running?.isComplete ? colors.good : colors.mint} />
+      <View style={styles.words}>
+        <Text variant={running ? 'label' : 'strong'} color={running ? 'secondary' : 'text'}>
+          {t('meals.fast.title')}
+        </Text>
+        {running && (
+          <Text variant="strong">{t('meals.fast.sinceLastMeal', { duration: duration(running.minutes) })}</Text>
+        )}
+        {details.map((line) => (
+          <Text key={line} variant="detail" color="secondary">
+            {line}
+          </Text>
+        ))}
+      </View>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({ card: { flexDirection: 'row' }, words: { flex: 1, gap: space.xs } });
+
+export default FastingCard;
