@@ -24,3 +24,17 @@ export const shownValue = (reading: Pick<Reading, 'type' | 'value' | 'unit'>, gl
   const unit = shownUnit(reading.type, glucoseUnit);
   return reading.value === null ? null : roundIn(convertGlucose(reading.value, reading.unit, unit), unit);
 };
+
+export type Measurement = Pick<Reading, 'type' | 'value' | 'unit' | 'qualifier'>;
+
+/** Unrounded. A meter's HI is Infinity and its LO is -Infinity, so that both compare and sort as the extremes. */
+export const levelIn = ({ type, value, unit, qualifier }: Measurement, glucoseUnit: Unit): number => {
+  if (value === null) {
+    return qualifier === 'low' ? -Infinity : Infinity;
+  }
+  return convertGlucose(value, unit, shownUnit(type, glucoseUnit));
+};
+
+/** What targets and advice compare: glucose in whole mg/dL, so that no unit changes a flag, and ketones as entered. */
+export const classedLevel = (reading: Measurement): number =>
+  reading.type === 'glucose' ? Math.round(levelIn(reading, 'mg/dL')) : levelIn(reading, 'mmol/L');
