@@ -1,3 +1,4 @@
+export * from './historyDays';
 export * from './planChanges';
 export * from './slips';
 export * from './streaks';

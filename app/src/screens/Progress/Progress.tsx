@@ -1,35 +1,54 @@
-import { percentOf } from '@protocol/core/adherence';
-import type { ReactElement } from 'react';
+import { daysBetween, mondayOf } from '@protocol/core/calendar';
+import { weeksEndingAt } from '@protocol/core/progress';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Loading, Screen } from '../../components';
-import { useAdherenceIn } from '../../hooks/useAdherenceIn';
+import { EmptyState, Loading, Screen } from '../../components';
+import { useShownAdherence, useShownPlan } from '../../hooks/useProgress';
+import { useHasDownloaded, useIsOffline } from '../../hooks/useSyncStatus';
 import { useToday } from '../../hooks/useToday';
-import { formatPercent } from '../../locales/format';
-import AdherenceCard from './AdherenceCard';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import AdherenceCard from '../shared/progress/AdherenceCard';
+import WeekCard from '../shared/progress/WeekCard';
+import Details from './Details';
 
 const Progress = (): ReactElement => {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const today = useToday();
-  const adherence = useAdherenceIn({ from: today, to: today });
-  const [day, week] = [adherence?.days[0], adherence?.weeks[0]];
-  const fullWeek =
-    week && week.fullWeekDue > week.due
-      ? t('progress.fullWeek', {
-          percent: formatPercent(percentOf(week.done, week.fullWeekDue)),
-          done: week.done,
-          due: week.fullWeekDue,
-        })
-      : undefined;
+  const hasPlan = useShownPlan().size > 0;
+  const [hasDownloaded, isOffline] = [useHasDownloaded(), useIsOffline()];
+  const adherence = useShownAdherence(weeksEndingAt(today, 2));
+  const [lastWeek, week] = adherence?.weeks ?? [];
+  const days = adherence?.days.slice(7);
+  const day = days?.[daysBetween(mondayOf(today), today)];
+  // The glance is painted before anything that reads the whole history begins.
+  const showsDetails = useDeferredValue(!!adherence, false);
+
+  const renderGlance = (): ReactElement => {
+    if (!day || !week || !days || (!hasPlan && !hasDownloaded && !isOffline)) return <Loading />;
+    if (!hasPlan) {
+      const action = { label: t('tasks.add'), onPress: () => navigation.navigate('TaskEditor') };
+      return (
+        <EmptyState
+          icon="chart-box-outline"
+          message={t('progress.empty')}
+          hint={t('progress.emptyHint')}
+          action={action}
+        />
+      );
+    }
+    return (
+      <>
+        <AdherenceCard prominent title={t('progress.today')} share={day} />
+        <WeekCard title={t('progress.weekSoFar')} week={week} lastWeek={lastWeek} days={days} today={today} />
+      </>
+    );
+  };
+
   return (
     <Screen title={t('progress.title')}>
-      {day && week ? (
-        <>
-          <AdherenceCard title={t('progress.today')} tally={day} />
-          <AdherenceCard title={t('progress.weekSoFar')} tally={week} footnote={fullWeek} />
-        </>
-      ) : (
-        <Loading />
-      )}
+      {renderGlance()}
+      {showsDetails && <Details hasPlan={hasPlan} />}
     </Screen>
   );
 };

@@ -1,0 +1,29 @@
+import type { LocalDate } from '@protocol/core/calendar';
+import { daysWithRecords, daysWithTicks, everyDayIn, firstDayOf } from '@protocol/core/progress';
+import { useMemo } from 'react';
+import { LOG_KINDS, useLogCounts, type LogCounts } from './useLogCounts';
+import { useFigure, useShownPlan } from './useProgress';
+import { useDayCounts } from './useRecords';
+import { useToday } from './useToday';
+
+export const HISTORY_FILTERS = ['all', 'tasks', ...LOG_KINDS] as const;
+export type HistoryFilter = (typeof HISTORY_FILTERS)[number];
+
+interface HistoryDays {
+  /** Day numbers, newest first. Undefined while they are being read. */
+  days?: number[];
+  firstDay: LocalDate;
+  logs?: LogCounts;
+}
+
+export const useHistoryDays = (filter: HistoryFilter, until: LocalDate): HistoryDays => {
+  const logs = useLogCounts();
+  const wearables = useDayCounts('wearable-days');
+  const firstDay = firstDayOf(useShownPlan(), logs && wearables ? [...Object.values(logs), wearables] : [], useToday());
+  const ticked = useFigure({ from: filter === 'tasks' ? firstDay : until, to: until }, daysWithTicks);
+  const logged = useMemo(() => {
+    if (!logs || filter === 'tasks') return undefined;
+    return filter === 'all' ? everyDayIn({ from: firstDay, to: until }) : daysWithRecords(logs[filter], until);
+  }, [logs, filter, firstDay, until]);
+  return { days: filter === 'tasks' ? ticked : logged, firstDay, logs };
+};

@@ -1,0 +1,66 @@
+import { dateOf, instantOf, type LocalDate } from '@protocol/core/calendar';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Loading, MenuRow, Section, Text } from '../../components';
+import { useMealsUpTo } from '../../hooks/useMeals';
+import { useRecordsBetween } from '../../hooks/useRecords';
+import MealRow from '../shared/MealRow';
+import ReadingRow from '../shared/ReadingRow';
+import WearableTiles from '../shared/WearableTiles';
+
+const DayLogs = ({ date }: { date: LocalDate }): ReactElement => {
+  const { t } = useTranslation();
+  const range = { from: date, to: date };
+  const meals = useMealsUpTo(date)?.filter(({ eatenAt }) => dateOf(eatenAt) === date);
+  const readings = useRecordsBetween('readings', range);
+  const entries = useRecordsBetween('journal-entries', range);
+  const wearables = useRecordsBetween('wearable-days', range);
+  const sensorCount = useRecordsBetween('sensor-readings', range)?.length;
+  if (!meals || !readings || !entries || !wearables) return <Loading />;
+  return (
+    <>
+      {meals.length > 0 && (
+        <Section title={t('history.filters.meals')}>
+          {meals.map((meal) => (
+            <MealRow key={meal.id} meal={meal} />
+          ))}
+        </Section>
+      )}
+      {readings.length > 0 && (
+        <Section title={t('history.filters.readings')}>
+          {[...readings]
+            .sort((a, b) => instantOf(a.measuredAt) - instantOf(b.measuredAt))
+            .map((reading) => (
+              <ReadingRow key={reading.id} reading={reading} timeOnly />
+            ))}
+        </Section>
+      )}
+      {entries.length > 0 && (
+        <Section title={t('history.filters.journal')}>
+          {[...entries]
+            .sort((a, b) => instantOf(a.createdAt) - instantOf(b.createdAt))
+            .map((entry) => (
+              <MenuRow
+                key={entry.id}
+                label={entry.title || t('history.filters.journal')}
+                detail={entry.body ?? undefined}
+              />
+            ))}
+        </Section>
+      )}
+      {(wearables.length > 0 || !!sensorCount) && (
+        <Section title={t('history.day.wearables')}>
+          {wearables.map((day) => (
+            <Card key={day.id}>
+              <Text variant="strong">{t(`devices.name.${day.provider}`)}</Text>
+              <WearableTiles day={day} />
+            </Card>
+          ))}
+          {!!sensorCount && <MenuRow icon="water" label={t('history.day.sensorValues', { count: sensorCount })} />}
+        </Section>
+      )}
+    </>
+  );
+};
+
+export default DayLogs;
