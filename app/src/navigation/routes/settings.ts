@@ -1,6 +1,8 @@
 import Settings from '../../screens/Settings';
+import TimeZone from '../../screens/Settings/TimeZone';
 import type { FeatureRoutes } from '../types';
 
 export const settings: FeatureRoutes = {
   pages: { Settings },
+  forms: { TimeZone },
 };

@@ -1,10 +1,15 @@
 import { UNITS } from '@protocol/core/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Screen, Section, SingleChoice, Text, trySaving } from '../../components';
+import { Card, MenuRow, Screen, Section, SingleChoice, SwitchRow, Text, TimeField, trySaving } from '../../components';
+import { setRemindersOn, useRemindersOn } from '../../hooks/useReminderStatus';
 import { useSession } from '../../hooks/useSession';
 import { changeUser, useUser } from '../../hooks/useUser';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import ReminderNotice from '../shared/ReminderNotice';
+import DeleteAccountButton from './DeleteAccountButton';
 import SignOutButton from './SignOutButton';
+import { cityOf } from './zoneNames';
 
 const UNIT_OPTIONS = UNITS.map((unit) => ({ value: unit, label: unit }));
 
@@ -12,6 +17,8 @@ const Settings = (): ReactElement => {
   const { t } = useTranslation();
   const { account } = useSession();
   const user = useUser();
+  const navigation = useAppNavigation();
+  const remindersOn = useRemindersOn();
   return (
     <Screen title={t('settings.title')}>
       <Card>
@@ -23,10 +30,33 @@ const Settings = (): ReactElement => {
           onChange={(glucoseUnit) => trySaving(() => changeUser({ glucoseUnit }))}
         />
       </Card>
+      <Card>
+        <TimeField
+          label={t('settings.bedtime')}
+          hint={t('settings.bedtimeHint')}
+          value={user.bedtime}
+          onChange={(bedtime) => trySaving(() => changeUser({ bedtime }))}
+        />
+      </Card>
+      <MenuRow
+        icon="earth"
+        label={t('settings.zone.title')}
+        detail={cityOf(user.timezone)}
+        onPress={() => navigation.navigate('TimeZone')}
+      />
+      <SwitchRow
+        label={t('settings.reminders')}
+        detail={t('settings.remindersHint')}
+        value={remindersOn ?? true}
+        disabled={remindersOn === undefined}
+        onChange={(isOn) => trySaving(() => setRemindersOn(isOn))}
+      />
+      <ReminderNotice />
       <Section title={t('settings.account')}>
         <Card>
           <Text color="secondary">{t('settings.signedInAs', { email: account?.email ?? '' })}</Text>
           <SignOutButton />
+          <DeleteAccountButton />
         </Card>
       </Section>
     </Screen>
