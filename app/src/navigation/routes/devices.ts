@@ -1,3 +1,6 @@
+import Devices from '../../screens/Devices';
 import type { FeatureRoutes } from '../types';
 
-export const devices: FeatureRoutes = {};
+export const devices: FeatureRoutes = {
+  pages: { Devices },
+};

@@ -14,6 +14,12 @@ const More = (): ReactElement => {
       <SyncNotices />
       <View style={styles.menu}>
         <MenuRow
+          icon="watch"
+          label={t('devices.title')}
+          detail={t('devices.menuDetail')}
+          onPress={() => navigation.navigate('Devices')}
+        />
+        <MenuRow
           icon="cog-outline"
           label={t('settings.title')}
           detail={t('more.settingsDetail')}

@@ -1,0 +1,50 @@
+import { PROVIDERS } from '@protocol/core/records';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Loading, Notice, Screen, Text } from '../../components';
+import { useClinicConfig } from '../../hooks/useClinicConfig';
+import { useDeviceActions } from '../../hooks/useDeviceActions';
+import { useAllRecords } from '../../hooks/useRecords';
+import { useDeviceSync } from '../../hooks/useWearableSync';
+import ReconnectBanner from '../shared/ReconnectBanner';
+import DeviceCard from './DeviceCard';
+
+const Devices = (): ReactElement => {
+  const { t } = useTranslation();
+  const config = useClinicConfig();
+  const devices = useAllRecords('devices');
+  const isRunning = useDeviceSync((sync) => sync.isRunning);
+  const { outcome, sync } = useDeviceActions();
+
+  if (!devices || config === undefined) {
+    return (
+      <Screen title={t('devices.title')}>
+        <Loading />
+      </Screen>
+    );
+  }
+  const hasLink = devices.some(({ status }) => status !== 'disconnected');
+  return (
+    <Screen title={t('devices.title')}>
+      <ReconnectBanner />
+      {hasLink ? (
+        <Button icon="sync" label={t('devices.syncNow')} busy={isRunning} onPress={sync} />
+      ) : (
+        <Text color="secondary">{t('devices.intro')}</Text>
+      )}
+      {isRunning && <Notice icon="sync" message={t('devices.syncing')} />}
+      {hasLink && !isRunning && outcome && <Notice {...outcome} />}
+      {PROVIDERS.map((provider) => (
+        <DeviceCard
+          key={provider}
+          provider={provider}
+          device={devices.find(({ id }) => id === provider)}
+          // With no copy of the clinic's offer, Connect itself says what is wrong.
+          isOffered={config?.wearables.includes(provider) ?? true}
+        />
+      ))}
+    </Screen>
+  );
+};
+
+export default Devices;
