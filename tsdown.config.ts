@@ -8,4 +8,6 @@ export default defineConfig({
   // The browser build shares this folder.
   clean: ['dist/*.mjs'],
   dts: false,
+  // The visit summary is set in the app's typeface.
+  copy: [{ from: 'app/assets/fonts', to: 'dist' }],
 });
