@@ -1,5 +1,5 @@
 import { button, expectAccessible, field, offlineBadge, openSettings, openTab } from './steps/controls';
-import { addGlucose, addTask, enterGlucose, expectListedReading, task, tick } from './steps/day';
+import { addGlucose, addTask, editTask, enterGlucose, expectListedReading, task, tick } from './steps/day';
 import { expect, signIn, test } from './support/fixtures';
 
 test('check 1: a new account sees the empty message and Add task', async ({ page, server }) => {
@@ -128,7 +128,7 @@ test('a supplement keeps its dose, routine and reminder, and can be deleted', as
   await button(page, 'Save').click();
   await expect(page.getByRole('group', { name: 'Evening' })).toContainText('2000 IU');
 
-  await button(page, 'Edit Vitamin D3').click();
+  await editTask(page, 'Vitamin D3');
   await expect(page.getByLabel('Reminder 1', { exact: true })).toHaveValue('20:15');
   await button(page, 'Delete task').click();
   await button(page.getByRole('dialog'), 'Delete').click();

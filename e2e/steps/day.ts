@@ -17,6 +17,24 @@ export const tick = async (page, title) => {
   await expect(task(page, title)).toBeChecked();
 };
 
+export const editTask = async (page, title) => {
+  await button(page, `Options for ${title}`).click();
+  await button(page, 'Edit task').click();
+};
+
+export const skip = async (page, title, reason = '') => {
+  await button(page, `Options for ${title}`).click();
+  await field(page, 'Reason').fill(reason);
+  await button(page, 'Skip this time').click();
+  await expect(task(page, title)).toContainText('Skipped');
+};
+
+export const goToDate = async (page, date) => {
+  await button(page, 'Go to a date').click();
+  await page.getByLabel('Date', { exact: true }).fill(date);
+  await button(page, 'Show this day').click();
+};
+
 export const enterGlucose = async (page, value) => {
   await button(page, 'Glucose').click();
   await field(page, 'Value').fill(value);

@@ -1,49 +1,41 @@
-import { tasksDueOn } from '@protocol/core/adherence';
+import { dayTasksOn, type DayTask } from '@protocol/core/adherence';
 import { livedTimeAt, type LocalDate } from '@protocol/core/calendar';
-import { datedId, SLOTS, type Completion, type Slot, type Task } from '@protocol/core/records';
+import { datedId, type Completion, type Task } from '@protocol/core/records';
 import { useMemo } from 'react';
-import { replica } from '../store';
+import { replica, type Change } from '../store';
 import { usePlan } from './usePlan';
 import { useRecordsBetween } from './useRecords';
 import { useUser } from './useUser';
 
-export interface DayTask {
-  task: Task;
-  /** Present when the task is done. */
-  tick?: Completion;
-}
-
-interface DayTasks {
-  /** The routines that have something due. Undefined while the day is being read. */
-  routines?: { slot: Slot; items: DayTask[] }[];
-  toggle: (item: DayTask) => Promise<void>;
-}
-
-export const useDayTasks = (date: LocalDate): DayTasks => {
+/** What happened to each task on the date. Undefined while the day is being read. */
+export const useDayTasks = (date: LocalDate): DayTask[] | undefined => {
   const plan = usePlan();
-  const { timezone } = useUser();
   const completions = useRecordsBetween('completions', { from: date, to: date });
+  return useMemo(() => completions && dayTasksOn(plan, completions, date), [plan, completions, date]);
+};
 
-  const routines = useMemo(() => {
-    if (!completions) return undefined;
-    const ticks = new Map(completions.filter(({ status }) => status === 'done').map((tick) => [tick.taskId, tick]));
-    const items = tasksDueOn(plan, date)
-      .sort((a, b) => a.title.localeCompare(b.title))
-      .map((task) => ({ task, tick: ticks.get(task.taskId) }));
-    return SLOTS.map((slot) => ({ slot, items: items.filter(({ task }) => task.slot === slot) })).filter(
-      (routine) => routine.items.length > 0,
-    );
-  }, [plan, date, completions]);
+export interface DayChanges {
+  tick: (tasks: readonly Task[]) => Promise<void>;
+  skip: (task: Task, reason: Completion['reason']) => Promise<void>;
+  reopen: (tasks: readonly Task[]) => Promise<void>;
+  /** Puts back a tick with its first time. */
+  restore: (completion: Completion) => Promise<void>;
+}
 
-  const toggle = ({ task: { taskId }, tick }: DayTask): Promise<void> =>
-    tick
-      ? replica.remove('completions', tick.id)
-      : replica.save('completions', {
-          id: datedId(taskId, date),
-          taskId,
-          date,
-          completedAt: livedTimeAt(Date.now(), timezone),
-        });
-
-  return { routines, toggle };
+/** The same object for as long as the date stays, so a tick does not redraw the other rows. */
+export const useDayChanges = (date: LocalDate): DayChanges => {
+  const { timezone } = useUser();
+  return useMemo(() => {
+    const recording = ({ taskId }: Task, outcome: Pick<Completion, 'status' | 'reason'>): Change => ({
+      collection: 'completions',
+      save: { id: datedId(taskId, date), taskId, date, completedAt: livedTimeAt(Date.now(), timezone), ...outcome },
+    });
+    return {
+      tick: (tasks) => replica.commit(tasks.map((task) => recording(task, { status: 'done' }))),
+      skip: (task, reason) => replica.commit([recording(task, { status: 'skipped', reason: reason || undefined })]),
+      reopen: (tasks) =>
+        replica.commit(tasks.map(({ taskId }) => ({ collection: 'completions', remove: datedId(taskId, date) }))),
+      restore: (completion) => replica.save('completions', completion),
+    };
+  }, [date, timezone]);
 };

@@ -1,9 +1,18 @@
-import { countActiveTasks, createTask, editTask, setTaskState, type Revision } from '@protocol/core/adherence';
+import {
+  changesDose,
+  countActiveTasks,
+  createTask,
+  editTask,
+  setTaskState,
+  versionOn,
+  type Revision,
+} from '@protocol/core/adherence';
 import type { LocalDate } from '@protocol/core/calendar';
 import { datedId, LIMITS, type Task, type TaskDetails } from '@protocol/core/records';
 import { newId } from '../device/ids';
 import { replica, type Change } from '../store';
 import { usePlan } from './usePlan';
+import { useRecord } from './useRecords';
 import { useToday } from './useToday';
 
 const commitRevision = ({ save, remove }: Revision): Promise<void> =>
@@ -17,9 +26,12 @@ interface TaskEditing {
   task?: Task;
   /** The day on which the task starts, for as long as that can still be chosen. */
   openFirstDay?: LocalDate;
+  /** True when no further task can be added or resumed. */
   isAtLimit: boolean;
+  /** Whether saving this dose would leave today's as it was taken, and start tomorrow. */
+  startsTomorrow: (dosing: Pick<TaskDetails, 'kind' | 'dose'>) => boolean;
   save: (details: TaskDetails, firstDay: LocalDate) => Promise<void>;
-  remove: () => Promise<void>;
+  setState: (state: Parameters<typeof setTaskState>[1]) => Promise<void>;
 }
 
 export const useTaskEditing = (taskId: string | undefined): TaskEditing => {
@@ -27,6 +39,8 @@ export const useTaskEditing = (taskId: string | undefined): TaskEditing => {
   const today = useToday();
   const versions = (taskId ? plan.get(taskId) : undefined) ?? [];
   const [first] = versions;
+  const current = versionOn(versions, today);
+  const isTicked = useRecord('completions', first && datedId(first.taskId, today))?.status === 'done';
 
   const save = async (details: TaskDetails, firstDay: LocalDate): Promise<void> => {
     if (!first) return commitRevision(createTask(newId(), details, firstDay));
@@ -37,8 +51,9 @@ export const useTaskEditing = (taskId: string | undefined): TaskEditing => {
   return {
     task: versions.at(-1),
     openFirstDay: !first ? today : first.from > today ? first.from : undefined,
-    isAtLimit: !first && countActiveTasks(plan, today) >= LIMITS.activeTasks,
+    isAtLimit: countActiveTasks(plan, today) >= LIMITS.activeTasks,
     save,
-    remove: () => commitRevision(setTaskState(versions, 'deleted', today)),
+    startsTomorrow: (dosing) => isTicked && !!current && changesDose(current, dosing),
+    setState: (state) => commitRevision(setTaskState(versions, state, today)),
   };
 };

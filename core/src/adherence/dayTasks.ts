@@ -53,3 +53,12 @@ export const countDayTasks = (items: readonly DayTask[]): Record<Outcome | 'due'
   const [done, skipped, open] = [count('done'), count('skipped'), count('open')];
   return { due: done + skipped + open, done, skipped, open };
 };
+
+/** The evening tasks that were still open at midnight. One ticked since then stays listed, so that no row moves. */
+export const leftFromEvening = (items: readonly DayTask[]): DayTask[] =>
+  items.filter(
+    ({ task, status, completion }) =>
+      task.slot === 'evening' &&
+      status !== 'notScheduled' &&
+      (!completion || dateOf(completion.completedAt) > completion.date),
+  );

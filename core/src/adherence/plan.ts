@@ -29,8 +29,27 @@ export const tasksDueOn = (plan: Plan, date: LocalDate): Task[] => {
 export const firstPlannedDate = (plan: Plan): LocalDate | undefined =>
   [...plan.values()].flatMap((versions) => versions[0]?.from ?? []).sort()[0];
 
+export interface TaskStanding {
+  /** The version in force, or the one that the task will start with. */
+  task: Task;
+  standing: 'active' | 'upcoming' | 'paused';
+}
+
+/** Every task that is not deleted, whether or not it is due today. */
+export const standingsOn = (plan: Plan, today: LocalDate): TaskStanding[] =>
+  [...plan.values()].flatMap((versions): TaskStanding[] => {
+    const current = versionOn(versions, today);
+    if (current?.active) {
+      return [{ task: current, standing: 'active' }];
+    }
+    const next = versions.find(({ from, active }) => from > today && active);
+    if (next) {
+      return [{ task: next, standing: 'upcoming' }];
+    }
+    const latest = versions.at(-1);
+    return latest && !latest.deleted ? [{ task: latest, standing: 'paused' }] : [];
+  });
+
 /** Tasks that are active today or will be. */
 export const countActiveTasks = (plan: Plan, today: LocalDate): number =>
-  [...plan.values()].filter(
-    (versions) => versionOn(versions, today)?.active || versions.some(({ from, active }) => from > today && active),
-  ).length;
+  standingsOn(plan, today).filter(({ standing }) => standing !== 'paused').length;

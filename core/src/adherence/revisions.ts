@@ -12,6 +12,12 @@ export interface Revision {
 
 type TaskState = Pick<Task, 'active' | 'deleted'>;
 
+type Dosing = Pick<TaskDetails, 'kind' | 'dose'>;
+
+const doseOf = ({ kind, dose }: Dosing): string | undefined => (kind === 'supplement' && dose?.trim()) || undefined;
+
+export const changesDose = (before: Dosing, after: Dosing): boolean => doseOf(before) !== doseOf(after);
+
 const customVersion = (taskId: string, from: LocalDate, details: TaskDetails, state: TaskState): TaskVersion => ({
   id: datedId(taskId, from),
   taskId,
@@ -22,7 +28,7 @@ const customVersion = (taskId: string, from: LocalDate, details: TaskDetails, st
   slot: details.slot,
   repeatDays: [...new Set(details.repeatDays)].sort(),
   reminderTimes: [...new Set(details.reminderTimes)].sort(),
-  dose: (details.kind === 'supplement' && details.dose) || undefined,
+  dose: doseOf(details),
   active: state.active,
   deleted: state.deleted,
 });
@@ -59,7 +65,7 @@ export const editTask = (versions: readonly Task[], details: TaskDetails, option
   const current = versionOn(versions, today);
   const from = current ? today : laterDate(today, firstDay ?? first.from);
   const edited = customVersion(first.taskId, from, details, current ?? latest);
-  if (!current || !isDoneToday || (current.dose ?? undefined) === edited.dose) {
+  if (!current || !isDoneToday || !changesDose(current, details)) {
     return replacingFrom(versions, today, [edited]);
   }
   return replacingFrom(versions, today, [

@@ -1,4 +1,5 @@
 export type TasksParams = {
+  TaskList: undefined;
   /** Without an id it adds a task. */
   TaskEditor: { taskId: string } | undefined;
 };

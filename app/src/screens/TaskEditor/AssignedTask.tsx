@@ -1,23 +1,20 @@
 import { versionOn } from '@protocol/core/adherence';
-import { EVERY_DAY, type Task } from '@protocol/core/records';
+import { type Task } from '@protocol/core/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Notice, Screen, Text } from '../../components';
 import { useToday } from '../../hooks/useToday';
-import { formatTime, formatWeekdayNumber } from '../../locales/format';
+import { formatTime } from '../../locales/format';
+import { describeRepeat } from '../shared/describeRepeat';
 
 const AssignedTask = ({ versions, first }: { versions: readonly Task[]; first: Task }): ReactElement => {
   const { t } = useTranslation();
   const { title, dose, slot, repeatDays, reminderTimes } = versionOn(versions, useToday()) ?? first;
-  const isDaily = repeatDays.length === EVERY_DAY.length;
   const facts = [
     [t('tasks.dose'), dose],
     [t('tasks.slot'), t(`tasks.slots.${slot}`)],
-    [
-      t('tasks.repeat'),
-      isDaily ? t('tasks.repeats.daily') : repeatDays.map((day) => formatWeekdayNumber(day)).join(', '),
-    ],
+    [t('tasks.repeat'), describeRepeat(repeatDays)],
     [t('tasks.reminders'), reminderTimes.map(formatTime).join(', ')],
   ].filter(([, value]) => value);
   return (

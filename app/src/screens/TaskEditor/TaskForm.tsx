@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { weekdayOf } from '@protocol/core/calendar';
 import { dateField, EVERY_DAY, LIMITS, SLOTS, TASK_KINDS, taskDetailsFields } from '@protocol/core/records';
 import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import {
@@ -11,6 +12,7 @@ import {
   FormTextField,
   Notice,
   Screen,
+  showBanner,
   SingleChoice,
   trySaving,
   useLeaveGuard,
@@ -18,6 +20,7 @@ import {
 import { SLOT_ICONS, TASK_KIND_ICONS } from '../../constants/symbols';
 import { useTaskEditing } from '../../hooks/useTaskEditing';
 import { useToday } from '../../hooks/useToday';
+import { formatLongDate } from '../../locales/format';
 import ReminderTimes from './ReminderTimes';
 import RepeatField from './RepeatField';
 
@@ -32,7 +35,7 @@ const taskForm = z.object({
 const TaskForm = ({ taskId }: { taskId?: string }): ReactElement => {
   const { t } = useTranslation();
   const today = useToday();
-  const { task, openFirstDay, isAtLimit, save, remove } = useTaskEditing(taskId);
+  const { task, openFirstDay, isAtLimit, startsTomorrow, save, setState } = useTaskEditing(taskId);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(taskForm),
     defaultValues: {
@@ -51,10 +54,32 @@ const TaskForm = ({ taskId }: { taskId?: string }): ReactElement => {
   const times = useController({ control, name: 'reminderTimes' }).field;
   const firstDay = useController({ control, name: 'firstDay' }).field;
   const leave = useLeaveGuard(formState.isDirty);
+  const dose = useWatch({ control, name: 'dose' });
+  const isPaused = task?.active === false;
+  const isRefused = isAtLimit && (!task || isPaused);
+
+  // A save that does not show on Today would look lost, so it says where the change went.
+  const explainSave = (values: z.output<typeof taskForm>): string | undefined => {
+    const { title } = values;
+    if (isPaused) return t('tasks.savedPaused', { title });
+    if (startsTomorrow(values)) return t('tasks.savedDose');
+    if (values.firstDay > today) return t('tasks.savedForLater', { title, date: formatLongDate(values.firstDay) });
+    return values.repeatDays.includes(weekdayOf(today)) ? undefined : t('tasks.savedNotToday', { title });
+  };
 
   const submit = handleSubmit(async (values) => {
-    if (await trySaving(() => save(values, values.firstDay))) leave();
+    const message = explainSave(values);
+    if (!(await trySaving(() => save(values, values.firstDay)))) return;
+    leave();
+    if (message) showBanner({ message });
   });
+
+  // The form stays open if it holds other changes, so that pausing loses none of them.
+  const switchTo = async (state: 'paused' | 'active'): Promise<void> => {
+    if (!(await trySaving(() => setState(state)))) return;
+    if (!formState.isDirty) leave();
+    showBanner({ message: t(`tasks.switched.${state}`, { title: task?.title ?? '' }) });
+  };
 
   const deleteTask = async (): Promise<void> => {
     const agreed = await confirm({
@@ -63,15 +88,24 @@ const TaskForm = ({ taskId }: { taskId?: string }): ReactElement => {
       confirmLabel: t('common.delete'),
       destructive: true,
     });
-    if (agreed && (await trySaving(remove))) leave();
+    if (agreed && (await trySaving(() => setState('deleted')))) leave();
   };
 
   return (
     <Screen
       title={t(task ? 'tasks.editTitle' : 'tasks.newTitle')}
-      footer={<Button label={t('common.save')} busy={formState.isSubmitting} disabled={isAtLimit} onPress={submit} />}
+      footer={
+        <Button label={t('common.save')} busy={formState.isSubmitting} disabled={isAtLimit && !task} onPress={submit} />
+      }
     >
-      {isAtLimit && <Notice tone="fair" message={t('tasks.tooMany', { most: LIMITS.activeTasks })} />}
+      {isRefused && <Notice tone="fair" message={t('tasks.tooMany', { most: LIMITS.activeTasks })} />}
+      {isPaused && (
+        <Notice
+          icon="pause-circle-outline"
+          message={t('tasks.pausedNotice')}
+          action={isRefused ? undefined : { label: t('tasks.resume'), onPress: () => switchTo('active') }}
+        />
+      )}
       <FormTextField control={control} name="title" label={t('tasks.title')} />
       <SingleChoice
         tiles
@@ -83,6 +117,7 @@ const TaskForm = ({ taskId }: { taskId?: string }): ReactElement => {
       {kind.value === 'supplement' && (
         <FormTextField control={control} name="dose" label={t('tasks.dose')} hint={t('tasks.doseHint')} />
       )}
+      {startsTomorrow({ kind: kind.value, dose }) && <Notice message={t('tasks.doseTomorrow')} />}
       <SingleChoice
         tiles
         label={t('tasks.slot')}
@@ -95,6 +130,9 @@ const TaskForm = ({ taskId }: { taskId?: string }): ReactElement => {
         <DateField label={t('tasks.firstDay')} min={today} value={firstDay.value} onChange={firstDay.onChange} />
       )}
       <ReminderTimes times={times.value} slot={slot.value} onChange={times.onChange} />
+      {task?.active && (
+        <Button variant="secondary" icon="pause" label={t('tasks.pause')} onPress={() => switchTo('paused')} />
+      )}
       {task && <Button variant="dangerLink" icon="trash-can-outline" label={t('tasks.delete')} onPress={deleteTask} />}
     </Screen>
   );

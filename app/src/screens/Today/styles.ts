@@ -1,11 +1,47 @@
 import { StyleSheet } from 'react-native';
-import { colors, radii, space } from '../../constants/theme';
+import { cardSurface } from '../../components';
+import { colors, radii, sizes, space } from '../../constants/theme';
 
 export const styles = StyleSheet.create({
-  switcher: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: 2 },
   grow: { flex: 1 },
-  quickAdd: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  quickButton: { flexGrow: 1 },
+  shrink: { flexShrink: 1 },
+  // It clips at the screen's edge and not at the gutter, so a page slides right off.
+  slider: { overflow: 'hidden', marginHorizontal: -space.gutter, paddingHorizontal: space.gutter },
+  week: { marginTop: -space.sm, marginBottom: -space.xs },
+  dayCell: {
+    flex: 1,
+    alignItems: 'center',
+    minWidth: sizes.dayTarget,
+    paddingVertical: space.xs,
+    borderRadius: radii.field,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  chosenDay: { backgroundColor: colors.raised, borderColor: colors.outline },
+  dayMark: { minHeight: 20, justifyContent: 'center' },
+  banner: { gap: 0, paddingTop: space.md, paddingBottom: 0 },
+  day: { gap: space.md },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.md,
+    paddingRight: space.md,
+  },
+  summaryWords: { flex: 1, gap: space.xs },
+  quickAdd: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  shortcut: {
+    ...cardSurface,
+    flexGrow: 1,
+    minWidth: 66,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.xs,
+    borderRadius: radii.field,
+  },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -13,7 +49,13 @@ export const styles = StyleSheet.create({
     borderRadius: radii.field,
     backgroundColor: colors.card,
   },
-  stripe: { alignSelf: 'stretch', width: 6, backgroundColor: colors.outline },
-  stripeDone: { backgroundColor: colors.good },
-  checkbox: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
+  stripe: { alignSelf: 'stretch', width: 6 },
+  checkbox: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: 10,
+    paddingLeft: space.md,
+  },
 });

@@ -1,0 +1,68 @@
+import { countDayTasks, type DayTask } from '@protocol/core/adherence';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Section, showBanner, Text, trySaving, type IconName } from '../../components';
+import { useDayChanges } from '../../hooks/useDayTasks';
+import type { ShownDay } from './shownDay';
+import TaskRow from './TaskRow';
+
+interface RoutineProps extends ShownDay {
+  title: string;
+  icon: IconName;
+  hint?: string;
+  items: DayTask[];
+}
+
+const Routine = ({ title, icon, hint, items, date, today }: RoutineProps): ReactElement | null => {
+  const { t } = useTranslation();
+  const changes = useDayChanges(date);
+  if (items.length === 0) return null;
+  const counts = countDayTasks(items);
+  const isCounted = counts.due > 0 && date <= today;
+
+  // A skip was a decision, so it is left as it is.
+  const markAll = async (): Promise<void> => {
+    const open = items.filter(({ status }) => status === 'open').map(({ task }) => task);
+    if (!(await trySaving(() => changes.tick(open)))) return;
+    showBanner({
+      message: t('today.markedAll', { count: open.length }),
+      action: { label: t('common.undo'), onPress: () => trySaving(() => changes.reopen(open)) },
+    });
+  };
+
+  return (
+    <Section
+      title={title}
+      icon={icon}
+      trailing={
+        isCounted && (
+          <Text variant="label" color={counts.done === counts.due ? 'good' : 'secondary'}>
+            {t('today.doneOfDue', counts)}
+          </Text>
+        )
+      }
+    >
+      {!!hint && (
+        <Text variant="detail" color="secondary">
+          {hint}
+        </Text>
+      )}
+      {items.map((item) => (
+        <TaskRow key={`${item.task.taskId}:${date}`} {...item} date={date} today={today} changes={changes} />
+      ))}
+      {/* It stays, dimmed, when nothing is open, so that the rows below do not move. */}
+      {isCounted && counts.due > 1 && (
+        <Button
+          variant="link"
+          icon="check-all"
+          label={t('today.markAll')}
+          spokenLabel={t('today.markAllIn', { routine: title })}
+          disabled={counts.open === 0}
+          onPress={markAll}
+        />
+      )}
+    </Section>
+  );
+};
+
+export default Routine;

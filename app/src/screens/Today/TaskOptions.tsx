@@ -1,0 +1,70 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { DayTask } from '@protocol/core/adherence';
+import { completionSchema } from '@protocol/core/records';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { Button, FormTextField, Notice, Sheet, Text } from '../../components';
+import type { DayChanges } from '../../hooks/useDayTasks';
+import { usePlan } from '../../hooks/usePlan';
+import { formatLongDate } from '../../locales/format';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { describeStatus } from './describeStatus';
+import type { ShownDay } from './shownDay';
+
+const skipForm = z.object({ reason: completionSchema.shape.reason });
+
+type TaskOptionsProps = DayTask & ShownDay & { changes: DayChanges; onClose: () => void };
+
+const TaskOptions = ({ changes, onClose, ...row }: TaskOptionsProps): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { task, status, date, today } = row;
+  const isDeleted = usePlan().get(task.taskId)?.at(-1)?.deleted;
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver: zodResolver(skipForm),
+    defaultValues: { reason: '' },
+  });
+
+  // A sheet covers the banner, so a failed write is told here.
+  const apply = (change: Promise<void>): Promise<void> =>
+    change.then(onClose, () => setError('root', { message: t('common.saveFailed') }));
+  const skip = handleSubmit(({ reason }) => apply(changes.skip(task, reason)));
+  const openTask = (): void => {
+    onClose();
+    navigation.navigate('TaskEditor', { taskId: task.taskId });
+  };
+  const failure = formState.errors.root?.message;
+
+  return (
+    <Sheet visible title={task.title} onClose={onClose}>
+      <Text color="secondary">
+        {[formatLongDate(date), task.dose, describeStatus(row)].filter(Boolean).join(' · ')}
+      </Text>
+      {!!failure && <Notice tone="danger" message={failure} />}
+      {status === 'open' && date <= today && (
+        <>
+          <FormTextField
+            control={control}
+            name="reason"
+            label={t('today.reason')}
+            hint={t('today.reasonHint')}
+            onSubmitEditing={skip}
+          />
+          <Button label={t('today.skip')} busy={formState.isSubmitting} onPress={skip} />
+        </>
+      )}
+      {status === 'skipped' && <Button label={t('today.unskip')} onPress={() => apply(changes.reopen([task]))} />}
+      {!isDeleted && (
+        <Button
+          variant="secondary"
+          label={t(task.source === 'custom' ? 'tasks.editTitle' : 'today.about')}
+          onPress={openTask}
+        />
+      )}
+    </Sheet>
+  );
+};
+
+export default TaskOptions;

@@ -1,0 +1,72 @@
+import type { DayAdherence } from '@protocol/core/adherence';
+import { datesIn, dayOfMonth, weekOf, type LocalDate } from '@protocol/core/calendar';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon, Tappable, Text } from '../../components';
+import { colors, tones } from '../../constants/theme';
+import { useAdherenceIn } from '../../hooks/useAdherenceIn';
+import { formatLongDate, formatNumber, formatWeekday } from '../../locales/format';
+import { gradeOfDay, type ShownDay } from './shownDay';
+import { styles } from './styles';
+import { useIsDownloading } from './useIsDownloading';
+
+type Choose = (date: LocalDate) => void;
+type DayCellProps = ShownDay & Partial<DayAdherence> & { isChosen: boolean; onChoose: Choose };
+
+const DayCell = memo(function DayCell({ today, isChosen, onChoose, ...day }: DayCellProps): ReactElement {
+  const { t } = useTranslation();
+  const { date, due, done = 0, skipped = 0, percent = null } = day;
+  const grade = due ? gradeOfDay({ date, due, done, skipped, percent }, today) : undefined;
+  const hasFigures = due !== undefined && date <= today;
+  const spoken = [
+    formatLongDate(date),
+    hasFigures && (due ? t('today.summary', { done, due }) : t('today.blankDay')),
+    grade && t(grade.labelKey),
+  ];
+  return (
+    <Tappable
+      role="radio"
+      aria-checked={isChosen}
+      aria-label={spoken.filter(Boolean).join(', ')}
+      onPress={() => onChoose(date)}
+      style={[styles.dayCell, isChosen && styles.chosenDay]}
+    >
+      <Text variant="caption" color={date === today ? 'action' : 'secondary'} maxScale={1.1}>
+        {formatWeekday(date, 'short')}
+      </Text>
+      <Text variant="strong" color={date === today ? 'action' : 'text'} maxScale={1.4}>
+        {formatNumber(dayOfMonth(date))}
+      </Text>
+      <View style={styles.dayMark}>
+        {grade && <Icon name={grade.icon} size={18} color={tones[grade.tone].accent} />}
+        {hasFigures && !grade && (
+          <Icon name={due ? 'progress-clock' : 'minus'} size={18} color={due ? colors.cyan : colors.muted} />
+        )}
+      </View>
+    </Tappable>
+  );
+});
+
+const WeekRow = ({ date, today, onChoose }: ShownDay & { onChoose: Choose }): ReactElement => {
+  const { t } = useTranslation();
+  const week = weekOf(date);
+  const days = useAdherenceIn(week)?.days;
+  const isDownloading = useIsDownloading();
+  return (
+    <View role="radiogroup" aria-label={t('today.week')} style={styles.line}>
+      {datesIn(week).map((day, index) => (
+        <DayCell
+          key={day}
+          {...(!isDownloading && days?.[index])}
+          date={day}
+          today={today}
+          isChosen={day === date}
+          onChoose={onChoose}
+        />
+      ))}
+    </View>
+  );
+};
+
+export default WeekRow;
