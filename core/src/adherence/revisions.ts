@@ -80,11 +80,16 @@ const STATES = {
   deleted: { active: false, deleted: true },
 } satisfies Record<string, TaskState>;
 
-/** Pauses, resumes or deletes from today. A dose that was to start tomorrow is kept for when the task resumes. */
+/** Pauses, resumes or deletes from today. Today keeps its dose, and one that was to start tomorrow still does. */
 export const setTaskState = (versions: readonly Task[], state: keyof typeof STATES, today: LocalDate): Revision => {
   const [first, latest] = endsOf(versions);
   const from = laterDate(today, first.from);
-  return replacingFrom(versions, today, [customVersion(first.taskId, from, latest, STATES[state])]);
+  const current = versionOn(versions, today) ?? latest;
+  const changed = [customVersion(first.taskId, from, current, STATES[state])];
+  if (state !== 'deleted' && latest.from > from) {
+    changed.push(customVersion(first.taskId, latest.from, latest, STATES[state]));
+  }
+  return replacingFrom(versions, today, changed);
 };
 
 /**

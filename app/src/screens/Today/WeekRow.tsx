@@ -14,7 +14,7 @@ import { useIsDownloading } from './useIsDownloading';
 type Choose = (date: LocalDate) => void;
 type DayCellProps = ShownDay & Partial<DayAdherence> & { isChosen: boolean; onChoose: Choose };
 
-const DayCell = memo(function DayCell({ today, isChosen, onChoose, ...day }: DayCellProps): ReactElement {
+const DayCell = ({ today, isChosen, onChoose, ...day }: DayCellProps): ReactElement => {
   const { t } = useTranslation();
   const { date, due, done = 0, skipped = 0, percent = null } = day;
   const grade = due ? gradeOfDay({ date, due, done, skipped, percent }, today) : undefined;
@@ -46,7 +46,9 @@ const DayCell = memo(function DayCell({ today, isChosen, onChoose, ...day }: Day
       </View>
     </Tappable>
   );
-});
+};
+
+const MemoDayCell = memo(DayCell);
 
 const WeekRow = ({ date, today, onChoose }: ShownDay & { onChoose: Choose }): ReactElement => {
   const { t } = useTranslation();
@@ -56,7 +58,7 @@ const WeekRow = ({ date, today, onChoose }: ShownDay & { onChoose: Choose }): Re
   return (
     <View role="radiogroup" aria-label={t('today.week')} style={styles.line}>
       {datesIn(week).map((day, index) => (
-        <DayCell
+        <MemoDayCell
           key={day}
           {...(!isDownloading && days?.[index])}
           date={day}
