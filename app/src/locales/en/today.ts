@@ -13,8 +13,7 @@ export const today = {
   futureDay: 'You are looking at {{date}}. Its tasks can be ticked when it comes.',
   empty: 'No tasks yet — add your first task.',
   nothingDue: 'Nothing is due on this day.',
-  partlyDownloaded:
-    'Your records have not all reached this device yet. Tasks and ticks may be missing until you are online.',
+  partlyDownloaded: 'Your records have not all reached this device yet. Tasks and ticks may be missing for now.',
   doneOfDue: '{{done}} of {{due}}',
   summary: '{{done}} of {{due}} done',
   planned: '{{due}} planned',

@@ -1,7 +1,13 @@
-import { useHasDownloaded, useIsOffline } from '../../hooks/useSyncStatus';
+import { useSession } from '../../hooks/useSession';
+import { useHasDownloaded, useHasStorageProblem, useIsOffline } from '../../hooks/useSyncStatus';
 
-/** While the first download runs, a dose that was taken could still look open, so no task or figure is shown. */
+/**
+ * While the first download runs, a dose that was taken could still look open, so no task or figure is shown.
+ * A download that is held up does not count: Today then shows what the device has.
+ */
 export const useIsDownloading = (): boolean => {
   const isOffline = useIsOffline();
-  return !useHasDownloaded() && !isOffline;
+  const hasStorageProblem = useHasStorageProblem();
+  const isExpired = useSession().status === 'expired';
+  return !useHasDownloaded() && !isOffline && !hasStorageProblem && !isExpired;
 };
