@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { DEFAULT_BEDTIME, PROFILE_ID, type User } from '@protocol/core/records';
+import { inTransaction } from '../db/database';
 import { accountDeleted } from '../http/httpError';
 import { newFeed } from '../records/feeds';
-import { RecordStore } from '../records/recordStore';
+import { RecordStore, saving } from '../records/recordStore';
 import type { Services } from '../services';
 
 export interface NewAccount {
@@ -11,9 +12,9 @@ export interface NewAccount {
   timezone?: string;
 }
 
-/** Returns the id of the account with this address, which is made if there is none. */
+/** Returns the id of the account with this address, which is made if there is none. It takes the first zone given. */
 export const findOrCreateAccount = (services: Services, account: NewAccount): Promise<string> =>
-  services.db.transaction().execute(async (db) => {
+  inTransaction(services.db, async (db) => {
     const { email, displayName = '', timezone = 'UTC' } = account;
     const freshId = randomUUID();
     const { id } = await db
@@ -29,6 +30,20 @@ export const findOrCreateAccount = (services: Services, account: NewAccount): Pr
       await new RecordStore({ ...services, db }, id).writeAll('server', [
         { collection: 'profile', id: PROFILE_ID, stamp: 1, record },
       ]);
+      if (!account.timezone) {
+        await db.insertInto('unknown_zones').values({ user_id: id }).execute();
+      }
+    } else if (account.timezone) {
+      const { numDeletedRows } = await db.deleteFrom('unknown_zones').where('user_id', '=', id).executeTakeFirst();
+      if (numDeletedRows > 0) {
+        await new RecordStore({ ...services, db }, id).transaction(async (records) => {
+          const profile = await records.profile();
+          // The patient may have chosen a zone in the meantime.
+          if (profile.timezone === 'UTC') {
+            await records.writeAll('server', [saving('profile', { ...profile, timezone })]);
+          }
+        });
+      }
     }
     return id;
   });

@@ -1,3 +1,76 @@
-import type { Routes } from '../http/routes';
+import { idField } from '@protocol/core/records';
+import { z } from 'zod';
+import { bearerToken } from '../auth/requirePatient';
+import { notFound } from '../http/httpError';
+import type { Api, Routes } from '../http/routes';
+import { LIBRARY } from '../records/feeds';
+import { RecordStore } from '../records/recordStore';
+import { listQuerySchema, listRecords, putBodySchema, writeOfBody } from '../records/rest';
+import { BackOffice, PATIENT_COLLECTIONS, type Published } from './backOffice';
+import { newPatientSchema } from './newPatient';
 
-export const clinicRoutes: Routes = () => undefined;
+declare module 'fastify' {
+  interface FastifyRequest {
+    office: BackOffice;
+  }
+}
+
+const ownerOf = (office: BackOffice, { patientId }: { patientId?: string }): Promise<string> =>
+  patientId ? office.patientId('id', patientId) : Promise.resolve(LIBRARY);
+
+const addRoutes = (api: Api, collection: Published): void => {
+  const isShared = collection === 'content';
+  const path = isShared ? '/clinic/content' : `/clinic/patients/:patientId/${collection}`;
+  const owner = z.object(isShared ? {} : { patientId: idField }) as z.ZodObject<{ patientId: z.ZodString }>;
+  const params = owner.extend({ id: idField });
+
+  api.get(path, { schema: { params: owner, querystring: listQuerySchema } }, async (request) => {
+    const records = new RecordStore(request.office.services, await ownerOf(request.office, request.params));
+    // Tasks come in one page, because a cursor could name a task of the patient's own.
+    if (collection === 'tasks') {
+      return { items: await request.office.published(records.owner, collection), next: null };
+    }
+    return listRecords(records, collection, request.query.cursor);
+  });
+  api.get(`${path}/:id`, { schema: { params } }, async ({ office, params: where }) => {
+    const record = await office.get(await ownerOf(office, where), collection, where.id);
+    if (!record) {
+      throw notFound();
+    }
+    return record;
+  });
+  api.put(`${path}/:id`, { schema: { params, body: putBodySchema(collection) } }, async (request) => {
+    const { office, params: where, body } = request;
+    const ownerId = await ownerOf(office, where);
+    await office.publish(ownerId, [writeOfBody('clinic', collection, where.id, body)]);
+    return (await office.get(ownerId, collection, where.id)) ?? { id: where.id, deleted: true };
+  });
+  api.delete(`${path}/:id`, { schema: { params } }, async ({ office, params: where }, reply) => {
+    await office.withdraw(await ownerOf(office, where), collection, where.id);
+    return reply.code(204).send();
+  });
+};
+
+export const clinicRoutes: Routes = (api, services) => {
+  api.decorateRequest('office');
+  api.addHook('onRoute', (route) => {
+    route.schema = { ...route.schema, tags: ['clinic'], security: [{ bearer: [] }] };
+  });
+  api.addHook('onRequest', async (request, reply) => {
+    request.office = await BackOffice.open(services, bearerToken(request));
+    void reply.header('cache-control', 'no-store');
+  });
+
+  api.post(
+    '/clinic/patients',
+    {
+      schema: {
+        summary: 'Add a patient, or find the one with this address',
+        body: newPatientSchema,
+        response: { 200: z.object({ id: z.string() }) },
+      },
+    },
+    async ({ office, body }) => ({ id: await office.addPatient(body) }),
+  );
+  [...PATIENT_COLLECTIONS, 'content' as const].forEach((collection) => addRoutes(api, collection));
+};

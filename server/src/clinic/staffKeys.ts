@@ -1,0 +1,46 @@
+import { requiredText } from '@protocol/core/records';
+import { z } from 'zod';
+import { HttpError, parseOrRefuse } from '../http/httpError';
+import { hashToken, randomToken } from '../secret';
+import type { Services } from '../services';
+
+/** A name is never used again, even after revoking, so that a name in the log means one key. */
+export const createStaffKey = async ({ db, now }: Services, typedName: string): Promise<string> => {
+  const { name } = parseOrRefuse(z.object({ name: requiredText(80) }), { name: typedName });
+  const key = `staff_${randomToken()}`;
+  const created = await db
+    .insertInto('staff_keys')
+    .values({ name, key_hash: hashToken(key), created_at: now() })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('name')
+    .executeTakeFirst();
+  if (!created) {
+    throw new HttpError(409, `name: "${name}" is taken. Choose another name`);
+  }
+  return key;
+};
+
+export const revokeStaffKey = async ({ db, now }: Services, name: string): Promise<void> => {
+  const revoked = await db
+    .updateTable('staff_keys')
+    .set((eb) => ({ revoked_at: eb.fn.coalesce('revoked_at', eb.val(now())) }))
+    .where('name', '=', name)
+    .returning('name')
+    .executeTakeFirst();
+  if (!revoked) {
+    throw new HttpError(404, `name: No key is named "${name}"`);
+  }
+};
+
+export const nameOfStaffKey = async ({ db }: Services, key: string): Promise<string> => {
+  const found = await db
+    .selectFrom('staff_keys')
+    .select('name')
+    .where('key_hash', '=', hashToken(key))
+    .where('revoked_at', 'is', null)
+    .executeTakeFirst();
+  if (!found) {
+    throw new HttpError(401, 'This staff key is unknown or revoked');
+  }
+  return found.name;
+};
