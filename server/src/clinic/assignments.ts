@@ -19,7 +19,8 @@ const taskKey = (task: TaskDetails): string => `${task.slot} ${titleKey(task)}`;
 const fingerprint = ({ kind, title, slot, repeatDays, reminderTimes, dose }: TaskDetails): string =>
   JSON.stringify([kind, title, slot, repeatDays, reminderTimes, dose || null]);
 
-const refusal = ({ line }: Assignment, message: string): Error => new Error(line ? `Line ${line}: ${message}` : message);
+const refusal = ({ line }: Assignment, message: string): Error =>
+  new Error(line ? `Line ${line}: ${message}` : message);
 
 const version = (taskId: string, from: LocalDate, details: TaskDetails, active: boolean): Write =>
   saving('tasks', { ...details, id: datedId(taskId, from), taskId, from, source: 'assigned', active });
@@ -75,7 +76,8 @@ export const assignWrites = (plan: Plan, rows: readonly Assignment[], today: Loc
   return rows.flatMap((row) => {
     const key = taskKey(row.details);
     // An undated row is the start of a taper whose next step has already come.
-    const isOvertaken = !row.from && rows.some(({ details, from }) => from && from <= today && taskKey(details) === key);
+    const isOvertaken =
+      !row.from && rows.some(({ details, from }) => from && from <= today && taskKey(details) === key);
     const start = `${key} ${row.from}`;
     if (seen.has(start)) {
       throw refusal(row, 'title: An earlier line has the same title, slot and first day');

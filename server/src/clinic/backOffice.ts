@@ -1,11 +1,14 @@
+import type { Readable } from 'node:stream';
 import { splitDatedId, type Collection, type RecordOf } from '@protocol/core/records';
 import { findOrCreateAccount, type NewAccount } from '../auth/accounts';
 import { inTransaction, type Db } from '../db/database';
 import { HttpError, notFound } from '../http/httpError';
+import { FileStore, type StoredFile } from '../media/fileStore';
 import type { Write } from '../records/checkWrite';
 import { LIBRARY } from '../records/feeds';
 import { RecordStore, removing } from '../records/recordStore';
 import type { Services } from '../services';
+import { checkFiles, fileIdsOf } from './publishedFiles';
 import { nameOfStaffKey } from './staffKeys';
 
 export const PATIENT_COLLECTIONS = ['tasks', 'reports', 'assessments', 'care-team', 'targets'] as const;
@@ -70,7 +73,14 @@ export class BackOffice {
 
   /** Stores and logs every write or none, and returns how many changed anything. */
   async publish(owner: string, writes: readonly Write[]): Promise<number> {
-    return new RecordStore(this.services, owner).transaction(async (records, db) => {
+    const files = this.filesOf(owner);
+    const withFiles = owner === LIBRARY ? 'content' : 'reports';
+    const outcome = await new RecordStore(this.services, owner).transaction(async (records, db) => {
+      await checkFiles(files, writes);
+      const earlier = await Promise.all(
+        writes.filter(({ collection }) => collection === withFiles).map(({ id }) => records.get(withFiles, id)),
+      );
+      const earlierFiles = fileIdsOf(earlier.flatMap((record) => record ?? []));
       await refusePatientsTasks(db, owner, writes);
       const before = await Promise.all(writes.map(({ collection, id }) => records.row(collection, id)));
       await records.writeAll('clinic', writes);
@@ -81,8 +91,22 @@ export class BackOffice {
           changed += 1;
         }
       }
-      return changed;
+      const inUse = new Set(earlierFiles.length > 0 ? fileIdsOf(await records.all(withFiles)) : []);
+      return { changed, unused: earlierFiles.filter((fileId) => !inUse.has(fileId)) };
     });
+    await Promise.all(outcome.unused.map((fileId) => files.remove(fileId)));
+    return outcome.changed;
+  }
+
+  filesOf(owner: string): FileStore {
+    return new FileStore(this.services.settings, owner);
+  }
+
+  /** A patient's file is a report, and the library's is a recording. */
+  async upload(owner: string, source: Readable): Promise<StoredFile> {
+    const file = await this.filesOf(owner).save(owner === LIBRARY ? 'recording' : 'pdf', source);
+    await this.log(this.services.db, owner, 'upload', file.fileId);
+    return file;
   }
 
   async withdraw(owner: string, collection: Published, id: string): Promise<number> {

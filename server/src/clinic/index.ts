@@ -51,7 +51,7 @@ const addRoutes = (api: Api, collection: Published): void => {
   });
 };
 
-export const clinicRoutes: Routes = (api, services) => {
+export const clinicRoutes: Routes = async (api, services) => {
   api.decorateRequest('office');
   api.addHook('onRoute', (route) => {
     route.schema = { ...route.schema, tags: ['clinic'], security: [{ bearer: [] }] };
@@ -73,4 +73,20 @@ export const clinicRoutes: Routes = (api, services) => {
     async ({ office, body }) => ({ id: await office.addPatient(body) }),
   );
   [...PATIENT_COLLECTIONS, 'content' as const].forEach((collection) => addRoutes(api, collection));
+
+  await api.register(async (uploads: Api) => {
+    uploads.removeAllContentTypeParsers();
+    uploads.addContentTypeParser('*', (_request, _body, done) => done(null));
+    uploads.post(
+      '/clinic/media',
+      {
+        schema: {
+          summary: "Upload a patient's report PDF or, with no patientId, a recording. The body is the file",
+          querystring: z.object({ patientId: idField.optional() }),
+          response: { 200: z.object({ fileId: z.string(), contentType: z.string(), bytes: z.int() }) },
+        },
+      },
+      async ({ office, query, raw }) => office.upload(await ownerOf(office, query), raw),
+    );
+  });
 };

@@ -1,3 +1,4 @@
+import { readTimeSpelling } from '@protocol/core/csv';
 import { EVERY_DAY, taskDetailsFields, type TaskDetails } from '@protocol/core/records';
 import { z } from 'zod';
 import { parseOrRefuse } from '../http/httpError';
@@ -49,16 +50,15 @@ const parseDays = (typed: string): number[] => {
 };
 
 const parseTime = (text: string): string => {
-  const [, hours, minutes, half] = /^(\d{1,2})(?:[:.h](\d\d)(?::00)?)?([ap])?$/.exec(text) ?? [];
-  const hour = Number(hours);
-  if (!(minutes ?? half) || (half ? hour < 1 || hour > 12 : hour > 23) || Number(minutes) > 59) {
+  const spelled = readTimeSpelling(text);
+  if (!spelled) {
     throw new Error(`reminders: "${text}" is not a time. Write 08:00 or 8:00 AM`);
   }
-  return `${String(half ? (hour % 12) + (half === 'p' ? 12 : 0) : hour).padStart(2, '0')}:${minutes ?? '00'}`;
+  return spelled.time.slice(0, 5);
 };
 
 const parseTimes = (typed: string): string[] => {
-  const text = typed.toLowerCase().replace(/(\d)\s*([ap])\.?m\.?/g, '$1$2');
+  const text = typed.toLowerCase().replace(/(\d)\s*([ap])\.?m\.?/g, '$1$2m');
   const parts = text.split(/[\s,;/&|]+|\band\b/).filter((part) => !['', '-', 'none'].includes(part));
   return [...new Set(parts.map(parseTime))].sort();
 };

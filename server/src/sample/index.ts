@@ -1,8 +1,10 @@
 import type { Services } from '../services';
+import { addSampleLibrary, addSampleResults } from './sampleClinic';
 import { addSamplePatient } from './samplePatient';
 
 export { SAMPLE_EMAIL } from './samplePatient';
 
 export const addSampleData = async (services: Services, timezone: string): Promise<void> => {
-  await addSamplePatient(services, timezone);
+  await addSampleResults(services, await addSamplePatient(services, timezone));
+  await addSampleLibrary(services);
 };

@@ -1,0 +1,5 @@
+export { LIBRARY } from '../../records/feeds';
+export * from './context';
+export * from './fileActions';
+export * from './recordActions';
+export * from './taskActions';
