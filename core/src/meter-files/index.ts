@@ -1,0 +1,4 @@
+export * from './duplicates';
+export * from './readingsCsv';
+export * from './readMeterFile';
+export * from './types';
