@@ -86,7 +86,7 @@ const findHeader = <Column extends string>(text: string, names: ColumnNames<Colu
 
 /** Reads a table as people and spreadsheets save one: any separator or line end, with title rows above the header. */
 export const readTable = <Column extends string>(fileText: string, names: ColumnNames<Column>): Table<Column> => {
-  const text = fileText.replace(/\uFEFF/g, '').replace(/\r+\n?/g, '\n');
+  const text = fileText.replace(/\uFEFF/g, '').replace(/\r\r?\n|\r/g, '\n');
   const header = findHeader(text, names);
   const headings = header?.headings ?? [];
   const places = new Map(headings.map(({ column }, place) => [column, place] as const).reverse());

@@ -11,7 +11,7 @@ const NOT_BLOOD = /urin|breath|\bcontrol\b/;
 const SENSOR = /\b(egv|cgm|scan|sensor|interstitial|verlauf|storico|escaneada)\b|\bhistori/;
 
 export const COLUMN_NAMES = {
-  other: [/\b(rate|target|goal|trend|insulin|serial|transmitter)\b/],
+  other: [/\b(rate|target|goal|trend|insulin|serial|transmitter|birth)\b/, /(glucose|sugar|ketones?) (time|date|notes?)$/, /ketones? units?$/],
   derived: [DERIVED],
   notBlood: [NOT_BLOOD],
   sensor: [new RegExp(`^(?=.*(${SENSOR.source})).*(${GLUCOSE.source})`)],
@@ -20,7 +20,7 @@ export const COLUMN_NAMES = {
   unit: [/^((reading|glucose|bg) )?units?$/, 'einheit'],
   value: [/^((reading )?value|reading|result)( mg dl| mmol l)?$/],
   offset: ['utc offset'],
-  date: [/^((reading|device|measurement|test) )?(date|timestamp|datetime)\b/, /^(datum|fecha|data|day|measured at)( (und |y )?(uhrzeit|zeit|hora))?$/, 'geratezeitstempel'],
+  date: [/^((reading|device|measurement|test) )?(date|timestamp|datetime)\b/, /^(datum|fecha|data|measured at)( (und |y )?(uhrzeit|zeit|hora))?$/, 'geratezeitstempel'],
   time: [/^((reading|measurement|test|local) )?time( of day| hh mm( ss)?| 24 ?h)?$/, /^(uhrzeit|zeit|heure|hora|ora|tijd)$/],
   note: [/^(notes?|comments?|remarks?|notiz(en)?|notas?|notitie)$/],
   context: [/^(context|tags?|meal( marker| tag)?|timing)$/],
