@@ -73,8 +73,9 @@ export function* readMeterFileInSteps(text: string, options: MeterFileOptions): 
 
   const order = options.dateOrder ?? provenDateOrder([...datesSeen.values()]);
   const ambiguous = order ? undefined : entries.find(({ when }) => when && isAmbiguousDate(when));
-  if (ambiguous) {
-    return { status: 'question', about: 'dateOrder', line: ambiguous.line, text: ambiguous.whenText };
+  if (ambiguous?.when?.dmy && ambiguous.when.mdy) {
+    const dates = { dmy: ambiguous.when.dmy, mdy: ambiguous.when.mdy };
+    return { status: 'question', about: 'dateOrder', line: ambiguous.line, text: ambiguous.whenText, dates };
   }
   const unitless = entries.filter(({ unit, value }) => !unit && value !== null);
   const fileUnit = options.unit ?? provenUnit(unitless);

@@ -1,3 +1,4 @@
+import type { LocalDate } from '../calendar';
 import type { DateOrder } from '../csv';
 import type { Reading, Unit } from '../records';
 
@@ -36,12 +37,10 @@ export interface MeterFileOptions extends MeterFileAnswers {
   now?: number;
 }
 
-export interface MeterFileQuestion {
-  status: 'question';
-  about: keyof MeterFileAnswers;
-  line: number;
-  text: string;
-}
+/** It quotes one value from the file. `dates` is what that value would mean in each order. */
+export type MeterFileQuestion = { status: 'question'; line: number; text: string } & (
+  { about: 'unit' } | { about: 'dateOrder'; dates: Record<DateOrder, LocalDate> }
+);
 
 export type MeterFileRefusal = { status: 'not-text' } | { status: 'unknown-columns'; columns: string[] };
 

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DateField, SingleChoice, Text } from '../../components';
+import type { Period, PeriodChoice } from '../../hooks/usePeriod';
+import { useToday } from '../../hooks/useToday';
+import { formatMediumDate } from '../../locales/format';
+
+const PeriodChooser = ({ period, choices }: { period: Period; choices: readonly PeriodChoice[] }): ReactElement => {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { choice, range, problem, choose, setDates } = period;
+  return (
+    <>
+      <SingleChoice
+        label={t('readingFiles.period.label')}
+        options={choices.map((value) => ({ value, label: t(`readingFiles.period.${value}`) }))}
+        value={choice}
+        onChange={choose}
+      />
+      {choice === 'custom' ? (
+        <>
+          <DateField
+            label={t('readingFiles.period.from')}
+            value={range.from}
+            max={today}
+            error={problem && t(`readingFiles.period.${problem}`)}
+            onChange={(from) => setDates({ ...range, from })}
+          />
+          <DateField label={t('readingFiles.period.to')} value={range.to} max={today} onChange={(to) => setDates({ ...range, to })} />
+        </>
+      ) : (
+        <Text variant="strong">
+          {t('readingFiles.period.span', { from: formatMediumDate(range.from), to: formatMediumDate(range.to) })}
+        </Text>
+      )}
+    </>
+  );
+};
+
+export default PeriodChooser;
