@@ -10,15 +10,38 @@ const pagesFor = async ({ token }, query = 'from=2024-01-01&to=2024-01-04') => {
   expect(response.headers.get('content-type')).toBe('application/pdf');
   const pdf = await getDocument({ data: new Uint8Array(await response.arrayBuffer()), verbosity: 0 }).promise;
   const textOf = async (_, index) =>
-    (await (await pdf.getPage(index + 1)).getTextContent()).items.map(({ str }) => str).join(' ').replace(/\s+/g, ' ');
+    (await (await pdf.getPage(index + 1)).getTextContent()).items
+      .map(({ str }) => str)
+      .join(' ')
+      .replace(/\s+/g, ' ');
   return Promise.all(Array.from({ length: pdf.numPages }, textOf));
 };
 
 const task = (taskId, from, fields) =>
-  saving('tasks', { id: `${taskId}:${from}`, taskId, from, source: 'custom', kind: 'supplement', slot: 'morning', active: true, repeatDays: [0, 1, 2, 3, 4, 5, 6], reminderTimes: [], ...fields });
-const tick = (date) => saving('completions', { id: `d:${date}`, taskId: 'd', date, completedAt: `${date}T08:00:00-05:00` });
+  saving('tasks', {
+    id: `${taskId}:${from}`,
+    taskId,
+    from,
+    source: 'custom',
+    kind: 'supplement',
+    slot: 'morning',
+    active: true,
+    repeatDays: [0, 1, 2, 3, 4, 5, 6],
+    reminderTimes: [],
+    ...fields,
+  });
+const tick = (date) =>
+  saving('completions', { id: `d:${date}`, taskId: 'd', date, completedAt: `${date}T08:00:00-05:00` });
 const reading = (id, type, value, time, note = undefined) =>
-  saving('readings', { id, type, value, note, unit: type === 'ketone' ? 'mmol/L' : 'mg/dL', context: 'fasting', measuredAt: `2024-01-${time}:00-05:00` });
+  saving('readings', {
+    id,
+    type,
+    value,
+    note,
+    unit: type === 'ketone' ? 'mmol/L' : 'mg/dL',
+    context: 'fasting',
+    measuredAt: `2024-01-${time}:00-05:00`,
+  });
 
 test('an empty account gets one page that says so', async () => {
   const pages = await pagesFor(await server.signIn());

@@ -4,7 +4,14 @@ import { useRef, useState } from 'react';
 import { newId } from '../device/ids';
 import { pickTextFile } from '../device/pickFile';
 import { replica } from '../store';
-import { LAST_IMPORT, previewImport, storeImport, undoImport, type ImportPreview, type StoredImport } from '../store/importReadings';
+import {
+  LAST_IMPORT,
+  previewImport,
+  storeImport,
+  undoImport,
+  type ImportPreview,
+  type StoredImport,
+} from '../store/importReadings';
 import { useLocalValue } from './useLocalValue';
 import { useUser } from './useUser';
 

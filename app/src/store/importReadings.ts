@@ -67,9 +67,11 @@ export const previewImport = async (
   const { readings, skipped } = result;
   const [first, last] = [readings[0], readings.at(-1)];
   // The same moment can be held under another zone's date.
-  const range = first && last && { from: shiftDate(dateOf(first.measuredAt), -2), to: shiftDate(dateOf(last.measuredAt), 2) };
-  const sorted = await runSteps(separateDuplicates(readings, range ? await replica.between('readings', range) : []), (share) =>
-    onProgress(READING_SHARE + share * (1 - READING_SHARE)),
+  const range = first &&
+    last && { from: shiftDate(dateOf(first.measuredAt), -2), to: shiftDate(dateOf(last.measuredAt), 2) };
+  const sorted = await runSteps(
+    separateDuplicates(readings, range ? await replica.between('readings', range) : []),
+    (share) => onProgress(READING_SHARE + share * (1 - READING_SHARE)),
   );
   return { status: 'preview', ...sorted, skipped };
 };
@@ -83,9 +85,12 @@ export const storeImport = async (
 ): Promise<void> => {
   const size = commitSize(readings.length);
   for (let start = 0; start < readings.length; start += size) {
-    const changes = readings.slice(start, start + size).map(
-      (reading, index): Change => ({ collection: 'readings', save: { ...reading, id: `${id}.${start + index}`, source: 'import' } }),
-    );
+    const changes = readings
+      .slice(start, start + size)
+      .map((reading, index): Change => ({
+        collection: 'readings',
+        save: { ...reading, id: `${id}.${start + index}`, source: 'import' },
+      }));
     const count = start + changes.length;
     // Noted first, so that no stored reading is ever beyond the reach of Undo.
     await replica.setLocal<StoredImport>(LAST_IMPORT, { id, fileName, count });
@@ -106,7 +111,9 @@ export const undoImport = async (
   const size = commitSize(count);
   for (let start = 0; start < count; start += size) {
     const length = Math.min(size, count - start);
-    await replica.commit(Array.from({ length }, (_, index) => ({ collection: 'readings', remove: `${id}.${start + index}` })));
+    await replica.commit(
+      Array.from({ length }, (_, index) => ({ collection: 'readings', remove: `${id}.${start + index}` })),
+    );
     onProgress((start + length) / count);
     await letScreenDraw();
   }

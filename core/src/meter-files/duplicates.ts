@@ -14,7 +14,10 @@ export interface SortedReadings {
 }
 
 /** A duplicate repeats a held reading within two minutes, or an earlier row of the file to the second. */
-export function* separateDuplicates(incoming: readonly FileReading[], held: readonly FileReading[]): Steps<SortedReadings> {
+export function* separateDuplicates(
+  incoming: readonly FileReading[],
+  held: readonly FileReading[],
+): Steps<SortedReadings> {
   const total = held.length + incoming.length;
   let done = 0;
   const slots = new Map<string, FileReading[]>();
@@ -29,7 +32,9 @@ export function* separateDuplicates(incoming: readonly FileReading[], held: read
   const inFile = new Set<string>();
   for (const reading of incoming) {
     const key = `${reading.type} ${classedLevel(reading)} ${instantOf(reading.measuredAt)}`;
-    const isHeld = [0, -1, 1].some((shift) => slots.get(slotOf(reading, shift))?.some((other) => isRepeatOf(reading, other)));
+    const isHeld = [0, -1, 1].some((shift) =>
+      slots.get(slotOf(reading, shift))?.some((other) => isRepeatOf(reading, other)),
+    );
     (isHeld || inFile.has(key) ? sorted.duplicates : sorted.fresh).push(reading);
     inFile.add(key);
     if (++done % ROWS_PER_STEP === 0) {

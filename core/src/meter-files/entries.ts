@@ -73,7 +73,11 @@ const readValue = (text: string, isMeterGlucose: boolean): Pick<Entry, 'value' |
 };
 
 /** Undefined for a cell that holds no reading. */
-export const readEntry = (row: TableRow<Column>, column: ValueColumn, time: RowTime): Entry | SkippedEntry | undefined => {
+export const readEntry = (
+  row: TableRow<Column>,
+  column: ValueColumn,
+  time: RowTime,
+): Entry | SkippedEntry | undefined => {
   const { line, get } = row;
   const text = (row.cells[column.place] ?? '').slice(0, LONGEST_QUOTE);
   if (NO_VALUE.test(text)) {

@@ -1,4 +1,12 @@
-import { DAY_MS, instantAt, livedTimeAt, livedTimeWithOffset, type ClockTime, type LivedTime, type LocalDate } from '../calendar';
+import {
+  DAY_MS,
+  instantAt,
+  livedTimeAt,
+  livedTimeWithOffset,
+  type ClockTime,
+  type LivedTime,
+  type LocalDate,
+} from '../calendar';
 
 /** Gives a function that places wall-clock times in the zone. Zone look-ups are slow, so a plain day needs only one. */
 export const livedTimesIn = (zone: string): ((date: LocalDate, time: ClockTime) => LivedTime) => {

@@ -36,7 +36,8 @@ test('asks for the date order, and follows the answer', () => {
 });
 
 test('the values settle the unit, or it is asked', () => {
-  const withValues = (...values) => read(`Date,Glucose\n${values.map((value) => `2026-01-01 07:00,${value}`).join('\n')}`);
+  const withValues = (...values) =>
+    read(`Date,Glucose\n${values.map((value) => `2026-01-01 07:00,${value}`).join('\n')}`);
   expect(withValues(25, 90).readings[0].unit).toBe('mg/dL');
   expect(withValues(25, 5.1).readings[0].unit).toBe('mmol/L');
   expect(withValues(25).about).toBe('unit');
@@ -44,11 +45,26 @@ test('the values settle the unit, or it is asked', () => {
 });
 
 test('each skipped value has its line and reason', () => {
-  const rows = ['2026-01-01,07:00,5,1', '2026-01-01,,5', 'soon,07:00,5', '2026-01-01,07:00,1e1', '2026-01-01,07:00,0', '2030-01-01,07:00,5', '2026-01-01,07:00,n/a'];
+  const rows = [
+    '2026-01-01,07:00,5,1',
+    '2026-01-01,,5',
+    'soon,07:00,5',
+    '2026-01-01,07:00,1e1',
+    '2026-01-01,07:00,0',
+    '2030-01-01,07:00,5',
+    '2026-01-01,07:00,n/a',
+  ];
   expect(reasons(`Date,Time,Glucose mmol/L\n${rows.join('\n')}`, { now: Date.parse('2027-01-01') })).toEqual([
-    '2 extra-cells', '3 bad-time', '4 bad-date', '5 not-a-number', '6 out-of-range', '7 future',
+    '2 extra-cells',
+    '3 bad-time',
+    '4 bad-date',
+    '5 not-a-number',
+    '6 out-of-range',
+    '7 future',
   ]);
-  expect(reasons('Timestamp,Event Type,Glucose Value (mg/dL)\n,Alert,250\n2026-01-01 07:00,EGV,99')).toEqual(['3 sensor']);
+  expect(reasons('Timestamp,Event Type,Glucose Value (mg/dL)\n,Alert,250\n2026-01-01 07:00,EGV,99')).toEqual([
+    '3 sensor',
+  ]);
 });
 
 test('times on the day of a clock change get their own offsets', () => {

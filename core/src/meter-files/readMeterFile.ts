@@ -3,7 +3,15 @@ import { dateInOrder, isAmbiguousDate, provenDateOrder, readTable, type DateOrde
 import { allowedRange, isInRange, LIMITS, UNITS, type Unit } from '../records';
 import { readEntry, skipping, timeOfRow, valueColumnsOf, type Entry } from './entries';
 import { livedTimesIn } from './livedTimes';
-import { ROWS_PER_STEP, type FileReading, type MeterFileOptions, type MeterFileResult, type SkippedEntry, type SkipReason, type Steps } from './types';
+import {
+  ROWS_PER_STEP,
+  type FileReading,
+  type MeterFileOptions,
+  type MeterFileResult,
+  type SkippedEntry,
+  type SkipReason,
+  type Steps,
+} from './types';
 import { COLUMN_NAMES } from './vocabulary';
 
 const FIRST_PASS_SHARE = 0.7;
@@ -11,7 +19,8 @@ const MOST_COLUMNS_LISTED = 30;
 
 /** The one unit that some values need and none rules out. */
 const provenUnit = (entries: readonly Entry[]): Unit | undefined => {
-  const fits = (value: number | null, unit: Unit): boolean => value !== null && isInRange(value, allowedRange('glucose', unit));
+  const fits = (value: number | null, unit: Unit): boolean =>
+    value !== null && isInRange(value, allowedRange('glucose', unit));
   const needed = UNITS.filter((unit) =>
     entries.some(({ value }) => UNITS.every((other) => fits(value, other) === (other === unit))),
   );
@@ -95,7 +104,15 @@ export function* readMeterFileInSteps(text: string, options: MeterFileOptions): 
     } else if (value !== null && !isInRange(value, allowedRange(type, unit))) {
       skipped.push(skipping(line, 'out-of-range', `${value} ${unit}`));
     } else {
-      const reading = { type, value, unit, ...time, context, ...(note ? { note } : {}), ...(qualifier && { qualifier }) };
+      const reading = {
+        type,
+        value,
+        unit,
+        ...time,
+        context,
+        ...(note ? { note } : {}),
+        ...(qualifier && { qualifier }),
+      };
       timed.push({ at: instantOf(time.measuredAt), reading });
     }
     if ((index + 1) % ROWS_PER_STEP === 0) {
@@ -104,7 +121,11 @@ export function* readMeterFileInSteps(text: string, options: MeterFileOptions): 
   }
   // Glucose comes before ketones of the same moment, whatever the order of the columns.
   timed.sort((a, b) => a.at - b.at || Number(a.reading.type === 'ketone') - Number(b.reading.type === 'ketone'));
-  return { status: 'read', readings: timed.map(({ reading }) => reading), skipped: skipped.sort((a, b) => a.line - b.line) };
+  return {
+    status: 'read',
+    readings: timed.map(({ reading }) => reading),
+    skipped: skipped.sort((a, b) => a.line - b.line),
+  };
 }
 
 export const readMeterFile = (text: string, options: MeterFileOptions): MeterFileResult => {

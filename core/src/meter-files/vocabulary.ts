@@ -4,14 +4,19 @@ import type { SkipReason } from './types';
 
 // All that the reader knows of particular meters is in these tables. Words are written as `plainName` gives them.
 
-const GLUCOSE = /gl[uy][ck]ose|blood ?sugar|^(sugar|f?bg|bgl)\b|^bg ?value|blutzucker|glycemie|glucosa|glucosio|gl[iu]cemia|glicose|bloedsuiker/;
+const GLUCOSE =
+  /gl[uy][ck]ose|blood ?sugar|^(sugar|f?bg|bgl)\b|^bg ?value|blutzucker|glycemie|glucosa|glucosio|gl[iu]cemia|glicose|bloedsuiker/;
 const KETONE = /(k|c|ch)eton|\bbhb\b/;
 const DERIVED = /\bgki\b|glucose ketone|\b(ratio|average|avg|mean|median)\b/;
 const NOT_BLOOD = /urin|breath|\bcontrol\b/;
 const SENSOR = /\b(egv|cgm|scan|sensor|interstitial|verlauf|storico|escaneada)\b|\bhistori/;
 
 export const COLUMN_NAMES = {
-  other: [/\b(rate|target|goal|trend|insulin|serial|transmitter|birth)\b/, /(glucose|sugar|ketones?) (time|date|notes?)$/, /ketones? units?$/],
+  other: [
+    /\b(rate|target|goal|trend|insulin|serial|transmitter|birth)\b/,
+    /(glucose|sugar|ketones?) (time|date|notes?)$/,
+    /ketones? units?$/,
+  ],
   derived: [DERIVED],
   notBlood: [NOT_BLOOD],
   sensor: [new RegExp(`^(?=.*(${SENSOR.source})).*(${GLUCOSE.source})`)],
@@ -20,8 +25,15 @@ export const COLUMN_NAMES = {
   unit: [/^((reading|glucose|bg) )?units?$/, 'einheit'],
   value: [/^((reading )?value|reading|result)( mg dl| mmol l)?$/],
   offset: ['utc offset'],
-  date: [/^((reading|device|measurement|test) )?(date|timestamp|datetime)\b/, /^(datum|fecha|data|measured at)( (und |y )?(uhrzeit|zeit|hora))?$/, 'geratezeitstempel'],
-  time: [/^((reading|measurement|test|local) )?time( of day| hh mm( ss)?| 24 ?h)?$/, /^(uhrzeit|zeit|heure|hora|ora|tijd)$/],
+  date: [
+    /^((reading|device|measurement|test) )?(date|timestamp|datetime)\b/,
+    /^(datum|fecha|data|measured at)( (und |y )?(uhrzeit|zeit|hora))?$/,
+    'geratezeitstempel',
+  ],
+  time: [
+    /^((reading|measurement|test|local) )?time( of day| hh mm( ss)?| 24 ?h)?$/,
+    /^(uhrzeit|zeit|heure|hora|ora|tijd)$/,
+  ],
   note: [/^(notes?|comments?|remarks?|notiz(en)?|notas?|notitie)$/],
   context: [/^(context|tags?|meal( marker| tag)?|timing)$/],
   glucose: [GLUCOSE],

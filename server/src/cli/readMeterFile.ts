@@ -1,6 +1,11 @@
 import { readFile, stat } from 'node:fs/promises';
 import { DATE_ORDERS } from '@protocol/core/csv';
-import { readMeterFile, type MeterFileOptions, type MeterFileQuestion, type MeterFileRefusal } from '@protocol/core/meter-files';
+import {
+  readMeterFile,
+  type MeterFileOptions,
+  type MeterFileQuestion,
+  type MeterFileRefusal,
+} from '@protocol/core/meter-files';
 import { isTimeZone } from '@protocol/core/calendar';
 import { LIMITS, UNITS } from '@protocol/core/records';
 import { Command, InvalidArgumentError, Option } from 'commander';

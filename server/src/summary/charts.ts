@@ -17,7 +17,12 @@ interface Frame {
 }
 
 /** Draws the grid and both axes, and moves the sheet on to below them. */
-const drawFrame = (sheet: Sheet, range: DateRange, ticks: readonly number[], label: (tick: number) => string): Frame => {
+const drawFrame = (
+  sheet: Sheet,
+  range: DateRange,
+  ticks: readonly number[],
+  label: (tick: number) => string,
+): Frame => {
   const top = sheet.y + 12;
   const [low = 0, high = 1] = [ticks[0], ticks.at(-1)];
   const first = toDayNumber(range.from);
@@ -61,7 +66,10 @@ const ticksCovering = (values: readonly number[]): number[] => {
   const [lowest, highest] = [Math.min(...values), Math.max(...values)];
   const step = TICK_STEPS.find((candidate) => (highest - lowest) / candidate <= 4) ?? 200;
   const first = Math.floor(lowest / step);
-  return Array.from({ length: Math.max(2, Math.ceil(highest / step) - first + 1) }, (_, index) => (first + index) * step);
+  return Array.from(
+    { length: Math.max(2, Math.ceil(highest / step) - first + 1) },
+    (_, index) => (first + index) * step,
+  );
 };
 
 export const drawReadings = (sheet: Sheet, { readings, range, targets, profile }: Summary, type: ReadingType): void => {
@@ -69,20 +77,36 @@ export const drawReadings = (sheet: Sheet, { readings, range, targets, profile }
   const points = readings
     .filter((reading) => reading.type === type)
     // Placed by the clock on the wall, as the range is.
-    .map((reading) => ({ time: Date.parse(`${reading.measuredAt.slice(0, 19)}Z`), value: levelIn(reading, glucoseUnit) }))
+    .map((reading) => ({
+      time: Date.parse(`${reading.measuredAt.slice(0, 19)}Z`),
+      value: levelIn(reading, glucoseUnit),
+    }))
     .sort((a, b) => a.time - b.time);
   const shown = thinPoints(points, MOST_POINTS);
   const target = targetRangeIn(type, targets, glucoseUnit);
   const ticks = ticksCovering([target.min, target.max, ...shown.map(({ value }) => value).filter(Number.isFinite)]);
   const { x, y } = drawFrame(sheet, range, ticks, (tick) => levelText(tick, shownUnit(type, glucoseUnit)));
   const { pdf } = sheet;
-  pdf.save().fillOpacity(0.7).rect(PLOT.left, y(target.max), PLOT.width, y(target.min) - y(target.max)).fill(INK.band).restore();
+  pdf
+    .save()
+    .fillOpacity(0.7)
+    .rect(PLOT.left, y(target.max), PLOT.width, y(target.min) - y(target.max))
+    .fill(INK.band)
+    .restore();
   for (const { time, value } of shown) {
     const left = x(time / DAY_MS);
     if (Number.isFinite(value)) {
       pdf.circle(left, y(value), shown.length > 150 ? 1.1 : 1.8).fill(INK.data);
     } else {
-      sheet.write(levelText(value, glucoseUnit), { x: left - 10, y: y(value) - 9, width: 20, size: 7, color: INK.alert, isBold: true, align: 'center' });
+      sheet.write(levelText(value, glucoseUnit), {
+        x: left - 10,
+        y: y(value) - 9,
+        width: 20,
+        size: 7,
+        color: INK.alert,
+        isBold: true,
+        align: 'center',
+      });
     }
   }
   if (shown.length < points.length) {

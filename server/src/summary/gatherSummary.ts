@@ -1,8 +1,24 @@
 import { adherenceIn, type Adherence } from '@protocol/core/adherence';
-import { dateOf, earlierDate, instantOf, isWithin, shiftDate, type DateRange, type LocalDate } from '@protocol/core/calendar';
+import {
+  dateOf,
+  earlierDate,
+  instantOf,
+  isWithin,
+  shiftDate,
+  type DateRange,
+  type LocalDate,
+} from '@protocol/core/calendar';
 import { planChangesIn, slipsIn, type PlanChange, type Slip } from '@protocol/core/progress';
 import { ADVICE_WINDOW_MS, adviceFor, newestFirst, type Advice } from '@protocol/core/readings';
-import { DEFAULT_TARGETS, sensorDateOf, TARGETS_ID, type Profile, type Reading, type Targets, type Task } from '@protocol/core/records';
+import {
+  DEFAULT_TARGETS,
+  sensorDateOf,
+  TARGETS_ID,
+  type Profile,
+  type Reading,
+  type Targets,
+  type Task,
+} from '@protocol/core/records';
 import { readAdherenceInputs } from '../records/adherenceInputs';
 import type { RecordStore } from '../records/recordStore';
 import { recordOfRow } from '../records/storedRows';

@@ -9,21 +9,30 @@ import { changeRow, countText, dateText, flagRow, levelText, shareText, taskText
 // Together these fill the second page and no more.
 const MOST_ROWS = { flags: 14, slips: 8, planChanges: 13 };
 
-const columnsOf = (widths: Record<string, number>): TableColumn[] => Object.entries(widths).map(([title, width]) => ({ title, width }));
+const columnsOf = (widths: Record<string, number>): TableColumn[] =>
+  Object.entries(widths).map(([title, width]) => ({ title, width }));
 
 const addAdherence = (sheet: Sheet, summary: Summary): void => {
-  const total = (figure: 'due' | 'done' | 'skipped'): number => summary.adherence.days.reduce((sum, day) => sum + day[figure], 0);
+  const total = (figure: 'due' | 'done' | 'skipped'): number =>
+    summary.adherence.days.reduce((sum, day) => sum + day[figure], 0);
   const [due, done, skipped] = [total('due'), total('done'), total('skipped')];
   sheet.heading('Weekly adherence');
   if (due === 0) {
     sheet.line('No tasks were due in this period.', { color: INK.quiet });
     return;
   }
-  sheet.line(`${shareText(percentOf(done, due), done, due)} of the tasks due were done, and ${countText(skipped)} skipped. Each bar is a week, Monday to Sunday.`);
+  sheet.line(
+    `${shareText(percentOf(done, due), done, due)} of the tasks due were done, and ${countText(skipped)} skipped. Each bar is a week, Monday to Sunday.`,
+  );
   drawWeeks(sheet, summary);
 };
 
-const addReadings = (sheet: Sheet, summary: Summary, type: ReadingType, groups: Record<string, (reading: Reading) => boolean>): void => {
+const addReadings = (
+  sheet: Sheet,
+  summary: Summary,
+  type: ReadingType,
+  groups: Record<string, (reading: Reading) => boolean>,
+): void => {
   const { readings, targets, profile } = summary;
   const unit = shownUnit(type, profile.glucoseUnit);
   const { min, max } = targetRangeIn(type, targets, profile.glucoseUnit);
@@ -34,7 +43,8 @@ const addReadings = (sheet: Sheet, summary: Summary, type: ReadingType, groups: 
       return [];
     }
     const levels = [found.median, found.lowest, found.highest].map((level) => levelText(level, unit));
-    const inTarget = name === 'Not fasting' ? 'No target' : shareText(found.percentInTarget, found.inTarget, found.withTarget);
+    const inTarget =
+      name === 'Not fasting' ? 'No target' : shareText(found.percentInTarget, found.inTarget, found.withTarget);
     return [[name, countText(found.count), ...levels, inTarget]];
   });
   sheet.heading(`${type === 'ketone' ? 'Ketones' : 'Glucose'}, ${unit}`);
@@ -71,7 +81,12 @@ const listsOf = ({ flags, slips, planChanges, profile }: Summary): List[] => [
     columns: columnsOf({ Task: 250, Done: 125, Skipped: 55, 'Not recorded': 70 }),
     rows: slips
       .slice(0, MOST_ROWS.slips)
-      .map(({ subject, percent, done, due, skipped }) => [taskText(subject), shareText(percent, done, due), countText(skipped), countText(due - done - skipped)]),
+      .map(({ subject, percent, done, due, skipped }) => [
+        taskText(subject),
+        shareText(percent, done, due),
+        countText(skipped),
+        countText(due - done - skipped),
+      ]),
     total: slips.length,
     none: 'No task was missed.',
     order: 'the least often done first',
@@ -107,7 +122,9 @@ export const renderSummary = (summary: Summary): Promise<Buffer> => {
 
   sheet.line('Visit summary', { size: 20, isBold: true });
   sheet.line(subtitle, { size: 11 });
-  addFooter(`Made on ${dateText(today)} from what the patient recorded. Finger-stick readings only. This is not a diagnosis.`);
+  addFooter(
+    `Made on ${dateText(today)} from what the patient recorded. Finger-stick readings only. This is not a diagnosis.`,
+  );
   addAdherence(sheet, summary);
   addReadings(sheet, summary, 'ketone', { All: isKetone });
   addReadings(sheet, summary, 'glucose', {

@@ -4,7 +4,14 @@ import { fileURLToPath } from 'node:url';
 import PDFDocument from 'pdfkit';
 
 /** For white paper, and still distinct when printed in grey. */
-export const INK = { text: '#1A1A1A', quiet: '#595959', rule: '#D0D0D0', data: '#0B5CAD', band: '#DDF0DE', alert: '#B3261E' };
+export const INK = {
+  text: '#1A1A1A',
+  quiet: '#595959',
+  rule: '#D0D0D0',
+  data: '#0B5CAD',
+  band: '#DDF0DE',
+  alert: '#B3261E',
+};
 
 // The area that both US Letter and A4 can print.
 export const PAGE = { left: 48, width: 500, top: 44, bottom: 736, footer: 750 };
@@ -40,11 +47,20 @@ export class Sheet {
   y = PAGE.top;
 
   constructor(title: string) {
-    this.pdf = new PDFDocument({ size: 'LETTER', margin: 0, font: fontPath('Inter-Regular'), info: { Title: title }, lang: 'en' });
+    this.pdf = new PDFDocument({
+      size: 'LETTER',
+      margin: 0,
+      font: fontPath('Inter-Regular'),
+      info: { Title: title },
+      lang: 'en',
+    });
     this.pdf.registerFont('regular', fontPath('Inter-Regular')).registerFont('bold', fontPath('Inter-SemiBold'));
   }
 
-  write(text: string, { x = PAGE.left, y = this.y, width = PAGE.width, size = 9.5, color = INK.text, isBold, align }: Words = {}): void {
+  write(
+    text: string,
+    { x = PAGE.left, y = this.y, width = PAGE.width, size = 9.5, color = INK.text, isBold, align }: Words = {},
+  ): void {
     this.pdf
       .font(isBold ? 'bold' : 'regular')
       .fontSize(size)
@@ -58,7 +74,11 @@ export class Sheet {
   }
 
   rule(y: number, x = PAGE.left, width = PAGE.width): void {
-    this.pdf.moveTo(x, y).lineTo(x + width, y).lineWidth(0.5).stroke(INK.rule);
+    this.pdf
+      .moveTo(x, y)
+      .lineTo(x + width, y)
+      .lineWidth(0.5)
+      .stroke(INK.rule);
   }
 
   heading(text: string): void {

@@ -39,7 +39,12 @@ const CHANGES = { started: 'Started', changed: 'Changed', paused: 'Paused', resu
 export const changeRow = ({ date, type, task, before, fields }: PlanChange): string[] => {
   const edits = before ? fields.map((field) => `${fieldText(before, field)} → ${fieldText(task, field)}`) : [];
   const what = type === 'changed' ? edits : [CHANGES[type], ...edits];
-  return [dateText(date), type === 'changed' ? task.title : taskText(task), what.join('; '), task.source === 'assigned' ? 'Clinic' : 'Patient'];
+  return [
+    dateText(date),
+    type === 'changed' ? task.title : taskText(task),
+    what.join('; '),
+    task.source === 'assigned' ? 'Clinic' : 'Patient',
+  ];
 };
 
 export const flagRow = ({ reading, level, cause }: Flag, glucoseUnit: Unit): string[] => {

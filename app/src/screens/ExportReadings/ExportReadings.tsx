@@ -34,7 +34,11 @@ const ExportReadings = (): ReactElement => {
         <Notice
           tone="neutral"
           icon="file-delimited-outline"
-          message={count > 0 ? t('readingFiles.export.count', { count, total: formatNumber(count) }) : t('readingFiles.export.none')}
+          message={
+            count > 0
+              ? t('readingFiles.export.count', { count, total: formatNumber(count) })
+              : t('readingFiles.export.none')
+          }
         />
       ) : (
         <Loading />

@@ -23,7 +23,9 @@ const ImportReadings = (): ReactElement => {
     case 'working':
       return (
         <Screen title={title}>
-          <Loading message={`${t(`readingFiles.import.working.${stage.work}`)} ${formatPercent(Math.floor(stage.share * 100))}`} />
+          <Loading
+            message={`${t(`readingFiles.import.working.${stage.work}`)} ${formatPercent(Math.floor(stage.share * 100))}`}
+          />
         </Screen>
       );
     case 'question':
@@ -33,7 +35,9 @@ const ImportReadings = (): ReactElement => {
         </Screen>
       );
     case 'preview':
-      return <PreviewList preview={stage} fileName={fileName} another={another} onAdd={() => trySaving(() => add(stage))} />;
+      return (
+        <PreviewList preview={stage} fileName={fileName} another={another} onAdd={() => trySaving(() => add(stage))} />
+      );
     default: {
       const action =
         stage.status === 'added' ? (

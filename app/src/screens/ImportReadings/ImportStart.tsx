@@ -14,7 +14,7 @@ interface ImportStartProps {
 const ImportStart = ({ stage, last, onUndo }: ImportStartProps): ReactElement => {
   const { t } = useTranslation();
   const { status } = stage;
-  const figures = { count: last?.count ?? 0, total: formatNumber(last?.count ?? 0), name: last?.fileName };
+  const figures = { count: last?.count ?? 0, total: formatNumber(last?.count ?? 0), name: last?.fileName ?? '' };
   const columns = ('columns' in stage && stage.columns.join(', ')) || t('readingFiles.import.noColumns');
 
   const askToUndo = async (stored: StoredImport): Promise<void> => {
@@ -31,12 +31,20 @@ const ImportStart = ({ stage, last, onUndo }: ImportStartProps): ReactElement =>
     <>
       {status === 'undone' && <Notice tone="good" message={t('readingFiles.import.undone')} />}
       {status !== 'start' && status !== 'added' && status !== 'undone' && (
-        <Notice tone="danger" title={t('readingFiles.import.refused')} message={t(`readingFiles.import.problems.${status}`, { columns })} />
+        <Notice
+          tone="danger"
+          title={t('readingFiles.import.refused')}
+          message={t(`readingFiles.import.problems.${status}`, { columns })}
+        />
       )}
       {status === 'added' ? (
         <Notice tone="good" message={t('readingFiles.import.added', figures)} />
       ) : (
-        <EmptyState icon="file-import-outline" message={t('readingFiles.import.intro')} hint={t('readingFiles.import.introHint')} />
+        <EmptyState
+          icon="file-import-outline"
+          message={t('readingFiles.import.intro')}
+          hint={t('readingFiles.import.introHint')}
+        />
       )}
       {last && (
         <Card>
@@ -44,7 +52,12 @@ const ImportStart = ({ stage, last, onUndo }: ImportStartProps): ReactElement =>
             {t('readingFiles.import.last')}
           </Text>
           <Text color="secondary">{t('readingFiles.import.lastDetail', figures)}</Text>
-          <Button variant="secondary" icon="undo" label={t('readingFiles.import.undo')} onPress={() => askToUndo(last)} />
+          <Button
+            variant="secondary"
+            icon="undo"
+            label={t('readingFiles.import.undo')}
+            onPress={() => askToUndo(last)}
+          />
         </Card>
       )}
     </>

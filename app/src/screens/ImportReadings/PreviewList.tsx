@@ -29,7 +29,10 @@ const PreviewList = ({ preview, fileName, another, onAdd }: PreviewListProps): R
   const figures = { count: preview.fresh.length, total: formatNumber(preview.fresh.length) };
   const options = GROUPS.map((value) => ({
     value,
-    label: t('readingFiles.import.group', { name: t(`readingFiles.import.groups.${value}`), total: formatNumber(preview[value].length) }),
+    label: t('readingFiles.import.group', {
+      name: t(`readingFiles.import.groups.${value}`),
+      total: formatNumber(preview[value].length),
+    }),
   }));
   return (
     <ListScreen<FileReading | SkippedEntry>
@@ -42,13 +45,22 @@ const PreviewList = ({ preview, fileName, another, onAdd }: PreviewListProps): R
         <Notice
           title={fileName}
           icon="file-delimited-outline"
-          message={t('readingFiles.import.found', { ...figures, from: formatMediumDate(first.measuredAt), to: formatMediumDate(last.measuredAt) })}
+          message={t('readingFiles.import.found', {
+            ...figures,
+            from: formatMediumDate(first.measuredAt),
+            to: formatMediumDate(last.measuredAt),
+          })}
         />
       ) : (
-        <Notice title={t('readingFiles.import.nothing.title')} message={t(`readingFiles.import.nothing.${whyNothing(preview)}`)} />
+        <Notice
+          title={t('readingFiles.import.nothing.title')}
+          message={t(`readingFiles.import.nothing.${whyNothing(preview)}`)}
+        />
       )}
       <SingleChoice label={t('readingFiles.import.show')} options={options} value={group} onChange={setGroup} />
-      {group === 'duplicates' && preview.duplicates.length > 0 && <Text color="secondary">{t('readingFiles.import.duplicateHint')}</Text>}
+      {group === 'duplicates' && preview.duplicates.length > 0 && (
+        <Text color="secondary">{t('readingFiles.import.duplicateHint')}</Text>
+      )}
     </ListScreen>
   );
 };

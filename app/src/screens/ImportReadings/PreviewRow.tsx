@@ -15,7 +15,10 @@ const PreviewRow = ({ item }: { item: FileReading | SkippedEntry }): ReactElemen
     return <MenuRow label={label} detail={t(`readingFiles.import.reasons.${reason}`)} />;
   }
   const { type, value, unit, qualifier, measuredAt } = item;
-  const shown = value === null ? t(`readings.qualifiers.${qualifier ?? 'high'}`) : `${formatNumber(value, decimalsOf(unit))} ${unit}`;
+  const shown =
+    value === null
+      ? t(`readings.qualifiers.${qualifier ?? 'high'}`)
+      : `${formatNumber(value, decimalsOf(unit))} ${unit}`;
   return (
     <MenuRow
       icon={READING_SYMBOLS[type].icon}

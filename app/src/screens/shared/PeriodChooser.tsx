@@ -26,7 +26,12 @@ const PeriodChooser = ({ period, choices }: { period: Period; choices: readonly 
             error={problem && t(`readingFiles.period.${problem}`)}
             onChange={(from) => setDates({ ...range, from })}
           />
-          <DateField label={t('readingFiles.period.to')} value={range.to} max={today} onChange={(to) => setDates({ ...range, to })} />
+          <DateField
+            label={t('readingFiles.period.to')}
+            value={range.to}
+            max={today}
+            onChange={(to) => setDates({ ...range, to })}
+          />
         </>
       ) : (
         <Text variant="strong">
