@@ -1,7 +1,7 @@
 import { decimalsOf, levelIn, roundIn, shownUnit, type Measurement } from '@protocol/core/readings';
-import type { Unit, ValueRange } from '@protocol/core/records';
+import type { Reading, Unit, ValueRange } from '@protocol/core/records';
 import { i18n } from '.';
-import { formatNumber } from './format';
+import { formatLivedTime, formatMediumDate, formatNumber } from './format';
 
 /** "5.0", "90", "HI" or "LO"; a dash for no level. */
 export const formatLevel = (level: number | null | undefined, unit: Unit): string => {
@@ -18,3 +18,6 @@ export const formatReading = (reading: Measurement, glucoseUnit: Unit): string =
 
 export const formatLevelRange = ({ min, max }: ValueRange, unit: Unit): string =>
   i18n.t('readings.range', { min: formatLevel(min, unit), max: formatLevel(max, unit), unit });
+
+export const formatMeasuredAt = ({ measuredAt }: Reading): string =>
+  `${formatMediumDate(measuredAt)}, ${formatLivedTime(measuredAt)}`;

@@ -1,47 +1,36 @@
-import { decimalsOf, shownUnit, shownValue } from '@protocol/core/readings';
-import type { Reading } from '@protocol/core/records';
+import type { ReadingType } from '@protocol/core/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Loading, MenuRow, Section, Text } from '../../components';
-import { READING_SYMBOLS } from '../../constants/symbols';
+import { Button, Loading, Section, Text } from '../../components';
 import { useLatestReadings } from '../../hooks/useReadings';
-import { useUser } from '../../hooks/useUser';
-import { formatLivedDateTime, formatNumber } from '../../locales/format';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import ReadingChart from '../shared/ReadingChart';
+import ReadingRow from '../shared/ReadingRow';
+import { otherType } from './draft';
 
 const LISTED = 30;
 
-const RecentReadings = (): ReactElement => {
+const RecentReadings = ({ firstType }: { firstType: ReadingType }): ReactElement => {
   const { t } = useTranslation();
-  const { glucoseUnit } = useUser();
+  const navigation = useAppNavigation();
   const readings = useLatestReadings(LISTED);
-
-  const valueOf = (reading: Reading): string => {
-    const unit = shownUnit(reading.type, glucoseUnit);
-    const value = shownValue(reading, glucoseUnit);
-    return value === null
-      ? t(`readings.qualifiers.${reading.qualifier ?? 'high'}`)
-      : `${formatNumber(value, decimalsOf(unit))} ${unit}`;
-  };
+  const openHistory = (): void => navigation.navigate('ReadingHistory', { type: firstType });
 
   return (
-    <Section title={t('readings.recent')}>
+    <Section
+      title={t('readings.recent')}
+      trailing={<Button variant="link" label={t('readings.card.open')} onPress={openHistory} />}
+    >
       {!readings && <Loading />}
       {readings?.length === 0 && <Text color="secondary">{t('readings.none')}</Text>}
+      {[firstType, otherType(firstType)].map(
+        (type) =>
+          readings?.some((reading) => reading.type === type) && (
+            <ReadingChart key={type} type={type} readings={readings} />
+          ),
+      )}
       {readings?.map((reading) => (
-        <MenuRow
-          key={reading.id}
-          icon={READING_SYMBOLS[reading.type].icon}
-          iconColor={READING_SYMBOLS[reading.type].color}
-          label={valueOf(reading)}
-          detail={[
-            t(`readings.types.${reading.type}`),
-            t(`readings.contexts.${reading.context}`),
-            formatLivedDateTime(reading.measuredAt),
-            reading.note,
-          ]
-            .filter(Boolean)
-            .join(' · ')}
-        />
+        <ReadingRow key={reading.id} reading={reading} />
       ))}
     </Section>
   );

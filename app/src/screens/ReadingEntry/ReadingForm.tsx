@@ -1,0 +1,145 @@
+import { READING_CONTEXTS, READING_TYPES, type Reading, type ReadingType, type Unit } from '@protocol/core/records';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import {
+  Button,
+  FormTextField,
+  hideBanner,
+  Screen,
+  showBanner,
+  SingleChoice,
+  TextTabs,
+  trySaving,
+  useLeaveGuard,
+} from '../../components';
+import { useLikelyContext, useWallTime } from '../../hooks/useReadings';
+import { useUser } from '../../hooks/useUser';
+import AdviceSheet from './AdviceSheet';
+import { draftOf, otherType, resolveDraft, type Draft } from './draft';
+import { submitReadings, type Outcome } from './submitReadings';
+import ValueField from './ValueField';
+import WhenField from './WhenField';
+
+interface ReadingFormProps {
+  initialType: ReadingType;
+  /** The reading to change. Without it the form adds readings, and stays open for the next. */
+  stored?: Reading;
+  /** Resolves to whether the reading is gone. */
+  onDelete?: () => Promise<boolean>;
+  children?: ReactNode;
+}
+
+const ReadingForm = ({ initialType, stored, onDelete, children }: ReadingFormProps): ReactElement => {
+  const { t } = useTranslation();
+  const { glucoseUnit, timezone } = useUser();
+  const now = useWallTime();
+  const [advised, setAdvised] = useState<Outcome>();
+  const form: UseFormReturn<Draft, unknown, Reading[]> = useForm<Draft, unknown, Reading[]>({
+    defaultValues: draftOf(initialType, glucoseUnit, stored),
+    resolver: (typed) => resolveDraft(typed, { zone: timezone, likelyContext, stored }),
+  });
+  const { control } = form;
+  const { dirtyFields, errors, isDirty, isSubmitted, isSubmitting } = form.formState;
+  const { type, unit, withOther, context, when } = form.watch();
+  const likelyContext = useLikelyContext(when ?? now);
+  const hasInput = Boolean(dirtyFields.value || dirtyFields.otherValue || dirtyFields.shows || dirtyFields.note);
+  const leave = useLeaveGuard(stored ? isDirty : hasInput);
+
+  const change = <Name extends keyof Draft>(name: Name, value: Draft[Name]): void => {
+    form.setValue<keyof Draft>(name, value, { shouldDirty: true });
+    if (isSubmitted) void form.trigger();
+  };
+
+  const finish = ({ saved, advice }: Outcome): void => {
+    Keyboard.dismiss();
+    if (!stored) form.reset(draftOf(type, unit));
+    if (advice.length > 0) {
+      hideBanner();
+      setAdvised({ saved, advice });
+      return;
+    }
+    const added = saved.length > 1 ? 'readings.savedBoth' : 'readings.saved';
+    showBanner({ tone: 'good', message: t(stored ? 'readings.editor.saved' : added) });
+    if (stored) leave();
+  };
+
+  const submit = form.handleSubmit((readings) =>
+    trySaving(async () => {
+      const outcome = await submitReadings(readings, stored);
+      if (outcome) finish(outcome);
+    }),
+  );
+
+  const closeAdvice = (): void => {
+    setAdvised(undefined);
+    if (stored) leave();
+  };
+
+  const other = otherType(type);
+  const measurement = {
+    control,
+    glucoseUnit: unit,
+    autoFocus: !stored,
+    onUnit: (chosen: Unit): void => change('unit', chosen),
+    onSubmit: (): unknown => isSubmitting || submit(),
+  };
+
+  return (
+    <Screen
+      title={t(stored ? 'readings.editor.title' : 'readings.title')}
+      footer={<Button label={t('common.save')} busy={isSubmitting} onPress={submit} />}
+    >
+      {/* With two numbers typed, a change of type would swap their meanings. */}
+      {!withOther && (
+        <TextTabs
+          label={t('readings.type')}
+          options={READING_TYPES.map((value) => ({ value, label: t(`readings.types.${value}`) }))}
+          value={type}
+          onChange={(chosen) => change('type', chosen)}
+        />
+      )}
+      <ValueField
+        {...measurement}
+        name="value"
+        type={type}
+        label={t(withOther ? `readings.valueOf.${type}` : 'readings.value')}
+      />
+      {withOther && (
+        <ValueField {...measurement} name="otherValue" type={other} label={t(`readings.valueOf.${other}`)} />
+      )}
+      {!stored && (
+        <Button
+          variant="secondary"
+          icon={withOther ? 'minus' : 'plus'}
+          label={t(withOther ? `readings.leaveOut.${other}` : `readings.addToo.${other}`)}
+          onPress={() => {
+            form.resetField('otherValue');
+            form.resetField('otherShows');
+            change('withOther', !withOther);
+          }}
+        />
+      )}
+      <SingleChoice
+        label={t('readings.context')}
+        options={READING_CONTEXTS.map((value) => ({ value, label: t(`readings.contexts.${value}`) }))}
+        value={context ?? likelyContext}
+        onChange={(chosen) => change('context', chosen)}
+      />
+      <WhenField value={when} now={now} error={errors.when?.message} onChange={(chosen) => change('when', chosen)} />
+      <FormTextField control={control} name="note" label={t('readings.note')} />
+      {onDelete && (
+        <Button
+          variant="dangerLink"
+          label={t('readings.editor.delete')}
+          onPress={async () => (await onDelete()) && leave()}
+        />
+      )}
+      {children}
+      {advised && <AdviceSheet {...advised} onClose={closeAdvice} />}
+    </Screen>
+  );
+};
+
+export default ReadingForm;

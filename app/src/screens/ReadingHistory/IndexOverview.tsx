@@ -1,0 +1,34 @@
+import { instantOf } from '@protocol/core/calendar';
+import type { IndexPair } from '@protocol/core/readings';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice, Text } from '../../components';
+import TimeChart from '../../components/charts/TimeChart';
+import { colors } from '../../constants/theme';
+import { formatNumber } from '../../locales/format';
+import { formatMeasuredAt } from '../../locales/formatReading';
+
+/** `pairs` are oldest first. */
+const IndexOverview = ({ pairs }: { pairs: readonly IndexPair[] }): ReactElement => {
+  const { t } = useTranslation();
+  const points = useMemo(
+    () => pairs.map(({ glucose, index }) => ({ glucose, time: instantOf(glucose.measuredAt), value: index })),
+    [pairs],
+  );
+  return (
+    <>
+      <TimeChart
+        title={t('readings.index.title')}
+        points={points}
+        color={colors.mint}
+        formatValue={(value) => formatNumber(value, 1)}
+        formatWhen={({ glucose }) => formatMeasuredAt(glucose)}
+      >
+        {pairs.length === 0 && <Text color="secondary">{t('readings.index.empty')}</Text>}
+      </TimeChart>
+      <Notice message={t('readings.index.explanation')} />
+    </>
+  );
+};
+
+export default IndexOverview;

@@ -1,0 +1,88 @@
+import { datesIn, mondayOf, type LocalDate } from '@protocol/core/calendar';
+import { glucoseKetoneIndexes, type IndexPair } from '@protocol/core/readings';
+import { READING_TYPES, type Reading, type ReadingType } from '@protocol/core/records';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, ListScreen, Loading, Notice, TextTabs } from '../../components';
+import { READING_SYMBOLS } from '../../constants/symbols';
+import { useReadingHistory, type HistoryFilter } from '../../hooks/useReadingHistory';
+import type { RouteProps } from '../../navigation/types';
+import ReadingRow from '../shared/ReadingRow';
+import FilesMenu from './FilesMenu';
+import Filters from './Filters';
+import IndexOverview from './IndexOverview';
+import IndexRow from './IndexRow';
+import TypeOverview from './TypeOverview';
+import WeekRow from './WeekRow';
+
+type Tab = ReadingType | 'index' | 'weeks';
+/** A date stands for the week that begins on it. */
+type Row = Reading | IndexPair | LocalDate;
+
+const UNFILTERED = { context: 'any', source: 'fingerStick' } as const;
+
+const keyOf = (row: Row): string => {
+  if (typeof row === 'string') return row;
+  return 'index' in row ? `index:${row.glucose.id}` : row.id;
+};
+
+const renderRow = ({ item }: { item: Row }): ReactElement => {
+  if (typeof item === 'string') return <WeekRow monday={item} />;
+  return 'index' in item ? <IndexRow {...item} /> : <ReadingRow reading={item} />;
+};
+
+const ReadingHistory = ({ route }: RouteProps<'ReadingHistory'>): ReactElement => {
+  const { t } = useTranslation();
+  const [tab, setTab] = useState<Tab>(route.params?.type ?? 'ketone');
+  const [choices, setChoices] = useState<HistoryFilter>({ ...UNFILTERED, period: 'month', periodsBack: 0 });
+  const change = (changes: Partial<HistoryFilter>): void => setChoices({ ...choices, ...changes });
+  const type = READING_TYPES.find((candidate) => candidate === tab);
+  const filter = type ? { ...choices, type } : { ...choices, ...UNFILTERED };
+  const { range, readings } = useReadingHistory(filter);
+  const { from, to } = range;
+  const pairs = useMemo(() => (tab === 'index' && readings ? glucoseKetoneIndexes(readings) : []), [tab, readings]);
+  const rows = useMemo((): Row[] => {
+    if (tab === 'weeks') return datesIn({ from: mondayOf(from), to }, 7).reverse();
+    return tab === 'index' ? [...pairs].reverse() : (readings ?? []);
+  }, [tab, from, to, pairs, readings]);
+
+  const openTab = (chosen: Tab): void => {
+    setTab(chosen);
+    if (choices.source === 'wearable') change({ ...UNFILTERED, period: 'month', periodsBack: 0 });
+  };
+
+  return (
+    <ListScreen
+      title={t('readings.history.title')}
+      actions={<FilesMenu />}
+      data={rows}
+      keyExtractor={keyOf}
+      renderItem={renderRow}
+    >
+      <TextTabs<Tab>
+        label={t('readings.type')}
+        options={[
+          ...READING_TYPES.map((value) => ({ value, label: t(`readings.types.${value}`) })),
+          { value: 'index', label: t('readings.history.indexTab') },
+          { value: 'weeks', label: t('readings.history.weeksTab') },
+        ]}
+        value={tab}
+        onChange={openTab}
+      />
+      <Filters filter={filter} range={range} onChange={change} />
+      {!readings && <Loading />}
+      {type && readings?.length === 0 && (
+        <EmptyState
+          icon={READING_SYMBOLS[type].icon}
+          message={t('readings.history.empty')}
+          hint={t('readings.history.emptyHint')}
+        />
+      )}
+      {type && !!readings?.length && <TypeOverview type={type} readings={readings} />}
+      {tab === 'index' && readings && <IndexOverview pairs={pairs} />}
+      {tab === 'weeks' && <Notice message={t('readings.weeks.explanation')} />}
+    </ListScreen>
+  );
+};
+
+export default ReadingHistory;

@@ -1,0 +1,50 @@
+import { shownUnit, statisticsOf } from '@protocol/core/readings';
+import type { Reading, ReadingType } from '@protocol/core/records';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Section, StatTile, TileRow } from '../../components';
+import { useTargets } from '../../hooks/useTargets';
+import { useUser } from '../../hooks/useUser';
+import { formatNumber, formatPercent } from '../../locales/format';
+import { formatLevel } from '../../locales/formatReading';
+
+interface StatisticsProps {
+  type: ReadingType;
+  /** `glucose` mixes contexts, so it has no target. */
+  group: 'ketone' | 'fasting' | 'glucose';
+  readings: readonly Reading[];
+}
+
+const Statistics = ({ type, group, readings }: StatisticsProps): ReactElement | null => {
+  const { t } = useTranslation();
+  const unit = shownUnit(type, useUser().glucoseUnit);
+  const targets = useTargets();
+  const figures = useMemo(() => targets && statisticsOf(readings, targets, unit), [readings, targets, unit]);
+  if (!figures) return null;
+  const { count, inTarget, withTarget, percentInTarget } = figures;
+
+  return (
+    <Section title={t(`readings.history.groups.${group}`)}>
+      <TileRow>
+        {(['median', 'lowest', 'highest'] as const).map((name) => (
+          <StatTile
+            key={name}
+            label={t(`readings.history.${name}`)}
+            value={formatLevel(figures[name], unit)}
+            detail={unit}
+          />
+        ))}
+        <StatTile label={t('readings.history.count')} value={formatNumber(count)} />
+        {group !== 'glucose' && (
+          <StatTile
+            label={t('readings.classes.in')}
+            value={formatPercent(percentInTarget)}
+            detail={t('readings.history.share', { inTarget, withTarget })}
+          />
+        )}
+      </TileRow>
+    </Section>
+  );
+};
+
+export default Statistics;

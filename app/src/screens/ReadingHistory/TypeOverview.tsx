@@ -1,0 +1,22 @@
+import { isFastingGlucose } from '@protocol/core/readings';
+import type { Reading, ReadingType } from '@protocol/core/records';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Section } from '../../components';
+import ReadingChart from '../shared/ReadingChart';
+import Statistics from './Statistics';
+
+const TypeOverview = ({ type, readings }: { type: ReadingType; readings: readonly Reading[] }): ReactElement => {
+  const { t } = useTranslation();
+  const fasting = useMemo(() => readings.filter(isFastingGlucose), [readings]);
+  return (
+    <>
+      <ReadingChart type={type} readings={readings} />
+      <Statistics type="glucose" group="fasting" readings={fasting} />
+      {fasting.length < readings.length && <Statistics type={type} group={type} readings={readings} />}
+      <Section title={t('readings.history.list')} />
+    </>
+  );
+};
+
+export default TypeOverview;
