@@ -1,5 +1,5 @@
 import { percentOf } from '../adherence';
-import { dateOf, instantOf, mondayOf, type LocalDate } from '../calendar';
+import { instantOf } from '../calendar';
 import type { Reading, Targets, Unit } from '../records';
 import { targetClassOf } from './targetClass';
 import { levelIn } from './units';
@@ -51,16 +51,4 @@ export const statisticsOf = (
     inTarget,
     percentInTarget: percentOf(inTarget, classes.length),
   };
-};
-
-/** Keyed by each week's Monday. */
-export const readingsByWeek = (readings: readonly Reading[]): Map<LocalDate, Reading[]> => {
-  const weeks = new Map<LocalDate, Reading[]>();
-  for (const reading of readings) {
-    const monday = mondayOf(dateOf(reading.measuredAt));
-    const week = weeks.get(monday) ?? [];
-    week.push(reading);
-    weeks.set(monday, week);
-  }
-  return weeks;
 };

@@ -32,6 +32,8 @@ interface TimeChartProps<Point> {
   band?: ValueRange;
   formatValue: (value: number) => string;
   formatWhen: (point: Point) => string;
+  /** A shorter form for the two ends of the time axis. */
+  formatEnd?: (point: Point) => string;
   /** Notes under the chart. */
   children?: ReactNode;
 }
@@ -44,6 +46,7 @@ const TimeChart = <Point extends TimePoint>({
   band,
   formatValue,
   formatWhen,
+  formatEnd = formatWhen,
   children,
 }: TimeChartProps<Point>): ReactElement => {
   const { t } = useTranslation();
@@ -116,10 +119,10 @@ const TimeChart = <Point extends TimePoint>({
         {first !== last && (
           <View style={styles.row}>
             <Text variant="caption" color="secondary" style={styles.fill}>
-              {formatWhen(first)}
+              {formatEnd(first)}
             </Text>
             <Text variant="caption" color="secondary" style={[styles.fill, styles.end]}>
-              {formatWhen(last)}
+              {formatEnd(last)}
             </Text>
           </View>
         )}

@@ -108,7 +108,7 @@ export const readings = {
     list: 'Each reading',
     empty: 'No readings here',
     emptyHint: 'Try a longer period or other filters, or add a reading.',
-    files: 'Import and share',
+    files: 'Import, share',
     import: 'Import readings',
     export: 'Export readings',
     summary: 'Visit summary',

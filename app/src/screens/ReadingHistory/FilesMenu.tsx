@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, MenuRow, Sheet } from '../../components';
+import { Button, MenuRow, Sheet } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 
 const LINKS = [
@@ -15,7 +15,7 @@ const FilesMenu = (): ReactElement => {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <IconButton icon="swap-vertical" label={t('readings.history.files')} onPress={() => setIsOpen(true)} />
+      <Button variant="link" label={t('readings.history.files')} onPress={() => setIsOpen(true)} />
       <Sheet visible={isOpen} title={t('readings.history.files')} onClose={() => setIsOpen(false)}>
         {LINKS.map(({ route, name, icon }) => (
           <MenuRow

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice, Text } from '../../components';
 import TimeChart from '../../components/charts/TimeChart';
 import { colors } from '../../constants/theme';
-import { formatNumber } from '../../locales/format';
+import { formatMediumDate, formatNumber } from '../../locales/format';
 import { formatMeasuredAt } from '../../locales/formatReading';
 
 /** `pairs` are oldest first. */
@@ -23,6 +23,7 @@ const IndexOverview = ({ pairs }: { pairs: readonly IndexPair[] }): ReactElement
         color={colors.mint}
         formatValue={(value) => formatNumber(value, 1)}
         formatWhen={({ glucose }) => formatMeasuredAt(glucose)}
+        formatEnd={({ glucose }) => formatMediumDate(glucose.measuredAt)}
       >
         {pairs.length === 0 && <Text color="secondary">{t('readings.index.empty')}</Text>}
       </TimeChart>

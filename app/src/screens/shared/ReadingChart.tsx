@@ -1,4 +1,4 @@
-import { instantOf } from '@protocol/core/calendar';
+import { dateOf, instantOf } from '@protocol/core/calendar';
 import { levelIn, shownUnit, targetRangeIn } from '@protocol/core/readings';
 import type { Reading, ReadingType } from '@protocol/core/records';
 import { useMemo, type ReactElement } from 'react';
@@ -8,6 +8,7 @@ import TimeChart from '../../components/charts/TimeChart';
 import { READING_SYMBOLS } from '../../constants/symbols';
 import { useTargets } from '../../hooks/useTargets';
 import { useUser } from '../../hooks/useUser';
+import { formatLivedTime, formatMediumDate } from '../../locales/format';
 import { formatLevelRange, formatLevelWithUnit, formatMeasuredAt } from '../../locales/formatReading';
 
 interface ReadingChartProps {
@@ -30,6 +31,8 @@ const ReadingChart = ({ type, readings }: ReadingChartProps): ReactElement => {
         .reverse(),
     [readings, type, unit],
   );
+  const [first, last] = [points[0]?.reading, points[points.length - 1]?.reading];
+  const isOneDay = first && last && dateOf(first.measuredAt) === dateOf(last.measuredAt);
 
   return (
     <TimeChart
@@ -39,6 +42,7 @@ const ReadingChart = ({ type, readings }: ReadingChartProps): ReactElement => {
       band={band}
       formatValue={(value) => formatLevelWithUnit(value, unit)}
       formatWhen={({ reading }) => formatMeasuredAt(reading)}
+      formatEnd={({ reading }) => (isOneDay ? formatLivedTime : formatMediumDate)(reading.measuredAt)}
     >
       {band && points.length > 0 && (
         <Text variant="caption" color="secondary">

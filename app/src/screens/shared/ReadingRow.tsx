@@ -13,7 +13,7 @@ import { formatReading } from '../../locales/formatReading';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 
 const TARGET_LOOKS = {
-  below: { tone: 'neutral', icon: 'arrow-down' },
+  below: { tone: 'fair', icon: 'arrow-down' },
   in: { tone: 'good', icon: 'check' },
   above: { tone: 'fair', icon: 'arrow-up' },
 } as const;
@@ -33,6 +33,7 @@ const ReadingRow = ({ reading, timeOnly }: ReadingRowProps): ReactElement => {
   const { id, type, context, measuredAt, note } = reading;
   const formatDate = yearOf(useToday()) === yearOf(dateOf(measuredAt)) ? formatShortDate : formatMediumDate;
   const when = [!timeOnly && formatDate(measuredAt), formatLivedTime(measuredAt)].filter(Boolean).join(', ');
+  const kind = `${t(`readings.types.${type}`)} · ${t(`readings.contexts.${context}`)}`;
   const targetClass = targets && targetClassOf(reading, targets);
 
   return (
@@ -40,7 +41,7 @@ const ReadingRow = ({ reading, timeOnly }: ReadingRowProps): ReactElement => {
       icon={READING_SYMBOLS[type].icon}
       iconColor={READING_SYMBOLS[type].color}
       label={formatReading(reading, glucoseUnit)}
-      detail={[t(`readings.types.${type}`), t(`readings.contexts.${context}`), when, note].filter(Boolean).join(' · ')}
+      detail={[kind, when, note].filter(Boolean).join('\n')}
       trailing={targetClass && <Pill label={t(`readings.classes.${targetClass}`)} {...TARGET_LOOKS[targetClass]} />}
       onPress={() => navigation.navigate('ReadingEditor', { id })}
     />
