@@ -4,7 +4,9 @@ import { PAGE_KEYS } from '../constants/pageKeys';
 import { syncLoop, type Refusal } from '../store';
 import { queueLength, type QueueEnds } from '../store/queue';
 import type { SyncState } from '../store/syncState';
+import { PENDING_UPLOADS, type PendingUploads } from '../store/uploads';
 import { connection } from '../store/wakeUps';
+import { useLocalValue } from './useLocalValue';
 import { useOpenCell, useOpenPage } from './usePages';
 
 /** True when there is no connection, or the last sync did not get through. */
@@ -24,6 +26,8 @@ export const useRefusals = (): Refusal[] => {
   return useMemo(() => [...(page?.values() ?? [])] as Refusal[], [page]);
 };
 
-/** The changes that exist only on this device, refused ones included. */
+/** The changes that exist only on this device, refused ones and files included. */
 export const useUnsentCount = (): number =>
-  queueLength(useOpenCell<QueueEnds>(PAGE_KEYS.queueEnds)) + useRefusals().length;
+  queueLength(useOpenCell<QueueEnds>(PAGE_KEYS.queueEnds)) +
+  useRefusals().length +
+  Object.keys(useLocalValue<PendingUploads>(PENDING_UPLOADS) ?? {}).length;

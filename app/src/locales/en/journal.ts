@@ -1,1 +1,20 @@
-export const journal = {} as const;
+export const journal = {
+  title: 'Journal',
+  filter: { label: 'Kind of entry', all: 'All', text: 'Text', video: 'Video' },
+  write: 'Write an entry',
+  addVideo: 'Add a video',
+  empty: { all: 'No entries yet', text: 'No text entries yet', video: 'No video entries yet' },
+  emptyHint: 'Write or record a few words about your day.',
+  kind: { text: 'Text entry', video: 'Video entry' },
+  fields: { title: 'Title', body: 'How was your day?', mood: 'Mood', caption: 'Caption' },
+  moods: { level1: '1 Very low', level2: '2 Low', level3: '3 Okay', level4: '4 Good', level5: '5 Very good' },
+  moodIs: 'Mood: {{mood}}',
+  needsWords: 'Write a title or a few words first.',
+  needsVideo: 'Record or choose a video first.',
+  draftRestored: 'This is your unsaved writing from last time.',
+  saved: 'Entry saved',
+  gone: 'This entry was deleted',
+  delete: 'Delete entry',
+  deleteTitle: 'Delete this entry?',
+  deleteMessage: 'It will be removed from all your devices. This cannot be undone.',
+} as const;

@@ -1,1 +1,40 @@
-export const media = {} as const;
+export const media = {
+  photo: {
+    label: 'Photo (optional)',
+    described: 'Photo of this meal',
+    capture: 'Take a photo',
+    pick: 'Choose a photo',
+    shutter: 'Take it now',
+    remove: 'Remove photo',
+    cameraDenied: 'The camera is not allowed. You can choose a photo instead, or allow the camera in your settings.',
+    libraryDenied:
+      'Your photo library is not allowed. You can save the meal without a photo, or allow it in your settings.',
+    unreadable: 'That photo could not be read. Please try another.',
+  },
+  video: {
+    label: 'Video',
+    hint: 'Up to 3 minutes',
+    capture: 'Record a video',
+    pick: 'Choose a video',
+    shutter: 'Start recording',
+    stop: 'Stop recording',
+    recording: 'Recording: {{elapsed}} of {{most}}',
+    remove: 'Use a different video',
+    cameraDenied:
+      'Recording needs the camera and the microphone. You can choose a video instead, or allow both in your settings.',
+    libraryDenied: 'Your videos could not be opened. You can record one instead.',
+    unreadable: 'That video could not be read. Please try another.',
+    tooLong: 'That video is longer than 3 minutes. Please choose a shorter one.',
+    tooLarge: 'That video is larger than 1 GB. Please choose a smaller one.',
+  },
+  upload: {
+    waiting: 'Waiting to upload',
+    uploading: 'Uploading {{percent}} %',
+    uploaded: 'Uploaded',
+    failed: 'Upload failed',
+    failedHint: 'It is safe on this device.',
+    refusedHint: 'The clinic cannot take this type or size of file. It is still on this device.',
+    retry: 'Retry',
+    elsewhere: 'Not uploaded yet from the device that made it',
+  },
+} as const;

@@ -1,0 +1,40 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { newId } from './ids';
+import type { OpenFile } from './media.types';
+
+// The system may empty the cache at any time. Files are known by name, since iOS moves this folder on an update.
+const folder = (): Directory => new Directory(Paths.document, 'uploads');
+
+const removeIfThere = async (entry: File | Directory): Promise<void> => (entry.exists ? entry.delete() : undefined);
+
+/** Moves a file into lasting storage, and returns its name there. */
+export const keepFile = async (uri: string): Promise<string> => {
+  const source = new File(uri);
+  const name = newId() + source.extension;
+  folder().create({ idempotent: true });
+  await source.move(new File(folder(), name));
+  return name;
+};
+
+export const keptFileUri = async (name: string): Promise<string> => new File(folder(), name).uri;
+
+export const openKeptFile = async (name: string): Promise<OpenFile> => {
+  const file = new File(folder(), name);
+  const handle = file.open();
+  return {
+    size: file.size,
+    // `File.slice` would load the whole file.
+    read: (start, end) => {
+      handle.offset = start;
+      return handle.readBytes(end - start);
+    },
+    close: () => handle.close(),
+  };
+};
+
+export const removeKeptFile = (name: string): Promise<void> => removeIfThere(new File(folder(), name));
+
+export const removeAllKeptFiles = (): Promise<void> => removeIfThere(folder());
+
+/** For what the camera or picker gave and nothing needs any more. */
+export const discardFile = (uri: string): Promise<void> => removeIfThere(new File(uri));

@@ -1,0 +1,61 @@
+import type { JournalEntry } from '@protocol/core/records';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, EmptyState, ListScreen, Loading, SwipeRow, TextTabs } from '../../components';
+import { useJournal, type JournalFilter } from '../../hooks/useJournal';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { askToDelete } from '../JournalEditor/askToDelete';
+import JournalRow from '../shared/JournalRow';
+import { styles } from './styles';
+
+const FILTERS = ['all', 'text', 'video'] as const;
+
+const renderEntry = ({ item }: { item: JournalEntry }): ReactElement => (
+  <View style={styles.row}>
+    <SwipeRow onDelete={() => void askToDelete(item.id)}>
+      <JournalRow entry={item} />
+    </SwipeRow>
+  </View>
+);
+
+const Journal = (): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [filter, setFilter] = useState<JournalFilter>('all');
+  const { entries, showOlder } = useJournal(filter);
+  return (
+    <ListScreen
+      title={t('journal.title')}
+      data={entries}
+      keyExtractor={({ id }) => id}
+      renderItem={renderEntry}
+      onEndReached={showOlder}
+      ListEmptyComponent={
+        entries ? (
+          <EmptyState icon="notebook-outline" message={t(`journal.empty.${filter}`)} hint={t('journal.emptyHint')} />
+        ) : (
+          <Loading />
+        )
+      }
+    >
+      <View style={styles.top}>
+        <Button icon="pencil-outline" label={t('journal.write')} onPress={() => navigation.navigate('JournalEditor')} />
+        <Button
+          variant="secondary"
+          icon="video-outline"
+          label={t('journal.addVideo')}
+          onPress={() => navigation.navigate('NewVideoEntry')}
+        />
+        <TextTabs
+          label={t('journal.filter.label')}
+          options={FILTERS.map((value) => ({ value, label: t(`journal.filter.${value}`) }))}
+          value={filter}
+          onChange={setFilter}
+        />
+      </View>
+    </ListScreen>
+  );
+};
+
+export default Journal;

@@ -1,0 +1,52 @@
+import type { JournalEntry } from '@protocol/core/records';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Screen, showBanner, Text, trySaving, useLeaveGuard } from '../../components';
+import { formatLivedDateTime } from '../../locales/format';
+import { askToDelete } from './askToDelete';
+
+interface EntryFrameProps {
+  kind: JournalEntry['kind'];
+  entry: JournalEntry | null;
+  isDirty: boolean;
+  /** Shows any errors, and says whether there were none. */
+  check: () => boolean;
+  save: () => Promise<void>;
+  children: ReactNode;
+}
+
+/** Saving, deleting and leaving, which both kinds of entry share. */
+const EntryFrame = ({ kind, entry, isDirty, check, save, children }: EntryFrameProps): ReactElement => {
+  const { t } = useTranslation();
+  const leave = useLeaveGuard(isDirty);
+  const [isSaving, setIsSaving] = useState(false);
+
+  const submit = async (): Promise<void> => {
+    setIsSaving(true);
+    if (check() && (await trySaving(save))) {
+      showBanner({ tone: 'good', message: t('journal.saved') });
+      leave();
+    } else {
+      setIsSaving(false);
+    }
+  };
+
+  return (
+    <Screen
+      title={t(`journal.kind.${kind}`)}
+      footer={<Button label={t('common.save')} busy={isSaving} onPress={() => void submit()} />}
+    >
+      {entry && <Text color="secondary">{formatLivedDateTime(entry.createdAt)}</Text>}
+      {children}
+      {entry && (
+        <Button
+          variant="dangerLink"
+          label={t('journal.delete')}
+          onPress={() => void askToDelete(entry.id).then((isGone) => isGone && leave())}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default EntryFrame;

@@ -1,0 +1,32 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, Loading, Screen } from '../../components';
+import { draftName, type Writing } from '../../hooks/useJournal';
+import { useLocalValue } from '../../hooks/useLocalValue';
+import { useRecord } from '../../hooks/useRecords';
+import type { RouteProps } from '../../navigation/types';
+import TextEntryForm from './TextEntryForm';
+import VideoEntryForm from './VideoEntryForm';
+
+const JournalEditor = ({ route }: RouteProps<'JournalEditor'>): ReactElement => {
+  const { t } = useTranslation();
+  const id = route.params?.id;
+  const stored = useRecord('journal-entries', id);
+  const draft = useLocalValue<Writing>(draftName(id));
+  // The form keeps the entry as it was opened, so a delete on another device takes no writing away.
+  const [entry, setEntry] = useState(stored);
+  if (entry === undefined && stored !== undefined) {
+    setEntry(stored);
+  }
+
+  if (entry === undefined || draft === undefined || (id && !entry)) {
+    return (
+      <Screen title={t('journal.title')}>
+        {id && entry === null ? <EmptyState icon="notebook-outline" message={t('journal.gone')} /> : <Loading />}
+      </Screen>
+    );
+  }
+  return entry?.kind === 'video' ? <VideoEntryForm entry={entry} /> : <TextEntryForm entry={entry} draft={draft} />;
+};
+
+export default JournalEditor;

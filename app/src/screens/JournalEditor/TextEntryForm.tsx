@@ -1,0 +1,82 @@
+import type { JournalEntry } from '@protocol/core/records';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice, SingleChoice, TextField } from '../../components';
+import { keepDraft, useEntrySaving, type Writing } from '../../hooks/useJournal';
+import { session } from '../../store';
+import { MOODS } from '../shared/JournalRow';
+import EntryFrame from './EntryFrame';
+import { errorIn } from './fieldErrors';
+
+const TextEntryForm = ({ entry, draft }: { entry: JournalEntry | null; draft: Writing | null }): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const saveEntry = useEntrySaving(entry);
+  const saved: Writing = { title: entry?.title ?? '', body: entry?.body ?? '', mood: entry?.mood ?? null };
+  const [restored] = useState(draft);
+  const [writing, setWriting] = useState(draft ?? saved);
+  const [wasEmpty, setWasEmpty] = useState(false);
+  const entryId = entry?.id;
+
+  // Leaving was either a save or agreed to. Only a killed app, a crash or an ended session leaves the draft.
+  useEffect(
+    () => (): void => {
+      const isStillOpen = navigation.isFocused();
+      if (!isStillOpen && session.state.getState().status === 'signed-in') {
+        void keepDraft(entryId, undefined);
+      }
+    },
+    [entryId, navigation],
+  );
+
+  const change = (changes: Partial<Writing>): void => {
+    setWriting({ ...writing, ...changes });
+    setWasEmpty(false);
+    void keepDraft(entryId, { ...writing, ...changes });
+  };
+  const [titleError, bodyError] = [errorIn('title', writing.title), errorIn('body', writing.body)];
+  const check = (): boolean => {
+    const isEmpty = !writing.title.trim() && !writing.body?.trim();
+    setWasEmpty(isEmpty);
+    return !isEmpty && !titleError && !bodyError;
+  };
+  const save = async (): Promise<void> => {
+    await saveEntry({ kind: 'text', ...writing });
+    await keepDraft(entryId, undefined);
+  };
+
+  return (
+    <EntryFrame
+      kind="text"
+      entry={entry}
+      isDirty={JSON.stringify(writing) !== JSON.stringify(saved)}
+      check={check}
+      save={save}
+    >
+      {restored && <Notice message={t('journal.draftRestored')} />}
+      <TextField
+        label={t('journal.fields.title')}
+        value={writing.title}
+        error={titleError}
+        onChangeText={(title) => change({ title })}
+      />
+      <TextField
+        multiline
+        numberOfLines={8}
+        label={t('journal.fields.body')}
+        value={writing.body ?? ''}
+        error={wasEmpty ? t('journal.needsWords') : bodyError}
+        onChangeText={(body) => change({ body })}
+      />
+      <SingleChoice<number>
+        label={t('journal.fields.mood')}
+        options={MOODS.map((value) => ({ value, label: t(`journal.moods.level${value}`) }))}
+        value={writing.mood}
+        onChange={(mood) => change({ mood })}
+      />
+    </EntryFrame>
+  );
+};
+
+export default TextEntryForm;

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Loading, Notice } from '../../components';
+import { useFileUri, type AttachedFile } from '../../hooks/useAttachment';
+import { useIsOffline } from '../../hooks/useSyncStatus';
+import { mediaStyles } from './mediaStyles';
+
+interface SavedMediaProps {
+  file: AttachedFile;
+  show: (uri: string, onError: () => void) => ReactElement;
+}
+
+/** A saved photo or video, from this device or by a signed address. */
+const SavedMedia = ({ file, show }: SavedMediaProps): ReactElement => {
+  const { t } = useTranslation();
+  const { uri, fail, retry } = useFileUri(file);
+  const isOffline = useIsOffline();
+  if (uri === null) {
+    return (
+      <Notice
+        message={t(isOffline ? 'common.notAvailableOffline' : 'common.loadFailed')}
+        action={{ label: t('common.tryAgain'), onPress: retry }}
+      />
+    );
+  }
+  return <View style={mediaStyles.frame}>{uri ? show(uri, fail) : <Loading />}</View>;
+};
+
+export default SavedMedia;

@@ -1,0 +1,70 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { button, expectAccessible, field, openTab } from './steps/controls';
+import { expect, signIn, test } from './support/fixtures';
+
+const fixture = (name) => fileURLToPath(new URL(`fixtures/${name}.webm`, import.meta.url));
+
+const chooseVideo = async (page, files) => {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Choose a video').click();
+  await (await chooser).setFiles(files);
+};
+
+test('acceptance check 12: a deleted text entry is gone after a restart', async ({ page, server }) => {
+  await signIn(page, server);
+  await openTab(page, 'Journal');
+  await button(page, 'Write an entry').click();
+  await field(page, 'Title').fill('A good walk');
+  await field(page, 'How was your day?').fill('We went round the lake.');
+  await expectAccessible(page);
+
+  // The draft outlives the app.
+  await page.reload();
+  await openTab(page, 'Journal');
+  await button(page, 'Write an entry').click();
+  await expect(field(page, 'How was your day?')).toHaveValue('We went round the lake.');
+  await button(page, 'Save').click();
+
+  await page.getByRole('button', { name: /A good walk/ }).click();
+  await button(page, 'Delete entry').click();
+  await button(page.getByRole('dialog'), 'Delete').click();
+  await expect(page.getByText('No entries yet')).toBeVisible();
+  await page.reload();
+  await openTab(page, 'Journal');
+  await expect(page.getByText('No entries yet')).toBeVisible();
+});
+
+test('acceptance check 8: a video cut off mid-upload shows failed, and Retry resumes it', async ({ page, server }) => {
+  const email = await signIn(page, server);
+  // A 3 MB EBML Void element makes the real video take two chunks.
+  const padding = Buffer.concat([Buffer.from([0xec, 0x10, 0x30, 0, 0]), Buffer.alloc(0x300000)]);
+  const buffer = Buffer.concat([readFileSync(fixture('60-seconds')), padding]);
+  const offsets = [];
+  await page.route('**/media/video/*', (route) => {
+    const isChunk = route.request().method() === 'PATCH';
+    const isCut = isChunk && offsets.push(Number(route.request().headers()['upload-offset'])) === 2;
+    return isCut ? route.abort('connectionreset') : route.continue();
+  });
+
+  await openTab(page, 'Journal');
+  await button(page, 'Add a video').click();
+  await chooseVideo(page, fixture('185-seconds'));
+  await expect(page.getByText(/longer than 3 minutes/).first()).toBeVisible();
+  await chooseVideo(page, { name: 'day.webm', mimeType: 'video/webm', buffer });
+  await expect(button(page, 'Use a different video')).toBeVisible();
+  await field(page, 'Caption').fill('In the garden');
+  await button(page, 'Save').click();
+
+  await expect(page.getByText('Upload failed')).toBeVisible();
+  await button(page, 'Retry').click();
+  await expect(page.getByText('Uploaded', { exact: true })).toBeVisible();
+  expect(offsets).toEqual([0, 2 * 1024 * 1024, 2 * 1024 * 1024]);
+
+  const { records, user } = await server.signIn(email);
+  const [{ fileId }] = await records.all('attachments');
+  expect(readFileSync(join(server.dataDir, 'media', user.id, fileId)).equals(buffer)).toBe(true);
+  await page.getByRole('button', { name: /In the garden/ }).click();
+  await expect(page.locator('video[src*="/media/signed/"]')).toHaveJSProperty('duration', 60);
+});
