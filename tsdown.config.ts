@@ -8,6 +8,6 @@ export default defineConfig({
   // The browser build shares this folder.
   clean: ['dist/*.mjs'],
   dts: false,
-  // The visit summary is set in the app's typeface.
-  copy: [{ from: 'app/assets/fonts', to: 'dist' }],
+  // The visit summary is set in the app's typeface, and the sample town hall needs its recordings.
+  copy: [{ from: 'app/assets/fonts', to: 'dist' }, 'server/src/sample/sample-media'],
 });
