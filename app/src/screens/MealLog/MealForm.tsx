@@ -19,11 +19,13 @@ import {
   useLeaveGuard,
 } from '../../components';
 import { newId } from '../../device/ids';
+import { useMealPhoto } from '../../hooks/useMealPhoto';
 import { saveMeal } from '../../hooks/useMeals';
 import { useToday } from '../../hooks/useToday';
 import { useUser } from '../../hooks/useUser';
 import { confirmMealDeletion } from '../shared/confirmMealDeletion';
 import { MEAL_ICONS } from '../shared/mealIcons';
+import MealPhotoField from '../shared/MealPhotoField';
 import SavedResult from './SavedResult';
 
 const { shape } = mealSchema;
@@ -55,7 +57,8 @@ const MealForm = ({ meal, day }: { meal?: Meal; day?: LocalDate }): ReactElement
   const tags = useController({ control, name: 'tags' }).field;
   const date = useController({ control, name: 'date' }).field;
   const time = useController({ control, name: 'time' }).field;
-  const leave = useLeaveGuard(formState.isDirty);
+  const photo = useMealPhoto(meal?.id);
+  const leave = useLeaveGuard(formState.isDirty || photo.isDirty);
 
   const submit = handleSubmit(async ({ date: eatenOn, time: clockTime, ...details }) => {
     const eatenAt = eatenAtOf(eatenOn, clockTime, timezone, meal?.eatenAt);
@@ -65,6 +68,7 @@ const MealForm = ({ meal, day }: { meal?: Meal; day?: LocalDate }): ReactElement
     }
     await trySaving(async () => {
       const warnings = await saveMeal({ ...details, id, eatenAt, bedtime: meal?.bedtime ?? bedtime });
+      await photo.save(id);
       const result = warnings.map((warning) => t(`meals.warnings.${warning}`)).join('. ') || t('meals.ok');
       showBanner({
         tone: warnings.length > 0 ? 'fair' : 'good',
@@ -113,6 +117,7 @@ const MealForm = ({ meal, day }: { meal?: Meal; day?: LocalDate }): ReactElement
         value={tags.value}
         onChange={tags.onChange}
       />
+      <MealPhotoField photo={photo} />
       {meal && (
         <Button
           variant="dangerLink"
