@@ -34,7 +34,7 @@ export const startTestServer = async ({ environment = {}, webRoot = undefined, o
     });
     const text = await response.text();
     const isJson = response.headers.get('content-type')?.includes('json');
-    return { status: response.status, headers: response.headers, body: isJson ? JSON.parse(text) : text };
+    return { status: response.status, headers: response.headers, body: isJson && text ? JSON.parse(text) : text };
   };
   const codeFor = (email) => mails.findLast(({ to }) => to === email.toLowerCase()).subject.match(/\d{6}/)[0];
 
