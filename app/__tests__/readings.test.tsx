@@ -1,0 +1,37 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { openMail } from '../src/device/contact';
+import { openScreen, reading, renderApp, settle } from './support';
+
+const morning = [reading('glucose'), reading('ketone', { type: 'ketone', value: 1.5, unit: 'mmol/L' })];
+
+async function press(role: string, name: string) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await settle();
+}
+
+test('The history draws its chart, the index and the weeks', async () => {
+  await renderApp({ records: morning });
+  await openScreen('ReadingHistory', { type: 'glucose' });
+  const chart = screen.getByLabelText(/Lowest 90 mg\/dL, highest 90 mg\/dL/);
+  fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 320, height: 180 } } });
+  expect(screen.getByText('Fasting glucose')).toBeVisible();
+
+  await press('tab', 'Index');
+  expect(screen.getByText(/^3\.3/)).toBeVisible();
+  await press('tab', 'By week');
+  expect(screen.getByText(/does not show a cause/)).toBeVisible();
+});
+
+test('Changing a recent reading to a severe low gives urgent advice', async () => {
+  await renderApp({ records: [reading('recent', { measuredAt: '2027-01-06T11:30:00-05:00' })] });
+  await openScreen('ReadingEditor', { id: 'recent' });
+  fireEvent.changeText(screen.getByDisplayValue('90'), '45');
+  await press('button', 'Save');
+  expect(screen.getByText('Get medical help now')).toBeVisible();
+});
+
+test('An address stays an address in a mail link', async () => {
+  await openMail('team?cc=x@example.org');
+  expect(Linking.openURL).toHaveBeenCalledWith('mailto:team%3Fcc%3Dx@example.org');
+});
