@@ -5,6 +5,7 @@ export const progress = {
   fullWeek: '{{percent}} of the full week ({{done}} of {{due}})',
   doneOfDue: '{{done}} of {{due}} done',
   nothingDue: 'Nothing due',
+  dayGoesOn: 'The day is not over yet.',
   toCome: 'Still to come',
   empty: 'Your progress will show here',
   emptyHint: 'Add a task and tick it off on Today.',

@@ -36,13 +36,14 @@ const DayTasks = ({ records }: { records: DayTask[] }): ReactElement => {
           >
             {group.map((record) => {
               const { taskId, title, dose, slot } = record.task;
+              const planned = [dose, t(`tasks.slots.${slot}`)].filter(Boolean).join(' · ');
               return (
                 <MenuRow
                   key={taskId}
                   icon={icon}
                   iconColor={color}
                   label={title}
-                  detail={[dose, t(`tasks.slots.${slot}`), happened(record)].filter(Boolean).join(' · ')}
+                  detail={[planned, happened(record)].filter(Boolean).join('\n')}
                   onPress={() => navigation.push('TaskProgress', { taskId })}
                 />
               );

@@ -57,12 +57,14 @@ const History = (): ReactElement => {
           onPress={() => navigation.navigate('ExportTasks')}
         />
       </View>
-      <TextTabs
-        label={t('history.show')}
-        options={HISTORY_FILTERS.map((value) => ({ value, label: t(`history.filters.${value}`) }))}
-        value={filter}
-        onChange={setFilter}
-      />
+      <View style={styles.filters}>
+        <TextTabs
+          label={t('history.show')}
+          options={HISTORY_FILTERS.map((value) => ({ value, label: t(`history.filters.${value}`) }))}
+          value={filter}
+          onChange={setFilter}
+        />
+      </View>
       {!!jumpedTo && (
         <Notice
           message={t('history.showingFrom', { date: formatFullDate(jumpedTo) })}
@@ -83,6 +85,8 @@ const History = (): ReactElement => {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', marginBottom: -space.md },
+  // Five filters just fit one line of the narrowest phone.
+  filters: { marginHorizontal: -space.sm },
   day: { gap: space.sm },
 });
 

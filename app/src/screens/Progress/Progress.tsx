@@ -2,7 +2,7 @@ import { daysBetween, mondayOf } from '@protocol/core/calendar';
 import { weeksEndingAt } from '@protocol/core/progress';
 import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Loading, Screen } from '../../components';
+import { EmptyState, Loading, Screen, Text } from '../../components';
 import { useShownAdherence, useShownPlan } from '../../hooks/useProgress';
 import { useHasDownloaded, useIsOffline } from '../../hooks/useSyncStatus';
 import { useToday } from '../../hooks/useToday';
@@ -39,7 +39,13 @@ const Progress = (): ReactElement => {
     }
     return (
       <>
-        <AdherenceCard prominent title={t('progress.today')} share={day} />
+        <AdherenceCard prominent title={t('progress.today')} share={day}>
+          {day.done + day.skipped < day.due && (
+            <Text variant="detail" color="secondary">
+              {t('progress.dayGoesOn')}
+            </Text>
+          )}
+        </AdherenceCard>
         <WeekCard title={t('progress.weekSoFar')} week={week} lastWeek={lastWeek} days={days} today={today} />
       </>
     );

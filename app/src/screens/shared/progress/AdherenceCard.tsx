@@ -10,7 +10,7 @@ import { countsInWords, gradeOfShare, type Share } from './tally';
 interface AdherenceCardProps {
   title: string;
   share: Share;
-  /** The screen's main figure: a larger ring on a tinted card. */
+  /** The screen's main figure: a larger ring, on a tinted card unless that would read as blame. */
   prominent?: boolean;
   children?: ReactNode;
 }
@@ -19,7 +19,7 @@ const AdherenceCard = ({ title, share, prominent, children }: AdherenceCardProps
   const { t } = useTranslation();
   const grade = gradeOfShare(share);
   return (
-    <Card tone={prominent ? grade : undefined} aria-label={title}>
+    <Card tone={prominent && grade !== 'low' ? grade : undefined} aria-label={title}>
       <View style={styles.summary}>
         <View style={styles.words}>
           <Text variant="heading" heading={2}>

@@ -1,5 +1,5 @@
 import { gradeOf, type Grade } from '@protocol/core/adherence';
-import type { DateRange } from '@protocol/core/calendar';
+import { yearOf, type DateRange } from '@protocol/core/calendar';
 import type { Tally } from '@protocol/core/progress';
 import type { TFunction } from 'i18next';
 import { GRADES } from '../../../constants/grades';
@@ -21,4 +21,7 @@ export const shareInWords = (t: TFunction, share: Share): string => {
 };
 
 export const rangeInWords = (t: TFunction, { from, to }: DateRange): string =>
-  t('progress.range', { from: formatShortDate(from), to: formatMediumDate(to) });
+  t('progress.range', {
+    from: (yearOf(from) === yearOf(to) ? formatShortDate : formatMediumDate)(from),
+    to: formatMediumDate(to),
+  });
