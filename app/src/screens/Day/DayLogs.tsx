@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, Loading, MenuRow, Section, Text } from '../../components';
 import { useMealsUpTo } from '../../hooks/useMeals';
 import { useRecordsBetween } from '../../hooks/useRecords';
+import JournalRow from '../shared/JournalRow';
 import MealRow from '../shared/MealRow';
 import ReadingRow from '../shared/ReadingRow';
 import WearableTiles from '../shared/WearableTiles';
@@ -40,11 +41,7 @@ const DayLogs = ({ date }: { date: LocalDate }): ReactElement => {
           {[...entries]
             .sort((a, b) => instantOf(a.createdAt) - instantOf(b.createdAt))
             .map((entry) => (
-              <MenuRow
-                key={entry.id}
-                label={entry.title || t('history.filters.journal')}
-                detail={entry.body ?? undefined}
-              />
+              <JournalRow key={entry.id} entry={entry} />
             ))}
         </Section>
       )}
