@@ -47,6 +47,8 @@ test('the commands in the manual work, and change nothing when run again', async
   await run('patient-protocol clinic change pat@example.com "vitamin d3" --dose "1000 IU" --from 2099-01-01');
   await run('patient-protocol clinic assign pat@example.com Stretch --from 2099-01-01');
   await run('patient-protocol clinic stop pat@example.com Stretch --from 2099-02-01');
+  const changeStopped = 'patient-protocol clinic change pat@example.com Stretch --slot evening --from 2099-03-01';
+  await expect(run(changeStopped)).rejects.toThrow('stopped');
   const tasks = JSON.parse(await run('patient-protocol clinic list pat@example.com tasks'));
   expect(tasks).toContainEqual(expect.objectContaining({ dose: '1000 IU', reminderTimes: ['08:00'] }));
   expect(tasks).toContainEqual(expect.objectContaining({ title: 'Stretch', from: '2099-02-01', active: false }));
@@ -56,7 +58,9 @@ test('the commands in the manual work, and change nothing when run again', async
 }, 120_000);
 
 test('a plan is read as a spreadsheet saves it', () => {
-  const rows = readPlanFile('\uFEFFSpring plan;;\r\n\r\nTask;Days;Time\r\nWalk;Fri to Mon;8:00:00 a.m. and 6 PM\r\n');
+  const rows = readPlanFile(
+    '\uFEFFSpring plan;;\r\n\r\nTask;Days;Time\r\nWalk;Fri to Mon;8:00:00 a.m. and 6 PM\r\n---\r\n',
+  );
   expect(rows).toMatchObject([{ line: 4, details: { repeatDays: [0, 1, 5, 6], reminderTimes: ['08:00', '18:00'] } }]);
 });
 

@@ -18,7 +18,7 @@ const COLUMNS = {
   days: ['days', 'day', 'repeat', 'repeat days', 'repeatdays', 'weekdays', 'frequency'],
   reminders: ['reminders', 'reminder', 'reminder times', 'reminder time', 'remindertimes', 'times', 'time'],
   from: ['from', 'start', 'starts', 'start date', 'first day', 'date'],
-  notes: ['notes', 'note', 'comment', 'comments'],
+  notes: ['notes', 'note', 'comment', 'comments', 'remarks'],
 };
 
 export const parseDate = (field: string, text: string, order?: DateOrder): LocalDate => {
@@ -45,7 +45,8 @@ export const readPlanFile = (text: string, dateOrder?: DateOrder): Assignment[] 
   if (stray) {
     throw new Error(`The column "${stray.title}" is unknown or repeated. Use ${Object.keys(COLUMNS).join(', ')}`);
   }
-  const rows = [...table.rows()];
+  // A row of dashes or other marks is decoration, not a task.
+  const rows = [...table.rows()].filter(({ cells }) => cells.some((cell) => /[\p{L}\p{N}]/u.test(cell)));
   if (rows.length === 0) {
     throw new Error('The file has no tasks');
   }

@@ -25,6 +25,9 @@ export const changeTask = async (patient: PatientContext, title: string, options
   const { taskId, ...latest } = findTask(plan, title, parseSlot(options.in ?? ''));
   // What is not typed stays as it is on that day, not as a later step of a taper has it.
   const base = versionOn(plan.get(taskId) ?? [], from ?? patient.today) ?? latest;
+  if (!base.active) {
+    throw new Error('This task is stopped on that day. Use "assign" to start it again');
+  }
   const writes = changeWrites(plan, taskId, { details: parseTypedTask(options, base), from }, patient.today);
   return outcome(await patient.office.publish(patient.id, writes));
 };
