@@ -24,7 +24,7 @@ export const editTask = async (page, title) => {
 
 export const skip = async (page, title, reason = '') => {
   await button(page, `Options for ${title}`).click();
-  await field(page, 'Reason').fill(reason);
+  await field(page, 'Reason for skipping').fill(reason);
   await button(page, 'Skip this time').click();
   await expect(task(page, title)).toContainText('Skipped');
 };

@@ -42,7 +42,7 @@ export const today = {
   unticked: '“{{title}}” is no longer ticked.',
   options: 'Options for {{title}}',
   about: 'About this task',
-  reason: 'Reason',
+  reason: 'Reason for skipping',
   reasonHint: 'Optional. For example: ran out',
   skip: 'Skip this time',
   unskip: 'Undo skip',

@@ -2,7 +2,7 @@ import type { DayTask, DayTaskStatus } from '@protocol/core/adherence';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, IconButton, Pill, showBanner, Tappable, Text, trySaving, type IconName } from '../../components';
+import { Icon, IconButton, showBanner, Tappable, Text, trySaving, type IconName } from '../../components';
 import { colors } from '../../constants/theme';
 import type { DayChanges } from '../../hooks/useDayTasks';
 import { describeStatus } from './describeStatus';
@@ -57,7 +57,11 @@ const TaskRow = ({ changes, ...row }: DayTask & ShownDay & { changes: DayChanges
               {task.title}
             </Text>
             {!!task.dose && <Text style={styles.shrink}>{task.dose}</Text>}
-            {assigned && <Pill tone="info" label={assigned} />}
+            {assigned && (
+              <Text variant="caption" color="action">
+                {assigned}
+              </Text>
+            )}
           </View>
           <Text variant="detail" color={status === 'done' ? 'good' : 'secondary'}>
             {statusLine}

@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, IconButton, Screen } from '../../components';
+import { useTextScale } from '../../device/textSize';
 import { useToday } from '../../hooks/useToday';
 import type { RouteProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -30,6 +31,8 @@ const Today = ({ route }: RouteProps<'Today'>): ReactElement => {
   const asked = route.params?.date;
   const date = asked ?? today;
   const [isJumping, setIsJumping] = useState(false);
+  const hasLargeText = useTextScale() > 1.4;
+  const allTasks = { label: t('tasks.all'), onPress: (): void => navigation.navigate('TaskList') };
 
   // Today is held as no date at all, so that it moves on at midnight even when a reminder opened it.
   useEffect(() => {
@@ -45,7 +48,11 @@ const Today = ({ route }: RouteProps<'Today'>): ReactElement => {
       title={t('today.title')}
       actions={
         <>
-          <Button variant="link" label={t('tasks.all')} onPress={() => navigation.navigate('TaskList')} />
+          {hasLargeText ? (
+            <IconButton icon="format-list-checks" {...allTasks} />
+          ) : (
+            <Button variant="link" {...allTasks} />
+          )}
           <IconButton icon="calendar-month-outline" label={t('today.goToDate')} onPress={() => setIsJumping(true)} />
         </>
       }
