@@ -1,5 +1,7 @@
-import { dateAt, MINUTE_MS } from '@protocol/core/calendar';
-import { startStandIns } from '../server/test/support/wearables';
+import { dateAt, livedTimeAt, MINUTE_MS } from '@protocol/core/calendar';
+import { saving } from '../server/src/records/recordStore';
+import { connect, startStandIns } from '../server/test/support/wearables';
+import { glucosePoint } from '../server/test/support/wearables/googleStandIn';
 import { button, expectAccessible, openTab } from './steps/controls';
 import { test as base, expect, signIn } from './support/fixtures';
 
@@ -82,4 +84,29 @@ test('declining on the consent page connects nothing and says so', async ({ page
   await openDevices(page, server);
   await button(page, 'Connect Oura Ring').click();
   await expect(page.getByText(/Nothing was connected/)).toBeVisible();
+});
+
+test('a finger-stick reading is still listed among 90 days of five-minute glucose', async ({
+  page,
+  server,
+  standIns,
+}) => {
+  const patient = await server.signIn();
+  const measuredAt = livedTimeAt(Date.now() - 600 * MINUTE_MS, 'America/New_York');
+  await patient.records.writeAll('patient', [
+    saving('readings', { id: 'stick', type: 'glucose', unit: 'mg/dL', value: 123, measuredAt }),
+  ]);
+  standIns.fitbit.data['blood-glucose'] = Array.from({ length: 90 * 288 }, (_, index) =>
+    glucosePoint(`sensor-${index}`, new Date(Date.now() - index * 5 * MINUTE_MS).toISOString(), 95),
+  );
+  await connect(patient, 'fitbit');
+  await signIn(page, server, patient.email);
+  await openTab(page, 'More');
+  await page.getByRole('button', { name: /^Devices/ }).click();
+  await expect(page.getByText(/^Last sync/)).toBeVisible({ timeout: 90_000 });
+  expect((await patient.records.liveRows('readings')).length).toBeGreaterThan(25_000);
+  await openTab(page, 'Today');
+  await button(page, 'Glucose').click();
+  await expect(page.getByText('123 mg/dL').last()).toBeVisible();
+  await expect(page.getByText('95 mg/dL')).toHaveCount(0);
 });

@@ -23,7 +23,9 @@ const Devices = (): ReactElement => {
       </Screen>
     );
   }
-  const hasLink = devices.some(({ status }) => status !== 'disconnected');
+  const linked = devices.filter(({ status }) => status !== 'disconnected').map(({ provider }) => provider);
+  const hasLink = linked.length > 0;
+  const linkedFirst = [...PROVIDERS].sort((a, b) => Number(linked.includes(b)) - Number(linked.includes(a)));
   return (
     <Screen title={t('devices.title')}>
       <ReconnectBanner />
@@ -34,7 +36,7 @@ const Devices = (): ReactElement => {
       )}
       {isRunning && <Notice icon="sync" message={t('devices.syncing')} />}
       {hasLink && !isRunning && outcome && <Notice {...outcome} />}
-      {PROVIDERS.map((provider) => (
+      {linkedFirst.map((provider) => (
         <DeviceCard
           key={provider}
           provider={provider}

@@ -1,8 +1,9 @@
 import type { WearableDay } from '@protocol/core/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { StatTile, Text, TileRow } from '../../components';
-import { colors } from '../../constants/theme';
+import { colors, space } from '../../constants/theme';
 import { formatNumber } from '../../locales/format';
 
 const FIGURES = [
@@ -24,7 +25,16 @@ const WearableTiles = ({ day }: { day: WearableDay }): ReactElement => {
         : formatNumber(figure);
     return <StatTile key={field} value={value} label={t(label)} icon={icon} iconColor={color} />;
   });
-  return tiles.length > 0 ? <TileRow>{tiles}</TileRow> : <Text color="secondary">{t('devices.noFiguresForDay')}</Text>;
+  if (tiles.length === 0) return <Text color="secondary">{t('devices.noFiguresForDay')}</Text>;
+  // Two to a row, so that a night's length fits on one line.
+  return (
+    <View style={styles.rows}>
+      <TileRow>{tiles.slice(0, 2)}</TileRow>
+      {tiles.length > 2 && <TileRow>{tiles.slice(2)}</TileRow>}
+    </View>
+  );
 };
+
+const styles = StyleSheet.create({ rows: { gap: space.sm } });
 
 export default WearableTiles;
