@@ -56,7 +56,7 @@ const VideoEntryForm = ({ entry }: { entry: JournalEntry | null }): ReactElement
       check={check}
       save={save}
     >
-      <Field label={t('media.video.label')} hint={entry ? undefined : t('media.video.hint')} error={videoError}>
+      <Field label={t('media.video.label')} hint={entry || clip ? undefined : t('media.video.hint')} error={videoError}>
         <View style={mediaStyles.stack}>
           {saved && <SavedMedia file={saved} show={play} />}
           {entry && saved !== undefined && <UploadStatus file={saved} />}
