@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated'
 import { Icon, Tappable, Text } from '../components';
 import { colors, motion, radii, space } from '../constants/theme';
 import { GlassBackground } from '../device/blur';
+import MiniPlayer from './MiniPlayer';
 import type { TabDefinition } from './types';
 
 /** Five labels at their usual size just fill this width; wider screens let them grow in proportion. */
@@ -48,6 +49,7 @@ const CapsuleTabBar = ({
       onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
       style={[styles.dock, { paddingBottom: Math.max(insets.bottom, space.md) }]}
     >
+      <MiniPlayer />
       <View style={styles.capsule}>
         <GlassBackground />
         <View>

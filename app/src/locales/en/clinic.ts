@@ -1,1 +1,40 @@
-export const clinic = {} as const;
+export const clinic = {
+  notAvailableOffline: 'Not available offline',
+  notAvailableHint: 'It will appear here once you are connected.',
+  reports: {
+    title: 'Reports',
+    empty: 'Your practitioner has not published a report yet.',
+    current: 'Current report',
+    past: 'Past reports',
+    types: { treatment: 'Treatment report', prevention: 'Prevention report' },
+    share: 'Share',
+    shareFailed: 'The report could not be shared. Please try again.',
+    damaged: 'This report could not be shown here. Use Share to open it in another app.',
+  },
+  forums: { title: 'Forums', open: 'Open the forums', none: 'Your clinic has not set up a forum.' },
+  careTeam: {
+    title: 'Care Team',
+    empty: 'Your clinic has not listed your care team yet.',
+    practitioner: 'Your practitioner',
+    noApp: 'This device has no app for that. Use {{to}} from another one.',
+    call: 'Call',
+    callName: 'Call {{name}}',
+    email: 'E-mail',
+    emailName: 'E-mail {{name}}',
+  },
+  assessments: {
+    title: 'Assessments',
+    tests: { cns_vital_signs: 'CNS Vital Signs', aq21: 'AQ21', moca: 'MoCA' },
+    scales: {
+      cns_vital_signs: 'A standard score with an average of 100. Higher is better.',
+      aq21: 'From 0 to 27. Lower is better.',
+      moca: 'From 0 to 30. Higher is better.',
+    },
+    empty: 'Your clinic has not recorded a test yet.',
+    noResult: 'No result yet',
+    latest: 'Latest score: {{score}}, on {{date}}',
+    allResults: 'All results',
+    allResultsOf: 'All results: {{test}}',
+    noDiagnosis: 'A score alone is not a diagnosis. Your practitioner can tell you what it means for you.',
+  },
+} as const;

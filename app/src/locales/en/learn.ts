@@ -1,1 +1,25 @@
-export const learn = {} as const;
+export const learn = {
+  title: 'Learn',
+  search: 'Search',
+  sections: 'Sections',
+  categories: { guide: 'Guides', recipe: 'Recipes', resource: 'Resources', townhall: 'Town Halls' },
+  kinds: { guide: 'Guide', recipe: 'Recipe', resource: 'Resource', townhall: 'Town hall' },
+  empty: 'Your clinic has not published anything here yet.',
+  noMatch: 'Nothing here matches your search.',
+  noMatchHint: 'Try another word, or another section.',
+  removed: 'Your clinic has removed this page.',
+  fitsGuideline: 'Fits the eating guideline',
+  ingredients: 'Ingredients',
+  steps: 'Steps',
+  player: {
+    name: 'Audio player',
+    watch: 'Play video',
+    audioOnly: 'Audio only',
+    play: 'Play',
+    pause: 'Pause',
+    back: 'Back 15 seconds',
+    forward: 'Forward 15 seconds',
+    stop: 'Stop listening',
+    failed: 'The sound stopped. Check your connection, then tap Play.',
+  },
+} as const;

@@ -1,6 +1,10 @@
+import type { AssessmentTest } from '@protocol/core/records';
+
 export type ClinicParams = {
-  Reports: undefined;
   Assessments: undefined;
-  CareTeam: undefined;
+  AssessmentResults: { test: AssessmentTest };
+  Reports: undefined;
+  ReportViewer: { id: string };
   Forums: undefined;
+  CareTeam: undefined;
 };

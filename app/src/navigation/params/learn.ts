@@ -1,3 +1,4 @@
 export type LearnParams = {
   Learn: undefined;
+  Article: { id: string };
 };

@@ -1,0 +1,14 @@
+import { serverUrl } from '../device/buildSettings';
+import type { ApiClient } from './client';
+
+const DOWNLOAD_TIMEOUT_MS = 120_000;
+
+const signedPath = async (api: ApiClient, fileId: string): Promise<string> =>
+  (await api.request<{ url: string }>('GET', `/media/files/${encodeURIComponent(fileId)}/url`)).url;
+
+/** A recording is either a file on our server or an address elsewhere. */
+export const recordingUrl = async (api: ApiClient, source: string): Promise<string> =>
+  source.startsWith('https://') ? source : serverUrl + (await signedPath(api, source));
+
+export const downloadFile = async (api: ApiClient, fileId: string): Promise<Uint8Array> =>
+  api.anonymous('GET', await signedPath(api, fileId), { reply: 'bytes', timeoutMs: DOWNLOAD_TIMEOUT_MS });

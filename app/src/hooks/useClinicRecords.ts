@@ -1,0 +1,29 @@
+import { instantOf } from '@protocol/core/calendar';
+import { newestFirst } from '@protocol/core/library';
+import type { Assessment, CareTeamMember, ContentItem, Report } from '@protocol/core/records';
+import { useMemo } from 'react';
+import { useAllRecords } from './useRecords';
+
+/** The practitioner first, then by name. */
+export const useTeamMembers = (): CareTeamMember[] | undefined =>
+  useAllRecords('care-team')
+    ?.slice()
+    .sort((a, b) => Number(b.isPractitioner) - Number(a.isPractitioner) || a.name.localeCompare(b.name));
+
+/** Newest first. */
+export const useAssessments = (): Assessment[] | undefined =>
+  useAllRecords('assessments')
+    ?.slice()
+    .sort((a, b) => b.takenAt.localeCompare(a.takenAt));
+
+/** Newest first. */
+export const useLibrary = (): ContentItem[] | undefined => {
+  const items = useAllRecords('content');
+  return useMemo(() => items && newestFirst(items), [items]);
+};
+
+/** Newest first. */
+export const useReports = (): Report[] | undefined =>
+  useAllRecords('reports')
+    ?.slice()
+    .sort((a, b) => instantOf(b.publishedAt) - instantOf(a.publishedAt));

@@ -1,0 +1,38 @@
+import type { ContentItem } from '@protocol/core/records';
+import { create } from 'zustand';
+import { audioPlayer } from '../device/audioPlayer';
+import type { AudioStatus } from '../device/playback.types';
+import { session } from '../store';
+import { signRecording } from './useClinicFiles';
+
+interface Listening extends AudioStatus {
+  /** The town hall in the mini player. */
+  item?: ContentItem;
+}
+
+const IDLE: Listening = { item: undefined, isPlaying: false, seconds: 0, hasFailed: false };
+
+export const useListening = create<Listening>(() => IDLE);
+
+/** Also the way to go on after a failure, since it signs a fresh address. */
+export const listenTo = async (item: ContentItem, startSeconds: number): Promise<void> => {
+  const isStillWanted = (): boolean => useListening.getState().item === item;
+  useListening.setState({ ...IDLE, item, seconds: startSeconds });
+  try {
+    const url = await signRecording(item.audioUrl ?? item.mediaUrl ?? '');
+    if (isStillWanted()) {
+      await audioPlayer.start({ url, title: item.title, startSeconds }, (change) => useListening.setState(change));
+    }
+  } catch {
+    if (isStillWanted()) useListening.setState({ hasFailed: true });
+  }
+};
+
+export const stopListening = async (): Promise<void> => {
+  if (useListening.getState().item) {
+    useListening.setState(IDLE);
+    await audioPlayer.stop();
+  }
+};
+
+session.onWipe(stopListening);

@@ -1,0 +1,36 @@
+import { dateOf } from '@protocol/core/calendar';
+import type { Report } from '@protocol/core/records';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Loading, MenuRow, Screen, Section } from '../../components';
+import { useReports } from '../../hooks/useClinicRecords';
+import { formatFullDate } from '../../locales/format';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import NothingPublished from '../shared/NothingPublished';
+
+const Reports = (): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const reports = useReports();
+  const row = ({ id, title, type, publishedAt }: Report): ReactElement => (
+    <MenuRow
+      key={id}
+      icon="file-document-outline"
+      label={title}
+      detail={`${t(`clinic.reports.types.${type}`)} · ${formatFullDate(dateOf(publishedAt))}`}
+      onPress={() => navigation.navigate('ReportViewer', { id })}
+    />
+  );
+  const current = reports?.filter(({ isCurrent }) => isCurrent) ?? [];
+  const past = reports?.filter(({ isCurrent }) => !isCurrent) ?? [];
+  return (
+    <Screen title={t('clinic.reports.title')}>
+      {!reports && <Loading />}
+      {reports?.length === 0 && <NothingPublished icon="file-document-outline" message={t('clinic.reports.empty')} />}
+      {current.length > 0 && <Section title={t('clinic.reports.current')}>{current.map(row)}</Section>}
+      {past.length > 0 && <Section title={t('clinic.reports.past')}>{past.map(row)}</Section>}
+    </Screen>
+  );
+};
+
+export default Reports;
