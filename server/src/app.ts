@@ -4,6 +4,7 @@ import Fastify from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { requirePatient } from './auth/requirePatient';
 import { handleError } from './http/errorHandler';
+import { listenerOptions } from './http/exposure';
 import type { Api } from './http/routes';
 import { installSchemas } from './http/schemas';
 import { serveWebApp } from './http/webApp';
@@ -20,6 +21,7 @@ export interface AppOptions {
 export const buildApp = async (services: Services, { webRoot, log }: AppOptions = {}): Promise<Api> => {
   const api = Fastify({
     bodyLimit: LIMITS.jsonBodyBytes,
+    ...listenerOptions(services.settings),
     routerOptions: { maxParamLength: 500 },
     logger: log && { stream: log, level: 'warn' },
   }).withTypeProvider<ZodTypeProvider>();

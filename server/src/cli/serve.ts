@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { Command } from 'commander';
 import { buildApp } from '../app';
+import { checkExposure } from '../http/exposure';
 import { addSampleData, SAMPLE_EMAIL } from '../sample';
 import { openServices } from '../services';
 import { readSettings } from '../settings';
@@ -15,6 +16,7 @@ const serve = async ({ sample = false }: { sample?: boolean }): Promise<void> =>
       '--sample is only for a server that just this machine can reach. Unset HOST, PUBLIC_URL and TRUST_PROXY',
     );
   }
+  checkExposure(settings);
   const services = await openServices(settings);
   const app = await buildApp(services, { webRoot: WEB_ROOT, log: process.stderr });
   app.addHook('onClose', () => services.db.destroy());

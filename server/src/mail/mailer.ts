@@ -31,7 +31,10 @@ const localMailer = (folder: string, from: string): Mailer => {
 export const createMailer = ({ environment, dataDir, isLocal }: Settings): Mailer => {
   const { SMTP_URL, MAIL_FROM } = parseEnvironment(mailSettingsSchema, environment);
   if (SMTP_URL) {
-    const transport = createTransport(SMTP_URL, { from: MAIL_FROM });
+    // Without this, a server that offers no STARTTLS would be sent the code in the clear.
+    const url = new URL(SMTP_URL);
+    url.searchParams.set('requireTLS', 'true');
+    const transport = createTransport(url.href, { from: MAIL_FROM });
     return async (mail) => void (await transport.sendMail(mail));
   }
   return isLocal
