@@ -1,8 +1,11 @@
 import './src/device/polyfills';
 import { AppRegistry } from 'react-native';
+import TrackPlayer from 'react-native-track-player';
 import { name } from './app.json';
 import App from './src/App';
+import { playbackService } from './src/device/audioPlayer';
 import { listenInBackground } from './src/device/notifications';
 
 listenInBackground();
+TrackPlayer.registerPlaybackService(() => playbackService);
 AppRegistry.registerComponent(name, () => App);

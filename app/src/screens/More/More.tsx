@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { MenuRow, Screen } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import SyncNotices from '../shared/SyncNotices';
+import ClinicRows from './ClinicRows';
 import { styles } from './styles';
 
 const More = (): ReactElement => {
@@ -13,6 +14,7 @@ const More = (): ReactElement => {
     <Screen title={t('more.title')}>
       <SyncNotices />
       <View style={styles.menu}>
+        <ClinicRows />
         <MenuRow
           icon="watch"
           label={t('devices.title')}
