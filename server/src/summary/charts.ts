@@ -6,8 +6,10 @@ import type { Summary } from './gatherSummary';
 import { INK, PAGE, type Sheet } from './sheet';
 import { dateText, levelText } from './wording';
 
-const PLOT = { left: PAGE.left + 32, width: PAGE.width - 32, height: 92 };
-const MOST_POINTS = 400;
+const PLOT = { left: PAGE.left + 32, width: PAGE.width - 32, height: 108 };
+// Thinning keeps only the extremes, which hides where most readings lie, so it is a last resort.
+const MOST_POINTS = 5000;
+const MOST_ROUND_DOTS = 300;
 const MOST_LABELLED_WEEKS = 27;
 const TICK_STEPS = [0.5, 1, 2, 5, 10, 20, 50, 100, 200];
 
@@ -96,7 +98,8 @@ export const drawReadings = (sheet: Sheet, { readings, range, targets, profile }
   for (const { time, value } of shown) {
     const left = x(time / DAY_MS);
     if (Number.isFinite(value)) {
-      pdf.circle(left, y(value), shown.length > 150 ? 1.1 : 1.8).fill(INK.data);
+      const isSparse = shown.length <= MOST_ROUND_DOTS;
+      (isSparse ? pdf.circle(left, y(value), 1.8) : pdf.rect(left - 0.5, y(value) - 0.5, 1, 1)).fill(INK.data);
     } else {
       sheet.write(levelText(value, glucoseUnit), {
         x: left - 10,
