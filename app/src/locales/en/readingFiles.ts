@@ -3,7 +3,7 @@ export const readingFiles = {
     label: 'Period',
     month: 'Last 4 weeks',
     quarter: 'Last 12 weeks',
-    year: 'Last year',
+    year: 'Last 12 months',
     all: 'All readings',
     custom: 'Choose dates',
     from: 'From',

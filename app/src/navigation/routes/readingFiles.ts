@@ -1,3 +1,5 @@
+// Loaded at start even with inline requires, so that sign-out also wipes copies shared in an earlier run.
+import '../../device/share';
 import ExportReadings from '../../screens/ExportReadings';
 import ImportReadings from '../../screens/ImportReadings';
 import VisitSummary from '../../screens/VisitSummary';
