@@ -20,6 +20,8 @@ const CHANNEL = 'reminders';
 let scheduled: Map<string, { instant: number; signature: string }> | undefined;
 let lastJob: Promise<unknown> = Promise.resolve();
 let tapListener: ((date: LocalDate) => void) | undefined;
+/** A tap that came while the app was still opening. */
+let unheardTap: LocalDate | undefined;
 
 /** One job at a time, so that a sign-out's cancelling comes after any scheduling that is under way. */
 const inTurn = (job: () => Promise<void>): Promise<void> => {
@@ -84,7 +86,11 @@ const replacePending = async (wanted: readonly PendingNotification[], access: No
 
 const reportTap = (notification: Notification | undefined): void => {
   const date = notification?.data?.date;
-  if (typeof date === 'string') tapListener?.(date);
+  if (typeof date === 'string') unheardTap = date;
+  if (unheardTap && tapListener) {
+    tapListener(unheardTap);
+    unheardTap = undefined;
+  }
 };
 
 const onEvent = ({ type, detail }: Event): void => {

@@ -1,6 +1,8 @@
-import { dateAt, shiftDate, type LocalDate } from '@protocol/core/calendar';
+import type { Marks } from '@protocol/core/adherence';
+import { shiftDate, yearOf, type LocalDate } from '@protocol/core/calendar';
 import { pendingReminders, type Reminder } from '@protocol/core/reminders';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useMemo } from 'react';
+import { PAGE_KEYS } from '../constants/pageKeys';
 import { notifications } from '../device/notifications';
 import type { PendingNotification } from '../device/notifications.types';
 import { i18n } from '../locales';
@@ -8,12 +10,12 @@ import { formatTime } from '../locales/format';
 import { navigationRef } from '../navigation/navigationRef';
 import { replica, session } from '../store';
 import { onWakeUp } from '../store/wakeUps';
-import { useMarks } from './useMarks';
 import { usePlan } from './usePlan';
 import {
   checkReminderAccess,
   reportReminderFailure,
   useNeedsReminders,
+  useReminderPage,
   useRemindersOn,
   useReminderStatus,
 } from './useReminderStatus';
@@ -46,18 +48,21 @@ const askOnce = async (): Promise<void> => {
   await checkReminderAccess();
 };
 
-const useOpenTappedDay = (zone: string): void => {
-  const open = useEffectEvent((date: LocalDate): void => {
-    const params = { date: date === dateAt(Date.now(), zone) ? undefined : date };
-    if (navigationRef.isReady()) {
-      navigationRef.navigate(
-        'Tabs',
-        { screen: 'TodayTab', params: { screen: 'Today', params, pop: true } },
-        { pop: true },
-      );
-    }
-  });
-  useEffect(() => notifications.onTap((date) => open(date)), []);
+const openDay = (date: LocalDate): void => {
+  if (!navigationRef.isReady()) return;
+  const page = { screen: 'Today', params: { date }, pop: true } as const;
+  navigationRef.navigate('Tabs', { screen: 'TodayTab', params: page }, { pop: true });
+};
+
+/** Today's and tomorrow's, which a phone in a zone further east may already have ticked. */
+const useCurrentMarks = (today: LocalDate): Marks | undefined => {
+  const [year, tomorrowsYear] = [yearOf(today), yearOf(shiftDate(today, 1))];
+  const page = useReminderPage(PAGE_KEYS.marks(year));
+  const tomorrowsPage = useReminderPage(PAGE_KEYS.marks(tomorrowsYear));
+  return useMemo(
+    () => page && tomorrowsPage && (new Map().set(year, page).set(tomorrowsYear, tomorrowsPage) as Marks),
+    [year, page, tomorrowsYear, tomorrowsPage],
+  );
 };
 
 /** Keeps the device's pending notifications equal to what the plan, the ticks and the settings call for. */
@@ -65,14 +70,13 @@ export const useReminderSchedule = (): void => {
   const plan = usePlan();
   const today = useToday();
   const { timezone } = useUser();
-  // A phone in a zone further east may already have ticked tomorrow.
-  const marks = useMarks({ from: today, to: shiftDate(today, 1) });
+  const marks = useCurrentMarks(today);
   const isOn = useRemindersOn();
   const isNeeded = useNeedsReminders();
   const access = useReminderStatus((status) => status.access);
   const checks = useReminderStatus((status) => status.checks);
 
-  useOpenTappedDay(timezone);
+  useEffect(() => notifications.onTap(openDay), []);
 
   useEffect(() => {
     void checkReminderAccess();
@@ -80,8 +84,8 @@ export const useReminderSchedule = (): void => {
   }, []);
 
   useEffect(() => {
-    if (isNeeded && access === 'denied') askOnce().catch(reportReminderFailure);
-  }, [isNeeded, access]);
+    if (isOn && isNeeded && access === 'denied') askOnce().catch(reportReminderFailure);
+  }, [isOn, isNeeded, access]);
 
   useEffect(() => {
     if (isOn === false) notifications.cancelAll().catch(reportReminderFailure);

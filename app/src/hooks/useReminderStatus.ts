@@ -1,10 +1,13 @@
 import { remindingPlan } from '@protocol/core/reminders';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { create } from 'zustand';
+import { PAGE_KEYS } from '../constants/pageKeys';
 import { notifications } from '../device/notifications';
 import type { NotificationAccess } from '../device/notifications.types';
-import { replica } from '../store';
-import { useLocalValue } from './useLocalValue';
+import { database, replica } from '../store';
+import type { Page } from '../store/pageFiles';
+import { cellValue } from '../store/transaction';
+import { useOpenPage } from './usePages';
 import { usePlan } from './usePlan';
 import { useToday } from './useToday';
 
@@ -29,20 +32,30 @@ export const checkReminderAccess = (): Promise<void> =>
       reportReminderFailure,
     );
 
+/** For work outside any screen's error boundary: a failed read shows as a notice instead of throwing. */
+export const useReminderPage = (key: string): Page | undefined => {
+  const page = useOpenPage(key);
+  const checks = useReminderStatus((status) => status.checks);
+  useEffect(() => {
+    if (!page) database.read([key]).catch(reportReminderFailure);
+  }, [page, key, checks]);
+  return page;
+};
+
 /** This phone's own switch. Undefined while it is being read. */
 export const useRemindersOn = (): boolean | undefined => {
-  const isOff = useLocalValue<boolean>(REMINDERS_OFF);
-  return isOff === undefined ? undefined : !isOff;
+  const page = useReminderPage(PAGE_KEYS.local(REMINDERS_OFF));
+  return page && !cellValue<boolean>(page);
 };
 
 export const setRemindersOn = (isOn: boolean): Promise<void> => replica.setLocal(REMINDERS_OFF, !isOn);
 
-/** True when reminders are on and some task has one, today or later. */
+/** True when reminders are not switched off and some task has one, today or later. */
 export const useNeedsReminders = (): boolean => {
   const plan = usePlan();
   const today = useToday();
   const hasReminders = useMemo(() => remindingPlan(plan, today).size > 0, [plan, today]);
-  return Boolean(useRemindersOn()) && hasReminders;
+  return useRemindersOn() !== false && hasReminders;
 };
 
 type ReminderProblem = Exclude<NotificationAccess, 'granted'> | 'failed';
