@@ -9,8 +9,10 @@ const webRoot = fileURLToPath(new URL('../../dist/web/', import.meta.url));
 export const test = base.extend({
   /** Server settings, for `test.use({ environment: {...} })`. */
   environment: [{}, { option: true }],
-  server: async ({ environment }, provide) => {
-    const server = await startTestServer({ environment, webRoot });
+  /** A database on disk, which the command line can share. */
+  onDisk: [false, { option: true }],
+  server: async ({ environment, onDisk }, provide) => {
+    const server = await startTestServer({ environment, webRoot, onDisk });
     await provide(server);
     await server.stop();
   },
