@@ -35,3 +35,16 @@ test('An address stays an address in a mail link', async () => {
   await openMail('team?cc=x@example.org');
   expect(Linking.openURL).toHaveBeenCalledWith('mailto:team%3Fcc%3Dx@example.org');
 });
+
+test('A wearable’s glucose stays out of the finger-stick list, is one tap away and cannot be edited', async () => {
+  const id = 'fitbit:2027-01-06:1';
+  await renderApp({ records: [...morning, reading(id, { source: 'fitbit', value: 123, context: 'random' })] });
+  await openScreen('ReadingHistory', { type: 'glucose' });
+  expect(screen.queryByText(/123/)).toBeNull();
+  await press('switch', 'Show my wearable’s values');
+  expect(screen.getByLabelText(/highest 123 mg\/dL/)).toBeVisible();
+
+  await openScreen('ReadingEditor', { id });
+  expect(screen.getByText(/cannot be changed here/)).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+});
