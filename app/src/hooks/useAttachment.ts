@@ -1,7 +1,7 @@
 import { attachmentId, type AttachedCollection } from '@protocol/core/media';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
-import { serverUrl } from '../device/buildSettings';
+import { fileUrl } from '../api/files';
 import { keptFileUri } from '../device/keptFiles';
 import { api } from '../store';
 import { PENDING_UPLOADS, uploads, type PendingUploads, type UploadActivity } from '../store/uploads';
@@ -29,9 +29,6 @@ export const useAttachment = (
   return stored && { name: stored.fileId, isLocal: false, state: 'uploaded' };
 };
 
-const signedUrlOf = async (fileId: string): Promise<string> =>
-  serverUrl + (await api.request<{ url: string }>('GET', `/media/files/${encodeURIComponent(fileId)}/url`)).url;
-
 interface FileUri {
   /** Undefined while it is being fetched, and null if it could not be. */
   uri: string | null | undefined;
@@ -45,7 +42,7 @@ export const useFileUri = ({ name, isLocal }: AttachedFile): FileUri => {
   const asked = `${name} ${tries}`;
   useEffect(() => {
     let isCurrent = true;
-    void (isLocal ? keptFileUri(name) : signedUrlOf(name))
+    void (isLocal ? keptFileUri(name) : fileUrl(api, name))
       .catch(() => null)
       .then((uri) => isCurrent && setFound({ asked, uri }));
     return (): void => {

@@ -1,5 +1,5 @@
 import { fromByteArray } from 'base64-js';
-import { downloadFile, recordingUrl } from '../api/clinicFiles';
+import { downloadFile, fileUrl } from '../api/files';
 import { api, replica } from '../store';
 import { useFetched, type Fetched } from './useFetched';
 
@@ -13,7 +13,7 @@ const readReport = async (fileId: string): Promise<string> => {
   return base64;
 };
 
-export const signRecording = (source: string): Promise<string> => recordingUrl(api, source);
+export const signRecording = (source: string): Promise<string> => fileUrl(api, source);
 
 /** A report's PDF as base64. Once opened it is kept, so that it opens offline too. */
 export const useReportFile = (fileId: string): Fetched<string> => useFetched(readReport, fileId);

@@ -6,8 +6,8 @@ const DOWNLOAD_TIMEOUT_MS = 120_000;
 const signedPath = async (api: ApiClient, fileId: string): Promise<string> =>
   (await api.request<{ url: string }>('GET', `/media/files/${encodeURIComponent(fileId)}/url`)).url;
 
-/** A recording is either a file on our server or an address elsewhere. */
-export const recordingUrl = async (api: ApiClient, source: string): Promise<string> =>
+/** A source is either the id of a file on our server or an address elsewhere. */
+export const fileUrl = async (api: ApiClient, source: string): Promise<string> =>
   source.startsWith('https://') ? source : serverUrl + (await signedPath(api, source));
 
 export const downloadFile = async (api: ApiClient, fileId: string): Promise<Uint8Array> =>
