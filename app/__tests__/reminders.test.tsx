@@ -1,0 +1,141 @@
+import notifee, * as library from '@notifee/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { listenInBackground } from '../src/device/notifications';
+import { navigationRef } from '../src/navigation/navigationRef';
+import { replica, session } from '../src/store';
+import { openScreen, renderApp, settle, task, tick } from './support';
+
+const { AlarmType, AndroidNotificationSetting, AuthorizationStatus, EventType, TriggerType } = library;
+const { phone } = library as unknown as typeof import('../__mocks__/@notifee/react-native');
+
+const vitamin = task('d3', 'Vitamin D3', { kind: 'supplement', dose: '2000 IU', reminderTimes: ['08:00'] });
+const walk = task('walk', 'Walk', { reminderTimes: ['17:00'] });
+
+const start = async (records) => {
+  await renderApp({ records });
+  await settle();
+};
+const press = async (role, name) => {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await settle();
+  await settle();
+};
+
+beforeEach(() => {
+  phone.authorizationStatus = AuthorizationStatus.AUTHORIZED;
+  phone.alarm = AndroidNotificationSetting.ENABLED;
+  jest.mocked(notifee.createTriggerNotification).mockClear();
+  jest.mocked(notifee.requestPermission).mockClear();
+});
+
+test('a daily 08:00 supplement asks notifee for the next 08:00, and sign-out cancels all', async () => {
+  await start([vitamin]);
+
+  expect(notifee.createTriggerNotification).toHaveBeenNthCalledWith(
+    1,
+    expect.objectContaining({ body: 'Vitamin D3, 2000 IU', data: { date: '2027-01-07' } }),
+    {
+      type: TriggerType.TIMESTAMP,
+      timestamp: Date.parse('2027-01-07T08:00:00-05:00'),
+      alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
+    },
+  );
+  expect(phone.pending.size).toBe(60);
+  expect([...phone.pending.values()].at(-1).notification.body).toMatch(/^Please open the app/);
+
+  await act(() => session.signOut());
+  await settle();
+  expect(phone.pending.size).toBe(0);
+});
+
+test('a tick cancels its own reminder, and one without a reminder changes nothing', async () => {
+  await start([walk, task('read', 'Read')]);
+  expect(phone.pending.has('2027-01-06T17:00')).toBe(true);
+  jest.mocked(notifee.createTriggerNotification).mockClear();
+
+  await act(() => replica.commit([tick('read')]));
+  await settle();
+  expect(notifee.createTriggerNotification).not.toHaveBeenCalled();
+
+  await act(() => replica.commit([tick('walk')]));
+  await settle();
+  expect(phone.pending.has('2027-01-06T17:00')).toBe(false);
+  // The list moves on by one, and so does its closing request.
+  expect(notifee.createTriggerNotification).toHaveBeenCalledTimes(2);
+});
+
+test('the switch in Settings stops and restarts reminders', async () => {
+  await start([vitamin]);
+  await openScreen('Settings');
+  await press('switch', 'Reminders');
+  expect(phone.pending.size).toBe(0);
+  await press('switch', 'Reminders');
+  expect(phone.pending.size).toBe(60);
+});
+
+test('permission is asked for once, when a reminder first matters, and a refusal is shown', async () => {
+  phone.authorizationStatus = AuthorizationStatus.DENIED;
+  await start([]);
+  expect(notifee.requestPermission).not.toHaveBeenCalled();
+
+  await act(() => replica.commit([vitamin]));
+  await settle();
+  await openScreen('Settings');
+  expect(notifee.requestPermission).toHaveBeenCalledTimes(1);
+  expect(screen.getByText('Reminders cannot reach you')).toBeTruthy();
+
+  phone.authorizationStatus = AuthorizationStatus.AUTHORIZED;
+  await press('button', 'Allow notifications');
+  expect(screen.queryByText('Reminders cannot reach you')).toBeNull();
+});
+
+test('without exact alarms Android alone reminds inexactly, and says so', async () => {
+  phone.alarm = AndroidNotificationSetting.DISABLED;
+  await start([vitamin]);
+  await openScreen('Settings');
+
+  const isAndroid = Platform.OS === 'android';
+  expect(screen.queryByText('Reminders may come late') !== null).toBe(isAndroid);
+  expect(phone.pending.get('2027-01-07T08:00').trigger).toMatchObject({
+    alarmManager: { type: isAndroid ? AlarmType.SET_AND_ALLOW_WHILE_IDLE : AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
+  });
+});
+
+test('a tap opens its day: from a cold start, in front and from behind', async () => {
+  const tap = (date) => ({ type: EventType.PRESS, detail: { notification: { data: { date } } } });
+  const shown = () => {
+    const { name, params } = navigationRef.getCurrentRoute();
+    return [name, (params as { date?: string } | undefined)?.date];
+  };
+  listenInBackground();
+  phone.launchedBy = { notification: { data: { date: '2027-01-05' } }, pressAction: { id: 'default' } };
+  await start([vitamin]);
+  expect(shown()).toEqual(['Today', '2027-01-05']);
+
+  await openScreen('MealLog');
+  await act(async () => phone.observers.forEach((observer) => observer(tap('2027-01-04'))));
+  await settle();
+  expect(shown()).toEqual(['Today', '2027-01-04']);
+
+  await act(() => jest.mocked(notifee.onBackgroundEvent).mock.calls[0][0](tap('2027-01-06')));
+  await settle();
+  expect(shown()).toEqual(['Today', undefined]);
+});
+
+test('the meal form saves a meal with its result, and the time zone can be searched', async () => {
+  await start([]);
+  await openScreen('MealLog');
+  fireEvent.changeText(screen.getByLabelText('Description'), 'Toast');
+  await press('checkbox', 'Grains');
+  await press('button', 'Save');
+  expect(await replica.between('meals', { from: '2027-01-06', to: '2027-01-06' })).toMatchObject([
+    { type: 'lunch', description: 'Toast', tags: ['grains'], eatenAt: '2027-01-06T12:00:00-05:00' },
+  ]);
+
+  await openScreen('TimeZone');
+  fireEvent.changeText(screen.getByLabelText('Search'), 'são paulo');
+  await settle();
+  await press('button', /Sao Paulo/);
+  expect(await replica.find('profile', 'me')).toMatchObject({ timezone: 'America/Sao_Paulo' });
+});
