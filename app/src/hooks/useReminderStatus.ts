@@ -13,14 +13,14 @@ import { useToday } from './useToday';
 
 const REMINDERS_OFF = 'reminders-off';
 
-interface ReminderStatus {
+interface SchedulerHealth {
   access?: NotificationAccess;
   hasFailed: boolean;
   /** Raised by each look at the permissions, after which the reminders are worked out again. */
   checks: number;
 }
 
-export const useReminderStatus = create<ReminderStatus>(() => ({ hasFailed: false, checks: 0 }));
+export const useReminderStatus = create<SchedulerHealth>(() => ({ hasFailed: false, checks: 0 }));
 
 export const reportReminderFailure = (): void => useReminderStatus.setState({ hasFailed: true });
 

@@ -26,7 +26,7 @@ export const meals = {
     duration: '{{hours}} h {{minutes}} min',
     sinceLastMeal: '{{duration}} since your last meal',
     reachedAt: 'You reached 12 h at {{time}}.',
-    reachesAt: 'You reach 12 h at {{time}}.',
+    reachesAt: 'If you eat nothing more, you reach 12 h at {{time}}.',
     reachesTomorrowAt: 'If you eat nothing more, you reach 12 h tomorrow at {{time}}.',
     overnight: 'Overnight fast: {{duration}}',
     unknown: 'The overnight fast is unknown: no meal was logged the day before.',
