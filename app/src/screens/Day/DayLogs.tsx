@@ -5,7 +5,7 @@ import { Card, Loading, MenuRow, Section, Text } from '../../components';
 import { useMealsUpTo } from '../../hooks/useMeals';
 import { useRecordsBetween } from '../../hooks/useRecords';
 import JournalRow from '../shared/JournalRow';
-import MealRow from '../shared/MealRow';
+import LoggedMeal from '../shared/LoggedMeal';
 import ReadingRow from '../shared/ReadingRow';
 import WearableTiles from '../shared/WearableTiles';
 
@@ -23,7 +23,7 @@ const DayLogs = ({ date }: { date: LocalDate }): ReactElement => {
       {meals.length > 0 && (
         <Section title={t('history.filters.meals')}>
           {meals.map((meal) => (
-            <MealRow key={meal.id} meal={meal} />
+            <LoggedMeal key={meal.id} meal={meal} />
           ))}
         </Section>
       )}

@@ -6,7 +6,7 @@ import { useMealsUpTo } from '../../hooks/useMeals';
 import { useToday } from '../../hooks/useToday';
 import { confirmMealDeletion } from './confirmMealDeletion';
 import FastingCard from './FastingCard';
-import MealRow from './MealRow';
+import LoggedMeal from './LoggedMeal';
 
 /** A day's fasting window and meals. A day that is still to come has neither. */
 const MealsCard = ({ date }: { date: LocalDate }): ReactElement | null => {
@@ -20,7 +20,7 @@ const MealsCard = ({ date }: { date: LocalDate }): ReactElement | null => {
       <FastingCard date={date} meals={meals} />
       {ofDay.map((meal) => (
         <SwipeRow key={meal.id} onDelete={() => confirmMealDeletion(meal)}>
-          <MealRow meal={meal} />
+          <LoggedMeal meal={meal} />
         </SwipeRow>
       ))}
     </Section>

@@ -10,7 +10,7 @@ import { MEAL_ICONS } from './mealIcons';
 import MealResult from './MealResult';
 
 /** One meal with its guideline result. It opens the meal, where it can be edited or deleted. */
-const MealRow = ({ meal }: { meal: CheckedMeal }): ReactElement => {
+const LoggedMeal = ({ meal }: { meal: CheckedMeal }): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
@@ -33,4 +33,4 @@ const styles = StyleSheet.create({
   words: { flex: 1, gap: space.xs },
 });
 
-export default MealRow;
+export default LoggedMeal;
