@@ -1,4 +1,4 @@
-import type { ColumnDefinitionBuilder, Kysely, Migration } from 'kysely';
+import type { ColumnDefinitionBuilder, CreateTableBuilder, Kysely, Migration } from 'kysely';
 
 const required = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder => column.notNull();
 const owner = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder =>
@@ -6,24 +6,22 @@ const owner = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder =>
 
 export const wearables: Migration = {
   async up({ schema }: Kysely<unknown>): Promise<void> {
-    await schema
-      .createTable('device_consents')
-      .addColumn('user_id', 'text', owner)
-      .addColumn('provider', 'text', required)
+    const tableByProvider = (name: string): CreateTableBuilder<string> =>
+      schema
+        .createTable(name)
+        .addColumn('user_id', 'text', owner)
+        .addColumn('provider', 'text', required)
+        .addPrimaryKeyConstraint(`${name}_key`, ['user_id', 'provider']);
+    await tableByProvider('device_consents')
       .addColumn('state_hash', 'text', required)
       .addColumn('expires_at', 'bigint', required)
-      .addPrimaryKeyConstraint('device_consents_key', ['user_id', 'provider'])
       .execute();
-    await schema
-      .createTable('device_links')
-      .addColumn('user_id', 'text', owner)
-      .addColumn('provider', 'text', required)
+    await tableByProvider('device_links')
       .addColumn('grant_id', 'text', required)
       .addColumn('sealed_tokens', 'text', required)
       .addColumn('read_from', 'text', required)
       .addColumn('retry_at', 'bigint', required)
       .addColumn('problem', 'text')
-      .addPrimaryKeyConstraint('device_links_key', ['user_id', 'provider'])
       .execute();
     await schema
       .createTable('device_runs')
