@@ -85,12 +85,10 @@ export const storeImport = async (
 ): Promise<void> => {
   const size = commitSize(readings.length);
   for (let start = 0; start < readings.length; start += size) {
-    const changes = readings
-      .slice(start, start + size)
-      .map((reading, index): Change => ({
-        collection: 'readings',
-        save: { ...reading, id: `${id}.${start + index}`, source: 'import' },
-      }));
+    const changes = readings.slice(start, start + size).map((reading, index): Change => ({
+      collection: 'readings',
+      save: { ...reading, id: `${id}.${start + index}`, source: 'import' },
+    }));
     const count = start + changes.length;
     // Noted first, so that no stored reading is ever beyond the reach of Undo.
     await replica.setLocal<StoredImport>(LAST_IMPORT, { id, fileName, count });
