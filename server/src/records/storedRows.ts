@@ -44,7 +44,7 @@ export const loadRows = async (
 
 /** Gives the rows the places after `lastSeq`, in order. */
 export const saveRows = async (db: Db, owner: string, rows: readonly StoredRow[], lastSeq: number): Promise<void> => {
-  for (const chunk of inChunks(rows.map((row, index) => ({ ...row, owner, seq: lastSeq + index + 1 })))) {
+  for (const chunk of inChunks(rows.map((row, index) => ({ owner, seq: lastSeq + index + 1, ...row })))) {
     await db
       .insertInto('records')
       .values(chunk)

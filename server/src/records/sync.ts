@@ -54,9 +54,9 @@ const sortWrites = (sent: WireWrite[]): { writes: Write[]; indexes: number[]; re
 
 /** Stored values are already JSON, so they go into the reply without being parsed. */
 const replyText = (head: Omit<SyncReply, 'changes'>, rows: SentRow[]): string => {
-  const changes = toColumns(rows.map((row) => ({ ...row, values: row.data ?? 'null' }))).map(
-    ({ values, ...columns }) => `${JSON.stringify(columns).slice(0, -1)},"values":[${values.join(',')}]}`,
-  );
+  const changes = toColumns(
+    rows.map(({ collection, id, stamp, data }) => ({ collection, id, stamp, values: data ?? 'null' })),
+  ).map(({ values, ...columns }) => `${JSON.stringify(columns).slice(0, -1)},"values":[${values.join(',')}]}`);
   return `${JSON.stringify(head).slice(0, -1)},"changes":[${changes.join(',')}]}`;
 };
 
