@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { button, expectAccessible, field, openTab } from './steps/controls';
@@ -36,8 +36,7 @@ test('acceptance check 12: a deleted text entry is gone after a restart', async 
   await expect(page.getByText('No entries yet')).toBeVisible();
 });
 
-test('acceptance check 8: a video cut off mid-upload shows failed, and Retry resumes it', async ({ page, server }) => {
-  const email = await signIn(page, server);
+const cutSecondChunk = async (page) => {
   // A 3 MB EBML Void element makes the real video take two chunks.
   const padding = Buffer.concat([Buffer.from([0xec, 0x10, 0x30, 0, 0]), Buffer.alloc(0x300000)]);
   const buffer = Buffer.concat([readFileSync(fixture('60-seconds')), padding]);
@@ -48,6 +47,12 @@ test('acceptance check 8: a video cut off mid-upload shows failed, and Retry res
     return isCut ? route.abort('connectionreset') : route.continue();
   });
 
+  return { buffer, offsets };
+};
+
+test('acceptance check 8: a video cut off mid-upload shows failed, and Retry resumes it', async ({ page, server }) => {
+  const email = await signIn(page, server);
+  const { buffer, offsets } = await cutSecondChunk(page);
   await openTab(page, 'Journal');
   await button(page, 'Add a video').click();
   await chooseVideo(page, fixture('185-seconds'));
@@ -67,4 +72,41 @@ test('acceptance check 8: a video cut off mid-upload shows failed, and Retry res
   expect(readFileSync(join(server.dataDir, 'media', user.id, fileId)).equals(buffer)).toBe(true);
   await page.getByRole('button', { name: /In the garden/ }).click();
   await expect(page.locator('video[src*="/media/signed/"]')).toHaveJSProperty('duration', 60);
+});
+
+const halfSendVideo = async (page) => {
+  const { buffer, offsets } = await cutSecondChunk(page);
+  await openTab(page, 'Journal');
+  await button(page, 'Add a video').click();
+  await chooseVideo(page, { name: 'day.webm', mimeType: 'video/webm', buffer });
+  await expect(button(page, 'Use a different video')).toBeVisible();
+  await field(page, 'Caption').fill('Half sent');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Upload failed')).toBeVisible();
+  return offsets;
+};
+
+test('a restart resumes a video from where it stopped', async ({ page, server }) => {
+  const { records } = await server.signIn(await signIn(page, server));
+  const offsets = await halfSendVideo(page);
+  await page.reload();
+  await expect.poll(() => records.all('attachments')).toHaveLength(1);
+  expect(offsets).toEqual([0, 2 * 1024 * 1024, 2 * 1024 * 1024]);
+});
+
+test('deleting a half-sent video offline removes its part from the server later', async ({ page, server }) => {
+  await signIn(page, server);
+  await halfSendVideo(page);
+  const storedFiles = () =>
+    readdirSync(join(server.dataDir, 'media'), { recursive: true, withFileTypes: true }).filter((entry) =>
+      entry.isFile(),
+    );
+  expect(storedFiles()).not.toEqual([]);
+  await page.context().setOffline(true);
+  await page.getByRole('button', { name: /Half sent/ }).click();
+  await button(page, 'Delete entry').click();
+  await button(page.getByRole('dialog'), 'Delete').click();
+  await expect(page.getByText('No entries yet')).toBeVisible();
+  await page.context().setOffline(false);
+  await expect.poll(storedFiles).toEqual([]);
 });
