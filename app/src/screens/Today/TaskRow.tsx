@@ -63,7 +63,8 @@ const TaskRow = ({ changes, ...row }: DayTask & ShownDay & { changes: DayChanges
               </Text>
             )}
           </View>
-          <Text variant="detail" color={status === 'done' ? 'good' : 'secondary'}>
+          {/* Larger than this, a tick's time would wrap and push the rows below from under the finger. */}
+          <Text variant="detail" maxScale={1.2} color={status === 'done' ? 'good' : 'secondary'}>
             {statusLine}
           </Text>
         </View>
