@@ -2,7 +2,7 @@ import { fromColumns, keyOfRow, type SyncReply } from '@protocol/core/sync';
 import { PAGE_KEYS } from '../constants/pageKeys';
 import { heldRows } from './heldRows';
 import { placeRows } from './placeRows';
-import { dequeue, enqueue, queuedKeys, type QueuedWrite } from './queue';
+import { dequeue, queuedKeys, type QueuedWrite } from './queue';
 import { noteRefusal } from './refusals';
 import { readSyncState, type SyncState } from './syncState';
 import type { Transaction } from './transaction';
@@ -28,7 +28,7 @@ const saveSyncState = async (tx: Transaction, reply: SyncReply, clockOffset: num
   const after: SyncState = {
     cursor: reply.cursor,
     clockOffset: Math.abs(clockOffset - before.clockOffset) > CLOCK_NOISE_MS ? clockOffset : before.clockOffset,
-    hasDownloaded: before.hasDownloaded || !reply.more,
+    hasDownloaded: (before.hasDownloaded && !reply.restarted) || !reply.more,
   };
   if (JSON.stringify(after) !== JSON.stringify(before)) {
     await tx.writeCell(PAGE_KEYS.syncState, after);
@@ -48,7 +48,13 @@ export const applyReply = async (
     await noteRefusals(tx, sent, reply);
   }
   if (reply.restarted) {
-    await enqueue(tx, await heldRows(tx));
+    const { published } = await heldRows(tx);
+    // The download brings back what the server has. The clinic could never stop a task that only this phone knew.
+    await placeRows(
+      tx,
+      published.map((row) => ({ ...row, stamp: 0, values: null })),
+      'server',
+    );
   }
   if (reply.changes.length > 0) {
     // A record with a write still to send keeps this device's copy. If that write loses, its reply brings the winner.

@@ -7,12 +7,15 @@ import type { Transaction } from './transaction';
 const isAssignedTask = ({ collection, values }: Row): boolean =>
   collection === 'tasks' && values !== null && fieldOfValues(collection, values, 'source') === 'assigned';
 
-/** Every record and delete marker on this device that the patient may write: what a restored server is sent. */
-export const heldRows = async (tx: Transaction): Promise<Row[]> => {
+const isPatients = (row: Row): boolean =>
+  COLLECTIONS[row.collection].writers.includes('patient') && !isAssignedTask(row);
+
+/** Every record and delete marker on this device, but for a wearable's figures, by who may write it. */
+export const heldRows = async (tx: Transaction): Promise<{ own: Row[]; published: Row[] }> => {
   const rows: Row[] = [];
   for (const key of await tx.storedKeys()) {
     const collection = key.split('/')[1] ?? '';
-    if (!isCollection(collection) || !COLLECTIONS[collection].writers.includes('patient')) {
+    if (!isCollection(collection) || collection === 'wearable-days') {
       continue;
     }
     await tx.load([key]);
@@ -26,5 +29,5 @@ export const heldRows = async (tx: Transaction): Promise<Row[]> => {
       });
     }
   }
-  return rows.filter((row) => !isAssignedTask(row));
+  return { own: rows.filter(isPatients), published: rows.filter((row) => !isPatients(row)) };
 };

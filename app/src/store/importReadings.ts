@@ -2,7 +2,7 @@ import { dateOf, shiftDate } from '@protocol/core/calendar';
 import {
   readMeterFileInSteps,
   separateDuplicates,
-  type FileReading,
+  type FreshReading,
   type MeterFileOptions,
   type MeterFileQuestion,
   type MeterFileRefusal,
@@ -79,7 +79,7 @@ export const previewImport = async (
 /** If it stops part way, what was stored can be undone, and importing the file again adds the rest. */
 export const storeImport = async (
   replica: Replica,
-  readings: readonly FileReading[],
+  readings: readonly FreshReading[],
   { id, fileName }: Omit<StoredImport, 'count'>,
   onProgress: OnProgress = () => undefined,
 ): Promise<void> => {

@@ -8,6 +8,8 @@ export type Page<V = unknown> = ReadonlyMap<string, V>;
 // A UTF-16 unit takes at most 3 bytes, so no stored value passes 256 kB.
 const LONGEST_PART = 85_000;
 const PART_SEPARATOR = '#';
+// Each key is a variable of one SQL statement, and SQLite before Android 12 takes no more.
+const MOST_KEYS = 999;
 
 const partKeys = (key: string, count: number): string[] =>
   Array.from({ length: count }, (_, index) => `${key}${PART_SEPARATOR}${index}`);
@@ -31,7 +33,7 @@ export class PageFiles {
 
   /** A key that was never written is an empty page. Anything unreadable throws. */
   async read(keys: string[]): Promise<Map<string, Page>> {
-    const values = await this.storage.getMany(keys);
+    const values = await this.getMany(keys);
     const pages = new Map<string, Page>();
     for (const key of keys) {
       const stored: unknown = JSON.parse(values[key] ?? '[]');
@@ -44,7 +46,7 @@ export class PageFiles {
     return pages;
   }
 
-  /** All or nothing: AsyncStorage runs one `setMany` as one transaction. */
+  /** All or nothing: AsyncStorage runs one `setMany` as one transaction. Keep it under `MOST_KEYS` pages. */
   async write(pages: ReadonlyMap<string, Page>): Promise<void> {
     const values: Record<string, string> = {};
     const counts = new Map<string, number>();
@@ -71,9 +73,17 @@ export class PageFiles {
     this.partCounts.clear();
   }
 
+  private async getMany(keys: string[]): Promise<Record<string, string | null>> {
+    const values = {};
+    for (let start = 0; start < keys.length; start += MOST_KEYS) {
+      Object.assign(values, await this.storage.getMany(keys.slice(start, start + MOST_KEYS)));
+    }
+    return values;
+  }
+
   private async readParts(key: string, count: number): Promise<unknown> {
     const keys = partKeys(key, count);
-    const parts = await this.storage.getMany(keys);
+    const parts = await this.getMany(keys);
     if (keys.some((partKey) => !parts[partKey])) {
       throw new Error('A part of a stored page is missing');
     }

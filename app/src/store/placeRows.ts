@@ -47,7 +47,10 @@ const putIndexed = (tx: Transaction, index: string, row: Row): void => {
  * The server's rows keep their stamps. This device's are moved past the stamp of the copy that they replace.
  */
 export const placeRows = async (tx: Transaction, rows: readonly Row[], from: 'device' | 'server'): Promise<Row[]> => {
-  const placements = rows.map((row): Placement => ({ row, ...firstPageOf(row), digest: digestPageOf(row) }));
+  const placements = rows.map((row): Placement => {
+    const { page, isIndex } = firstPageOf(row);
+    return { row, page, isIndex, digest: digestPageOf(row) };
+  });
   const needed = new Set<string>();
   placements.forEach(({ page, digest }) => needed.add(page).add(digest ?? page));
   await tx.load(needed);

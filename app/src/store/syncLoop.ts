@@ -3,15 +3,24 @@ import { ROWS_PER_PULL, type SyncReply, type SyncRequest } from '@protocol/core/
 import { createStore } from 'zustand/vanilla';
 import { ApiError } from '../api/apiError';
 import type { ApiClient } from '../api/client';
+import { PAGE_KEYS } from '../constants/pageKeys';
 import { applyReply } from './applyReply';
 import type { Database } from './database';
-import { peekQueue, type QueuedWrite } from './queue';
+import { heldRows } from './heldRows';
+import { enqueue, peekQueue, queueLength, type QueuedWrite } from './queue';
 import { readSyncState } from './syncState';
+import { cellValue } from './transaction';
 
 export interface SyncActivity {
   isSyncing: boolean;
   /** Why the last try failed, if it did. */
   problem: 'server' | 'storage' | null;
+}
+
+interface Answer {
+  sent: QueuedWrite[];
+  reply: SyncReply;
+  clockOffset: number;
 }
 
 const AFTER_CHANGE_MS = 300;
@@ -24,6 +33,9 @@ const CHARACTERS_PER_BATCH = 1_000_000;
 const SMALLEST_SHARE = 1 / 256;
 
 const takeByLength = (writes: QueuedWrite[], longest: number): QueuedWrite[] => {
+  if (JSON.stringify(writes).length <= longest) {
+    return writes;
+  }
   let length = 0;
   const tooMany = writes.findIndex((write) => (length += JSON.stringify(write).length) > longest);
   return tooMany === -1 ? writes : writes.slice(0, Math.max(1, tooMany));
@@ -105,12 +117,42 @@ export class SyncLoop {
       queued: await peekQueue(tx, Math.ceil(LIMITS.writesPerSync * this.share)),
     }));
     const writes = takeByLength(queued, CHARACTERS_PER_BATCH * this.share);
-    const body: SyncRequest = { cursor, writes, limit: Math.ceil(ROWS_PER_PULL * this.share) };
+    let answer = await this.exchange(cursor, writes, signal);
+    // In a long download the next page travels while this one is stored, unless a write is waiting for its turn.
+    while (answer.reply.more && !answer.reply.restarted && this.unsentCount() === answer.sent.length) {
+      const next = this.exchange(answer.reply.cursor, [], signal);
+      await Promise.all([this.store(answer), next.catch(() => undefined)]);
+      this.activity.setState({ problem: null });
+      answer = await next;
+    }
+    return this.store(answer);
+  }
+
+  private unsentCount(): number {
+    return queueLength(cellValue(this.database.state.getState().pages.get(PAGE_KEYS.queueEnds)));
+  }
+
+  private async exchange(cursor: string | null, writes: QueuedWrite[], signal: AbortSignal): Promise<Answer> {
+    const body: SyncRequest = { cursor, writes, limit: Math.ceil(ROWS_PER_PULL * this.share), packTimes: true };
     const reply = await this.api.request<SyncReply>('POST', '/sync', { body, signal });
-    const clockOffset = reply.now - this.clock();
     // It grows slowly, or every other batch on a weak connection would time out again.
     this.share = Math.min(1, this.share * 1.2);
-    return this.database.transact((tx) => applyReply(tx, writes, reply, clockOffset), { isBulk: true });
+    return { sent: writes, reply, clockOffset: reply.now - this.clock() };
+  }
+
+  /** If this stops part way, the old cursor is still stored, so the server asks again. */
+  private async queueEverything(): Promise<void> {
+    const { own } = await this.database.transact(heldRows, { isBulk: true });
+    for (let start = 0; start < own.length; start += ROWS_PER_PULL) {
+      await this.database.transact((tx) => enqueue(tx, own.slice(start, start + ROWS_PER_PULL)));
+    }
+  }
+
+  private async store({ sent, reply, clockOffset }: Answer): Promise<boolean> {
+    if (reply.restarted) {
+      await this.queueEverything();
+    }
+    return this.database.transact((tx) => applyReply(tx, sent, reply, clockOffset), { isBulk: true });
   }
 
   private runAfter(delay: number): void {

@@ -1,4 +1,4 @@
-import { attachmentId, type AttachedCollection } from '@protocol/core/media';
+import { attachmentId, NO_ROOM, type AttachedCollection } from '@protocol/core/media';
 import { createStore } from 'zustand/vanilla';
 import { ApiError } from '../api/apiError';
 import { sendPhoto, sendVideo } from '../api/sendFile';
@@ -16,11 +16,20 @@ export interface PendingUpload {
 /** By attachment id. */
 export type PendingUploads = Record<string, PendingUpload | undefined>;
 
-export type UploadActivity = { state: 'uploading'; percent: number } | { state: 'failed'; wasRefused: boolean };
+type UploadFailure = 'failed' | 'refused' | 'full';
+
+export type UploadActivity = { state: 'uploading'; percent: number } | { state: 'failed'; cause: UploadFailure };
 
 export const PENDING_UPLOADS = 'uploads';
 
 const REFUSALS = [413, 415];
+
+const causeOf = (error: unknown): UploadFailure => {
+  if (!(error instanceof ApiError && REFUSALS.includes(error.status))) {
+    return 'failed';
+  }
+  return error.message.includes(NO_ROOM) ? 'full' : 'refused';
+};
 
 const readPending = async (): Promise<PendingUploads> =>
   (await replica.getLocal<PendingUploads>(PENDING_UPLOADS)) ?? {};
@@ -106,8 +115,8 @@ class UploadQueue {
       await this.edit(key, (held) => (held?.file === upload.file ? undefined : held));
       this.activity.setState({ [key]: undefined });
     } catch (error) {
-      const wasRefused = error instanceof ApiError && REFUSALS.includes(error.status);
-      this.activity.setState({ [key]: controller.signal.aborted ? undefined : { state: 'failed', wasRefused } });
+      const cause = causeOf(error);
+      this.activity.setState({ [key]: controller.signal.aborted ? undefined : { state: 'failed', cause } });
     } finally {
       this.sending = undefined;
     }

@@ -24,9 +24,14 @@ export const lastNightAt = (lived: LivedTime): LocalDate | undefined =>
 const isEnteredLater = ({ slot }: Task, { date, completedAt }: Completion): boolean =>
   dateOf(completedAt) > date && !(slot === 'evening' && lastNightAt(completedAt) === date);
 
+// Hermes makes a new collator for each `localeCompare`, and an export sorts every day's tasks.
+const collator = new Intl.Collator();
+
 /** By routine, then by title. Never by status, so that no row moves when it is ticked. */
 export const compareTasks = (a: Task, b: Task): number =>
-  SLOTS.indexOf(a.slot) - SLOTS.indexOf(b.slot) || a.title.localeCompare(b.title) || a.taskId.localeCompare(b.taskId);
+  SLOTS.indexOf(a.slot) - SLOTS.indexOf(b.slot) ||
+  collator.compare(a.title, b.title) ||
+  collator.compare(a.taskId, b.taskId);
 
 /** What happened to each task on a date. Completions of other dates are ignored. */
 export const dayTasksOn = (plan: Plan, completions: readonly Completion[], date: LocalDate): DayTask[] => {

@@ -5,3 +5,4 @@ export * from './marks';
 export * from './percent';
 export * from './plan';
 export * from './revisions';
+export * from './verdict';

@@ -30,8 +30,8 @@ export const livedTimeAt = (instant: number, zone: string): LivedTime =>
 export const dateAt = (instant: number, zone: string): LocalDate =>
   wallClock(instant, offsetMs(zone, instant)).slice(0, 10);
 
-export const latestDateOnEarth = (instant: number): LocalDate =>
-  wallClock(instant, EARLIEST_ZONE_OFFSET_MS).slice(0, 10);
+export const hasBegunOnEarth = (date: LocalDate, now: number): boolean =>
+  Date.parse(date) <= now + EARLIEST_ZONE_OFFSET_MS;
 
 export const dateOf = (lived: LivedTime): LocalDate => lived.slice(0, 10);
 

@@ -1,5 +1,5 @@
 import { instantOf } from '../calendar';
-import type { ContentItem } from '../records';
+import { CONTENT_CATEGORIES, type ContentItem } from '../records';
 
 const folded = (text: string): string =>
   text
@@ -7,14 +7,16 @@ const folded = (text: string): string =>
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase();
 
+const bodyTextsOf = ({ bodyBlocks }: ContentItem): string[] =>
+  bodyBlocks.flatMap((block) => ('text' in block ? block.text : block.items));
+
 // An item's text is folded once, not on every keystroke.
 const searchTexts = new WeakMap<ContentItem, string>();
 
 const searchTextOf = (item: ContentItem): string => {
   let text = searchTexts.get(item);
   if (text === undefined) {
-    const body = item.bodyBlocks.flatMap((block) => ('text' in block ? block.text : block.items));
-    text = folded([item.title, item.summary, ...item.tags, ...body].join('\n'));
+    text = folded([item.title, item.summary, ...item.tags, ...bodyTextsOf(item)].join('\n'));
     searchTexts.set(item, text);
   }
   return text;
@@ -26,11 +28,21 @@ export const newestFirst = (items: readonly ContentItem[]): ContentItem[] =>
     .sort((a, b) => b.published - a.published || (a.item.title < b.item.title ? -1 : 1))
     .map(({ item }) => item);
 
+/** The first `count` of each category, from items that are already newest first. */
+export const newestOfEach = (items: readonly ContentItem[], count: number): ContentItem[] =>
+  CONTENT_CATEGORIES.flatMap((category) => items.filter((item) => item.category === category).slice(0, count));
+
 /** The items that hold every word of the query, whatever its letter case and accents. */
 export const searchContent = (items: readonly ContentItem[], query: string): ContentItem[] => {
   const words = folded(query).split(/\s+/).filter(Boolean);
   return items.filter((item) => words.every((word) => searchTextOf(item).includes(word)));
 };
+
+/** Slower than the usual 200 or more, since many patients read with care. */
+const WORDS_A_MINUTE = 150;
+
+export const readingMinutes = (item: ContentItem): number =>
+  Math.ceil(bodyTextsOf(item).join(' ').split(/\s+/).length / WORDS_A_MINUTE);
 
 export const fitsGuideline = ({ category, tags }: ContentItem): boolean =>
   category === 'recipe' && tags.includes('keto-friendly');

@@ -162,9 +162,16 @@ test('the export has the title of the time, keeps text as text, and is nothing f
   expect(taskHistoryCsv(plan, [], { from: day(-9), to: day(-1) })).toBeUndefined();
 });
 
+const share = (done, due, toDo = 0) => ({ done, due, toDo, percent: done === null ? null : percentOf(done, due) });
+
+test('a week is not called lower while today’s open tasks could catch up', () => {
+  expect(compareWeeks(share(0, 7, 7), share(45, 49))).toBe('withinReach');
+  expect(compareWeeks(share(4, 6, 1), share(14, 14))).toBe('below');
+});
+
 test('weeks run Monday to Sunday, and a blank week is not compared', () => {
   expect(weeksEndingAt('2027-01-10', 2)).toEqual({ from: '2026-12-28', to: '2027-01-10' });
-  expect([83, 82, 78, 77, null].map((percent) => compareWeeks(percent, 80))).toEqual([
+  expect([83, 82, 78, 77, null].map((percent) => compareWeeks(share(percent, 100), share(80, 100)))).toEqual([
     'above',
     'same',
     'same',

@@ -1,12 +1,9 @@
-import { forEachDue, percentOf, type Marks, type Plan } from '../adherence';
-import { weekdayOfDayNumber, type DateRange } from '../calendar';
+import { forEachDue, percentOf, type Marks, type Plan, type Share } from '../adherence';
+import { toDayNumber, weekdayOfDayNumber, type DateRange, type LocalDate } from '../calendar';
 import type { Slot, Task } from '../records';
 
-export interface Tally {
-  due: number;
-  done: number;
+interface Tally extends Share {
   skipped: number;
-  percent: number | null;
 }
 
 export interface Slip<Subject> extends Tally {
@@ -37,8 +34,12 @@ const lowestFirst = <Subject>(group: Map<unknown, Slip<Subject>>): Slip<Subject>
     .map((entry) => ({ ...entry, percent: percentOf(entry.done, entry.due) }))
     .sort((a, b) => a.done * b.due - b.done * a.due || b.due - a.due);
 
-/** The range must end today or earlier. Each day counts under the routine and kind that the task had then. */
-export const slipsIn = (plan: Plan, marks: Marks, range: DateRange): Slips => {
+/**
+ * The range must end today or earlier. Each day counts under the routine and kind that the task had then.
+ * Given `today`, each tally says how many of its tasks are still to do.
+ */
+export const slipsIn = (plan: Plan, marks: Marks, range: DateRange, today?: LocalDate): Slips => {
+  const runningDay = today && toDayNumber(today);
   const tasks = new Map<string, Slip<Task>>();
   const slots = new Map<Slot, Slip<Slot>>();
   const kinds = new Map<Task['kind'], Slip<Task['kind']>>();
@@ -48,6 +49,7 @@ export const slipsIn = (plan: Plan, marks: Marks, range: DateRange): Slips => {
     const count = (tally: Tally): void => {
       tally.due++;
       if (outcome !== 'open') tally[outcome]++;
+      else if (day === runningDay) tally.toDo = (tally.toDo ?? 0) + 1;
     };
     count(entryOf(tasks, task.taskId, task));
     count(entryOf(slots, task.slot, task.slot));

@@ -11,7 +11,9 @@ import {
   likelyContext,
   measuredAtFor,
   parseTypedNumber,
-  shownValue,
+  levelIn,
+  roundIn,
+  shownUnit,
   statisticsOf,
   targetClassOf,
   thinPoints,
@@ -34,6 +36,8 @@ const make = (type, level, unit, minute, fields = {}) => ({
 const mg = (level, minute = 0, fields = {}) => make('glucose', level, 'mg/dL', minute, fields);
 const mmol = (level, minute = 0) => make('glucose', level, 'mmol/L', minute);
 const ketone = (level, minute = 0) => make('ketone', level, 'mmol/L', minute);
+
+const shownValue = (reading, unit) => roundIn(levelIn(reading, unit), shownUnit(reading.type, unit));
 
 describe('units and limits', () => {
   test('the worked examples convert as stated, and ketones never do', () => {

@@ -19,12 +19,6 @@ export const roundIn = (value: number, unit: Unit): number => {
 
 export const shownUnit = (type: ReadingType, glucoseUnit: Unit): Unit => (type === 'ketone' ? 'mmol/L' : glucoseUnit);
 
-/** Null for a meter's HI or LO. */
-export const shownValue = (reading: Pick<Reading, 'type' | 'value' | 'unit'>, glucoseUnit: Unit): number | null => {
-  const unit = shownUnit(reading.type, glucoseUnit);
-  return reading.value === null ? null : roundIn(convertGlucose(reading.value, reading.unit, unit), unit);
-};
-
 export type Measurement = Pick<Reading, 'type' | 'value' | 'unit' | 'qualifier'>;
 
 /** Unrounded. A meter's HI is Infinity and its LO is -Infinity, so that both compare and sort as the extremes. */

@@ -4,7 +4,7 @@ import { commonFields, dateField, emailField, livedTimeField, requiredText } fro
 export const ASSESSMENT_TESTS = ['cns_vital_signs', 'aq21', 'moca'] as const;
 export type AssessmentTest = (typeof ASSESSMENT_TESTS)[number];
 
-export const HIGHEST_SCORES: Record<AssessmentTest, number> = { cns_vital_signs: 200, aq21: 27, moca: 30 };
+const HIGHEST_SCORES: Record<AssessmentTest, number> = { cns_vital_signs: 200, aq21: 27, moca: 30 };
 
 export const reportSchema = z.object({
   ...commonFields,

@@ -31,6 +31,9 @@ export const isInRange = (value: number, { min, max }: ValueRange): boolean => v
 export const sensorReadingId = (provider: Provider, date: LocalDate, externalId: string): string =>
   `${provider}:${date}:${externalId}`;
 
+/** Begins the `externalId` of a reading that the app took from a meter's file. */
+export const FILE_ROW_PREFIX = 'file:';
+
 const SENSOR_ID = new RegExp(`^(?:${PROVIDERS.join('|')}):(\\d{4}-\\d\\d-\\d\\d):`);
 
 /** Undefined for a finger-stick reading. */

@@ -27,7 +27,11 @@ export const deviceSchema = z.object({
 });
 
 /** The reply of `GET /config`. */
-export const clinicConfigSchema = z.object({ forumUrl: z.string().nullable(), wearables: z.array(z.enum(PROVIDERS)) });
+export const clinicConfigSchema = z.object({
+  forumUrl: z.string().nullable(),
+  wearables: z.array(z.enum(PROVIDERS)),
+  sentryDsn: z.string().optional(),
+});
 
 /** The reply of `POST /devices/sync`. A `running` sync goes on after the reply; ask again to learn how it ended. */
 export const deviceSyncSchema = z.object({

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { buildMarks, buildPlan } from '../adherence';
 import { dateAt, HOUR_MS, weekdayOf } from '../calendar';
-import { MOST_PENDING, pendingReminders } from '.';
+import { MOST_PENDING, pendingReminders, standingReminders } from '.';
 
 const ZONE = 'America/New_York';
 
@@ -39,6 +39,14 @@ it('reminds once at a time that is skipped or repeated', () => {
   const autumn = pending([task('a', ['01:30'])], '2027-11-06T00:00Z');
   expect(instants(on('2027-03-14', spring))).toEqual(['2027-03-14T07:30']);
   expect(instants(on('2027-11-07', autumn))).toEqual(['2027-11-07T05:30']);
+});
+
+it("lets only today's earlier reminders stand, with the tasks that are still open", () => {
+  const plan = buildPlan([task('a', ['07:00', '08:00']), task('b', ['08:00', '19:00'])]);
+  const marks = buildMarks([{ taskId: 'a', date: '2027-01-06', status: 'done' }]);
+  expect(standingReminders(plan, marks, ZONE, Date.parse('2027-01-06T08:00-05:00'))).toMatchObject([
+    { date: '2027-01-06', time: '08:00', tasks: [{ taskId: 'b' }] },
+  ]);
 });
 
 it('is silent today about a task that starts tomorrow', () => {

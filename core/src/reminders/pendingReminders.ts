@@ -15,7 +15,7 @@ export interface Reminder {
   /** Those still open, by title. */
   tasks: Task[];
   /** More are due after this one but do not fit, so it must ask the patient to open the app. */
-  isLastThatFits: boolean;
+  isLastThatFits?: boolean;
 }
 
 /** The part of the plan that can remind from `today` on, so that years of old versions cost nothing per day. */
@@ -30,7 +30,7 @@ export const remindingPlan = (plan: Plan, today: LocalDate): Plan =>
     }),
   );
 
-const remindersOn = (plan: Plan, marks: Marks, date: LocalDate, zone: string): Omit<Reminder, 'isLastThatFits'>[] => {
+const remindersOn = (plan: Plan, marks: Marks, date: LocalDate, zone: string): Reminder[] => {
   const open = tasksDueOn(plan, date)
     .filter(({ taskId }) => outcomeOn(marks, taskId, date) === 'open')
     .sort((a, b) => (a.title.toLowerCase() < b.title.toLowerCase() ? -1 : 1));
@@ -44,11 +44,15 @@ const remindersOn = (plan: Plan, marks: Marks, date: LocalDate, zone: string): O
     .sort((a, b) => a.instant - b.instant);
 };
 
+/** Today's notifications whose time has come, as they would read now. */
+export const standingReminders = (plan: Plan, marks: Marks, zone: string, now: number): Reminder[] =>
+  remindersOn(plan, marks, dateAt(now, zone), zone).filter(({ instant }) => instant <= now);
+
 /** The next notifications, soonest first: one for each time of day at which a task is still open. */
 export const pendingReminders = (plan: Plan, marks: Marks, zone: string, now: number): Reminder[] => {
   const today = dateAt(now, zone);
   const reminding = remindingPlan(plan, today);
-  const found: Omit<Reminder, 'isLastThatFits'>[] = [];
+  const found: Reminder[] = [];
   for (let day = 0; reminding.size > 0 && day < DAYS_AHEAD && found.length <= MOST_PENDING; day++) {
     found.push(...remindersOn(reminding, marks, shiftDate(today, day), zone).filter(({ instant }) => instant > now));
   }

@@ -1,3 +1,4 @@
+export * from './columns';
 export * from './rows';
 export * from './stamps';
 export * from './wire';

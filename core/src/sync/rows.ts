@@ -44,19 +44,25 @@ export const packRecord = (collection: Collection, record: Record<string, unknow
   return values;
 };
 
-export const unpackRecord = <C extends Collection>(
-  collection: C,
-  id: string,
-  stamp: number,
-  values: Values,
-): RecordOf<C> => {
-  const record: Record<string, unknown> = { id, ...COLLECTIONS[collection].fieldsOfId?.(id) };
+/** All of a record but its `updatedAt`, which is slow to write out. */
+export const unpackFields = (collection: Collection, id: string, values: Values): Record<string, unknown> => {
+  const record: Record<string, unknown> = Object.assign({ id }, COLLECTIONS[collection].fieldsOfId?.(id));
   STORED_FIELDS[collection].forEach(({ name, isOptional }, index) => {
     const value = values[index] ?? null;
     if (value !== null || !isOptional) {
       record[name] = value;
     }
   });
+  return record;
+};
+
+export const unpackRecord = <C extends Collection>(
+  collection: C,
+  id: string,
+  stamp: number,
+  values: Values,
+): RecordOf<C> => {
+  const record = unpackFields(collection, id, values);
   record.updatedAt = new Date(stamp).toISOString();
   return record as RecordOf<C>;
 };

@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { COLLECTION_NAMES, LIMITS, type Collection } from '../records';
-import type { Row, Values } from './rows';
+import { COLLECTION_NAMES, LIMITS } from '../records';
 
 export const ROWS_PER_PULL = 5000;
 
@@ -15,6 +14,10 @@ const writeSchema = z
 export const syncRequestSchema = z.object({
   cursor: z.string().max(200).nullish(),
   limit: z.int().min(1).max(ROWS_PER_PULL).default(ROWS_PER_PULL),
+  packTimes: z
+    .boolean()
+    .optional()
+    .describe("Send a lived time as [its wall clock's seconds ahead of the stamp, the text after its seconds]"),
   writes: z
     .array(z.unknown())
     .max(LIMITS.writesPerSync, { error: `Send at most ${LIMITS.writesPerSync} writes at once`, abort: true })
@@ -42,39 +45,3 @@ export const syncReplySchema = z.object({
 export type WireWrite = z.output<typeof writeSchema>;
 export type SyncRequest = z.output<typeof syncRequestSchema>;
 export type SyncReply = z.output<typeof syncReplySchema>;
-
-interface Columns<V> {
-  collection: Collection;
-  ids: string[];
-  stampSteps: number[];
-  values: V[];
-}
-
-/** Generic in its values, so that the server can pass stored JSON through unparsed. */
-export const toColumns = <V>(rows: readonly (Omit<Row, 'values'> & { values: V })[]): Columns<V>[] => {
-  const groups = new Map<Collection, { columns: Columns<V>; lastStamp: number }>();
-  for (const { collection, id, stamp, values } of rows) {
-    let group = groups.get(collection);
-    if (!group) {
-      group = { columns: { collection, ids: [], stampSteps: [], values: [] }, lastStamp: 0 };
-      groups.set(collection, group);
-    }
-    group.columns.ids.push(id);
-    group.columns.stampSteps.push(stamp - group.lastStamp);
-    group.columns.values.push(values);
-    group.lastStamp = stamp;
-  }
-  return [...groups.values()].map(({ columns }) => columns);
-};
-
-export const fromColumns = (changes: readonly Columns<Values | null>[]): Row[] => {
-  const rows: Row[] = [];
-  for (const { collection, ids, stampSteps, values } of changes) {
-    let stamp = 0;
-    ids.forEach((id, index) => {
-      stamp += stampSteps[index] ?? 0;
-      rows.push({ collection, id, stamp, values: values[index] ?? null });
-    });
-  }
-  return rows;
-};
