@@ -3,10 +3,13 @@ import { LIMITS } from '@protocol/core/records';
 import Fastify from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { requirePatient } from './auth/requirePatient';
+import { followRenewals, readCertificate } from './http/certificate';
 import { handleError } from './http/errorHandler';
-import { listenerOptions } from './http/exposure';
+import { refusePlainHttp } from './http/exposure';
+import { installLogging, loggingOptions, type LogStream } from './http/logging';
 import type { Api } from './http/routes';
 import { installSchemas } from './http/schemas';
+import { installSecurityHeaders } from './http/securityHeaders';
 import { serveWebApp } from './http/webApp';
 import { OPEN_ROUTES, PATIENT_ROUTES } from './routeTable';
 import type { Services } from './services';
@@ -15,17 +18,24 @@ export interface AppOptions {
   /** The folder of the browser build. */
   webRoot?: string;
   /** Where log lines go. Without it there are none. */
-  log?: { write: (line: string) => void };
+  log?: LogStream;
 }
 
 export const buildApp = async (services: Services, { webRoot, log }: AppOptions = {}): Promise<Api> => {
+  const { proxies } = services.settings;
   const api = Fastify({
     bodyLimit: LIMITS.jsonBodyBytes,
-    ...listenerOptions(services.settings),
+    trustProxy: proxies.length > 0 && proxies,
+    // Fastify's types would make this another kind of instance, though routes see no difference.
+    ...({ https: readCertificate(services) } as object),
     routerOptions: { maxParamLength: 500 },
-    logger: log && { stream: log, level: 'warn' },
+    ...loggingOptions(log),
   }).withTypeProvider<ZodTypeProvider>();
 
+  installLogging(api);
+  installSecurityHeaders(api, services.settings);
+  refusePlainHttp(api, services.settings);
+  followRenewals(api, services);
   api.setErrorHandler(handleError);
   api.setNotFoundHandler((_request, reply) => reply.code(404).send({ message: 'Not found' }));
   await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
@@ -41,7 +51,7 @@ export const buildApp = async (services: Services, { webRoot, log }: AppOptions 
     }
   });
   if (webRoot) {
-    await serveWebApp(api, webRoot);
+    await serveWebApp(api, services.settings, webRoot);
   }
   return api;
 };

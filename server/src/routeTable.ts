@@ -1,4 +1,7 @@
 import { meRoutes } from './auth/meRoutes';
+import { ownPasskeyRoutes } from './auth/passkeys/ownPasskeyRoutes';
+import { passkeySignInRoutes } from './auth/passkeys/passkeySignInRoutes';
+import { associationRoutes } from './auth/passkeys/phoneApps';
 import { signInRoutes } from './auth/signInRoutes';
 import { clinicRoutes } from './clinic';
 import { configRoutes } from './http/configRoutes';
@@ -16,6 +19,8 @@ export const OPEN_ROUTES: Routes[] = [
   statusRoutes,
   configRoutes,
   signInRoutes,
+  passkeySignInRoutes,
+  associationRoutes,
   openMediaRoutes,
   clinicRoutes,
   openWearableRoutes,
@@ -24,6 +29,7 @@ export const OPEN_ROUTES: Routes[] = [
 /** These need a patient's token, and get `request.patient`. */
 export const PATIENT_ROUTES: Routes[] = [
   meRoutes,
+  ownPasskeyRoutes,
   collectionRoutes,
   syncRoutes,
   adherenceRoutes,

@@ -2,6 +2,8 @@ import { createHash, createHmac, randomBytes } from 'node:crypto';
 import { existsSync, linkSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+const SECRET_BYTES = 32;
+
 export const randomToken = (bytes = 32): string => randomBytes(bytes).toString('base64url');
 
 /** For random values, which need no salt or key. */
@@ -16,7 +18,7 @@ export class Secret {
     if (!existsSync(path)) {
       // Linking is atomic, so instances that start together all end with the same, whole secret.
       const draft = `${path}.${randomToken(6)}`;
-      writeFileSync(draft, randomBytes(32), { mode: 0o600, flush: true });
+      writeFileSync(draft, randomBytes(SECRET_BYTES), { mode: 0o600, flush: true });
       try {
         linkSync(draft, path);
       } catch (error) {
@@ -27,7 +29,13 @@ export class Secret {
         rmSync(draft);
       }
     }
-    return new Secret(readFileSync(path));
+    const key = readFileSync(path);
+    if (key.length < SECRET_BYTES) {
+      throw new Error(
+        `${path} is too short to be a secret. Put back the file from a backup, or delete it to get a new one`,
+      );
+    }
+    return new Secret(key);
   }
 
   /** A keyed hash, as base64url. `purpose` keeps one use from standing in for another. */

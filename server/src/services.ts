@@ -1,7 +1,7 @@
-import { mkdirSync } from 'node:fs';
 import type { RowKey } from '@protocol/core/sync';
 import { openDatabase, type Db } from './db/database';
-import { createMailer, type Mailer } from './mail/mailer';
+import type { Mailer } from './mail/mailer';
+import { refuseUnfinishedRestore, requireWritable } from './operations/dataFolder';
 import { Secret } from './secret';
 import type { Settings } from './settings';
 
@@ -21,12 +21,14 @@ export interface Services {
 export type ServiceOverrides = Partial<Pick<Services, 'db' | 'mailer' | 'now'>>;
 
 export const openServices = async (settings: Settings, overrides: ServiceOverrides = {}): Promise<Services> => {
-  mkdirSync(settings.dataDir, { recursive: true, mode: 0o700 });
+  requireWritable('DATA_DIR', settings.dataDir);
+  refuseUnfinishedRestore(settings.dataDir);
   return {
     settings,
     db: overrides.db ?? (await openDatabase(settings)),
     secret: Secret.inFolder(settings.dataDir),
-    mailer: overrides.mailer ?? createMailer(settings),
+    // Commands send no mail, so they do not wait for its library to load.
+    mailer: overrides.mailer ?? (async (mail) => (await import('./mail/mailer')).createMailer(settings)(mail)),
     now: overrides.now ?? Date.now,
     removalListeners: [],
     erasureListeners: [],

@@ -2,14 +2,40 @@ import { resolve } from 'node:path';
 import { describeIssues } from '@protocol/core/records';
 import { z } from 'zod';
 
-const LOOPBACK_HOSTS = ['127.0.0.1', '::1', 'localhost'];
+const LOOPBACK_HOSTS = ['127.0.0.1', '::1', '[::1]', 'localhost'];
+
+/** A setting that lists several values, with commas between them. */
+export const listSetting = <T>(item: z.ZodType<T, string>): z.ZodType<T[], string> =>
+  z
+    .string()
+    .transform((text) =>
+      text
+        .split(',')
+        .map((part) => part.trim())
+        .filter(Boolean),
+    )
+    .pipe(z.array(item));
+
+// Trusting everyone would let any caller choose the address that limits count.
+const proxyField = z
+  .string()
+  .refine(
+    (text) =>
+      z
+        .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])])
+        .safeParse(text).success && !text.endsWith('/0'),
+    "Use the proxy's own IP addresses or ranges, such as 127.0.0.1 or 10.0.0.0/24",
+  );
 
 const environmentSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(8080),
   HOST: z.string().default('127.0.0.1'),
   DATA_DIR: z.string().optional(),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
-  PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
+  PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'Use an address such as https://protocol.example.org' }).optional(),
+  TLS_CERT: z.string().optional(),
+  TLS_KEY: z.string().optional(),
+  TRUST_PROXY: listSetting(proxyField).default([]),
   FORUM_URL: z.url({ protocol: /^https$/, error: 'Use an https address' }).optional(),
 });
 
@@ -22,8 +48,14 @@ export interface Settings {
   databaseUrl: string | undefined;
   publicUrl: string | undefined;
   forumUrl: string | undefined;
+  /** The paths of the server's own certificate and key. */
+  certificate: { cert: string; key: string } | undefined;
+  /** The addresses of the proxies that end TLS. */
+  proxies: string[];
   /** Only this machine can reach the server. */
   isLocal: boolean;
+  /** From its own certificate, or from a proxy. */
+  hasTls: boolean;
   /** For the parts that read settings of their own with `parseEnvironment`. */
   environment: Environment;
 }
@@ -39,6 +71,10 @@ export const parseEnvironment = <T>(schema: z.ZodType<T>, environment: Environme
 
 export const readSettings = (environment: Environment, defaultDataDir = 'data'): Settings => {
   const env = parseEnvironment(environmentSchema, environment);
+  const { TLS_CERT: cert, TLS_KEY: key, TRUST_PROXY: proxies } = env;
+  if (Boolean(cert) !== Boolean(key)) {
+    throw new Error('Set both TLS_CERT and TLS_KEY, or neither');
+  }
   const publicHost = env.PUBLIC_URL ? new URL(env.PUBLIC_URL).hostname : env.HOST;
   return {
     port: env.PORT,
@@ -47,7 +83,10 @@ export const readSettings = (environment: Environment, defaultDataDir = 'data'):
     databaseUrl: env.DATABASE_URL,
     publicUrl: env.PUBLIC_URL?.replace(/\/+$/, ''),
     forumUrl: env.FORUM_URL,
-    isLocal: LOOPBACK_HOSTS.includes(env.HOST) && LOOPBACK_HOSTS.includes(publicHost) && !environment.TRUST_PROXY,
+    certificate: cert && key ? { cert, key } : undefined,
+    proxies,
+    isLocal: LOOPBACK_HOSTS.includes(env.HOST) && LOOPBACK_HOSTS.includes(publicHost) && proxies.length === 0,
+    hasTls: Boolean(cert) || proxies.length > 0,
     environment,
   };
 };

@@ -20,7 +20,7 @@ test('the commands in the manual work, and change nothing when run again', async
     return server.stop();
   });
   vi.stubEnv('DATA_DIR', server.dataDir);
-  vi.stubEnv('DATABASE_URL', '');
+  vi.stubEnv('DATABASE_URL', server.databaseUrl);
   const files = { 'plan.csv': block('csv'), 'item.json': block('json'), 'report.pdf': '%PDF-1.4\n%%EOF\n' };
   Object.entries(files).forEach(([name, text]) => writeFileSync(join(server.dataDir, name), text));
   const run = async (line) => {
@@ -43,6 +43,12 @@ test('the commands in the manual work, and change nothing when run again', async
   expect(await records.all('tasks')).toHaveLength(3);
   expect(await records.all('reports')).toMatchObject([{ title: 'First report', isCurrent: true }]);
   expect(await records.all('assessments')).toMatchObject([{ score: 26, subscores: { Attention: 5 } }]);
+
+  const again = 'patient-protocol clinic record-score pat@example.com MoCA 26 --date 2025-11-03 --subscore Attention=5';
+  expect(await run(again)).toBe('Nothing to change');
+  await expect(run('patient-protocol clinic set-targets pat@example.com --glucose 3.9-5.5')).rejects.toThrow('mg/dL');
+  writeFileSync(join(server.dataDir, 'item.json'), block('json').replace('bodyBlocks', 'body'));
+  await expect(run(lines.at(-1))).rejects.toThrow('body: Unknown field');
 
   await run('patient-protocol clinic change pat@example.com "vitamin d3" --dose "1000 IU" --from 2099-01-01');
   await run('patient-protocol clinic assign pat@example.com Stretch --from 2099-01-01');
@@ -90,4 +96,31 @@ test('a task that a plan moves to another slot stays one task', () => {
   const plan = planAfter(readPlanFile('Title,Slot\nZinc,morning'));
   const writes = assignWrites(plan, readPlanFile('Title,Slot\nZinc,evening'), '2027-01-05', true);
   expect(writes).toMatchObject([{ record: { taskId: [...plan.keys()][0], slot: 'evening' } }]);
+});
+
+const reloaded = (first, second) =>
+  assignWrites(
+    planAfter(readPlanFile(`Title,Dose,From\n${first}`)),
+    readPlanFile(`Title,Dose,From\n${second}`),
+    '2027-01-20',
+    true,
+  ).map(({ id, record }) => `${id.slice(-10)} ${record?.dose ?? 'removed'}`);
+
+test.each([
+  ['a deleted row removes its step', 'Zinc,30,\nZinc,15,2027-02-01', 'Zinc,30,', ['2027-02-01 removed']],
+  ['a step that has come stays in history', 'Zinc,30,\nZinc,15,2027-01-10', 'Zinc,15,', []],
+  [
+    'a postponed step moves',
+    'Zinc,30,\nZinc,15,2027-02-01',
+    'Zinc,30,\nZinc,15,2027-03-01',
+    ['2027-02-01 removed', '2027-03-01 15'],
+  ],
+  [
+    'a return to the present dose is kept',
+    'Zinc,30,',
+    'Zinc,30,2027-02-01\nZinc,15,',
+    ['2027-01-20 15', '2027-02-01 30'],
+  ],
+])('in a plan that is loaded again, %s', (_name, first, second, expected) => {
+  expect(reloaded(first, second)).toEqual(expected);
 });

@@ -13,10 +13,13 @@ export interface NewAccount {
 }
 
 /** Returns the id of the account with this address, which is made if there is none. It takes the first zone given. */
-export const findOrCreateAccount = (services: Services, account: NewAccount): Promise<string> =>
+export const findOrCreateAccount = (
+  services: Services,
+  account: NewAccount,
+  freshId: string = randomUUID(),
+): Promise<string> =>
   inTransaction(services.db, async (db) => {
     const { email, displayName = '', timezone = 'UTC' } = account;
-    const freshId = randomUUID();
     const { id } = await db
       .insertInto('users')
       .values({ id: freshId, email, created_at: services.now() })

@@ -1,34 +1,57 @@
 import { randomInt } from 'node:crypto';
-import { MINUTE_MS } from '@protocol/core/calendar';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@protocol/core/calendar';
+import type { FastifyBaseLogger } from 'fastify';
 import { HttpError } from '../http/httpError';
 import type { Services } from '../services';
+import { countRequest, uncountRequest, type RateLimit } from './rateLimit';
 
 const CODE_MINUTES = 10;
 const MOST_TRIES = 5;
+const CODES_PER_ADDRESS: RateLimit[] = [
+  { name: 'codes per hour', most: 10, windowMs: HOUR_MS },
+  { name: 'codes per day', most: 30, windowMs: DAY_MS },
+];
 
 const hashesOf = ({ secret }: Services, email: string, code: string): { address_hash: string; code_hash: string } => ({
   address_hash: secret.sign('address', email),
   code_hash: secret.sign('code', `${email} ${code}`),
 });
 
-/** Replaces any earlier code for the address. Whether the address has an account plays no part. */
-export const sendCode = async (services: Services, email: string): Promise<void> => {
+const mailCode = (services: Services, email: string, code: string, log: FastifyBaseLogger): Promise<void> =>
+  services
+    .mailer({
+      to: email,
+      subject: `${code} is your sign-in code`,
+      text: `Your Patient Protocol sign-in code is ${code}.\n\nIt works once, for ${CODE_MINUTES} minutes. Never tell it to anyone.\nIf you did not ask for it, you can ignore this mail.`,
+    })
+    .catch((err: unknown) => {
+      log.error({ err }, 'mail could not be sent');
+      throw new HttpError(503, 'The code could not be sent. Check the address, and try again in a few minutes');
+    });
+
+/**
+ * Replaces any earlier code for the address. Whether the address has an account plays no part.
+ * If the mail fails, the earlier code still works and the try counts against no limit of the address.
+ */
+export const sendCode = async (services: Services, email: string, log: FastifyBaseLogger): Promise<void> => {
   const code = String(randomInt(1_000_000)).padStart(6, '0');
+  const counted: RateLimit[] = [];
+  try {
+    for (const limit of CODES_PER_ADDRESS) {
+      await countRequest(services, limit, email);
+      counted.push(limit);
+    }
+    await mailCode(services, email, code, log);
+  } catch (error) {
+    await Promise.all(counted.map((limit) => uncountRequest(services, limit, email)));
+    throw error;
+  }
   const row = { ...hashesOf(services, email, code), tries: 0, expires_at: services.now() + CODE_MINUTES * MINUTE_MS };
   await services.db
     .insertInto('sign_in_codes')
     .values(row)
     .onConflict((conflict) => conflict.column('address_hash').doUpdateSet(row))
     .execute();
-  await services
-    .mailer({
-      to: email,
-      subject: `${code} is your sign-in code`,
-      text: `Your Patient Protocol sign-in code is ${code}.\n\nIt works once, for ${CODE_MINUTES} minutes.\nIf you did not ask for it, you can ignore this mail.`,
-    })
-    .catch(() => {
-      throw new HttpError(503, 'The code could not be sent. Try again in a few minutes');
-    });
 };
 
 export const redeemCode = async (services: Services, email: string, code: string): Promise<boolean> => {

@@ -1,7 +1,10 @@
 import { readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { sql, SqliteIntrospector } from 'kysely';
+import { sql } from 'kysely';
+import { isSqlite } from '../db/sqlite';
 import { FileStore, namesIn } from '../media/fileStore';
+import { forgetSessions } from '../operations/keptSessions';
+import { noteEnded } from '../operations/ledger';
 import { hashToken } from '../secret';
 import type { Services } from '../services';
 
@@ -18,6 +21,7 @@ const removeSavedMail = async (folder: string, email: string): Promise<void> => 
 /** Erases every record and file at once and ends every session. Only an opaque note of the deletion remains. */
 export const eraseAccount = async (services: Services, userId: string): Promise<void> => {
   const { settings, secret } = services;
+  await noteEnded(settings, 'account', userId);
   for (const listener of services.erasureListeners) {
     await listener(userId);
   }
@@ -36,12 +40,13 @@ export const eraseAccount = async (services: Services, userId: string): Promise<
       .execute();
     return user?.email;
   });
+  await forgetSessions(settings, userId);
   await new FileStore(settings, userId).removeAll();
   if (email) {
     await removeSavedMail(join(settings.dataDir, 'mail'), email);
   }
   // SQLite's log still holds the old pages. PostgreSQL's dead rows are left to autovacuum.
-  if (services.db.introspection instanceof SqliteIntrospector) {
+  if (isSqlite(services.db)) {
     await sql`pragma wal_checkpoint(truncate)`.execute(services.db);
   }
 };

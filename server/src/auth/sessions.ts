@@ -2,8 +2,11 @@ import { DAY_MS, HOUR_MS } from '@protocol/core/calendar';
 import type { Grant } from '@protocol/core/records';
 import type { Tables } from '../db/tables';
 import { accountDeleted, HttpError } from '../http/httpError';
+import { keepSession } from '../operations/keptSessions';
+import { noteEnded } from '../operations/ledger';
 import { hashToken, randomToken } from '../secret';
 import type { Services } from '../services';
+import { readUser } from './accounts';
 
 type TokenPair = Omit<Grant, 'user'>;
 type SessionRow = Tables['sessions'];
@@ -51,8 +54,15 @@ export const startSession = async (services: Services, userId: string): Promise<
     .insertInto('sessions')
     .values({ ...session, ...hashesOf(pair), refreshed_at: services.now() })
     .execute();
+  await keepSession(services, session.id);
   return pair;
 };
+
+/** What a sign-in ends with, by code or by passkey. */
+export const grantFor = async (services: Services, userId: string): Promise<Grant> => ({
+  ...(await startSession(services, userId)),
+  user: await readUser(services, userId),
+});
 
 export const authenticate = async (services: Services, token: string): Promise<SessionRow> => {
   const session = await sessionNamedBy(services, token);
@@ -84,6 +94,7 @@ export const refreshSession = async (services: Services, refreshToken: string): 
   if (numUpdatedRows === 0n) {
     throw signInAgain();
   }
+  await keepSession(services, session.id);
   return pair;
 };
 
@@ -93,5 +104,6 @@ export const endSession = async (services: Services, token: string): Promise<voi
   if (session.token_hash !== hashToken(token)) {
     throw signInAgain();
   }
+  await noteEnded(services.settings, 'session', session.id);
   await services.db.deleteFrom('sessions').where('id', '=', session.id).execute();
 };

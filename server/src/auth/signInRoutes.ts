@@ -1,22 +1,14 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@protocol/core/calendar';
 import { emailField, grantSchema, timeZoneField } from '@protocol/core/records';
 import { z } from 'zod';
 import { everyHour } from '../http/housekeeping';
 import { HttpError } from '../http/httpError';
 import type { Routes } from '../http/routes';
-import { findOrCreateAccount, readUser } from './accounts';
+import { findOrCreateAccount } from './accounts';
 import { redeemCode, sendCode } from './codes';
 import { dropExpiredSignIns } from './expiry';
-import { countRequest, type RateLimit } from './rateLimit';
+import { countSignInCall } from './rateLimit';
 import { bearerToken } from './requirePatient';
-import { endSession, refreshSession, startSession } from './sessions';
-
-// A whole waiting room may share one caller address.
-export const SIGN_INS_PER_CALLER: RateLimit = { name: 'sign-ins per caller', most: 300, windowMs: 10 * MINUTE_MS };
-const CODES_PER_ADDRESS: RateLimit[] = [
-  { name: 'codes per hour', most: 10, windowMs: HOUR_MS },
-  { name: 'codes per day', most: 30, windowMs: DAY_MS },
-];
+import { endSession, grantFor, refreshSession } from './sessions';
 
 export const signInRoutes: Routes = (api, services) => {
   everyHour(api, 'expired sign-ins', () => dropExpiredSignIns(services));
@@ -30,12 +22,9 @@ export const signInRoutes: Routes = (api, services) => {
         response: { 200: z.object({ sent: z.boolean() }) },
       },
     },
-    async ({ body, ip }) => {
-      await countRequest(services, SIGN_INS_PER_CALLER, ip);
-      for (const limit of CODES_PER_ADDRESS) {
-        await countRequest(services, limit, body.email);
-      }
-      await sendCode(services, body.email);
+    async (request) => {
+      await countSignInCall(services, request);
+      await sendCode(services, request.body.email, request.log);
       return { sent: true };
     },
   );
@@ -49,13 +38,13 @@ export const signInRoutes: Routes = (api, services) => {
         response: { 200: grantSchema },
       },
     },
-    async ({ body: { email, code, timezone }, ip }) => {
-      await countRequest(services, SIGN_INS_PER_CALLER, ip);
+    async (request) => {
+      const { email, code, timezone } = request.body;
+      await countSignInCall(services, request);
       if (!(await redeemCode(services, email, code.replace(/[\s-]/g, '')))) {
         throw new HttpError(401, 'Code invalid or expired');
       }
-      const userId = await findOrCreateAccount(services, { email, timezone });
-      return { ...(await startSession(services, userId)), user: await readUser(services, userId) };
+      return grantFor(services, await findOrCreateAccount(services, { email, timezone }));
     },
   );
 

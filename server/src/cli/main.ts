@@ -1,5 +1,8 @@
 #!/usr/bin/env node
+// A command's module holds only its words and options, and imports its work when it runs.
 import { Command } from 'commander';
+import { version } from '../../../package.json';
+import { backupCommands } from './backups';
 import { clinicCommand } from './clinic';
 import { readMeterFileCommand } from './readMeterFile';
 import { serveCommand } from './serve';
@@ -7,10 +10,16 @@ import { staffKeyCommand } from './staffKey';
 
 const program = new Command('patient-protocol')
   .description('The server and back office of Patient Protocol')
-  .addCommand(serveCommand())
-  .addCommand(staffKeyCommand())
-  .addCommand(clinicCommand())
-  .addCommand(readMeterFileCommand());
+  .version(version);
+for (const command of [
+  serveCommand(),
+  staffKeyCommand(),
+  clinicCommand(),
+  ...backupCommands(),
+  readMeterFileCommand(),
+]) {
+  program.addCommand(command);
+}
 
 try {
   await program.parseAsync();

@@ -1,35 +1,28 @@
 import { fileURLToPath } from 'node:url';
 import { Command } from 'commander';
-import { buildApp } from '../app';
-import { checkExposure } from '../http/exposure';
-import { addSampleData, SAMPLE_EMAIL } from '../sample';
-import { openServices } from '../services';
-import { readSettings } from '../settings';
 
-// The bundle sits beside the browser build.
+// Every file of the bundle sits beside the browser build.
 const WEB_ROOT = fileURLToPath(new URL('web/', import.meta.url));
 
 const serve = async ({ sample = false }: { sample?: boolean }): Promise<void> => {
-  const settings = readSettings(process.env, sample ? 'sample-data' : 'data');
+  const settings = (await import('../settings')).readSettings(process.env, sample ? 'sample-data' : 'data');
   if (sample && !settings.isLocal) {
     throw new Error(
       '--sample is only for a server that just this machine can reach. Unset HOST, PUBLIC_URL and TRUST_PROXY',
     );
   }
-  checkExposure(settings);
-  const services = await openServices(settings);
-  const app = await buildApp(services, { webRoot: WEB_ROOT, log: process.stderr });
-  app.addHook('onClose', () => services.db.destroy());
-  if (sample) {
-    await addSampleData(services, new Intl.DateTimeFormat().resolvedOptions().timeZone);
-  }
-  const address = await app.listen({ host: settings.host, port: settings.port });
+  const { runServer } = await import('../operations/runServer');
+  const { address, stop } = await runServer(settings, { webRoot: WEB_ROOT, sample });
+  let stopping: Promise<void> | undefined;
   for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => void app.close());
+    // Under npm, Ctrl-C arrives twice.
+    process.on(signal, () => (stopping ??= stop().then(() => process.exit())));
   }
-  console.log(`Patient Protocol is running at ${settings.publicUrl ?? address}`);
+  // Browsers refuse passkeys at an IP address.
+  const shown = settings.isLocal ? address.replace('//127.0.0.1:', '//localhost:') : address;
+  console.log(`Patient Protocol is running at ${settings.publicUrl ?? shown}`);
   if (sample) {
-    console.log(`Sign in as ${SAMPLE_EMAIL}. The six-digit code will appear here.`);
+    console.log(`Sign in as ${(await import('../sample')).SAMPLE_EMAIL}. The six-digit code will appear here.`);
   }
 };
 

@@ -17,6 +17,7 @@ const list = (): Promise<void> =>
 
 const revoke = (name: string): Promise<void> =>
   withServices(async (services) => {
+    await (await import('../operations/installation')).requireLedger(services);
     await (await import('../clinic/staffKeys')).revokeStaffKey(services, name);
     console.log(`Revoked ${name}`);
   });

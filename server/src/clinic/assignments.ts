@@ -22,6 +22,8 @@ const fingerprint = ({ kind, title, slot, repeatDays, reminderTimes, dose }: Tas
 const refusal = ({ line }: Assignment, message: string): Error =>
   new Error(line ? `Line ${line}: ${message}` : message);
 
+type Step = TaskDetails & Pick<Task, 'from' | 'active'>;
+
 const version = (taskId: string, from: LocalDate, details: TaskDetails, active: boolean): Write =>
   saving('tasks', { ...details, id: datedId(taskId, from), taskId, from, source: 'assigned', active });
 
@@ -39,17 +41,31 @@ export const findTask = (plan: Plan, title: string, slot?: string): Task => {
   return task;
 };
 
-/** Nothing, if the task already is that way on that day. So a command can be run again, also days later. */
-export const changeWrites = (plan: Plan, taskId: string, assignment: Assignment, today: LocalDate): Write[] => {
-  const { details, from = today } = assignment;
-  const inForce = versionOn(plan.get(taskId) ?? [], from);
-  if (inForce?.active && fingerprint(inForce) === fingerprint(details)) {
-    return [];
-  }
-  if (from < today) {
-    throw refusal(assignment, `from: ${from} has passed. Changes start today (${today}) or later`);
-  }
-  return [version(taskId, from, details, true)];
+/**
+ * Each row is compared with the task as the rows before it leave it, and gives nothing if the task already is that way
+ * on that day. So a command can be run again, also days later.
+ */
+export const changeWrites = (
+  versions: readonly Step[],
+  taskId: string,
+  rows: readonly Assignment[],
+  today: LocalDate,
+): Write[] => {
+  let steps = versions;
+  const byDay = (a: { from?: LocalDate }, b: { from?: LocalDate }): number =>
+    (a.from ?? today).localeCompare(b.from ?? today);
+  return [...rows].sort(byDay).flatMap((row) => {
+    const { details, from = today } = row;
+    const inForce = steps.findLast((step) => step.from <= from);
+    if (inForce?.active && fingerprint(inForce) === fingerprint(details)) {
+      return [];
+    }
+    if (from < today) {
+      throw refusal(row, `from: ${from} has passed. Changes start today (${today}) or later`);
+    }
+    steps = [...steps, { ...details, from, active: true }].sort(byDay);
+    return [version(taskId, from, details, true)];
+  });
 };
 
 export const stopWrites = (plan: Plan, task: Task, from: LocalDate): Write[] => {
@@ -64,7 +80,7 @@ export const stopWrites = (plan: Plan, task: Task, from: LocalDate): Write[] => 
 
 /**
  * A task is known by its title and slot. In a whole plan, a title that has left its slot for another has moved,
- * so that the patient is not given it twice.
+ * so that the patient is not given it twice, and a task's future steps are those of its rows and no others.
  */
 export const assignWrites = (plan: Plan, rows: readonly Assignment[], today: LocalDate, isWhole: boolean): Write[] => {
   const existing = latestVersions(plan).sort((a, b) => Number(a.active) - Number(b.active));
@@ -72,8 +88,9 @@ export const assignWrites = (plan: Plan, rows: readonly Assignment[], today: Loc
   const keys = new Set(rows.map(({ details }) => taskKey(details)));
   const movable = new Set(isWhole ? existing.filter((task) => task.active && !keys.has(taskKey(task))) : []);
   const seen = new Set<string>();
+  const rowsByTask = new Map<string, Assignment[]>();
 
-  return rows.flatMap((row) => {
+  for (const row of rows) {
     const key = taskKey(row.details);
     // An undated row is the start of a taper whose next step has already come.
     const isOvertaken =
@@ -91,7 +108,17 @@ export const assignWrites = (plan: Plan, rows: readonly Assignment[], today: Loc
     }
     const taskId = idsByKey.get(key) ?? randomUUID();
     idsByKey.set(key, taskId);
-    return isOvertaken ? [] : changeWrites(plan, taskId, row, today);
+    rowsByTask.set(taskId, [...(rowsByTask.get(taskId) ?? []), ...(isOvertaken ? [] : [row])]);
+  }
+
+  return [...rowsByTask].flatMap(([taskId, taskRows]) => {
+    const versions = plan.get(taskId) ?? [];
+    // A file cannot say "stop", so a stop that is planned stays.
+    const dropped = versions.filter(
+      ({ from, active }) => isWhole && active && from > today && !taskRows.some((row) => row.from === from),
+    );
+    const kept = versions.filter((each) => !dropped.includes(each));
+    return [...dropped.map(({ id }) => removing('tasks', id)), ...changeWrites(kept, taskId, taskRows, today)];
   });
 };
 

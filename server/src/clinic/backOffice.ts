@@ -2,13 +2,13 @@ import type { Readable } from 'node:stream';
 import { splitDatedId, type Collection, type RecordOf } from '@protocol/core/records';
 import { findOrCreateAccount, type NewAccount } from '../auth/accounts';
 import { inTransaction, type Db } from '../db/database';
-import { HttpError, notFound } from '../http/httpError';
-import { FileStore, type StoredFile } from '../media/fileStore';
+import { HttpError } from '../http/httpError';
+import { checkSize, FileStore, type StoredFile } from '../media/fileStore';
 import type { Write } from '../records/checkWrite';
 import { LIBRARY } from '../records/feeds';
 import { RecordStore, removing } from '../records/recordStore';
 import type { Services } from '../services';
-import { checkFiles, fileIdsOf } from './publishedFiles';
+import { checkFiles, collectionWithFiles, fileIdsOf } from './publishedFiles';
 import { nameOfStaffKey } from './staffKeys';
 
 export const PATIENT_COLLECTIONS = ['tasks', 'reports', 'assessments', 'care-team', 'targets'] as const;
@@ -74,7 +74,7 @@ export class BackOffice {
   /** Stores and logs every write or none, and returns how many changed anything. */
   async publish(owner: string, writes: readonly Write[]): Promise<number> {
     const files = this.filesOf(owner);
-    const withFiles = owner === LIBRARY ? 'content' : 'reports';
+    const withFiles = collectionWithFiles(owner);
     const outcome = await new RecordStore(this.services, owner).transaction(async (records, db) => {
       await checkFiles(files, writes);
       const earlier = await Promise.all(
@@ -103,8 +103,10 @@ export class BackOffice {
   }
 
   /** A patient's file is a report, and the library's is a recording. */
-  async upload(owner: string, source: Readable): Promise<StoredFile> {
-    const file = await this.filesOf(owner).save(owner === LIBRARY ? 'recording' : 'pdf', source);
+  async upload(owner: string, source: Readable, declaredBytes: number): Promise<StoredFile> {
+    const kind = owner === LIBRARY ? 'recording' : 'pdf';
+    checkSize(kind, declaredBytes);
+    const file = await this.filesOf(owner).save(kind, source);
     await this.log(this.services.db, owner, 'upload', file.fileId);
     return file;
   }
@@ -112,7 +114,7 @@ export class BackOffice {
   async withdraw(owner: string, collection: Published, id: string): Promise<number> {
     const row = await new RecordStore(this.services, owner).row(collection, id);
     if (!row || (row.data && !(await this.get(owner, collection, id)))) {
-      throw notFound();
+      throw new HttpError(404, 'id: The clinic has published nothing with this id');
     }
     return this.publish(owner, [removing(collection, id)]);
   }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { bearerToken } from '../auth/requirePatient';
 import { notFound } from '../http/httpError';
 import type { Api, Routes } from '../http/routes';
+import { declaredBytes } from '../media/fileStore';
 import { LIBRARY } from '../records/feeds';
 import { RecordStore } from '../records/recordStore';
 import { listQuerySchema, listRecords, putBodySchema, writeOfBody } from '../records/rest';
@@ -86,7 +87,7 @@ export const clinicRoutes: Routes = async (api, services) => {
           response: { 200: z.object({ fileId: z.string(), contentType: z.string(), bytes: z.int() }) },
         },
       },
-      async ({ office, query, raw }) => office.upload(await ownerOf(office, query), raw),
+      async ({ office, query, raw }) => office.upload(await ownerOf(office, query), raw, declaredBytes(raw)),
     );
   });
 };

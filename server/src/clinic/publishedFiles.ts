@@ -1,6 +1,7 @@
 import { HttpError } from '../http/httpError';
 import type { FileStore } from '../media/fileStore';
 import type { Write } from '../records/checkWrite';
+import { LIBRARY } from '../records/feeds';
 
 const FILE_FIELDS = { filePath: 'pdf', mediaUrl: 'recording', audioUrl: 'recording' };
 
@@ -9,6 +10,9 @@ const fileFieldsOf = (record: object): { field: string; kind: string; fileId: st
     const fileId = (record as Record<string, unknown>)[field];
     return typeof fileId === 'string' ? [{ field, kind, fileId: fileId.trim() }] : [];
   });
+
+export const collectionWithFiles = (owner: string): 'content' | 'reports' =>
+  owner === LIBRARY ? 'content' : 'reports';
 
 export const fileIdsOf = (records: readonly object[]): string[] =>
   records.flatMap(fileFieldsOf).map(({ fileId }) => fileId);

@@ -1,6 +1,7 @@
 import { requiredText } from '@protocol/core/records';
 import { z } from 'zod';
 import { HttpError, parseOrRefuse } from '../http/httpError';
+import { noteEnded } from '../operations/ledger';
 import { hashToken, randomToken } from '../secret';
 import type { Services } from '../services';
 
@@ -20,16 +21,17 @@ export const createStaffKey = async ({ db, now }: Services, typedName: string): 
   return key;
 };
 
-export const revokeStaffKey = async ({ db, now }: Services, name: string): Promise<void> => {
-  const revoked = await db
-    .updateTable('staff_keys')
-    .set((eb) => ({ revoked_at: eb.fn.coalesce('revoked_at', eb.val(now())) }))
-    .where('name', '=', name)
-    .returning('name')
-    .executeTakeFirst();
-  if (!revoked) {
+export const revokeStaffKey = async ({ db, now, settings }: Services, name: string): Promise<void> => {
+  const key = await db.selectFrom('staff_keys').selectAll().where('name', '=', name).executeTakeFirst();
+  if (!key) {
     throw new HttpError(404, `name: No key is named "${name}"`);
   }
+  await noteEnded(settings, 'staff-key', key.key_hash);
+  await db
+    .updateTable('staff_keys')
+    .set({ revoked_at: key.revoked_at ?? now() })
+    .where('name', '=', name)
+    .execute();
 };
 
 export const nameOfStaffKey = async ({ db }: Services, key: string): Promise<string> => {

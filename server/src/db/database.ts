@@ -1,48 +1,61 @@
 import { join } from 'node:path';
-import SQLite from 'better-sqlite3';
-import { Kysely, Migrator, PostgresDialect, SqliteDialect, type Dialect } from 'kysely';
-import pg from 'pg';
+import { Kysely, sql, type Dialect } from 'kysely';
 import type { Settings } from '../settings';
-import { MIGRATIONS } from './migrations';
+import { shareFolder } from './folderLock';
+import { migrate, NewerFormatError } from './migrate';
+import { DATABASE_FILE, isSqlite, sqliteDialect } from './sqlite';
 import type { Tables } from './tables';
 
 export type Db = Kysely<Tables>;
 
-export const DATABASE_FILE = 'patient-protocol.sqlite';
-
-export const sqliteDialect = (file: string): Dialect => {
-  const database = new SQLite(file);
-  database.pragma('journal_mode = WAL');
-  database.pragma('synchronous = FULL');
-  database.pragma('foreign_keys = ON');
-  // Deleted health data is overwritten rather than left in free pages.
-  database.pragma('secure_delete = ON');
-  return new SqliteDialect({ database });
-};
-
-export const postgresDialect = (connectionString: string): Dialect => {
-  const types = new pg.TypeOverrides();
-  // Stamps and counters are bigint, which would otherwise arrive as text. All of them fit a number.
-  types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({ connectionString, types });
-  // An idle connection that the database drops is replaced on next use; unheard, its error would end the process.
-  pool.on('error', () => undefined);
-  return new PostgresDialect({ pool });
+/** Another encoding would fail only on the day that a patient types a character which it lacks. */
+const requireUnicode = async (db: Db): Promise<void> => {
+  const { rows } = await sql<{ server_encoding: string }>`show server_encoding`.execute(db);
+  if (rows[0]?.server_encoding !== 'UTF8') {
+    throw new Error('its encoding must be UTF8. Make it with "createdb --encoding=UTF8 --template=template0"');
+  }
 };
 
 export const migrated = async (dialect: Dialect): Promise<Db> => {
   const db = new Kysely<Tables>({ dialect });
-  const provider = { getMigrations: (): Promise<typeof MIGRATIONS> => Promise.resolve(MIGRATIONS) };
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
-  if (error) {
+  try {
+    if (!isSqlite(db)) {
+      await requireUnicode(db);
+    }
+    await migrate(db);
+    return db;
+  } catch (error) {
     await db.destroy();
-    throw error as Error;
+    throw error;
   }
-  return db;
 };
 
-export const openDatabase = ({ databaseUrl, dataDir }: Settings): Promise<Db> =>
-  migrated(databaseUrl ? postgresDialect(databaseUrl) : sqliteDialect(join(dataDir, DATABASE_FILE)));
+/** Says which database it is, without the password. */
+const nameOf = (databaseUrl: string): string => {
+  const { host, pathname } = new URL(databaseUrl);
+  return `${host}${pathname} (DATABASE_URL)`;
+};
+
+export const openDatabase = async ({
+  databaseUrl,
+  dataDir,
+}: Pick<Settings, 'databaseUrl' | 'dataDir'>): Promise<Db> => {
+  const file = join(dataDir, DATABASE_FILE);
+  const lock = databaseUrl ? undefined : shareFolder(dataDir);
+  try {
+    return await migrated(
+      databaseUrl ? (await import('./postgres')).postgresDialect(databaseUrl) : sqliteDialect(file, lock),
+    );
+  } catch (error) {
+    lock?.close();
+    if (error instanceof NewerFormatError) {
+      throw error;
+    }
+    // A host with several addresses fails with an error that has only a code.
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new Error(`The database ${databaseUrl ? nameOf(databaseUrl) : file} cannot be used: ${message || code}`);
+  }
+};
 
 /** Joins the transaction that `db` already is, or begins one. */
 export const inTransaction = <T>(db: Db, work: (trx: Db) => Promise<T>): Promise<T> =>

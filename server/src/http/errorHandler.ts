@@ -14,8 +14,9 @@ export const handleError = (error: FastifyError, request: FastifyRequest, reply:
   if (error.statusCode && error.statusCode < 500) {
     return reply.code(error.statusCode).send({ message: messageOf(error) });
   }
-  // A database's message can quote the row, so only the kind of error and where it arose are logged.
-  const frames = error.stack?.split('\n').filter((line) => /^\s+at /.test(line));
-  request.log.error({ route: request.routeOptions.url, kind: error.name, code: error.code, frames }, 'request failed');
+  if (request.raw.readableAborted) {
+    return reply.code(400).send({ message: 'The body was cut short' });
+  }
+  request.log.error({ route: request.routeOptions.url, err: error }, 'request failed');
   return reply.code(500).send({ message: 'The server could not do that. Try again in a moment' });
 };

@@ -1,24 +1,36 @@
-import { readFileSync } from 'node:fs';
 import type { Settings } from '../settings';
+import { HttpError } from './httpError';
+import type { Api } from './routes';
 
 /** Refuses to face other machines without TLS, or with no way to send sign-in codes. */
-export const checkExposure = ({ isLocal, environment }: Settings): void => {
-  const { TLS_CERT, TLS_KEY, TRUST_PROXY, SMTP_URL } = environment;
-  if (Boolean(TLS_CERT) !== Boolean(TLS_KEY)) {
-    throw new Error('Set both TLS_CERT and TLS_KEY, or neither');
+export const checkExposure = ({ isLocal, hasTls, publicUrl, environment }: Settings): void => {
+  if (isLocal) {
+    return;
   }
-  if (!isLocal && !TLS_CERT && !TRUST_PROXY) {
-    throw new Error(
-      'A server that other machines reach needs TLS. Set TLS_CERT and TLS_KEY, or set TRUST_PROXY to the address of the proxy that ends TLS',
-    );
-  }
-  if (!isLocal && !SMTP_URL) {
-    throw new Error('A server that other machines reach must mail its sign-in codes. Set SMTP_URL');
+  const faults = [
+    !hasTls && 'needs TLS. Set TLS_CERT and TLS_KEY, or set TRUST_PROXY to the address of the proxy that ends TLS',
+    publicUrl?.startsWith('http:') && 'is not served over plain HTTP. Set PUBLIC_URL to an https address',
+    !environment.SMTP_URL && 'must mail its sign-in codes. Set SMTP_URL, such as smtps://USER:PASSWORD@HOST',
+  ].filter(Boolean);
+  if (faults.length > 0) {
+    throw new Error(faults.map((fault) => `A server that other machines reach ${fault}`).join('\n'));
   }
 };
 
-/** Fastify's options for the certificate and the proxy. */
-export const listenerOptions = ({ environment: { TLS_CERT, TLS_KEY, TRUST_PROXY } }: Settings): object => ({
-  trustProxy: TRUST_PROXY || false,
-  ...(TLS_CERT && TLS_KEY && { https: { cert: readFileSync(TLS_CERT), key: readFileSync(TLS_KEY) } }),
-});
+/** Behind a proxy, only what the proxy says came over TLS is served. Fastify believes nobody else's headers. */
+export const refusePlainHttp = (api: Api, { proxies, publicUrl }: Settings): void => {
+  if (proxies.length === 0) {
+    return;
+  }
+  api.addHook('onRequest', async ({ url, protocol, headers, routeOptions }, reply) => {
+    // A load balancer checks readiness directly.
+    if (protocol === 'https' || routeOptions.url === '/health') {
+      return undefined;
+    }
+    // Without the header, the proxy is set up wrongly and a redirect would loop.
+    if (url === '/' && publicUrl && headers['x-forwarded-proto'] === 'http') {
+      return reply.redirect(`${publicUrl}/`, 308);
+    }
+    throw new HttpError(403, 'Use https. A proxy must be named in TRUST_PROXY, and send X-Forwarded-Proto: https');
+  });
+};

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { requireDatabase } from '../db/health';
 import type { Routes } from './routes';
 
 export const statusRoutes: Routes = (api, { db }) => {
@@ -6,7 +7,7 @@ export const statusRoutes: Routes = (api, { db }) => {
     '/health',
     { schema: { summary: 'Readiness', response: { 200: z.object({ status: z.literal('ok') }) } } },
     async () => {
-      await db.selectFrom('feeds').select('seq').limit(1).execute();
+      await requireDatabase(db);
       return { status: 'ok' as const };
     },
   );

@@ -1,7 +1,13 @@
+import { readFile } from 'node:fs/promises';
+import { basename, join } from 'node:path';
 import fastifyStatic from '@fastify/static';
+import type { Settings } from '../settings';
 import type { Api } from './routes';
+import { pageHeaders } from './securityHeaders';
 
-export const serveWebApp = async (api: Api, root: string): Promise<void> => {
+export const serveWebApp = async (api: Api, settings: Settings, root: string): Promise<void> => {
+  const scriptHashes = JSON.parse(await readFile(join(root, 'script-hashes.json'), 'utf8')) as string[];
+  const headersOfPage = pageHeaders(settings, scriptHashes);
   await api.register(fastifyStatic, {
     root,
     wildcard: false,
@@ -12,6 +18,9 @@ export const serveWebApp = async (api: Api, root: string): Promise<void> => {
         'cache-control',
         /[\\/]assets[\\/]/.test(path.slice(root.length - 1)) ? 'max-age=31536000, immutable' : 'no-cache',
       );
+      if (basename(path) === 'index.html') {
+        void reply.headers(headersOfPage);
+      }
     },
   });
 };

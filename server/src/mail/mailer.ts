@@ -1,9 +1,11 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { unescape } from 'node:querystring';
 import { createTransport } from 'nodemailer';
 import { z } from 'zod';
 import { randomToken } from '../secret';
 import { parseEnvironment, type Settings } from '../settings';
+import { smtpMailer } from './smtpMailer';
 
 export interface Mail {
   to: string;
@@ -14,8 +16,14 @@ export interface Mail {
 export type Mailer = (mail: Mail) => Promise<void>;
 
 const mailSettingsSchema = z.object({
-  SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
-  MAIL_FROM: z.string().default('Patient Protocol <no-reply@localhost>'),
+  SMTP_URL: z
+    .url({
+      protocol: /^smtps?$/,
+      error:
+        'Use smtps://USER:PASSWORD@HOST, or smtp:// for STARTTLS. Percent-encode signs such as / # ? in the password',
+    })
+    .optional(),
+  MAIL_FROM: z.string().includes('@', 'Use an e-mail address, such as Clinic <care@example.org>').optional(),
 });
 
 const localMailer = (folder: string, from: string): Mailer => {
@@ -28,14 +36,20 @@ const localMailer = (folder: string, from: string): Mailer => {
   };
 };
 
-export const createMailer = ({ environment, dataDir, isLocal }: Settings): Mailer => {
-  const { SMTP_URL, MAIL_FROM } = parseEnvironment(mailSettingsSchema, environment);
+/** Most mail servers send only for the account that signs in, or for their own domain. */
+const defaultSender = (smtpUrl: string | undefined, publicUrl: string | undefined): string => {
+  const account = smtpUrl && unescape(new URL(smtpUrl).username);
+  const host = publicUrl ? new URL(publicUrl).hostname : 'localhost';
+  return `Patient Protocol <${account?.includes('@') ? account : `no-reply@${host}`}>`;
+};
+
+export const createMailer = ({ environment, dataDir, publicUrl, isLocal }: Settings): Mailer => {
+  const { SMTP_URL, MAIL_FROM = defaultSender(SMTP_URL, publicUrl) } = parseEnvironment(
+    mailSettingsSchema,
+    environment,
+  );
   if (SMTP_URL) {
-    // Without this, a server that offers no STARTTLS would be sent the code in the clear.
-    const url = new URL(SMTP_URL);
-    url.searchParams.set('requireTLS', 'true');
-    const transport = createTransport(url.href, { from: MAIL_FROM });
-    return async (mail) => void (await transport.sendMail(mail));
+    return smtpMailer(SMTP_URL, MAIL_FROM);
   }
   return isLocal
     ? localMailer(join(dataDir, 'mail'), MAIL_FROM)

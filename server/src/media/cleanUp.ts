@@ -3,17 +3,18 @@ import { join } from 'node:path';
 import { DAY_MS, HOUR_MS } from '@protocol/core/calendar';
 import { ATTACHED_COLLECTIONS, attachmentId } from '@protocol/core/media';
 import type { RowKey } from '@protocol/core/sync';
+import { collectionWithFiles, fileIdsOf } from '../clinic/publishedFiles';
 import { RecordStore } from '../records/recordStore';
 import { hashToken } from '../secret';
 import type { Services } from '../services';
 import { canHaveFile, detach } from './attachments';
 import { FileStore, mediaFolder, namesIn } from './fileStore';
-import { removeUploadsOf } from './videoRoutes';
+import { removeUploadsOf } from './unfinishedUploads';
 
 const ABANDONED_MS = 7 * DAY_MS;
 
-/** The other kinds are the clinic's, which no attachment names. */
 const PATIENT_FILE = /^(photo|video)-/;
+const CLINIC_FILE = /^(pdf|recording)-/;
 
 export const removeFilesOf = async (services: Services, owner: string, removed: RowKey[]): Promise<void> => {
   const files = new FileStore(services.settings, owner);
@@ -32,6 +33,17 @@ const removeUnchangedSince = async (folder: string, names: string[], time: numbe
   }
 };
 
+const sweepClinicFiles = async (store: RecordStore, folder: string, names: string[], time: number): Promise<void> => {
+  const unnamed = async (records: RecordStore): Promise<string[]> => {
+    const named = new Set(fileIdsOf(await records.all(collectionWithFiles(store.owner))));
+    return names.filter((name) => CLINIC_FILE.test(name) && !named.has(name));
+  };
+  if ((await unnamed(store)).length > 0) {
+    // Publishing checks a file under the same lock, so no record comes to name one that is being removed.
+    await store.transaction(async (records) => removeUnchangedSince(folder, await unnamed(records), time));
+  }
+};
+
 const sweepOwner = async (services: Services, files: FileStore): Promise<void> => {
   const { owner, folder, incomingFolder } = files;
   await removeUnchangedSince(incomingFolder, await namesIn(incomingFolder), services.now() - ABANDONED_MS);
@@ -47,12 +59,14 @@ const sweepOwner = async (services: Services, files: FileStore): Promise<void> =
   }
 
   // A new file gets an hour, since another instance may be about to attach it.
+  const names = await namesIn(folder);
   const attached = new Set(attachments.map(({ fileId }) => fileId));
-  const loose = (await namesIn(folder)).filter((name) => PATIENT_FILE.test(name) && !attached.has(name));
+  const loose = names.filter((name) => PATIENT_FILE.test(name) && !attached.has(name));
   await removeUnchangedSince(folder, loose, services.now() - HOUR_MS);
+  await sweepClinicFiles(records, folder, names, services.now() - ABANDONED_MS);
 };
 
-/** Removes abandoned uploads, and whatever a crash left between a delete and the removal of its files. */
+/** Removes abandoned uploads, the clinic's included, and whatever a crash left between a delete and the removal of its files. */
 export const sweepMedia = async (services: Services): Promise<void> => {
   const { db, settings } = services;
   for (const owner of await namesIn(mediaFolder(settings))) {

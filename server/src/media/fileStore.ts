@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
-import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
+import { mkdir, readdir, rename, rm, stat } from 'node:fs/promises';
+import type { IncomingMessage } from 'node:http';
 import { join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
@@ -8,7 +9,7 @@ import { LIMITS, type Attachment } from '@protocol/core/records';
 import { fileTypeFromFile } from 'file-type';
 import { z } from 'zod';
 import { HttpError } from '../http/httpError';
-import { LIBRARY } from '../records/feeds';
+import { flush, ifMissing } from '../operations/disk';
 import type { Settings } from '../settings';
 
 export type StoredFile = Pick<Attachment, 'fileId' | 'contentType' | 'bytes'>;
@@ -31,20 +32,19 @@ export const fileIdField = z.string().regex(/^[a-z]+-[\da-f-]{36}\.\w{2,4}$/, 'U
 export const mediaFolder = ({ dataDir }: Settings): string => join(dataDir, 'media');
 
 /** A folder that is not there holds nothing. */
-export const namesIn = (folder: string): Promise<string[]> =>
-  readdir(folder).catch((error: NodeJS.ErrnoException) => (error.code === 'ENOENT' ? [] : Promise.reject(error)));
+export const namesIn = async (folder: string): Promise<string[]> => (await readdir(folder).catch(ifMissing)) ?? [];
 
-const flush = async (path: string): Promise<void> => {
-  const handle = await open(path);
-  await handle.sync().finally(() => handle.close());
-};
-
-const checkSize = (kind: FileKind, bytes: number): void => {
+export const checkSize = (kind: FileKind, bytes: number): void => {
   const { mostBytes } = FILE_KINDS[kind];
   if (bytes > mostBytes) {
-    throw new HttpError(413, `file: A ${kind} may take up to ${mostBytes / 1024 / 1024} MB`);
+    const megabytes = mostBytes / 1024 / 1024;
+    const most = megabytes < 1024 ? `${megabytes} MB` : `${megabytes / 1024} GB`;
+    throw new HttpError(413, `file: A ${kind} may take up to ${most}`);
   }
 };
+
+/** For a refusal before any of the body is read. Zero if the caller does not say. */
+export const declaredBytes = ({ headers }: IncomingMessage): number => Number(headers['content-length'] ?? 0);
 
 /** One owner's files. The owner is a user's id or `LIBRARY`. */
 export class FileStore {
@@ -73,7 +73,6 @@ export class FileStore {
           yield chunk;
         }
       }, createWriteStream(draft));
-      await this.checkRoom(kind, bytes);
       return await this.adopt(kind, draft);
     } finally {
       source.resume();
@@ -86,7 +85,7 @@ export class FileStore {
     const { extensions } = FILE_KINDS[kind];
     const type = await fileTypeFromFile(path);
     if (!type || !extensions.includes(type.ext)) {
-      throw new HttpError(415, `file: A ${kind} must be of type ${extensions.join(', ')}`);
+      throw new HttpError(415, `file: Its content is not of an accepted type (${extensions.join(', ')})`);
     }
     const fileId = `${kind}-${randomUUID()}.${type.ext}`;
     const { size } = await stat(path);
@@ -96,18 +95,8 @@ export class FileStore {
     return { fileId, contentType: type.mime, bytes: size };
   }
 
-  /** Throws unless a file of this size is within its kind's limit and the patient's quota. */
-  async checkRoom(kind: FileKind, bytes: number): Promise<void> {
-    checkSize(kind, bytes);
-    const sizes = await Promise.all((await namesIn(this.folder)).map((fileId) => this.sizeOf(fileId)));
-    const total = sizes.reduce<number>((sum, size) => sum + (size ?? 0), bytes);
-    if (this.owner !== LIBRARY && total > LIMITS.mediaBytesPerPatient) {
-      throw new HttpError(413, 'file: This account has no room for more files. Delete some videos first');
-    }
-  }
-
   async has(fileId: string): Promise<boolean> {
-    return (await this.sizeOf(fileId)) !== undefined;
+    return fileIdField.safeParse(fileId).success && Boolean(await stat(join(this.folder, fileId)).catch(ifMissing));
   }
 
   async remove(fileId: string): Promise<void> {
@@ -118,10 +107,5 @@ export class FileStore {
 
   removeAll(): Promise<void> {
     return rm(this.folder, { recursive: true, force: true, maxRetries: 3 });
-  }
-
-  private async sizeOf(fileId: string): Promise<number | undefined> {
-    const isId = fileIdField.safeParse(fileId).success;
-    return isId ? (await stat(join(this.folder, fileId)).catch(() => undefined))?.size : undefined;
   }
 }

@@ -1,9 +1,10 @@
 import { attachmentId } from '@protocol/core/media';
-import { idField } from '@protocol/core/records';
+import { idField, LIMITS } from '@protocol/core/records';
 import { z } from 'zod';
 import type { Routes } from '../http/routes';
 import { attach, detach, requireRecord } from './attachments';
-import { FileStore } from './fileStore';
+import { checkSize, declaredBytes, FileStore } from './fileStore';
+import { checkQuota } from './quota';
 
 const params = z.object({ id: idField });
 
@@ -14,6 +15,8 @@ export const photoRoutes: Routes = (api, { settings }) => {
     async ({ patient, params: { id }, raw }) => {
       await requireRecord(patient.records, 'meals', id);
       const files = new FileStore(settings, patient.id);
+      checkSize('photo', declaredBytes(raw));
+      await checkQuota(patient.records, files, attachmentId('meals', id), declaredBytes(raw) || LIMITS.photoBytes);
       const file = await files.save('photo', raw);
       await attach(patient.records, files, { collection: 'meals', id }, file);
       return file;

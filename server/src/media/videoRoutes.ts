@@ -1,88 +1,120 @@
-import { createHash } from 'node:crypto';
-import { mkdir, rm } from 'node:fs/promises';
+import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
+import { attachmentId } from '@protocol/core/media';
 import { idField } from '@protocol/core/records';
 import { FileStore as TusStore } from '@tus/file-store';
-import { MemoryLocker, Server } from '@tus/server';
-import type { FastifySchema, HTTPMethods } from 'fastify';
+import { Server, type Upload } from '@tus/server';
+import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import type { Patient } from '../auth/requirePatient';
 import { HttpError, parseOrRefuse } from '../http/httpError';
 import type { Routes } from '../http/routes';
-import { randomToken } from '../secret';
+import type { RecordStore } from '../records/recordStore';
 import { attach, requireRecord } from './attachments';
-import { FileStore, namesIn } from './fileStore';
+import { checkSize, FileStore } from './fileStore';
+import { checkQuota } from './quota';
+import { newUploadId, removeUploadsOf } from './unfinishedUploads';
+import { withUploadLock } from './uploadLock';
 
 const PATH = '/media/video';
 
 const metadataSchema = z.object({ entryId: idField });
 
-const uploadPrefix = (entryId: string): string => createHash('sha256').update(entryId).digest('hex').slice(0, 32);
-
-export const removeUploadsOf = async ({ incomingFolder }: FileStore, entryId: string): Promise<void> => {
-  const prefix = uploadPrefix(entryId);
-  for (const name of (await namesIn(incomingFolder)).filter((each) => each.startsWith(prefix))) {
-    await rm(join(incomingFolder, name), { force: true });
-  }
-};
-
 const entryIdIn = (metadata: unknown): string => parseOrRefuse(metadataSchema, metadata ?? {}).entryId;
 
-/** It sees only this patient's folder, so another's upload is not found, whatever the method. */
-const tusServerFor = ({ records }: Patient, files: FileStore, locker: MemoryLocker): Server =>
-  new Server({
+const admit = async (records: RecordStore, files: FileStore, { metadata, size }: Upload): Promise<object> => {
+  if (!size) {
+    throw new HttpError(400, 'Upload-Length: Give the size of the video');
+  }
+  checkSize('video', size);
+  const id = entryIdIn(metadata);
+  await requireRecord(records, 'journal-entries', id);
+  await removeUploadsOf(files, id);
+  await checkQuota(records, files, attachmentId('journal-entries', id), size);
+  return {};
+};
+
+const finish = async (records: RecordStore, files: FileStore, upload: Upload): Promise<object> => {
+  const id = entryIdIn(upload.metadata);
+  try {
+    const file = await files.adopt('video', join(files.incomingFolder, upload.id));
+    await attach(records, files, { collection: 'journal-entries', id }, file);
+  } finally {
+    await removeUploadsOf(files, id);
+  }
+  return {};
+};
+
+// tus's own bridge to Node never returns once a connection has dropped, which would hold the lock for good.
+const asWebRequest = ({ method, headers, raw }: FastifyRequest): Request =>
+  new Request(`http://localhost${PATH}`, {
+    method,
+    headers: headers as Record<string, string>,
+    body: method === 'HEAD' ? undefined : raw.iterator({ destroyOnReturn: false }),
+    duplex: 'half',
+  });
+
+/** tus sees only this patient's folder, so another's upload is not found, whatever the method. */
+const serve = async (request: FastifyRequest, files: FileStore, id?: string): Promise<Response> => {
+  const { records } = request.patient;
+  await mkdir(files.incomingFolder, { recursive: true });
+  const datastore = new TusStore({ directory: files.incomingFolder });
+
+  // A server that died after the last byte left the upload whole but not attached. Told that all has arrived, the
+  // phone discards its copy, so it is attached first.
+  const found = id && request.method === 'HEAD' && (await datastore.getUpload(id).catch(() => undefined));
+  if (found && found.offset === found.size) {
+    await finish(records, files, found);
+    const size = String(found.size);
+    return new Response(null, { headers: { 'tus-resumable': '1.0.0', 'upload-offset': size, 'upload-length': size } });
+  }
+
+  const tus = new Server({
     path: PATH,
-    locker,
+    datastore,
     relativeLocation: true,
-    datastore: new TusStore({ directory: files.incomingFolder }),
-    namingFunction: (_request, metadata) => `${uploadPrefix(entryIdIn(metadata))}-${randomToken(12)}`,
-    onUploadCreate: async (_request, { metadata, size }) => {
-      if (!size) {
-        throw new HttpError(400, 'Upload-Length: Give the size of the video');
-      }
-      await requireRecord(records, 'journal-entries', entryIdIn(metadata));
-      await files.checkRoom('video', size);
-      await removeUploadsOf(files, entryIdIn(metadata));
-      return {};
-    },
-    onUploadFinish: async (_request, upload) => {
-      const id = entryIdIn(upload.metadata);
-      try {
-        const file = await files.adopt('video', join(files.incomingFolder, upload.id));
-        await attach(records, files, { collection: 'journal-entries', id }, file);
-      } finally {
-        await removeUploadsOf(files, id);
-      }
-      return {};
-    },
-    // tus would put a file system error's text, with its path, in the reply.
+    allowedOrigins: () => false,
+    getFileIdFromRequest: () => id,
+    namingFunction: (_request, metadata) => newUploadId(entryIdIn(metadata)),
+    onUploadCreate: (_request, upload) => admit(records, files, upload),
+    onUploadFinish: (_request, upload) => finish(records, files, upload),
     onResponseError: (_request, error) => {
       if (error instanceof HttpError) {
         return { status_code: error.statusCode, body: error.message };
       }
-      return 'status_code' in error ? undefined : { status_code: 500, body: 'The upload failed. Try again' };
+      if ('status_code' in error && error.status_code < 500) {
+        return undefined;
+      }
+      request.log.error({ route: request.routeOptions.url, err: error }, 'upload failed');
+      // tus would put a file system error's text, with its path, in the reply.
+      return { status_code: 500, body: 'The upload failed. Try again' };
     },
   });
+  return tus.handleWeb(asWebRequest(request));
+};
 
-export const videoRoutes: Routes = (api, { settings }) => {
-  const locker = new MemoryLocker();
-  const routes: { method: HTTPMethods[]; url: string; schema: FastifySchema }[] = [
-    { method: ['POST'], url: PATH, schema: { summary: 'Begin a tus upload. Its metadata names the entryId' } },
-    {
-      method: ['HEAD', 'PATCH', 'DELETE'],
-      url: `${PATH}/:id`,
-      schema: { summary: 'Resume or end a tus upload', params: z.object({ id: z.string().regex(/^[\w-]{1,80}$/) }) },
+export const videoRoutes: Routes = (api, services) => {
+  const filesOf = ({ patient }: FastifyRequest): FileStore => new FileStore(services.settings, patient.id);
+  api.post(
+    PATH,
+    { compress: false, schema: { summary: 'Begin a tus upload. Its metadata names the entryId' } },
+    (request) => serve(request, filesOf(request)),
+  );
+  api.route({
+    method: ['HEAD', 'PATCH', 'DELETE'],
+    url: `${PATH}/:id`,
+    compress: false,
+    schema: { summary: 'Resume or end a tus upload', params: z.object({ id: z.string().regex(/^[\w-]{1,80}$/) }) },
+    handler: (request) => {
+      const { patient, params, raw } = request;
+      return withUploadLock(
+        services,
+        { user_id: patient.id, upload_id: params.id },
+        {
+          work: () => serve(request, filesOf(request), params.id),
+          // A request that has arrived whole is about to end by itself.
+          interrupt: () => void (raw.complete || raw.destroy(new Error('A newer request took the upload over'))),
+        },
+      );
     },
-  ];
-  for (const route of routes) {
-    api.route({
-      ...route,
-      handler: async ({ patient, raw }, reply) => {
-        const files = new FileStore(settings, patient.id);
-        await mkdir(files.incomingFolder, { recursive: true });
-        reply.hijack();
-        await tusServerFor(patient, files, locker).handle(raw, reply.raw);
-      },
-    });
-  }
+  });
 };

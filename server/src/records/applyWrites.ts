@@ -4,6 +4,7 @@ import type { Db } from '../db/database';
 import { HttpError } from '../http/httpError';
 import { checkWrite, type CheckedWrite, type Write } from './checkWrite';
 import { reservePlaces } from './feeds';
+import { repeatedImports } from './repeatedImports';
 import { loadRows, saveRows, type SentRow } from './storedRows';
 import { TaskRules } from './taskRules';
 import { WorkingSet } from './workingSet';
@@ -49,28 +50,19 @@ const keepOneCurrentReport = (rows: WorkingSet, write: CheckedWrite, now: number
   }
 };
 
-const correctionsOf = (
-  rows: WorkingSet,
-  keys: readonly RowKey[],
-  checked: readonly (CheckedWrite | HttpError)[],
-): SentRow[] => {
-  const lastSent = new Map<string, CheckedWrite>();
-  const corrections = new Map<string, SentRow>(rows.changed);
-  for (const write of checked) {
-    if (!(write instanceof HttpError)) {
-      lastSent.set(keyOfRow(write), write);
-    }
-  }
-  for (const { collection, id } of keys) {
-    const key = keyOfRow({ collection, id });
-    const standing = rows.get({ collection, id }) ?? { collection, id, stamp: 0, data: null };
+const correctionsOf = (rows: WorkingSet, accepted: readonly CheckedWrite[], refused: readonly RowKey[]): SentRow[] => {
+  const lastSent = new Map(accepted.map((write) => [write.key, write]));
+  const corrections = new Map<string, SentRow>();
+  const compare = ({ collection, id }: RowKey, key: string): void => {
+    const standing = rows.get(key) ?? { collection, id, stamp: 0, data: null };
     const sent = lastSent.get(key);
-    if (sent?.stamp === standing.stamp && sent.data === standing.data) {
-      corrections.delete(key);
-    } else {
+    if (sent?.stamp !== standing.stamp || sent.data !== standing.data) {
       corrections.set(key, standing);
     }
-  }
+  };
+  rows.changed.forEach(compare);
+  lastSent.forEach(compare);
+  refused.forEach((row) => compare(row, keyOfRow(row)));
   return [...corrections.values()];
 };
 
@@ -78,19 +70,22 @@ const correctionsOf = (
 export const applyWrites = async (context: Context, writes: readonly Write[]): Promise<WriteResult> => {
   const { db, owner, writer, now } = context;
   const checked = writes.map((write) => orRefusal(() => checkWrite(writer, write, now)));
-  const keys = writes.filter(
-    ({ id }, index) => !(checked[index] instanceof HttpError) || idField.safeParse(id).success,
+  const accepted = checked.filter((write): write is CheckedWrite => !(write instanceof HttpError));
+  const refused = writes.filter(
+    ({ id }, index) => checked[index] instanceof HttpError && idField.safeParse(id).success,
   );
+  const keys = [...accepted, ...refused];
 
   const { seq: seqBefore } = await reservePlaces(db, owner, writes.length);
   const rows = new WorkingSet(await loadRows(db, owner, keys, LOADED_WHOLE), now);
   const hasTasks = keys.some(({ collection }) => collection === 'tasks');
   const taskRules = hasTasks ? new TaskRules(rows, await context.timeZone(), now) : undefined;
+  const isRepeatedImport = await repeatedImports(db, owner, rows, accepted);
 
   const apply = (write: CheckedWrite): void => {
     // Publishing the same thing again changes nothing, so it gives phones nothing to download.
-    const isRepeat = writer !== 'patient' && write.stamp === null && rows.get(write)?.data === write.data;
-    if (isRepeat || !rows.wins(write)) {
+    const isRepeat = writer !== 'patient' && write.stamp === null && rows.get(write.key)?.data === write.data;
+    if (isRepeat || isRepeatedImport(write) || !rows.wins(write)) {
       return;
     }
     if (write.collection === 'tasks') {
@@ -115,7 +110,7 @@ export const applyWrites = async (context: Context, writes: readonly Write[]): P
   await saveRows(db, owner, changed, seqBefore);
   return {
     refusals,
-    corrections: correctionsOf(rows, keys, checked),
+    corrections: correctionsOf(rows, accepted, refused),
     removed: changed.filter(({ data }) => data === null),
     seqBefore,
     seqAfter: seqBefore + Math.max(writes.length, changed.length),

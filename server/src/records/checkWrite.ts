@@ -1,4 +1,4 @@
-import { DAY_MS, instantOf, latestDateOnEarth } from '@protocol/core/calendar';
+import { DAY_MS, hasBegunOnEarth, instantOf } from '@protocol/core/calendar';
 import {
   COLLECTIONS,
   idField,
@@ -8,7 +8,8 @@ import {
   type Task,
   type Writer,
 } from '@protocol/core/records';
-import { dayOfRow, packRecord, type RowKey } from '@protocol/core/sync';
+import { dayOfRow, keyOfRow, packRecord, type RowKey } from '@protocol/core/sync';
+import { z } from 'zod';
 import { HttpError, parseOrRefuse } from '../http/httpError';
 import type { StoredRow } from './storedRows';
 
@@ -19,12 +20,20 @@ export interface Write extends RowKey {
   record: object | null;
 }
 
-export type CheckedWrite = Omit<StoredRow, 'stamp' | 'lowered_stamps'> & Pick<Write, 'stamp'>;
+export interface CheckedWrite extends Omit<StoredRow, 'stamp' | 'lowered_stamps'>, Pick<Write, 'stamp'> {
+  /** Its `keyOfRow`, made once because a batch looks each write up several times. */
+  key: string;
+}
 
 export const TASK_SOURCES: Partial<Record<Writer, Task['source']>> = { patient: 'custom', clinic: 'assigned' };
 
 // The schemas ask for a stamp, but a write's own is kept beside its record.
 const ANY_STAMP = '2000-01-01T00:00:00Z';
+
+const compiledSchemas: Partial<Record<Collection, z.ZodType<Record<string, unknown>>>> = {};
+
+const schemaOf = (collection: Collection): z.ZodType<Record<string, unknown>> =>
+  (compiledSchemas[collection] ??= z.compile(COLLECTIONS[collection].schema));
 
 const checkWriter = (writer: Writer, { collection, id, record }: Write): void => {
   if (writer !== 'server' && !COLLECTIONS[collection].writers.includes(writer)) {
@@ -43,7 +52,7 @@ const checkWriter = (writer: Writer, { collection, id, record }: Write): void =>
 
 const checkTimes = (collection: Collection, record: Record<string, unknown>, now: number): void => {
   const { livedField } = COLLECTIONS[collection];
-  if (collection === 'completions' && (record.date as string) > latestDateOnEarth(now)) {
+  if (collection === 'completions' && !hasBegunOnEarth(record.date as string, now)) {
     throw new HttpError(400, 'date: A task cannot be completed for a future date');
   }
   if (livedField && instantOf(record[livedField] as string) > now + DAY_MS) {
@@ -55,13 +64,16 @@ const checkTimes = (collection: Collection, record: Record<string, unknown>, now
 export const checkWrite = (writer: Writer, write: Write, now: number): CheckedWrite => {
   checkWriter(writer, write);
   const { collection, id, stamp } = write;
+  const key = keyOfRow(write);
   if (!write.record) {
-    return { collection, id: parseOrRefuse(idField, id), stamp, day: null, data: null, task_source: null };
+    return { key, collection, id: parseOrRefuse(idField, id), stamp, day: null, data: null, task_source: null };
   }
-  const record = parseOrRefuse(COLLECTIONS[collection].schema, { ...write.record, id, updatedAt: ANY_STAMP });
+  const draft = Object.assign({}, write.record, { id, updatedAt: ANY_STAMP });
+  const record = parseOrRefuse(schemaOf(collection), draft);
   checkTimes(collection, record, now);
   const values = packRecord(collection, record);
   return {
+    key,
     collection,
     id,
     stamp,

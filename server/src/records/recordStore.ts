@@ -7,9 +7,11 @@ import {
   type RecordOf,
   type Writer,
 } from '@protocol/core/records';
-import type { RowKey } from '@protocol/core/sync';
-import type { SelectQueryBuilder } from 'kysely';
+import { STORED_FIELDS, type RowKey } from '@protocol/core/sync';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { inTransaction, type Db } from '../db/database';
+import { inSharedCommit } from '../db/sharedCommit';
+import { isSqlite } from '../db/sqlite';
 import type { Tables } from '../db/tables';
 import { accountDeleted } from '../http/httpError';
 import type { Services } from '../services';
@@ -69,6 +71,18 @@ export class RecordStore {
     return (range ? live.where('day', '<=', range.to) : live).execute();
   }
 
+  /** Added up by the database, since every upload asks and years of meals hold thousands of photos. */
+  async attachedBytesBesides(id: string): Promise<number> {
+    const values = isSqlite(this.context.db) ? sql`data` : sql`data::json`;
+    const place = sql.lit(STORED_FIELDS.attachments.findIndex(({ name }) => name === 'bytes'));
+    const { bytes } = await this.rowsOf('attachments')
+      .clearSelect()
+      .select(sql`sum(cast(${values} ->> ${place} as bigint))`.as('bytes'))
+      .where('id', '!=', id)
+      .executeTakeFirstOrThrow();
+    return Number(bytes);
+  }
+
   async page<C extends Collection>(
     collection: C,
     [day, id]: ListPosition,
@@ -113,7 +127,7 @@ export class RecordStore {
   /** Stores the writes that pass and reports the others. */
   async write(writer: Writer, writes: readonly Write[]): Promise<WriteResult> {
     const { owner, context } = this;
-    const result = await inTransaction(context.db, (db) => {
+    const result = await inSharedCommit(context.db, (db) => {
       const timeZone = async (): Promise<string> =>
         (await new RecordStore({ ...context, db }, owner).profile()).timezone;
       return applyWrites({ db, owner, writer, now: context.now(), timeZone }, writes);

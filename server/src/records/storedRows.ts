@@ -1,5 +1,6 @@
 import type { Collection, RecordOf } from '@protocol/core/records';
 import { keyOfRow, unpackRecord, type RowKey, type Values } from '@protocol/core/sync';
+import { CompiledQuery } from 'kysely';
 import type { Db } from '../db/database';
 import type { RecordsTable } from '../db/tables';
 
@@ -8,8 +9,8 @@ export type StoredRow = Omit<RecordsTable, 'owner' | 'seq'>;
 /** What a device is sent of a row. */
 export type SentRow = Pick<StoredRow, 'collection' | 'id' | 'stamp' | 'data'>;
 
-// Both databases take at least 32,766 parameters in one statement.
-const ROWS_PER_STATEMENT = 2000;
+// Few enough that statements repeat, and so are prepared once.
+const ROWS_PER_STATEMENT = 100;
 
 const inChunks = <T>(items: readonly T[]): T[][] =>
   Array.from({ length: Math.ceil(items.length / ROWS_PER_STATEMENT) }, (_, index) =>
@@ -42,22 +43,35 @@ export const loadRows = async (
   return rows;
 };
 
+const COLUMNS = ['owner', 'collection', 'id', 'seq', 'stamp', 'day', 'data', 'task_source', 'lowered_stamps'] as const;
+const BLANK_ROW = Object.fromEntries(COLUMNS.map((column) => [column, '']));
+
+// Building an upsert takes as long as running it, so its text is kept for each database's dialect and row count.
+const upserts = new WeakMap<object, string[]>();
+
+const upsertText = (db: Db, rowCount: number): string => {
+  const dialect = db.getExecutor().adapter;
+  const texts = upserts.get(dialect) ?? [];
+  upserts.set(dialect, texts);
+  return (texts[rowCount] ??= db
+    .insertInto('records')
+    .values(Array(rowCount).fill(BLANK_ROW))
+    .onConflict((conflict) =>
+      conflict
+        .columns(COLUMNS.slice(0, 3))
+        .doUpdateSet(({ ref }) => Object.fromEntries(COLUMNS.slice(3).map((name) => [name, ref(`excluded.${name}`)]))),
+    )
+    .compile().sql);
+};
+
 /** Gives the rows the places after `lastSeq`, in order. */
 export const saveRows = async (db: Db, owner: string, rows: readonly StoredRow[], lastSeq: number): Promise<void> => {
-  for (const chunk of inChunks(rows.map((row, index) => ({ owner, seq: lastSeq + index + 1, ...row })))) {
-    await db
-      .insertInto('records')
-      .values(chunk)
-      .onConflict((conflict) =>
-        conflict.columns(['owner', 'collection', 'id']).doUpdateSet(({ ref }) => ({
-          seq: ref('excluded.seq'),
-          stamp: ref('excluded.stamp'),
-          day: ref('excluded.day'),
-          data: ref('excluded.data'),
-          task_source: ref('excluded.task_source'),
-          lowered_stamps: ref('excluded.lowered_stamps'),
-        })),
-      )
-      .execute();
+  let seq = lastSeq;
+  for (const chunk of inChunks(rows)) {
+    const values: RecordsTable[keyof RecordsTable][] = [];
+    for (const { collection, id, stamp, day, data, task_source, lowered_stamps } of chunk) {
+      values.push(owner, collection, id, ++seq, stamp, day, data, task_source, lowered_stamps);
+    }
+    await db.executeQuery(CompiledQuery.raw(upsertText(db, chunk.length), values));
   }
 };

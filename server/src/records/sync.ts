@@ -1,5 +1,13 @@
 import { isCollection } from '@protocol/core/records';
-import { toColumns, unpackRecord, type SyncReply, type SyncRequest, type WireWrite } from '@protocol/core/sync';
+import {
+  toColumns,
+  unpackFields,
+  type Row,
+  type Values,
+  type SyncReply,
+  type SyncRequest,
+  type WireWrite,
+} from '@protocol/core/sync';
 import { HttpError } from '../http/httpError';
 import type { Write } from './checkWrite';
 import type { Feed } from './feeds';
@@ -43,7 +51,7 @@ const sortWrites = (sent: WireWrite[]): { writes: Write[]; indexes: number[]; re
   const sorted: ReturnType<typeof sortWrites> = { writes: [], indexes: [], refused: [] };
   sent.forEach(([collection, id, stamp, values], index) => {
     if (isCollection(collection)) {
-      sorted.writes.push({ collection, id, stamp, record: values && unpackRecord(collection, id, stamp, values) });
+      sorted.writes.push({ collection, id, stamp, record: values && unpackFields(collection, id, values) });
       sorted.indexes.push(index);
     } else {
       sorted.refused.push({ index, message: 'collection: There is no such collection' });
@@ -52,16 +60,15 @@ const sortWrites = (sent: WireWrite[]): { writes: Write[]; indexes: number[]; re
   return sorted;
 };
 
-/** Stored values are already JSON, so they go into the reply without being parsed. */
-const replyText = (head: Omit<SyncReply, 'changes'>, rows: SentRow[]): string => {
-  const changes = toColumns(
-    rows.map(({ collection, id, stamp, data }) => ({ collection, id, stamp, values: data ?? 'null' })),
-  ).map(({ values, ...columns }) => `${JSON.stringify(columns).slice(0, -1)},"values":[${values.join(',')}]}`);
-  return `${JSON.stringify(head).slice(0, -1)},"changes":[${changes.join(',')}]}`;
-};
+const rowOf = ({ collection, id, stamp, data }: SentRow): Row => ({
+  collection,
+  id,
+  stamp,
+  values: data === null ? null : (JSON.parse(data) as Values),
+});
 
-/** Applies a device's writes, and returns the JSON text of a `SyncReply`. */
-export const sync = async (records: RecordStore, request: SyncRequest, now: () => number): Promise<string> => {
+/** Applies a device's writes, and answers with what changed since its cursor. */
+export const sync = async (records: RecordStore, request: SyncRequest, now: () => number): Promise<SyncReply> => {
   const cursor = request.cursor ? CURSOR_SHAPE.exec(request.cursor) : [];
   if (!cursor) {
     throw new HttpError(400, 'cursor: Send back the cursor of the last reply, or null');
@@ -77,19 +84,17 @@ export const sync = async (records: RecordStore, request: SyncRequest, now: () =
   // The places that these writes took are passed over: the device has those rows, or gets them as corrections.
   const own = await pull(records, 'own', ownPlace ?? 0, written?.seqBefore ?? feeds.own.seq, request.limit);
   const ownSeq = own.more ? own.seq : (written?.seqAfter ?? own.seq);
-  const libraryPlace = placeIn(feeds.library, cursor[3], cursor[4]) ?? 0;
+  const libraryPlace = ownPlace === undefined ? 0 : (placeIn(feeds.library, cursor[3], cursor[4]) ?? 0);
   const library = own.more
     ? { rows: [], seq: libraryPlace, more: true }
     : await pull(records, 'library', libraryPlace, feeds.library.seq, request.limit);
 
-  return replyText(
-    {
-      now: now(),
-      cursor: `${feeds.own.epoch}.${ownSeq}.${feeds.library.epoch}.${library.seq}`,
-      more: library.more,
-      restarted: Boolean(request.cursor) && ownPlace === undefined,
-      refused,
-    },
-    [...own.rows, ...(written?.corrections ?? []), ...library.rows],
-  );
+  return {
+    now: now(),
+    cursor: `${feeds.own.epoch}.${ownSeq}.${feeds.library.epoch}.${library.seq}`,
+    more: library.more,
+    restarted: Boolean(request.cursor) && ownPlace === undefined,
+    refused,
+    changes: toColumns([...own.rows, ...(written?.corrections ?? []), ...library.rows].map(rowOf), request.packTimes),
+  };
 };

@@ -1,5 +1,5 @@
 import { syncReplySchema, syncRequestSchema } from '@protocol/core/sync';
-import type { FastifyReply } from 'fastify';
+import { z } from 'zod';
 import type { Routes } from '../http/routes';
 import { sync } from './sync';
 
@@ -9,13 +9,10 @@ export const syncRoutes: Routes = (api, { now }) => {
     {
       schema: {
         summary: 'Send queued writes and get the changes since a cursor',
-        body: syncRequestSchema,
+        body: z.compile(syncRequestSchema),
         response: { 200: syncReplySchema },
       },
     },
-    async ({ patient, body }, reply) => {
-      const json = await sync(patient.records, body, now);
-      return (reply as FastifyReply).type('application/json').send(json);
-    },
+    ({ patient, body }) => sync(patient.records, body, now),
   );
 };

@@ -2,7 +2,7 @@ import { buildPlan, countActiveTasks, supersededVersions } from '@protocol/core/
 import { dateAt, type LocalDate } from '@protocol/core/calendar';
 import { LIMITS, splitDatedId, type Task, type Writer } from '@protocol/core/records';
 import { HttpError } from '../http/httpError';
-import { TASK_SOURCES, type CheckedWrite } from './checkWrite';
+import { checkWrite, TASK_SOURCES, type CheckedWrite } from './checkWrite';
 import { recordOfRow } from './storedRows';
 import type { WorkingSet } from './workingSet';
 
@@ -17,7 +17,7 @@ export class TaskRules {
   constructor(
     private readonly rows: WorkingSet,
     private readonly zone: string,
-    now: number,
+    private readonly now: number,
   ) {
     this.today = dateAt(now, zone);
     for (const { id, task_source } of rows.rowsOf('tasks')) {
@@ -61,7 +61,7 @@ export class TaskRules {
   removeSuperseded(): void {
     for (const taskId of this.touched) {
       for (const { id } of supersededVersions([...(this.versions.get(taskId)?.values() ?? [])], this.zone)) {
-        this.rows.put({ collection: 'tasks', id, stamp: null, day: null, data: null, task_source: null });
+        this.rows.put(checkWrite('server', { collection: 'tasks', id, stamp: null, record: null }, this.now));
       }
     }
   }

@@ -1,5 +1,5 @@
 import { LIMITS, type Collection, type RecordOf } from '@protocol/core/records';
-import { isTooFarAhead, keyOfRow, stampAfter, type RowKey } from '@protocol/core/sync';
+import { isTooFarAhead, stampAfter } from '@protocol/core/sync';
 import type { CheckedWrite } from './checkWrite';
 import { recordOfRow, type StoredRow } from './storedRows';
 
@@ -15,8 +15,9 @@ export class WorkingSet {
     private readonly now: number,
   ) {}
 
-  get(key: RowKey): StoredRow | undefined {
-    return this.rows.get(keyOfRow(key));
+  /** By `keyOfRow`. */
+  get(key: string): StoredRow | undefined {
+    return this.rows.get(key);
   }
 
   rowsOf(collection: Collection): StoredRow[] {
@@ -29,27 +30,29 @@ export class WorkingSet {
 
   /** The later stamp wins, and a tie loses. So does a write that was lowered before and is now sent again. */
   wins(write: CheckedWrite): boolean {
-    const stored = this.get(write);
+    const stored = this.get(write.key);
     return (
       write.stamp === null || (write.stamp > (stored?.stamp ?? 0) && !loweredStampsOf(stored).includes(write.stamp))
     );
   }
 
   put(write: CheckedWrite): StoredRow {
-    const stored = this.get(write);
+    const stored = this.get(write.key);
     const { stamp } = write;
     const isLowered = stamp !== null && isTooFarAhead(stamp, this.now);
     const row: StoredRow = {
-      ...write,
+      collection: write.collection,
+      id: write.id,
+      day: write.day,
+      data: write.data,
       stamp: stamp === null || isLowered ? stampAfter(stored?.stamp ?? 0, this.now) : stamp,
       task_source: write.task_source ?? stored?.task_source ?? null,
       lowered_stamps: isLowered
         ? JSON.stringify([...loweredStampsOf(stored), stamp].slice(-LIMITS.writesPerSync))
         : (stored?.lowered_stamps ?? null),
     };
-    const key = keyOfRow(row);
-    this.rows.set(key, row);
-    this.changed.set(key, row);
+    this.rows.set(write.key, row);
+    this.changed.set(write.key, row);
     return row;
   }
 }

@@ -80,7 +80,7 @@ export const wearableRoutes: Routes = (api, services) => {
     '/devices/:provider',
     { schema: { summary: 'Disconnect, and revoke the tokens', params } },
     async (request, reply) => {
-      const link = await removeLink(request.patient.records, request.params.provider);
+      const link = await removeLink(services, request.patient.records, request.params.provider);
       if (link) {
         await revoke(link);
       }

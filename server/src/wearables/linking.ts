@@ -1,6 +1,7 @@
 import { dateAt, earlierDate, MINUTE_MS, shiftDate } from '@protocol/core/calendar';
 import type { Provider } from '@protocol/core/records';
-import { HttpError } from '../http/httpError';
+import { HttpError, notFound } from '../http/httpError';
+import { noteEnded } from '../operations/ledger';
 import type { RecordStore } from '../records/recordStore';
 import { hashToken, randomToken } from '../secret';
 import type { Services } from '../services';
@@ -89,15 +90,20 @@ export const completeLink = async (
 };
 
 /** Gives the link that was removed, for its tokens to be revoked. The days already stored stay. */
-export const removeLink = (store: RecordStore, provider: Provider): Promise<Link | undefined> =>
+export const removeLink = ({ settings }: Services, store: RecordStore, provider: Provider): Promise<Link | undefined> =>
   store.transaction(async (records, db) => {
     if (!(await records.get('devices', provider))) {
-      throw new HttpError(404, 'Not found');
+      throw notFound();
     }
     await updateDevice(records, provider, { status: 'disconnected' });
-    return db
+    const link = await db
       .deleteFrom('device_links')
       .where((eb) => eb.and({ user_id: store.owner, provider }))
       .returningAll()
       .executeTakeFirst();
+    if (link) {
+      // A restore from a backup must not connect it again.
+      await noteEnded(settings, 'device-link', link.grant_id);
+    }
+    return link;
   });

@@ -6,36 +6,33 @@ import { buildApp } from '../../src/app';
 import { RecordStore } from '../../src/records/recordStore';
 import { openServices } from '../../src/services';
 import { readSettings } from '../../src/settings';
-import { openTestDatabase } from './testDatabase';
+import { callerOf } from './callerOf';
+import { connectTo, newTestDatabase } from './testDatabase';
 
-/** The real server on a free port, with a throwaway database, captured mail and a clock that tests can set. */
-export const startTestServer = async ({ environment = {}, webRoot = undefined, onDisk = false } = {}) => {
-  const dataDir = mkdtempSync(join(tmpdir(), 'patient-protocol-'));
+/**
+ * The real server on a free port, with a throwaway database, captured mail and a clock that tests can set.
+ * `beside` makes it a second instance on the data of another, which must be `onDisk`. Stop the second one first.
+ */
+export const startTestServer = async ({
+  environment = {},
+  webRoot = undefined,
+  onDisk = false,
+  beside = undefined,
+} = {}) => {
+  const dataDir = beside?.dataDir ?? mkdtempSync(join(tmpdir(), 'patient-protocol-'));
   const mails = [];
   const logLines = [];
   let clockShift = 0;
-  const database = await openTestDatabase(onDisk ? dataDir : undefined);
-  const services = await openServices(readSettings({ DATA_DIR: dataDir, ...environment }), {
-    db: database.db,
+  const database = beside ? { url: beside.databaseUrl } : await newTestDatabase();
+  const services = await openServices(readSettings({ DATA_DIR: dataDir, DATABASE_URL: database.url, ...environment }), {
+    db: await connectTo(database.url, onDisk || beside ? dataDir : undefined),
     mailer: async (mail) => void mails.push(mail),
     now: () => Date.now() + clockShift,
   });
   const app = await buildApp(services, { webRoot, log: { write: (line) => logLines.push(line) } });
   const url = await app.listen({ host: '127.0.0.1', port: Number(environment.PORT ?? 0) });
 
-  const call = async (method, path, body, token) => {
-    const response = await fetch(url + path, {
-      method,
-      body: body === undefined ? undefined : JSON.stringify(body),
-      headers: {
-        ...(body !== undefined && { 'content-type': 'application/json' }),
-        ...(token && { authorization: `Bearer ${token}` }),
-      },
-    });
-    const text = await response.text();
-    const isJson = response.headers.get('content-type')?.includes('json');
-    return { status: response.status, headers: response.headers, body: isJson && text ? JSON.parse(text) : text };
-  };
+  const call = callerOf(url);
   const codeFor = (email) => mails.findLast(({ to }) => to === email.toLowerCase()).subject.match(/\d{6}/)[0];
 
   return {
@@ -43,6 +40,7 @@ export const startTestServer = async ({ environment = {}, webRoot = undefined, o
     app,
     services,
     dataDir,
+    databaseUrl: database.url,
     mails,
     logLines,
     call,
@@ -64,8 +62,11 @@ export const startTestServer = async ({ environment = {}, webRoot = undefined, o
     stop: async () => {
       app.server.closeAllConnections();
       await app.close();
-      await database.drop();
-      rmSync(dataDir, { recursive: true, force: true });
+      await services.db.destroy();
+      if (!beside) {
+        await database.drop();
+        rmSync(dataDir, { recursive: true, force: true });
+      }
     },
   };
 };

@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
-import { readFile } from 'node:fs/promises';
+import { readFile, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { instantAt, livedTimeAt } from '@protocol/core/calendar';
-import { idField } from '@protocol/core/records';
+import { contentSchema, idField } from '@protocol/core/records';
 import { z } from 'zod';
 import type { BackOffice } from '../../clinic/backOffice';
 import { parseDate } from '../../clinic/planFile';
@@ -30,11 +30,12 @@ const withUploads = async (
   const files = office.filesOf(owner);
   const added: string[] = [];
   const upload: Upload = async (path, earlierId) => {
-    const digest = await digestOf(path);
-    if (earlierId && (await files.has(earlierId)) && digest === (await digestOf(join(files.folder, earlierId)))) {
+    const { size } = await stat(path);
+    const earlier = earlierId && (await files.has(earlierId)) && join(files.folder, earlierId);
+    if (earlier && size === (await stat(earlier)).size && (await digestOf(path)) === (await digestOf(earlier))) {
       return earlierId;
     }
-    const { fileId } = await office.upload(owner, createReadStream(path));
+    const { fileId } = await office.upload(owner, createReadStream(path), size);
     added.push(fileId);
     return fileId;
   };
@@ -51,7 +52,8 @@ export const publishReport = async (
   path: string,
   options: { type: string; title: string; date?: string; past?: boolean; current?: boolean; id?: string },
 ): Promise<string> => {
-  const { type, title, date } = options;
+  const { title, date } = options;
+  const type = options.type.toLowerCase();
   const id = options.id ?? (await digestOf(path)).slice(0, 16);
   const earlier = await office.get(owner, 'reports', id);
   const publishedAt = date
@@ -73,6 +75,11 @@ export const publishContent = async (
     z.looseObject({ id: idField }),
     JSON.parse(new TextDecoder().decode(await readFile(path))),
   );
+  // A misspelt bodyBlocks would otherwise publish an empty page without a word.
+  const stray = Object.keys(item).find((key) => !Object.hasOwn(contentSchema.shape, key));
+  if (stray) {
+    throw new Error(`${stray}: Unknown field. Use ${Object.keys(contentSchema.shape).join(', ')}`);
+  }
   const earlier = await office.get(LIBRARY, 'content', item.id);
   return withUploads(office, LIBRARY, async (upload) => {
     const record = {

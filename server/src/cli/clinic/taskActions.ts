@@ -23,12 +23,13 @@ export const changeTask = async (patient: PatientContext, title: string, options
   const plan = await planOf(patient);
   const from = firstDay(options);
   const { taskId, ...latest } = findTask(plan, title, parseSlot(options.in ?? ''));
+  const versions = plan.get(taskId) ?? [];
   // What is not typed stays as it is on that day, not as a later step of a taper has it.
-  const base = versionOn(plan.get(taskId) ?? [], from ?? patient.today) ?? latest;
+  const base = versionOn(versions, from ?? patient.today) ?? latest;
   if (!base.active) {
     throw new Error('This task is stopped on that day. Use "assign" to start it again');
   }
-  const writes = changeWrites(plan, taskId, { details: parseTypedTask(options, base), from }, patient.today);
+  const writes = changeWrites(versions, taskId, [{ details: parseTypedTask(options, base), from }], patient.today);
   return outcome(await patient.office.publish(patient.id, writes));
 };
 
@@ -50,5 +51,11 @@ export const loadPlan = async (
   const stops = options.stopOthers ? others.flatMap((task) => stopWrites(plan, task, patient.today)) : [];
   const changed = await patient.office.publish(patient.id, [...writes, ...stops]);
   const note = options.stopOthers ? 'Stopped' : 'Not in the file, and still assigned';
-  return [...others.map(({ title, slot }) => `${note}: ${title} (${slot})`), outcome(changed)].join('\n');
+  const droppedIds = new Set(writes.filter(({ record }) => !record).map(({ id }) => id));
+  const dropped = [...plan.values()].flat().filter(({ id }) => droppedIds.has(id));
+  return [
+    ...dropped.map(({ title, slot, from }) => `Not in the file, and removed: ${title} (${slot}) from ${from}`),
+    ...others.map(({ title, slot }) => `${note}: ${title} (${slot})`),
+    outcome(changed),
+  ].join('\n');
 };

@@ -1,15 +1,23 @@
 import type { Migration } from 'kysely';
 import { accounts } from './accounts';
 import { clinic } from './clinic';
-import { media } from './media';
+import { operations } from './operations';
+import { passkeys } from './passkeys';
 import { records } from './records';
+import { uploadLocks } from './uploadLocks';
 import { wearables } from './wearables';
+
+const NO_CHANGE: Migration = { up: () => Promise.resolve() };
 
 /** Run in the order of their names. A released migration never changes. */
 export const MIGRATIONS: Record<string, Migration> = {
   '001-accounts': accounts,
   '002-records': records,
-  '003-media': media,
+  '003-media': NO_CHANGE,
   '004-clinic': clinic,
   '005-wearables': wearables,
+  '006-passkeys': NO_CHANGE,
+  '007-passkeys': passkeys,
+  '008-operations': operations,
+  '009-upload-locks': uploadLocks,
 };

@@ -1,0 +1,40 @@
+import { FILE_ROW_PREFIX } from '@protocol/core/records';
+import { fieldOfValues, keyOfRow, type Values } from '@protocol/core/sync';
+import type { Db } from '../db/database';
+import type { CheckedWrite } from './checkWrite';
+import type { WorkingSet } from './workingSet';
+
+const isFromFile = ({ collection, data }: CheckedWrite): boolean =>
+  collection === 'readings' &&
+  data !== null &&
+  String(fieldOfValues(collection, JSON.parse(data) as Values, 'externalId')).startsWith(FILE_ROW_PREFIX);
+
+/**
+ * Two phones that import one file before they sync give its readings different ids. The test that this returns
+ * tells a new reading that is the same, in every field, as one that still stands.
+ */
+export const repeatedImports = async (
+  db: Db,
+  owner: string,
+  rows: WorkingSet,
+  writes: readonly CheckedWrite[],
+): Promise<(write: CheckedWrite) => boolean> => {
+  const fresh = new Set(writes.filter((write) => isFromFile(write) && !rows.get(write.key)));
+  if (fresh.size === 0) {
+    return () => false;
+  }
+  const held = await db
+    .selectFrom('records')
+    .select(['id', 'data'])
+    .where('owner', '=', owner)
+    .where('collection', '=', 'readings')
+    .where('day', 'in', [...new Set([...fresh].map(({ day }) => day))])
+    .where('data', 'like', `%"${FILE_ROW_PREFIX}%`)
+    .execute();
+  const idsByData = new Map(held.map(({ id, data }) => [data, id]));
+  return (write) => {
+    const id = fresh.has(write) && !rows.get(write.key) ? idsByData.get(write.data) : undefined;
+    // An earlier write of this batch may have deleted or changed the other one.
+    return id !== undefined && (rows.get(keyOfRow({ collection: 'readings', id })) ?? write).data === write.data;
+  };
+};
