@@ -4,8 +4,10 @@ import TrackPlayer from 'react-native-track-player';
 import { name } from './app.json';
 import App from './src/App';
 import { playbackService } from './src/device/audioPlayer';
+import { startCrashReports } from './src/device/crashReports';
 import { listenInBackground } from './src/device/notifications';
 
+startCrashReports();
 listenInBackground();
 TrackPlayer.registerPlaybackService(() => playbackService);
 AppRegistry.registerComponent(name, () => App);

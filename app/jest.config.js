@@ -32,6 +32,12 @@ const projectFor = (platform) => ({
     '^.+\\.(js|ts|tsx)$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
   },
   transformIgnorePatterns: [`node_modules/(?!${uncompiledPackages.join('|')})`],
+  // As in Metro, the swipeable row is compiled from source, where Babel can still find its worklets.
+  moduleNameMapper: {
+    ...preset.moduleNameMapper,
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   // Gesture Handler ships its fake as a set-up file; the other fakes are in __mocks__.
   setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],

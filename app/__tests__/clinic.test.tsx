@@ -1,8 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import TrackPlayer, { Event } from 'react-native-track-player';
 import { audioPlayer, playbackService } from '../src/device/audioPlayer';
+import { listenTo, stopListening } from '../src/hooks/useListening';
 import { replica } from '../src/store';
-import { openScreen, renderApp } from './support';
+import { openScreen, renderApp, settle } from './support';
+import { netInfoFake } from './support/fakes';
 
 const publishedAt = '2027-01-01T09:00:00Z';
 const records = [
@@ -16,18 +18,22 @@ const records = [
   },
   { collection: 'care-team', save: { id: 'c', name: 'Sample Coach', role: 'Coach', phone: '555 0101' } },
   { collection: 'content', save: { id: 'g', category: 'guide', title: 'Sleep', publishedAt } },
+  { collection: 'content', save: { id: 'p', category: 'recipe', title: 'Pasta', publishedAt } },
   { collection: 'content', save: { id: 't', category: 'townhall', title: 'Questions', publishedAt, mediaUrl: 'v' } },
 ];
 
 test.each([
   ['Reports', undefined, 'Winter plan'],
   ['ReportViewer', { id: 'r' }, 'Not available offline'],
-  ['Assessments', undefined, /Latest score: 26/],
-  ['AssessmentResults', { test: 'moca' }, 'Recall: 4'],
+  ['Assessments', undefined, 'Latest score, Jan 1, 2027'],
+  ['AssessmentResults', { test: 'moca' }, 'Recall'],
   ['CareTeam', undefined, 'Sample Coach'],
   ['Forums', undefined, 'Not available offline'],
   ['Learn', undefined, 'Sleep'],
-  ['Article', { id: 't' }, 'Audio only'],
+  ['Guide', { id: 'g' }, 'About 1 minute to read'],
+  ['Recipe', { id: 'p' }, 'May not fit the guideline'],
+  ['Resource', { id: 'gone' }, 'Your clinic has removed this.'],
+  ['TownHall', { id: 't' }, 'Audio only'],
 ])('%s renders', async (name, params, text) => {
   await renderApp({ records });
   await openScreen(name, params);
@@ -56,4 +62,59 @@ test('audio starts at the position given, and the lock screen controls it', asyn
   expect(TrackPlayer.pause).toHaveBeenCalledTimes(1);
   expect(TrackPlayer.play).toHaveBeenCalledTimes(2);
   expect(TrackPlayer.seekBy.mock.calls).toEqual([[15], [-15]]);
+
+  listeners[Event.PlaybackQueueEnded]();
+  await settle();
+  expect(TrackPlayer.seekTo).toHaveBeenLastCalledWith(0);
+});
+
+test('audio that is stopped while it starts does not play on', async () => {
+  let finishLoading;
+  TrackPlayer.load.mockImplementationOnce(() => new Promise((resolve) => (finishLoading = resolve)));
+  const starting = listenTo({ id: 't', title: 'Questions', audioUrl: 'https://example.com/a.m4a' }, 0);
+  await settle();
+  await Promise.all([stopListening(), settle()]);
+  finishLoading();
+  await Promise.all([starting, settle()]);
+
+  const lastCall = (name) => TrackPlayer[name].mock.invocationCallOrder.at(-1);
+  expect(lastCall('reset')).toBeGreaterThan(lastCall('play'));
+});
+
+test('audio that is started straight after a stop keeps its recording', async () => {
+  const recording = { url: 'https://example.com/a.m4a', title: 'Questions', startSeconds: 0 };
+  await audioPlayer.start(recording, () => {});
+  await Promise.all([audioPlayer.stop(), audioPlayer.start(recording, () => {}), settle()]);
+
+  expect(await TrackPlayer.getActiveTrack()).toMatchObject({ url: recording.url });
+});
+
+test('a headset’s one button pauses, and then plays', async () => {
+  await playbackService();
+  await audioPlayer.play();
+  const press = Object.fromEntries(TrackPlayer.addEventListener.mock.calls)[Event.RemotePlayPause];
+
+  for (const isPlaying of [false, true]) {
+    press();
+    await settle();
+    expect(await TrackPlayer.getPlayWhenReady()).toBe(isPlaying);
+  }
+});
+
+test('an open forum gets only its address, and stays open when the connection drops', async () => {
+  jest
+    .mocked(fetch)
+    .mockImplementation(async (url) =>
+      Response.json(
+        String(url).endsWith('/config')
+          ? { forumUrl: 'https://forum.example.com', wearables: [] }
+          : { now: Date.now(), cursor: '1', more: false, changes: [], refused: [] },
+      ),
+    );
+  await renderApp();
+  await openScreen('Forums');
+  act(() => netInfoFake.setConnected(false));
+
+  expect(screen.getByText('Offline — will sync')).toBeTruthy();
+  expect(screen.getByTestId('web-view').props.source).toEqual({ uri: 'https://forum.example.com' });
 });

@@ -1,11 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
+import { useKeepAwake } from 'expo-keep-awake';
 import { launchImageLibrary } from 'react-native-image-picker';
 import { VisionCamera } from 'react-native-vision-camera';
 import { keepFile, openKeptFile } from '../src/device/keptFiles';
-import { pickPhoto } from '../src/device/mediaPicker';
+import { pickPhoto, pickVideo } from '../src/device/mediaPicker';
 import { session } from '../src/store';
-import { openScreen, renderApp, settle } from './support';
+import { imagePickerFake, openScreen, renderApp, settle } from './support';
 
 async function press(name: string) {
   fireEvent.press(screen.getByRole('button', { name }));
@@ -48,9 +49,26 @@ test.each(['requestCameraPermission', 'requestMicrophonePermission'] as const)(
   },
 );
 
+test('the screen stays on while the camera is open', async () => {
+  await startVideoEntry();
+  jest.mocked(useKeepAwake).mockClear();
+  await press('Record a video');
+  expect(useKeepAwake).toHaveBeenCalled();
+});
+
 test('a denied photo library is reported as such', async () => {
   jest.mocked(launchImageLibrary).mockResolvedValueOnce({ errorCode: 'permission' });
   expect(await pickPhoto()).toBe('denied');
+});
+
+test('picking leaves no copies but those that were handed over', async () => {
+  const onDisk = () => new Directory('file:///').list().map(({ uri }) => uri);
+  const expected = onDisk();
+  for (let round = 0; round < 2; round++) {
+    imagePickerFake.offerVideo();
+    expected.push((await pickVideo()).uri);
+  }
+  expect(onDisk()).toEqual(expected);
 });
 
 test('a video recorded offline waits in lasting storage until sign-out', async () => {

@@ -48,9 +48,11 @@ test('an export goes to the share sheet', async () => {
 });
 
 test('a shared copy stays in its folder, and goes at sign-out', async () => {
+  await renderApp();
   await shareFile({ name: '../My report.pdf', mimeType: 'application/pdf', data: new Uint8Array([1]) });
   expect(lastShared().uri).toMatch(/\/shared\/\.\.-My-report\.pdf$/);
   expect(lastShared().exists).toBe(true);
+  screen.unmount();
   await session.signOut();
   expect(lastShared().exists).toBe(false);
 });

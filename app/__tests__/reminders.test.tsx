@@ -1,7 +1,7 @@
 import notifee, * as library from '@notifee/react-native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { listenInBackground } from '../src/device/notifications';
+import { listenInBackground, notifications } from '../src/device/notifications';
 import { navigationRef } from '../src/navigation/navigationRef';
 import { replica, session } from '../src/store';
 import { openScreen, renderApp, settle, task, tick } from './support';
@@ -63,6 +63,37 @@ test('a tick cancels its own reminder, and one without a reminder changes nothin
   expect(phone.pending.has('2027-01-06T17:00')).toBe(false);
   // The list moves on by one, and so does its closing request.
   expect(notifee.createTriggerNotification).toHaveBeenCalledTimes(2);
+});
+
+test('a start makes the reminders of an earlier run again, and drops those that are no longer wanted', async () => {
+  const { schedule, cancelAll } = notifications;
+  const reminder = (id, body) => ({ id, body, title: 'Reminder', date: '2027-01-07', instant: Date.now() + 60_000 });
+  await start([]);
+  await cancelAll();
+  ['kept', 'dropped'].forEach((id) => phone.pending.set(id, { notification: { body: 'Old' } }));
+
+  await schedule([reminder('kept', 'New')], 'granted');
+  await settle();
+  expect([...phone.pending].map(([id, { notification }]) => [id, notification.body])).toEqual([['kept', 'New']]);
+});
+
+test.each([
+  ['on show', () => phone.shown],
+  ['held up by an inexact alarm', () => phone.pending],
+])('a reminder that is %s stays until one of its tasks is ticked', async (_, place) => {
+  const id = '2027-01-06T17:00';
+  await start([walk, task('pills', 'Fish oil & zinc', { reminderTimes: ['17:00'] }), task('read', 'Read')]);
+  jest.setSystemTime(new Date('2027-01-06T17:05:00-05:00'));
+  phone.shown.set('player', { title: 'Town hall' }).set(id, phone.pending.get(id).notification);
+
+  await act(() => replica.commit([tick('read')]));
+  await settle();
+  expect(place().has(id)).toBe(true);
+
+  await act(() => replica.commit([tick('pills')]));
+  await settle();
+  expect(place().has(id)).toBe(false);
+  expect(phone.shown.has('player')).toBe(true);
 });
 
 test('the switch in Settings stops and restarts reminders', async () => {

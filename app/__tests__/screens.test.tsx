@@ -126,7 +126,7 @@ test('Changes not synced gives the reason of the server', async () => {
   await renderApp({ records: [task('walk', 'Morning walk')] });
   await openScreen('RefusedChanges');
 
-  expectTexts('Changes not synced', 'Reason: title: Too long', 'Discard');
+  expectTexts('Changes not synced', 'Reason: Too long', 'Discard');
 });
 
 test('An expired session keeps Today and leads to Sign in', async () => {

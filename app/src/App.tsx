@@ -7,6 +7,7 @@ import { colors } from './constants/theme';
 import { useOpenStore } from './hooks/useSession';
 import './locales';
 import RootNavigator from './navigation/RootNavigator';
+import ScreenBoundary from './navigation/ScreenBoundary';
 import { session } from './store';
 
 const App = (): ReactElement => {
@@ -17,7 +18,9 @@ const App = (): ReactElement => {
     <GestureHandlerRootView style={styles.app}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar barStyle="light-content" />
-        <RootNavigator />
+        <ScreenBoundary isOutermost>
+          <RootNavigator />
+        </ScreenBoundary>
         <BannerHost />
         <ConfirmHost />
       </SafeAreaProvider>

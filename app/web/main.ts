@@ -1,13 +1,17 @@
+import './withoutEval';
 import { createElement } from 'react';
 import { createRoot } from 'react-dom/client';
 import { enableScreens } from 'react-native-screens';
 import App from '../src/App';
+import { rootOptions, startCrashReports } from '../src/device/crashReports.web';
+
+startCrashReports();
 
 // Off by default in a browser, where the Tab key would then reach the controls of hidden tabs.
 enableScreens();
 
 const root = document.getElementById('root');
-if (root) createRoot(root).render(createElement(App));
+if (root) createRoot(root, rootOptions).render(createElement(App));
 
 // Browsers offer service workers on HTTPS and localhost only. Without one, the app needs the server to open.
 if ('serviceWorker' in navigator) {

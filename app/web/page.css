@@ -48,3 +48,26 @@ input:focus-visible,
 textarea:focus-visible {
   outline: none;
 }
+
+/* On a phone the keyboard hides the tab bar. Chrome shrinks the page instead, which would lift the bar over the field. */
+@media (max-height: 560px) {
+  body:has(input[type='text']:focus, input[type='search']:focus, input:not([type]):focus) [role='navigation'] {
+    display: none;
+  }
+}
+
+/* With large text the button would grow until it hid part of the time. */
+::-webkit-calendar-picker-indicator {
+  margin: 0;
+  font-size: 17px;
+}
+
+/* A hidden screen keeps its layout. Without one, a long list finds its rows 0 high and mounts every one of them. */
+[style*='display: none']:has([role='main']) {
+  display: flex !important;
+
+  &,
+  & * {
+    visibility: hidden !important;
+  }
+}

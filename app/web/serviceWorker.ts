@@ -1,8 +1,9 @@
-// Keeps the app's own files so that it opens offline. API calls and media pass by untouched.
+// Keeps the app's own files so that it opens offline, and answers taps on reminders. API calls and media pass by.
 export {};
 
 interface WorkerEvent {
   request: Request;
+  notification: Notification;
   waitUntil(work: Promise<unknown>): void;
   respondWith(response: Promise<Response>): void;
 }
@@ -10,9 +11,16 @@ interface WorkerEvent {
 declare const SHELL: { version: string; files: string[] };
 declare const self: {
   location: URL;
-  clients: { claim(): Promise<void> };
+  clients: {
+    claim(): Promise<void>;
+    matchAll(): Promise<{ focus(): Promise<unknown>; postMessage(message: unknown): void }[]>;
+    openWindow(url: string): Promise<unknown>;
+  };
   skipWaiting(): Promise<void>;
-  addEventListener(type: 'install' | 'activate' | 'fetch', listener: (event: WorkerEvent) => void): void;
+  addEventListener(
+    type: 'install' | 'activate' | 'fetch' | 'notificationclick',
+    listener: (event: WorkerEvent) => void,
+  ): void;
 };
 
 const CACHE_PREFIX = 'shell-';
@@ -40,6 +48,17 @@ const newestPage = async (): Promise<Response> => {
   return response?.ok ? response : storedFile('/');
 };
 
+/** Every tab is told, since only one of them has the app open and the others wait for it to close. */
+const openDay = async (date: string): Promise<unknown> => {
+  const tabs = await self.clients.matchAll();
+  tabs.forEach((tab) => tab.postMessage(date));
+  return tabs[0] ? tabs[0].focus() : self.clients.openWindow(`/?day=${date}`);
+};
+
+self.addEventListener('notificationclick', (event) => {
+  event.notification.close();
+  event.waitUntil(openDay(event.notification.data));
+});
 self.addEventListener('install', (event) => event.waitUntil(storeShell()));
 self.addEventListener('activate', (event) => event.waitUntil(dropOlderShells()));
 self.addEventListener('fetch', (event) => {

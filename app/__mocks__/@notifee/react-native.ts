@@ -15,6 +15,7 @@ const { default: validateChannel } = jest.requireActual(`${DIST}/validators/vali
 /** For tests: what the phone holds and allows. */
 export const phone = {
   pending: new Map<string, Notifee.TriggerNotification>(),
+  shown: new Map<string, Notifee.Notification>(),
   observers: new Set<(event: Notifee.Event) => void>(),
   launchedBy: null as Notifee.InitialNotification | null,
   authorizationStatus: AuthorizationStatus.AUTHORIZED,
@@ -38,10 +39,16 @@ const notifee: Partial<typeof Notifee.default> = {
     phone.pending.set(id, { notification, trigger });
     return id;
   }),
-  cancelTriggerNotifications: jest.fn(async (ids = [...phone.pending.keys()]) => {
-    ids.forEach((id) => phone.pending.delete(id));
+  getTriggerNotificationIds: jest.fn(async () => [...phone.pending.keys()]),
+  // Android deletes on another thread, after the call has resolved.
+  cancelTriggerNotifications: jest.fn(async (ids) => {
+    setTimeout(() => (ids ?? [...phone.pending.keys()]).forEach((id) => phone.pending.delete(id)));
   }),
-  cancelAllNotifications: jest.fn(async () => phone.pending.clear()),
+  getDisplayedNotifications: jest.fn(async () =>
+    [...phone.shown].map(([id, notification]) => ({ id, notification }) as Notifee.DisplayedNotification),
+  ),
+  cancelDisplayedNotifications: jest.fn(async (ids = []) => ids.forEach((id) => phone.shown.delete(id))),
+  cancelAllNotifications: jest.fn(async () => [phone.pending, phone.shown].forEach((held) => held.clear())),
   getInitialNotification: jest.fn(async () => {
     const { launchedBy } = phone;
     phone.launchedBy = null;

@@ -20,12 +20,22 @@ const messageOf = async (response: Response): Promise<string> => {
   return reply?.message ?? `The server answered ${response.status}`;
 };
 
+const readBytes = async (response: Response): Promise<Uint8Array> => {
+  const bytes = new Uint8Array(await response.arrayBuffer());
+  const { headers } = response;
+  // When a download breaks off or is aborted, Expo's fetch on Android resolves with the part that came.
+  if (!headers.has('content-encoding') && bytes.length < Number(headers.get('content-length'))) {
+    throw new Error('The reply was cut short');
+  }
+  return bytes;
+};
+
 const readReply = async (response: Response, kind: CallOptions['reply']): Promise<unknown> => {
   if (!response.ok) {
     throw new ApiError(response.status, await messageOf(response));
   }
   if (kind === 'bytes') {
-    return new Uint8Array(await response.arrayBuffer());
+    return readBytes(response);
   }
   return response.status === 204 ? undefined : response.json();
 };

@@ -1,34 +1,20 @@
-import { useEffect, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import { useLayoutEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { NotifierRoot } from 'react-native-notifier';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, space, tones } from '../constants/theme';
+import { useKeyboardHeight } from '../device/keyboard';
 import { useAnnouncement } from './announce';
-import { hideBanner, useBanner, type BannerContent } from './banner';
+import { hideBanner, useBanner, useFootHeight, type BannerContent } from './banner';
 import Button from './Button';
 import Icon from './Icon';
 import { TONE_ICONS } from './Notice';
 import Text from './Text';
 
-/** Clears the tab bar, and a form's Save button. */
-const BOTTOM_CLEARANCE = 100;
 const UNTIL_DISMISSED = 0;
 
 const displayMs = ({ message, tone, action }: BannerContent): number =>
   tone === 'danger' ? UNTIL_DISMISSED : (action ? 12_000 : 5_000) + message.length * 80;
-
-const useKeyboardHeight = (): number => {
-  const [height, setHeight] = useState(0);
-  useEffect(() => {
-    const listeners = [
-      Keyboard.addListener('keyboardDidShow', (event) => setHeight(event.endCoordinates.height)),
-      Keyboard.addListener('keyboardDidHide', () => setHeight(0)),
-    ];
-    return (): void => listeners.forEach((listener) => listener.remove());
-  }, []);
-  return height;
-};
 
 const Message = ({ message, tone = 'info', action }: BannerContent): ReactElement => (
   <View style={styles.message}>
@@ -79,7 +65,7 @@ const Banner = ({ content }: { content: BannerContent }): ReactElement => {
 const BannerHost = (): ReactElement => {
   const { t } = useTranslation();
   const { content, serial } = useBanner();
-  const bottom = Math.max(useSafeAreaInsets().bottom, useKeyboardHeight()) + BOTTOM_CLEARANCE;
+  const bottom = useKeyboardHeight() + useFootHeight() + space.sm;
   return (
     <View role="status" aria-live="polite" aria-label={t('common.messages')} style={[styles.host, { bottom }]}>
       {content && <Banner key={serial} content={content} />}

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radii, sizes, space } from '../constants/theme';
+import { InButtonRowContext } from './ButtonRow';
 import Icon, { type IconName } from './Icon';
 import Tappable from './Tappable';
 import Text from './Text';
@@ -39,6 +40,7 @@ const Button = ({
   spokenLabel,
   style,
 }: ButtonProps): ReactElement => {
+  const isInRow = useContext(InButtonRowContext);
   const color = LABEL_COLORS[variant];
   return (
     <Tappable
@@ -46,7 +48,7 @@ const Button = ({
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={onPress}
-      style={[styles.button, styles[variant], style]}
+      style={[styles.button, styles[variant], isInRow && styles.inRow, style]}
     >
       {busy && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && !busy && <Icon name={icon} size={22} color={colors[color]} />}
@@ -68,6 +70,7 @@ const styles = StyleSheet.create({
     padding: space.sm,
     borderRadius: radii.card,
   },
+  inRow: { flexGrow: 1, maxWidth: '100%' },
   label: { flexShrink: 1 },
   primary: { ...filled, backgroundColor: colors.actionFill },
   secondary: { ...filled, backgroundColor: colors.raised, borderWidth: 1, borderColor: colors.glassBorder },

@@ -16,8 +16,10 @@ export const cardSurface: ViewStyle = {
   borderColor: colors.cardBorder,
 };
 
+export const tinted = (tone: Tone): ViewStyle => ({ backgroundColor: tones[tone].tint, borderColor: tones[tone].fill });
+
 const Card = ({ tone, onPress, style, ...rest }: CardProps): ReactElement => {
-  const cardStyle = [styles.card, tone && { backgroundColor: tones[tone].tint, borderColor: tones[tone].fill }, style];
+  const cardStyle = [styles.card, tone && tinted(tone), style];
   if (onPress) return <Tappable onPress={onPress} style={cardStyle} {...rest} />;
   return <View role={rest['aria-label'] ? 'group' : undefined} style={cardStyle} {...rest} />;
 };

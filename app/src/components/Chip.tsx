@@ -16,8 +16,8 @@ export interface Choice<Value> {
 interface ChipProps extends Omit<Choice<unknown>, 'value'> {
   role: 'radio' | 'checkbox';
   chosen: boolean;
-  /** Puts the icon above the label and shares the row's width. */
-  tile?: boolean;
+  /** Makes it one of so many equal tiles in a row. */
+  columns?: number;
   disabled?: boolean;
   onPress: () => void;
 }
@@ -27,30 +27,35 @@ const MARKS = {
   checkbox: { on: 'checkbox-marked', off: 'checkbox-blank-outline' },
 } as const;
 
-const Chip = ({ label, spokenLabel, icon, role, chosen, tile, disabled, onPress }: ChipProps): ReactElement => (
-  <Tappable
-    role={role}
-    aria-label={spokenLabel ?? label}
-    aria-checked={chosen}
-    disabled={disabled}
-    onPress={onPress}
-    style={[styles.chip, tile && styles.tile, chosen && styles.chosen]}
-  >
-    <Icon
-      name={icon && (tile || !chosen) ? icon : MARKS[role][chosen ? 'on' : 'off']}
-      size={tile ? 26 : 20}
-      color={chosen ? colors.action : colors.secondary}
-    />
-    <Text variant="label" color={chosen ? 'text' : 'secondary'} style={styles.label}>
-      {label}
-    </Text>
-    {tile && icon && chosen && (
-      <View style={styles.tick}>
-        <Icon name="check-circle" size={18} color={colors.action} />
-      </View>
-    )}
-  </Tappable>
-);
+const Chip = ({ label, spokenLabel, icon, role, chosen, columns, disabled, onPress }: ChipProps): ReactElement => {
+  const isTile = columns !== undefined && columns > 1;
+  // Just too wide for one more to fit; the row then shares out what is left.
+  const share = columns !== undefined && ({ flexGrow: 1, flexBasis: `${100 / (columns + 1)}%` } as const);
+  return (
+    <Tappable
+      role={role}
+      aria-label={spokenLabel ?? label}
+      aria-checked={chosen}
+      disabled={disabled}
+      onPress={onPress}
+      style={[styles.chip, share, isTile && styles.tile, chosen && styles.chosen]}
+    >
+      <Icon
+        name={icon && (isTile || !chosen) ? icon : MARKS[role][chosen ? 'on' : 'off']}
+        size={isTile ? 26 : 20}
+        color={chosen ? colors.action : colors.secondary}
+      />
+      <Text variant="label" color={chosen ? 'text' : 'secondary'} centered={isTile} style={styles.label}>
+        {label}
+      </Text>
+      {isTile && icon && chosen && (
+        <View style={styles.tick}>
+          <Icon name="check-circle" size={16} color={colors.action} />
+        </View>
+      )}
+    </Tappable>
+  );
+};
 
 const styles = StyleSheet.create({
   chip: {
@@ -66,10 +71,10 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderColor: colors.glassBorder,
   },
-  tile: { flexDirection: 'column', flexGrow: 1, paddingVertical: space.md },
+  tile: { flexDirection: 'column', justifyContent: 'flex-start', paddingHorizontal: 2, paddingVertical: space.md },
   chosen: { backgroundColor: tones.info.fill, borderColor: colors.action },
   label: { flexShrink: 1 },
-  tick: { position: 'absolute', top: space.xs, right: space.xs },
+  tick: { position: 'absolute', top: 2, right: 2 },
 });
 
 export default Chip;

@@ -1,69 +1,82 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../constants/theme';
+import { sizes, space } from '../constants/theme';
 import Chip, { type Choice } from './Chip';
 import Field, { type FieldProps } from './Field';
+import { useLineRoom } from './useHasLargeText';
 
-interface ChoicesProps<Value, Held> extends FieldProps {
+interface ChoicesProps<Value> extends FieldProps {
   options: readonly Choice<Value>[];
-  value: Held;
   tiles?: boolean;
   disabled?: boolean;
 }
 
-type SingleChoiceProps<Value> = ChoicesProps<Value, Value | null | undefined> & { onChange: (value: Value) => void };
-type MultiChoiceProps<Value> = ChoicesProps<Value, readonly Value[]> & { onChange: (values: Value[]) => void };
+interface ChipGroupProps<Value> extends ChoicesProps<Value> {
+  role: 'radio' | 'checkbox';
+  isChosen: (value: Value) => boolean;
+  onPress: (value: Value) => void;
+}
 
-export const SingleChoice = <Value extends string | number>({
+/** As many tiles to a row as fit, but never so many that the last row is left short. */
+const useTileColumns = (options: readonly Choice<unknown>[]): number => {
+  const letters = Math.max(...options.flatMap(({ label }) => label.split(' ').map((word) => word.length)));
+  const { line, letter } = useLineRoom();
+  const narrowest = Math.max(sizes.target, letters * letter + space.sm);
+  let columns = Math.max(1, Math.floor((line + space.sm) / (narrowest + space.sm)));
+  while (options.length % columns !== 0) columns--;
+  return columns;
+};
+
+const ChipGroup = <Value extends string | number>({
   options,
-  value,
-  onChange,
   tiles,
   disabled,
+  role,
+  isChosen,
+  onPress,
   ...field
-}: SingleChoiceProps<Value>): ReactElement => (
-  <Field {...field}>
-    <View role="radiogroup" aria-label={field.label} style={styles.choices}>
-      {options.map(({ value: option, ...look }) => (
-        <Chip
-          key={option}
-          {...look}
-          role="radio"
-          chosen={option === value}
-          tile={tiles}
-          disabled={disabled}
-          onPress={() => onChange(option)}
-        />
-      ))}
-    </View>
-  </Field>
+}: ChipGroupProps<Value>): ReactElement => {
+  const columns = useTileColumns(options);
+  return (
+    <Field {...field}>
+      <View role={role === 'radio' ? 'radiogroup' : 'group'} aria-label={field.label} style={styles.choices}>
+        {options.map(({ value, ...look }) => (
+          <Chip
+            key={value}
+            {...look}
+            role={role}
+            chosen={isChosen(value)}
+            columns={tiles ? columns : undefined}
+            disabled={disabled}
+            onPress={() => onPress(value)}
+          />
+        ))}
+      </View>
+    </Field>
+  );
+};
+
+export const SingleChoice = <Value extends string | number>({
+  value,
+  onChange,
+  ...group
+}: ChoicesProps<Value> & { value: Value | null | undefined; onChange: (value: Value) => void }): ReactElement => (
+  <ChipGroup {...group} role="radio" isChosen={(option) => option === value} onPress={onChange} />
 );
 
 export const MultiChoice = <Value extends string | number>({
-  options,
   value,
   onChange,
-  tiles,
-  disabled,
-  ...field
-}: MultiChoiceProps<Value>): ReactElement => (
-  <Field {...field}>
-    <View role="group" aria-label={field.label} style={styles.choices}>
-      {options.map(({ value: option, ...look }) => (
-        <Chip
-          key={option}
-          {...look}
-          role="checkbox"
-          chosen={value.includes(option)}
-          tile={tiles}
-          disabled={disabled}
-          onPress={() =>
-            onChange(value.includes(option) ? value.filter((held) => held !== option) : [...value, option])
-          }
-        />
-      ))}
-    </View>
-  </Field>
+  ...group
+}: ChoicesProps<Value> & { value: readonly Value[]; onChange: (values: Value[]) => void }): ReactElement => (
+  <ChipGroup
+    {...group}
+    role="checkbox"
+    isChosen={(option) => value.includes(option)}
+    onPress={(option) =>
+      onChange(value.includes(option) ? value.filter((held) => held !== option) : [...value, option])
+    }
+  />
 );
 
 const styles = StyleSheet.create({ choices: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm } });

@@ -12,26 +12,43 @@ export interface FieldProps {
   error?: string;
 }
 
-/** The label above a control, and its error and hint below. `notesId` lets the control point at those. */
-const Field = ({
-  label,
-  hint,
-  error,
-  notesId,
-  children,
-}: FieldProps & { notesId?: string; children: ReactNode }): ReactElement => {
+interface FieldFrameProps extends FieldProps {
+  /** Lets the control point at its error and hint. */
+  notesId?: string;
+  hasKeyboard?: boolean;
+  children: ReactNode;
+}
+
+/** The label above a control, and its error and hint below. */
+const Field = ({ label, hint, error, notesId, hasKeyboard, children }: FieldFrameProps): ReactElement => {
   const field = useRef<View>(null);
-  const reveal = useContext(RevealContext);
+  const control = useRef<View>(null);
+  const notes = useRef<View>(null);
+  const { reveal, follow } = useContext(RevealContext) ?? {};
   useAnnouncement(error);
+  // Save must never seem to do nothing while an error lies off the screen.
   useEffect(() => {
-    if (error && field.current) reveal?.(field.current);
+    if (error) reveal?.([field.current, notes.current]);
   }, [error, reveal]);
+  useEffect(() => {
+    if (!hasKeyboard) return undefined;
+    follow?.([field.current, control.current]);
+    reveal?.([field.current, control.current]);
+    return () => follow?.(undefined);
+  }, [hasKeyboard, follow, reveal]);
+
   return (
     <View ref={field} style={styles.field}>
       <Text variant="label">{label}</Text>
-      {children}
+      <View
+        ref={control}
+        style={styles.field}
+        onLayout={() => hasKeyboard && reveal?.([field.current, control.current])}
+      >
+        {children}
+      </View>
       {!!(error || hint) && (
-        <View id={notesId} style={styles.notes}>
+        <View ref={notes} id={notesId} style={styles.notes}>
           {!!error && (
             <View role="alert" aria-live="assertive" style={styles.error}>
               <Icon name="alert-circle" size={20} color={colors.danger} />

@@ -6,6 +6,7 @@ import Button, { type Action } from './Button';
 import Card from './Card';
 import Icon, { type IconName } from './Icon';
 import Text from './Text';
+import { useHasLargeText } from './useHasLargeText';
 
 export const TONE_ICONS: Record<Tone, IconName> = {
   neutral: 'information-outline',
@@ -28,11 +29,16 @@ interface NoticeProps {
 }
 
 const Notice = ({ message, title, tone = 'info', icon, action, children }: NoticeProps): ReactElement => {
+  const hasLargeText = useHasLargeText();
   const urgent = tone === 'danger';
   useAnnouncement(urgent ? [title, message].filter(Boolean).join('. ') : undefined);
   return (
     <Card tone={tone}>
-      <View role={urgent ? 'alert' : undefined} aria-live={urgent ? 'assertive' : 'polite'} style={styles.row}>
+      <View
+        role={urgent ? 'alert' : undefined}
+        aria-live={urgent ? 'assertive' : 'polite'}
+        style={hasLargeText ? styles.stack : styles.row}
+      >
         <Icon name={icon ?? TONE_ICONS[tone]} color={tones[tone].accent} />
         <View style={styles.words}>
           {!!title && <Text variant="strong">{title}</Text>}
@@ -47,7 +53,8 @@ const Notice = ({ message, title, tone = 'info', icon, action, children }: Notic
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
-  words: { flex: 1, gap: space.xs },
+  stack: { gap: space.xs },
+  words: { flexShrink: 1, gap: space.xs },
 });
 
 export default Notice;

@@ -1,8 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactElement, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View, type ScrollView, type ViewStyle } from 'react-native';
+import { useFocusEffect, useRoute } from '@react-navigation/native';
+import { useCallback, useContext, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { StyleSheet, View, type ScrollView, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, space } from '../constants/theme';
+import { useKeyboardHeight } from '../device/keyboard';
+import { useFootHeight } from './banner';
 import ScreenHeader, { type ScreenHeaderProps } from './ScreenHeader';
 import ScrollBody from './ScrollBody';
 
@@ -15,10 +18,11 @@ export interface ScreenProps extends ScreenHeaderProps {
   children?: ReactNode;
 }
 
-/** The height of whatever covers the foot of the screen: the tab bar, or else the home bar. */
-export const useBottomClearance = (): number => {
+/** The height of whatever covers the foot of the screen: the tab bar, or else the home bar. The keyboard hides both. */
+const useBottomClearance = (): number => {
   const insets = useSafeAreaInsets();
-  return useContext(BottomTabBarHeightContext) ?? insets.bottom;
+  const covered = useContext(BottomTabBarHeightContext) ?? insets.bottom;
+  return Math.max(0, covered - useKeyboardHeight());
 };
 
 export const useBodyPadding = (hasFooter: boolean): ViewStyle => {
@@ -34,9 +38,11 @@ const Screen = ({ footer, scroll = true, scrollRef, children, ...header }: Scree
   const { top, left, right } = useSafeAreaInsets();
   const clearance = useBottomClearance();
   const padding = useBodyPadding(!!footer);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const footHeight = footer ? footerHeight : clearance;
+  useFocusEffect(useCallback(() => useFootHeight.setState(footHeight), [footHeight]));
   return (
-    // Android draws edge to edge and no longer resizes for the keyboard, so both platforms pad.
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <View testID={`screen-${useRoute().name}`} style={[styles.screen, { paddingBottom: useKeyboardHeight() }]}>
       <View
         role="main"
         style={[styles.fill, { paddingTop: top + sizes.badgeStrip, paddingLeft: left, paddingRight: right }]}
@@ -49,9 +55,17 @@ const Screen = ({ footer, scroll = true, scrollRef, children, ...header }: Scree
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer && <View style={[styles.footer, { paddingBottom: clearance + space.md }]}>{footer}</View>}
+        {footer && (
+          <View
+            testID="footer"
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            style={[styles.footer, { paddingBottom: clearance + space.md }]}
+          >
+            {footer}
+          </View>
+        )}
       </View>
-    </KeyboardAvoidingView>
+    </View>
   );
 };
 

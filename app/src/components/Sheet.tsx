@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
+import { Modal, Platform, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, space } from '../constants/theme';
+import { useKeyboardHeight } from '../device/keyboard';
 import IconButton from './IconButton';
 import ScrollBody from './ScrollBody';
 import Text from './Text';
@@ -20,6 +21,7 @@ interface SheetProps {
 const Sheet = ({ visible, title, onClose, footer, children }: SheetProps): ReactElement | null => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const bottom = Math.max(insets.bottom, useKeyboardHeight());
   // A browser gives the sheet its dialog role and focus only once the fade has ended.
   const still = useReducedMotion() || Platform.OS === 'web';
   if (!visible) return null;
@@ -32,13 +34,17 @@ const Sheet = ({ visible, title, onClose, footer, children }: SheetProps): React
       animationType={still ? 'none' : 'fade'}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <View style={styles.scrim}>
         <View
           style={[styles.outside, { minHeight: insets.top + space.xl }]}
           onStartShouldSetResponder={() => true}
           onResponderRelease={onClose}
         />
-        <View onAccessibilityEscape={onClose} style={[styles.sheet, { paddingBottom: insets.bottom + space.lg }]}>
+        <View
+          testID="sheet"
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, { paddingBottom: bottom + space.lg }]}
+        >
           <View style={styles.header}>
             <Text variant="heading" heading={2} maxScale={1.5} style={styles.title}>
               {title}
@@ -46,9 +52,13 @@ const Sheet = ({ visible, title, onClose, footer, children }: SheetProps): React
             <IconButton icon="close" color="secondary" label={t('common.close')} onPress={onClose} />
           </View>
           <ScrollBody contentContainerStyle={styles.body}>{children}</ScrollBody>
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && (
+            <View testID="footer" style={styles.footer}>
+              {footer}
+            </View>
+          )}
         </View>
-      </KeyboardAvoidingView>
+      </View>
     </Modal>
   );
 };

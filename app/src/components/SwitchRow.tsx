@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, space } from '../constants/theme';
-import { cardSurface } from './Card';
+import { colors, radii } from '../constants/theme';
+import RowBody, { rowSurface, type RowWords } from './RowBody';
 import Tappable from './Tappable';
 import Text from './Text';
 
-interface SwitchRowProps {
-  label: string;
-  detail?: string;
+interface SwitchRowProps extends RowWords {
   value: boolean;
   disabled?: boolean;
   onChange: (value: boolean) => void;
@@ -25,16 +23,9 @@ const SwitchRow = ({ label, detail, value, disabled, onChange }: SwitchRowProps)
       accessibilityHint={detail}
       disabled={disabled}
       onPress={() => onChange(!value)}
-      style={styles.row}
+      style={rowSurface}
     >
-      <View style={styles.words}>
-        <Text variant="strong">{label}</Text>
-        {!!detail && (
-          <Text variant="detail" color="secondary">
-            {detail}
-          </Text>
-        )}
-      </View>
+      <RowBody label={label} detail={detail} />
       <View style={styles.state}>
         <View style={[styles.track, value && styles.trackOn]}>
           <View style={styles.knob} />
@@ -48,15 +39,6 @@ const SwitchRow = ({ label, detail, value, disabled, onChange }: SwitchRowProps)
 };
 
 const styles = StyleSheet.create({
-  row: {
-    ...cardSurface,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-  },
-  words: { flex: 1 },
   state: { alignItems: 'center' },
   track: { width: 52, padding: 3, borderRadius: radii.pill, backgroundColor: colors.outline },
   trackOn: { alignItems: 'flex-end', backgroundColor: colors.actionFill },

@@ -25,10 +25,13 @@ const Text = ({
   heading,
   maxScale,
   style,
+  'aria-live': live,
   ...rest
 }: TextProps): ReactElement => (
   <NativeText
     {...(heading && { role: 'heading', 'aria-level': heading })}
+    // On a phone only a View understands `aria-live`.
+    accessibilityLiveRegion={live === 'off' ? 'none' : live}
     maxFontSizeMultiplier={maxScale}
     style={[
       styles.text,

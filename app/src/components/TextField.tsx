@@ -1,9 +1,14 @@
-import { useId, useState, type ReactElement, type Ref } from 'react';
+import { useContext, useId, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colors, space } from '../constants/theme';
 import Field, { frameStyles, type FieldProps } from './Field';
 import Icon, { type IconName } from './Icon';
+import { RevealContext } from './ScrollBody';
 import Text, { variantStyle } from './Text';
+
+const MULTILINE_HEIGHT = 120;
+/** Any larger, and a reading no longer fits beside its unit. */
+const LARGE_MAX_SCALE = 1.3;
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   /** Large figures, for a code or a measurement. */
@@ -27,8 +32,11 @@ const TextField = ({
 }: TextFieldProps): ReactElement => {
   const [focused, setFocused] = useState(false);
   const notesId = useId();
+  const room = useContext(RevealContext)?.room;
+  // Long writing scrolls inside the field, where the system keeps the cursor in view.
+  const height = focused && room ? { minHeight: Math.min(room, MULTILINE_HEIGHT), maxHeight: room } : undefined;
   return (
-    <Field label={label} hint={hint} error={error} notesId={notesId}>
+    <Field label={label} hint={hint} error={error} notesId={notesId} hasKeyboard={focused}>
       <View style={[frameStyles.frame, focused && frameStyles.focused, !!error && frameStyles.invalid]}>
         {icon && <Icon name={icon} color={colors.secondary} />}
         <TextInput
@@ -36,10 +44,11 @@ const TextField = ({
           aria-invalid={!!error}
           aria-describedby={error || hint ? notesId : undefined}
           accessibilityHint={error ?? hint}
+          maxFontSizeMultiplier={large ? LARGE_MAX_SCALE : undefined}
           keyboardAppearance="dark"
           placeholderTextColor={colors.muted}
           selectionColor={colors.action}
-          style={[styles.input, large && styles.large, input.multiline && styles.multiline]}
+          style={[styles.input, large && styles.large, input.multiline && [styles.multiline, height]]}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);
@@ -51,7 +60,7 @@ const TextField = ({
           {...input}
         />
         {!!suffix && (
-          <Text variant="strong" color="secondary">
+          <Text variant="strong" color="secondary" maxScale={1.5}>
             {suffix}
           </Text>
         )}
@@ -72,8 +81,8 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
     color: colors.text,
   },
-  large: { ...variantStyle('hero'), lineHeight: undefined },
-  multiline: { minHeight: 120, textAlignVertical: 'top' },
+  large: { ...variantStyle('hero', LARGE_MAX_SCALE), lineHeight: undefined },
+  multiline: { minHeight: MULTILINE_HEIGHT, textAlignVertical: 'top' },
 });
 
 export default TextField;

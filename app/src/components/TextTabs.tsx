@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, space } from '../constants/theme';
 import Tappable from './Tappable';
 import Text from './Text';
+import { useLineRoom } from './useHasLargeText';
 
 interface TextTabsProps<Value> {
   /** Names the group for screen readers. */
@@ -18,26 +19,30 @@ const TextTabs = <Value extends string | number>({
   options,
   value,
   onChange,
-}: TextTabsProps<Value>): ReactElement => (
-  <View role="tablist" aria-label={label} style={styles.tabs}>
-    {options.map((option) => {
-      const selected = option.value === value;
-      return (
-        <Tappable
-          key={option.value}
-          role="tab"
-          aria-selected={selected}
-          onPress={() => onChange(option.value)}
-          style={[styles.tab, selected && styles.selected]}
-        >
-          <Text variant="label" color={selected ? 'text' : 'secondary'} centered>
-            {option.label}
-          </Text>
-        </Tappable>
-      );
-    })}
-  </View>
-);
+}: TextTabsProps<Value>): ReactElement => {
+  const { line, letter } = useLineRoom();
+  const inPairs = options.length > 3 && options.map((option) => option.label).join(' ').length * letter > line;
+  return (
+    <View role="tablist" aria-label={label} style={styles.tabs}>
+      {options.map((option) => {
+        const selected = option.value === value;
+        return (
+          <Tappable
+            key={option.value}
+            role="tab"
+            aria-selected={selected}
+            onPress={() => onChange(option.value)}
+            style={[styles.tab, inPairs && styles.half, selected && styles.selected]}
+          >
+            <Text variant="label" color={selected ? 'text' : 'secondary'} centered>
+              {option.label}
+            </Text>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   tabs: { flexDirection: 'row', flexWrap: 'wrap' },
@@ -49,6 +54,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 3,
     borderBottomColor: colors.divider,
   },
+  half: { minWidth: '40%' },
   selected: { borderBottomColor: colors.action },
 });
 

@@ -1,6 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { hideNews } from './banner';
 import { confirm } from './ConfirmHost';
 
 /**
@@ -11,6 +13,8 @@ export const useLeaveGuard = (hasUnsavedInput: boolean): (() => void) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const finished = useRef(false);
+  // An earlier form's "Saved" would stand above this one's Save, and seem to be about it.
+  useEffect(hideNews, []);
 
   const askToLeave = (): Promise<boolean> =>
     confirm({
@@ -24,6 +28,14 @@ export const useLeaveGuard = (hasUnsavedInput: boolean): (() => void) => {
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
     if (finished.current || (await askToLeave())) navigation.dispatch(data.action);
   });
+
+  // A browser's own Back leaves the page, and only the browser can ask about that.
+  useEffect(() => {
+    if (Platform.OS !== 'web' || !hasUnsavedInput) return undefined;
+    const ask = (event: Event): void => event.preventDefault();
+    window.addEventListener('beforeunload', ask);
+    return () => window.removeEventListener('beforeunload', ask);
+  }, [hasUnsavedInput]);
 
   return (): void => {
     finished.current = true;

@@ -1,17 +1,35 @@
-import type { Grade } from '@protocol/core/adherence';
+import type { DayTaskStatus, Verdict } from '@protocol/core/adherence';
+import type { ParseKeys } from 'i18next';
 import type { IconName } from '../components';
-import { GRADE_ICONS } from './symbols';
-import type { Tone } from './theme';
+import type { ColorName, Tone } from './theme';
 
-interface GradeLook {
+/** A state is always shown by its icon or its word as well as its colour. */
+export interface Look {
   tone: Tone;
+  color: ColorName;
   icon: IconName;
-  labelKey: `today.grades.${Grade}`;
+  labelKey: ParseKeys;
 }
 
-/** The one scale of every screen. Index it with `gradeOf(percent)`. */
-export const GRADES: Record<Grade, GradeLook> = {
-  good: { tone: 'good', icon: GRADE_ICONS.good, labelKey: 'today.grades.good' },
-  fair: { tone: 'fair', icon: GRADE_ICONS.fair, labelKey: 'today.grades.fair' },
-  low: { tone: 'low', icon: GRADE_ICONS.low, labelKey: 'today.grades.low' },
+/** The one scale of every screen. Index it with `verdictOf(share)`. */
+export const GRADES: Record<Verdict, Look> = {
+  good: { tone: 'good', color: 'good', icon: 'check-circle', labelKey: 'today.grades.good' },
+  fair: { tone: 'fair', color: 'fair', icon: 'circle-half-full', labelKey: 'today.grades.fair' },
+  low: { tone: 'low', color: 'low', icon: 'circle-outline', labelKey: 'today.grades.low' },
+  underWay: { tone: 'neutral', color: 'cyan', icon: 'progress-clock', labelKey: 'today.grades.underWay' },
 };
+
+/** What became of one task on one day. */
+export const OUTCOMES: Record<DayTaskStatus, Look> = {
+  done: { tone: 'good', color: 'good', icon: 'check-circle', labelKey: 'today.status.done' },
+  notScheduled: {
+    tone: 'neutral',
+    color: 'secondary',
+    icon: 'check-circle-outline',
+    labelKey: 'today.status.notScheduled',
+  },
+  skipped: { tone: 'fair', color: 'fair', icon: 'minus-circle-outline', labelKey: 'today.status.skipped' },
+  open: { tone: 'neutral', color: 'muted', icon: 'circle-outline', labelKey: 'today.status.notRecorded' },
+};
+
+export const TO_DO: Look = { ...GRADES.underWay, labelKey: 'today.status.toDo' };

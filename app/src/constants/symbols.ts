@@ -1,5 +1,4 @@
-import type { Grade } from '@protocol/core/adherence';
-import type { ReadingType, Slot, Task } from '@protocol/core/records';
+import type { ContentItem, Meal, ReadingContext, ReadingType, Slot, Task } from '@protocol/core/records';
 import type { IconName } from '../components';
 import { colors } from './theme';
 
@@ -13,13 +12,37 @@ export const SLOT_ICONS: Record<Slot, IconName> = {
 
 export const TASK_KIND_ICONS: Record<Task['kind'], IconName> = { routine: 'walk', supplement: 'pill' };
 
-export const GRADE_ICONS: Record<Grade, IconName> = {
-  good: 'check-circle',
-  fair: 'circle-half-full',
-  low: 'circle-outline',
-};
-
 export const READING_SYMBOLS: Record<ReadingType, { icon: IconName; color: string }> = {
   ketone: { icon: 'fire', color: colors.magenta },
   glucose: { icon: 'water', color: colors.cyan },
+};
+
+export const MEAL_ICONS: Record<Meal['type'], IconName> = {
+  breakfast: 'egg-fried',
+  lunch: 'bowl-mix-outline',
+  dinner: 'silverware-fork-knife',
+  snack: 'peanut-outline',
+};
+
+export const MOODS = [1, 2, 3, 4, 5] as const;
+
+export const MOOD_ICONS: Record<(typeof MOODS)[number], IconName> = {
+  1: 'emoticon-cry-outline',
+  2: 'emoticon-sad-outline',
+  3: 'emoticon-neutral-outline',
+  4: 'emoticon-happy-outline',
+  5: 'emoticon-excited-outline',
+};
+
+export const CONTENT_ICONS: Record<ContentItem['category'], IconName> = {
+  guide: 'book-open-outline',
+  recipe: 'silverware-fork-knife',
+  resource: 'leaf',
+  townhall: 'play-circle-outline',
+};
+
+export const CONTEXT_ICONS: Record<ReadingContext, IconName> = {
+  fasting: 'timer-sand',
+  'post-meal': 'silverware-fork-knife',
+  random: 'clock-outline',
 };

@@ -3,11 +3,16 @@ import { JUMP_SECONDS, type AudioPlayer, type AudioStatus } from './playback.typ
 
 let report: ((change: Partial<AudioStatus>) => void) | undefined;
 let isSetUp = false;
+let resetting: Promise<void> | undefined;
+
+const toggle = async (): Promise<void> =>
+  (await TrackPlayer.getPlayWhenReady()) ? TrackPlayer.pause() : TrackPlayer.play();
 
 /** Answers the lock screen and the headphones. The library runs it even when no screen is showing. */
 export const playbackService = async (): Promise<void> => {
   TrackPlayer.addEventListener(Event.RemotePlay, () => void TrackPlayer.play());
   TrackPlayer.addEventListener(Event.RemotePause, () => void TrackPlayer.pause());
+  TrackPlayer.addEventListener(Event.RemotePlayPause, () => void toggle());
   TrackPlayer.addEventListener(Event.RemoteSeek, ({ position }) => void TrackPlayer.seekTo(position));
   TrackPlayer.addEventListener(Event.RemoteJumpForward, () => void TrackPlayer.seekBy(JUMP_SECONDS));
   TrackPlayer.addEventListener(Event.RemoteJumpBackward, () => void TrackPlayer.seekBy(-JUMP_SECONDS));
@@ -20,7 +25,11 @@ const setUp = async (): Promise<void> => {
     report?.({ isPlaying: playWhenReady }),
   );
   TrackPlayer.addEventListener(Event.PlaybackProgressUpdated, ({ position }) => report?.({ seconds: position }));
-  TrackPlayer.addEventListener(Event.PlaybackQueueEnded, () => report?.({ isPlaying: false }));
+  // Left at its end, a recording would not answer Play.
+  TrackPlayer.addEventListener(Event.PlaybackQueueEnded, () => {
+    void TrackPlayer.pause().then(() => TrackPlayer.seekTo(0));
+    report?.({ isPlaying: false, seconds: 0 });
+  });
   TrackPlayer.addEventListener(Event.PlaybackError, () => report?.({ isPlaying: false, hasFailed: true }));
   await TrackPlayer.updateOptions({
     capabilities: [
@@ -39,6 +48,8 @@ const setUp = async (): Promise<void> => {
 export const audioPlayer: AudioPlayer = {
   start: async ({ url, title, startSeconds }, onStatus) => {
     if (!isSetUp) await setUp();
+    // Android ends a reset 300 ms later by emptying the queue, which would take a new recording with it.
+    await resetting;
     await TrackPlayer.load({ url, title });
     await TrackPlayer.seekTo(startSeconds);
     report = onStatus;
@@ -50,6 +61,9 @@ export const audioPlayer: AudioPlayer = {
   seekBy: (seconds) => TrackPlayer.seekBy(seconds),
   stop: async () => {
     report = undefined;
-    if (isSetUp) await TrackPlayer.reset();
+    if (!isSetUp) return;
+    const reset = TrackPlayer.reset();
+    resetting = reset.catch(() => undefined);
+    await reset;
   },
 };

@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { useImperativeHandle, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import {
@@ -15,6 +16,8 @@ export const requestCamera = async (kind: MediaKind): Promise<boolean> =>
   (await VisionCamera.requestCameraPermission()) && (kind === 'photo' || VisionCamera.requestMicrophonePermission());
 
 export const Viewfinder = ({ kind, ref, onReady, onError }: ViewfinderProps): ReactElement => {
+  // The library lets the phone lock itself, which ends a recording.
+  useKeepAwake();
   const photos = usePhotoOutput({ containerFormat: 'jpeg' });
   const videos = useVideoOutput({
     targetResolution: CommonResolutions.HD_16_9,

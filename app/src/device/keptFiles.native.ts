@@ -5,6 +5,9 @@ import type { OpenFile } from './media.types';
 // The system may empty the cache at any time. Files are known by name, since iOS moves this folder on an update.
 const folder = (): Directory => new Directory(Paths.document, 'uploads');
 
+// On Android only files that lie in the cache can be shared.
+const copiesFolder = (): Directory => new Directory(Paths.cache, 'shared');
+
 const removeIfThere = async (entry: File | Directory): Promise<void> => (entry.exists ? entry.delete() : undefined);
 
 /** Moves a file into lasting storage, and returns its name there. */
@@ -34,7 +37,17 @@ export const openKeptFile = async (name: string): Promise<OpenFile> => {
 
 export const removeKeptFile = (name: string): Promise<void> => removeIfThere(new File(folder(), name));
 
-export const removeAllKeptFiles = (): Promise<void> => removeIfThere(folder());
+/** Returns the copy's URI. Another app may read it long after it was handed over, so it stays until sign-out. */
+export const keepCopy = (name: string, data: string | Uint8Array): string => {
+  const file = new File(copiesFolder(), name);
+  file.create({ intermediates: true, overwrite: true });
+  file.write(data);
+  return file.uri;
+};
+
+export const removeAllKeptFiles = async (): Promise<void> => {
+  await Promise.all([folder(), copiesFolder()].map(removeIfThere));
+};
 
 /** For what the camera or picker gave and nothing needs any more. */
 export const discardFile = (uri: string): Promise<void> => removeIfThere(new File(uri));

@@ -1,17 +1,28 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
+import { File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 import { launchImageLibrary, type Asset } from 'react-native-image-picker';
 import { discardFile } from './keptFiles';
 import { PHOTO_LONGEST_SIDE, PHOTO_QUALITY, type MediaKind, type Picked, type VideoClip } from './media.types';
 
+const pickerCopies = (): string[] =>
+  (Platform.OS === 'android' ? Paths.cache.list() : [])
+    .map(({ name }) => name)
+    .filter((name) => name.startsWith('rn_image_picker_lib_temp_'));
+
 const pick = async (mediaType: MediaKind): Promise<Picked<Asset & { uri: string }>> => {
+  const earlier = pickerCopies();
   const { assets, errorCode } = await launchImageLibrary({ mediaType, assetRepresentationMode: 'compatible' });
+  const asset = assets?.[0];
+  // On Android the library copies a photo twice and a video three times, and names only one of the copies.
+  const spare = pickerCopies().filter((name) => !earlier.includes(name) && !asset?.uri?.endsWith(name));
+  spare.forEach((name) => new File(Paths.cache, name).delete());
   if (errorCode === 'permission') {
     return 'denied';
   }
   if (errorCode) {
     throw new Error(errorCode);
   }
-  const asset = assets?.[0];
   return asset?.uri ? { ...asset, uri: asset.uri } : 'cancelled';
 };
 

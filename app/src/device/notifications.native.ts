@@ -16,8 +16,8 @@ import type { NotificationAccess, Notifications, PendingNotification } from './n
 
 const CHANNEL = 'reminders';
 
-/** What this run of the app has scheduled. Unknown at first, since Android drops alarms on a forced stop. */
-let scheduled: Map<string, { instant: number; signature: string }> | undefined;
+/** Each pending notification's signature. Those of an earlier run have none, since a forced stop drops their alarms. */
+let scheduled: Map<string, string | null> | undefined;
 let lastJob: Promise<unknown> = Promise.resolve();
 let tapListener: ((date: LocalDate) => void) | undefined;
 /** A tap that came while the app was still opening. */
@@ -30,9 +30,13 @@ const inTurn = (job: () => Promise<void>): Promise<void> => {
   return result;
 };
 
+const asHtml = (character: string): string => (character === '\n' ? '<br>' : `&#${character.charCodeAt(0)};`);
+
+// Android reads a notification's text as HTML.
+const systemText = (body: string): string => (Platform.OS === 'android' ? body.replace(/[&<>\n]/g, asHtml) : body);
+
 const create = ({ id, instant, title, body, date }: PendingNotification, isExact: boolean): Promise<string> => {
-  // Android reads a notification's text as HTML.
-  const text = Platform.OS === 'android' ? body.replace(/[&<>\n]/g, asHtml) : body;
+  const text = systemText(body);
   return notifee.createTriggerNotification(
     {
       id,
@@ -55,33 +59,43 @@ const create = ({ id, instant, title, body, date }: PendingNotification, isExact
   );
 };
 
-const asHtml = (character: string): string => (character === '\n' ? '<br>' : `&#${character.charCodeAt(0)};`);
-
 const replacePending = async (wanted: readonly PendingNotification[], access: NotificationAccess): Promise<void> => {
   if (!scheduled) {
-    await notifee.cancelTriggerNotifications();
     await notifee.createChannel({
       id: CHANNEL,
       name: i18n.t('reminders.channel'),
       importance: AndroidImportance.HIGH,
       sound: 'default',
     });
+    scheduled = new Map((await notifee.getTriggerNotificationIds()).map((id) => [id, null]));
   }
-  const held = (scheduled ??= new Map());
-  const wantedIds = new Set(wanted.map(({ id }) => id));
-  const unwanted = [...held].filter(([id]) => !wantedIds.has(id));
-  // One whose time has come is left alone: an inexact alarm may still be about to show it.
-  const toCancel = unwanted.filter(([, { instant }]) => instant > Date.now()).map(([id]) => id);
-  if (toCancel.length > 0) await notifee.cancelTriggerNotifications(toCancel);
-  unwanted.forEach(([id]) => held.delete(id));
+  const held = scheduled;
+  const signatureOf = (notification: PendingNotification): string => JSON.stringify([notification, access]);
+  const isHeld = (notification: PendingNotification): boolean =>
+    held.get(notification.id) === signatureOf(notification);
+  const isAhead = ({ instant }: PendingNotification): boolean => instant > Date.now();
+
+  // On Android a cancel goes on after it has resolved, and would take a new copy too. So a changed one is overwritten.
+  const kept = new Set(wanted.filter((each) => isAhead(each) || isHeld(each)).map(({ id }) => id));
+  const outdated = [...held.keys()].filter((id) => !kept.has(id));
+  if (outdated.length > 0) await notifee.cancelTriggerNotifications(outdated);
+  outdated.forEach((id) => held.delete(id));
 
   for (const notification of wanted) {
-    const signature = JSON.stringify([notification, access]);
-    if (held.get(notification.id)?.signature !== signature && notification.instant > Date.now()) {
+    if (isAhead(notification) && !isHeld(notification)) {
       await create(notification, access === 'granted');
-      held.set(notification.id, { instant: notification.instant, signature });
+      held.set(notification.id, signatureOf(notification));
     }
   }
+};
+
+const withdrawOutdated = async (wanted: readonly PendingNotification[]): Promise<void> => {
+  const texts = new Map(wanted.map(({ id, body }) => [id, systemText(body)]));
+  // A player's notification is listed too, and has no date.
+  const outdated = (await notifee.getDisplayedNotifications()).flatMap(({ id, notification: { data, body } }) =>
+    id && data?.date && body !== texts.get(id) ? [id] : [],
+  );
+  if (outdated.length > 0) await notifee.cancelDisplayedNotifications(outdated);
 };
 
 const reportTap = (notification: Notification | undefined): void => {
@@ -117,7 +131,7 @@ export const notifications: Notifications = {
     if ((await readAccess()) !== 'denied') return;
     await (Platform.OS === 'android' ? notifee.openNotificationSettings() : Linking.openSettings());
   },
-  schedule: (wanted, access) => inTurn(() => replacePending(wanted, access)),
+  schedule: (wanted, access) => inTurn(() => replacePending(wanted, access).then(() => withdrawOutdated(wanted))),
   cancelAll: () =>
     inTurn(async () => {
       scheduled = undefined;

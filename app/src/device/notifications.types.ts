@@ -18,7 +18,10 @@ export interface Notifications {
   requestAccess: () => Promise<void>;
   /** Leads to wherever the patient can give what is missing. */
   repairAccess: (access: NotificationAccess) => Promise<void>;
-  /** Makes these the pending ones. */
+  /**
+   * Makes these the only ones. One whose time has come is never sent anew. It stays, on show or late, only while its
+   * words hold, so that nobody is prompted to take a dose twice.
+   */
   schedule: (wanted: readonly PendingNotification[], access: NotificationAccess) => Promise<void>;
   /** Removes the pending ones and those on show. */
   cancelAll: () => Promise<void>;

@@ -1,4 +1,5 @@
 import type { LocalDate } from '@protocol/core/calendar';
+import { dateField } from '@protocol/core/records';
 import type { Notifications, PendingNotification } from './notifications.types';
 
 // A browser has no alarms, so this reminds only while the page is open.
@@ -12,7 +13,7 @@ let tapListener: ((date: LocalDate) => void) | undefined;
 const onShow = new Set<Notification>();
 
 const show = ({ id, title, body, date }: PendingNotification): void => {
-  const options = { body, tag: id, requireInteraction: true };
+  const options = { body, tag: id, requireInteraction: true, data: date };
   try {
     const notification = new Notification(title, options);
     onShow.add(notification);
@@ -36,6 +37,13 @@ const showDue = (): void => {
   if (pending[0]) timer = setTimeout(showDue, Math.min(pending[0].instant - now, LONGEST_WAIT_MS));
 };
 
+const closeAllBut = async (wanted: readonly PendingNotification[]): Promise<void> => {
+  const worker = await navigator.serviceWorker?.getRegistration();
+  [...onShow, ...((await worker?.getNotifications?.()) ?? [])]
+    .filter((shown) => !wanted.some(({ id, body }) => id === shown.tag && body === shown.body))
+    .forEach((shown) => shown.close());
+};
+
 const ACCESS = { granted: 'granted', default: 'denied', denied: 'blocked' } as const;
 
 // Safari on an iPhone has no notifications in a tab.
@@ -51,16 +59,29 @@ export const notifications: Notifications = {
   repairAccess: requestAccess,
   schedule: async (wanted, access) => {
     showDue();
-    pending = access === 'granted' ? wanted : [];
+    pending = access === 'granted' ? wanted.filter(({ instant }) => instant > Date.now()) : [];
     showDue();
+    await closeAllBut(wanted);
   },
   cancelAll: async () => {
     pending = [];
-    onShow.forEach((notification) => notification.close());
+    await closeAllBut([]);
   },
   onTap: (listener) => {
     tapListener = listener;
+    const openDay = ({ data }: { data: unknown }): void => {
+      const date = dateField.safeParse(data).data;
+      if (date) listener(date);
+    };
+    // The service worker tells an open page of a tap, or else opens one with the day in its address.
+    navigator.serviceWorker?.addEventListener('message', openDay);
+    const asked = new URLSearchParams(location.search).get('day');
+    if (asked) {
+      history.replaceState(null, '', location.pathname);
+      queueMicrotask(() => openDay({ data: asked }));
+    }
     return () => {
+      navigator.serviceWorker?.removeEventListener('message', openDay);
       tapListener = undefined;
     };
   },

@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import Loading from '../components/Loading';
 import { pdfPage, type PdfViewProps } from './pdfPage';
 
 const FRAME = { flex: 1, border: 0 };
@@ -15,7 +16,7 @@ const PdfView = ({ title, base64, failureText }: PdfViewProps): ReactElement => 
       .catch(() => [])
       .then((pdfJs) => setPage(pdfPage(pdfJs, { title, base64, failureText })));
   }, [title, base64, failureText]);
-  return <iframe key={page ? 'ready' : 'waiting'} title={title} sandbox="allow-scripts" srcDoc={page} style={FRAME} />;
+  return page ? <iframe title={title} sandbox="allow-scripts" srcDoc={page} style={FRAME} /> : <Loading />;
 };
 
 export default PdfView;

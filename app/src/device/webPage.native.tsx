@@ -1,14 +1,55 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { WebView } from 'react-native-webview';
+import LoadFailure from '../components/LoadFailure';
+import Loading from '../components/Loading';
+import { colors, space } from '../constants/theme';
+import type { WebPageProps } from './webPage.types';
 
 /** Another site, inside the app. It is given its address and nothing else. */
-const WebPage = ({ url, openLabel }: { url: string; openLabel: string }): ReactElement => (
-  <WebView
-    accessibilityLabel={openLabel}
-    source={{ uri: url }}
-    startInLoadingState
-    allowsBackForwardNavigationGestures
-  />
-);
+const WebPage = ({ url, title }: WebPageProps): ReactElement => {
+  const { t } = useTranslation();
+  const site = useRef<WebView>(null);
+  const [canGoBack, setCanGoBack] = useState(false);
+  const { bottom } = useSafeAreaInsets();
+
+  // Android's back button steps back through the site before it closes it.
+  useEffect(() => {
+    if (!canGoBack) return undefined;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      site.current?.goBack();
+      return true;
+    });
+    return () => listener.remove();
+  }, [canGoBack]);
+
+  return (
+    <WebView
+      ref={site}
+      accessibilityLabel={title}
+      source={{ uri: url }}
+      containerStyle={{ marginBottom: bottom }}
+      startInLoadingState
+      allowsBackForwardNavigationGestures
+      onNavigationStateChange={(state) => setCanGoBack(state.canGoBack)}
+      renderLoading={() => (
+        <View style={styles.cover}>
+          <Loading />
+        </View>
+      )}
+      renderError={() => (
+        <View style={styles.cover}>
+          <LoadFailure hint={t('common.checkConnection')} onRetry={() => site.current?.reload()} />
+        </View>
+      )}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  cover: { position: 'absolute', inset: 0, padding: space.gutter, backgroundColor: colors.page },
+});
 
 export default WebPage;

@@ -1,10 +1,9 @@
 import { attachmentId, type AttachedCollection } from '@protocol/core/media';
-import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
-import { fileUrl } from '../api/files';
 import { keptFileUri } from '../device/keptFiles';
-import { api } from '../store';
 import { PENDING_UPLOADS, uploads, type PendingUploads, type UploadActivity } from '../store/uploads';
+import { signedUrl } from './useClinicFiles';
+import { useFetched, type Fetched } from './useFetched';
 import { useLocalValue } from './useLocalValue';
 import { useRecord } from './useRecords';
 
@@ -29,29 +28,5 @@ export const useAttachment = (
   return stored && { name: stored.fileId, isLocal: false, state: 'uploaded' };
 };
 
-interface FileUri {
-  /** Undefined while it is being fetched, and null if it could not be. */
-  uri: string | null | undefined;
-  fail: () => void;
-  retry: () => void;
-}
-
-export const useFileUri = ({ name, isLocal }: AttachedFile): FileUri => {
-  const [tries, setTries] = useState(0);
-  const [found, setFound] = useState<{ asked: string; uri: string | null }>();
-  const asked = `${name} ${tries}`;
-  useEffect(() => {
-    let isCurrent = true;
-    void (isLocal ? keptFileUri(name) : fileUrl(api, name))
-      .catch(() => null)
-      .then((uri) => isCurrent && setFound({ asked, uri }));
-    return (): void => {
-      isCurrent = false;
-    };
-  }, [name, isLocal, asked]);
-  return {
-    uri: found?.asked === asked ? found.uri : undefined,
-    fail: () => setFound({ asked, uri: null }),
-    retry: () => setTries(tries + 1),
-  };
-};
+export const useFileUri = ({ name, isLocal }: AttachedFile): Fetched<string> =>
+  useFetched(isLocal ? keptFileUri : signedUrl, name);

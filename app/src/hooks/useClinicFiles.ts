@@ -13,9 +13,9 @@ const readReport = async (fileId: string): Promise<string> => {
   return base64;
 };
 
-export const signRecording = (source: string): Promise<string> => fileUrl(api, source);
+export const signedUrl = (source: string): Promise<string> => fileUrl(api, source);
 
 /** A report's PDF as base64. Once opened it is kept, so that it opens offline too. */
 export const useReportFile = (fileId: string): Fetched<string> => useFetched(readReport, fileId);
 
-export const useRecordingUrl = (source: string): Fetched<string> => useFetched(signRecording, source);
+export const useRecordingUrl = (source: string): Fetched<string> => useFetched(signedUrl, source);

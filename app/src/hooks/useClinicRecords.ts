@@ -1,6 +1,5 @@
 import { instantOf } from '@protocol/core/calendar';
-import { newestFirst } from '@protocol/core/library';
-import type { Assessment, CareTeamMember, ContentItem, Report } from '@protocol/core/records';
+import type { Assessment, CareTeamMember, Report } from '@protocol/core/records';
 import { useMemo } from 'react';
 import { useAllRecords } from './useRecords';
 
@@ -11,15 +10,9 @@ export const useTeamMembers = (): CareTeamMember[] | undefined =>
     .sort((a, b) => Number(b.isPractitioner) - Number(a.isPractitioner) || a.name.localeCompare(b.name));
 
 /** Newest first. */
-export const useAssessments = (): Assessment[] | undefined =>
-  useAllRecords('assessments')
-    ?.slice()
-    .sort((a, b) => b.takenAt.localeCompare(a.takenAt));
-
-/** Newest first. */
-export const useLibrary = (): ContentItem[] | undefined => {
-  const items = useAllRecords('content');
-  return useMemo(() => items && newestFirst(items), [items]);
+export const useAssessments = (): Assessment[] | undefined => {
+  const results = useAllRecords('assessments');
+  return useMemo(() => results?.slice().sort((a, b) => b.takenAt.localeCompare(a.takenAt)), [results]);
 };
 
 /** Newest first. */

@@ -3,6 +3,8 @@ import { useEffect, useState } from 'react';
 export interface Fetched<T> {
   /** Undefined while it is on its way, and null if it could not be had. */
   value: T | null | undefined;
+  /** For a value that came but could not be used, such as the address of a file that will not play. */
+  fail: () => void;
   retry: () => void;
 }
 
@@ -21,6 +23,7 @@ export const useFetched = <T>(fetchValue: (key: string) => Promise<T>, key: stri
   }, [fetchValue, key, attempt]);
   return {
     value: result?.key === key && result.attempt === attempt ? result.value : undefined,
+    fail: () => setResult({ key, attempt, value: null }),
     retry: () => setAttempt(attempt + 1),
   };
 };

@@ -1,6 +1,8 @@
+import { buildPlan } from '@protocol/core/adherence';
 import type { DateRange } from '@protocol/core/calendar';
 import { CSV_MIME_TYPE } from '@protocol/core/csv';
 import { readingsToCsv } from '@protocol/core/meter-files';
+import { taskHistoryCsv } from '@protocol/core/progress';
 import { useState } from 'react';
 import { ApiError, UNREACHABLE } from '../api/apiError';
 import { shareFile } from '../device/share';
@@ -15,6 +17,13 @@ export const readingsFile = async (range: DateRange): Promise<SharedFile> => ({
   data: readingsToCsv(await replica.between('readings', range)),
 });
 
+/** Undefined if no task was due. */
+export const tasksFile = async (range: DateRange): Promise<SharedFile | undefined> => {
+  const [tasks, completions] = await Promise.all([replica.all('tasks'), replica.between('completions', range)]);
+  const data = taskHistoryCsv(buildPlan(tasks), completions, range);
+  return data ? { name: `tasks-${range.from}-to-${range.to}.csv`, mimeType: CSV_MIME_TYPE, data } : undefined;
+};
+
 /** The server makes it, so it must first have all that this device holds. */
 export const summaryFile = async ({ from, to }: DateRange): Promise<SharedFile> => {
   if (!(await syncLoop.syncNow())) {
@@ -25,23 +34,39 @@ export const summaryFile = async ({ from, to }: DateRange): Promise<SharedFile> 
   return { name: `visit-summary-${from}-to-${to}.pdf`, mimeType: 'application/pdf', data };
 };
 
+type Failure = 'empty' | 'offline' | 'server' | 'device';
+
 interface FileSharing {
   isBusy: boolean;
-  failure: 'offline' | 'server' | 'device' | undefined;
-  share: (range: DateRange) => Promise<void>;
+  /** Of the last try, for as long as the range stays the same. */
+  failure?: Failure;
+  share: () => Promise<void>;
 }
 
-export const useFileSharing = (makeFile: (range: DateRange) => Promise<SharedFile>): FileSharing => {
-  const [state, setState] = useState<Omit<FileSharing, 'share'>>({ isBusy: false, failure: undefined });
-  const share = async (range: DateRange): Promise<void> => {
-    setState({ isBusy: true, failure: undefined });
+const causeOf = (error: unknown): Failure => {
+  if (!(error instanceof ApiError)) return 'device';
+  return error.status === UNREACHABLE ? 'offline' : 'server';
+};
+
+export const useFileSharing = (
+  makeFile: (range: DateRange) => Promise<SharedFile | undefined>,
+  range: DateRange,
+): FileSharing => {
+  const [last, setLast] = useState<DateRange & { outcome: Failure | 'busy' }>();
+  const share = async (): Promise<void> => {
+    setLast({ ...range, outcome: 'busy' });
     try {
-      await shareFile(await makeFile(range));
-      setState({ isBusy: false, failure: undefined });
+      const file = await makeFile(range);
+      if (file) await shareFile(file);
+      setLast(file ? undefined : { ...range, outcome: 'empty' });
     } catch (error) {
-      const cause = error instanceof ApiError && error.status === UNREACHABLE ? 'offline' : 'server';
-      setState({ isBusy: false, failure: error instanceof ApiError ? cause : 'device' });
+      setLast({ ...range, outcome: causeOf(error) });
     }
   };
-  return { ...state, share };
+  if (last?.outcome === 'busy') return { isBusy: true, share };
+  return {
+    isBusy: false,
+    failure: last?.from === range.from && last.to === range.to ? last.outcome : undefined,
+    share,
+  };
 };

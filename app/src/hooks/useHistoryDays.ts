@@ -2,7 +2,8 @@ import type { LocalDate } from '@protocol/core/calendar';
 import { daysWithRecords, daysWithTicks, everyDayIn, firstDayOf } from '@protocol/core/progress';
 import { useMemo } from 'react';
 import { LOG_KINDS, useLogCounts, type LogCounts } from './useLogCounts';
-import { useFigure, useShownPlan } from './useProgress';
+import { usePlan } from './usePlan';
+import { useFigure } from './useProgress';
 import { useDayCounts } from './useRecords';
 import { useToday } from './useToday';
 
@@ -19,7 +20,7 @@ interface HistoryDays {
 export const useHistoryDays = (filter: HistoryFilter, until: LocalDate): HistoryDays => {
   const logs = useLogCounts();
   const wearables = useDayCounts('wearable-days');
-  const firstDay = firstDayOf(useShownPlan(), logs && wearables ? [...Object.values(logs), wearables] : [], useToday());
+  const firstDay = firstDayOf(usePlan(), logs && wearables ? [...Object.values(logs), wearables] : [], useToday());
   const ticked = useFigure({ from: filter === 'tasks' ? firstDay : until, to: until }, daysWithTicks);
   const logged = useMemo(() => {
     if (!logs || filter === 'tasks') return undefined;

@@ -5,7 +5,7 @@ import { database } from '../store';
 import type { Page } from '../store/pageFiles';
 import { cellValue } from '../store/transaction';
 
-export class StorageReadError extends Error {
+class StorageReadError extends Error {
   override readonly name = 'StorageReadError';
 }
 

@@ -1,4 +1,4 @@
-import { laterDate, shiftDate, type DateRange } from '@protocol/core/calendar';
+import { laterDate, shiftDate, type DateRange, type LocalDate } from '@protocol/core/calendar';
 import { newestFirst } from '@protocol/core/readings';
 import type { Reading, ReadingContext, ReadingType } from '@protocol/core/records';
 import { useMemo } from 'react';
@@ -24,15 +24,16 @@ export const useReadingHistory = ({
   source,
   period,
   periodsBack,
-}: HistoryFilter): { range: DateRange; readings: Reading[] | undefined } => {
+}: HistoryFilter): { range: DateRange; firstDate: LocalDate; readings: Reading[] | undefined } => {
   const today = useToday();
-  const firstDate = useDayCounts('readings')?.keys().next().value ?? today;
+  const series = source === 'wearable' ? 'sensor-readings' : 'readings';
+  const firstDate = useDayCounts(series)?.keys().next().value ?? today;
   const days = PERIOD_DAYS[period];
   const range =
     period === 'all'
       ? { from: firstDate, to: laterDate(firstDate, today) }
       : { from: shiftDate(today, 1 - days * (periodsBack + 1)), to: shiftDate(today, -days * periodsBack) };
-  const stored = useRecordsBetween(source === 'wearable' ? 'sensor-readings' : 'readings', range);
+  const stored = useRecordsBetween(series, range);
   const readings = useMemo(() => {
     const isWanted = (reading: Reading): boolean =>
       (!type || reading.type === type) &&
@@ -40,5 +41,5 @@ export const useReadingHistory = ({
       (source === 'fingerStick' || source === 'wearable' || reading.source === source);
     return stored && newestFirst(stored.filter(isWanted));
   }, [stored, type, context, source]);
-  return { range, readings };
+  return { range, firstDate, readings };
 };

@@ -1,6 +1,6 @@
 import type { Marks } from '@protocol/core/adherence';
 import { shiftDate, yearOf, type LocalDate } from '@protocol/core/calendar';
-import { pendingReminders, type Reminder } from '@protocol/core/reminders';
+import { pendingReminders, standingReminders, type Reminder } from '@protocol/core/reminders';
 import { useEffect, useMemo } from 'react';
 import { PAGE_KEYS } from '../constants/pageKeys';
 import { notifications } from '../device/notifications';
@@ -65,7 +65,7 @@ const useCurrentMarks = (today: LocalDate): Marks | undefined => {
   );
 };
 
-/** Keeps the device's pending notifications equal to what the plan, the ticks and the settings call for. */
+/** Keeps the device's notifications equal to what the plan, the ticks and the settings call for. */
 export const useReminderSchedule = (): void => {
   const plan = usePlan();
   const today = useToday();
@@ -96,8 +96,12 @@ export const useReminderSchedule = (): void => {
     const timer = setTimeout(() => {
       // A sign-out has cancelled everything a moment before this hook is unmounted.
       if (!session.state.getState().account) return;
-      const wanted = pendingReminders(plan, marks, timezone, Date.now()).map(toNotification);
-      notifications.schedule(wanted, access).catch(reportReminderFailure);
+      const now = Date.now();
+      const wanted = [
+        ...standingReminders(plan, marks, timezone, now),
+        ...pendingReminders(plan, marks, timezone, now),
+      ];
+      notifications.schedule(wanted.map(toNotification), access).catch(reportReminderFailure);
     }, SETTLE_MS);
     return (): void => clearTimeout(timer);
   }, [isOn, plan, marks, timezone, today, access, checks]);

@@ -7,7 +7,7 @@ import {
   versionOn,
   type Revision,
 } from '@protocol/core/adherence';
-import type { LocalDate } from '@protocol/core/calendar';
+import { laterDate, type LocalDate } from '@protocol/core/calendar';
 import { datedId, LIMITS, type Task, type TaskDetails } from '@protocol/core/records';
 import { newId } from '../device/ids';
 import { replica, type Change } from '../store';
@@ -43,7 +43,8 @@ export const useTaskEditing = (taskId: string | undefined): TaskEditing => {
   const isTicked = useRecord('completions', first && datedId(first.taskId, today))?.status === 'done';
 
   const save = async (details: TaskDetails, firstDay: LocalDate): Promise<void> => {
-    if (!first) return commitRevision(createTask(newId(), details, firstDay));
+    // A form left open over midnight still holds yesterday, which must not gain a missed task.
+    if (!first) return commitRevision(createTask(newId(), details, laterDate(today, firstDay)));
     const tick = await replica.find('completions', datedId(first.taskId, today));
     return commitRevision(editTask(versions, details, { today, firstDay, isDoneToday: tick?.status === 'done' }));
   };

@@ -1,4 +1,6 @@
 import { afterEach, expect, test, vi } from 'vitest';
+import { i18n } from '.';
+import { formatDuration } from './format';
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -13,4 +15,17 @@ test.each(['Pacific/Honolulu', 'Pacific/Kiritimati'])('a phone in %s shifts no d
   expect(formatLivedTime('2027-01-06T07:00:00-05:00')).toBe(
     new Intl.DateTimeFormat(undefined, { timeStyle: 'short' }).format(wednesdayAtSeven),
   );
+});
+
+test.each([
+  [0, '0:00'],
+  [42.9, '0:42'],
+  [725, '12:05'],
+  [3750, '1:02:30'],
+])('%f seconds are %s', (seconds, shown) => {
+  expect(formatDuration(seconds)).toBe(shown);
+});
+
+test('a number in a sentence is written as the locale writes it', () => {
+  expect(i18n.t('learn.minutes', { count: 12_345 })).toBe(`${(12_345).toLocaleString()} minutes`);
 });

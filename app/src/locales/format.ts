@@ -44,8 +44,9 @@ export const formatTime = (time: string): string => timeFormatter().format(new D
 /** Shows 2027-01-06T07:00:00-05:00 as 7:00, wherever the phone is now. */
 export const formatLivedTime = (livedTime: string): string => formatTime(livedTime.slice(11, 16));
 
-export const formatLivedDateTime = (livedTime: string): string =>
-  `${formatShortDate(livedTime)}, ${formatLivedTime(livedTime)}`;
+/** Jan 6, 2027, 7:00 */
+export const formatLivedMoment = (livedTime: string): string =>
+  `${formatMediumDate(livedTime)}, ${formatLivedTime(livedTime)}`;
 
 const numberFormatters = new Map<number | undefined, Intl.NumberFormat>();
 
@@ -61,3 +62,9 @@ export const formatNumber = (value: number, decimals?: number): string => {
 /** "75 %", or a dash when nothing was due. */
 export const formatPercent = (percent: number | null): string =>
   percent === null ? '–' : `${formatNumber(percent, 0)} %`;
+
+/** The length of a recording, or a place in one: 0:42, 12:05, 1:02:30. */
+export const formatDuration = (seconds: number): string => {
+  const clock = new Date(Math.floor(seconds) * 1000).toISOString().slice(11, 19);
+  return clock.replace(/^(00:)?0?/, '');
+};

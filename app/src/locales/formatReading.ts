@@ -1,7 +1,10 @@
+import { dateOf, daysBetween, yearOf } from '@protocol/core/calendar';
 import { decimalsOf, levelIn, roundIn, shownUnit, type Measurement } from '@protocol/core/readings';
 import type { Reading, Unit, ValueRange } from '@protocol/core/records';
 import { i18n } from '.';
-import { formatLivedTime, formatMediumDate, formatNumber } from './format';
+import { formatLivedTime, formatMediumDate, formatNumber, formatShortDate } from './format';
+
+const YEARS_FROM_DAYS = 3 * 365;
 
 /** "5.0", "90", "HI" or "LO"; a dash for no level. */
 export const formatLevel = (level: number | null | undefined, unit: Unit): string => {
@@ -16,8 +19,20 @@ export const formatLevelWithUnit = (level: number | null | undefined, unit: Unit
 export const formatReading = (reading: Measurement, glucoseUnit: Unit): string =>
   formatLevelWithUnit(levelIn(reading, glucoseUnit), shownUnit(reading.type, glucoseUnit));
 
+/** "Glucose 90 mg/dL", in the unit that the meter showed. */
+export const formatAsEntered = (reading: Measurement): string =>
+  `${i18n.t(`readings.types.${reading.type}`)} ${formatReading(reading, reading.unit)}`;
+
 export const formatLevelRange = ({ min, max }: ValueRange, unit: Unit): string =>
   i18n.t('readings.range', { min: formatLevel(min, unit), max: formatLevel(max, unit), unit });
 
-export const formatMeasuredAt = ({ measuredAt }: Reading): string =>
+export const formatMeasuredAt = ({ measuredAt }: Pick<Reading, 'measuredAt'>): string =>
   `${formatMediumDate(measuredAt)}, ${formatLivedTime(measuredAt)}`;
+
+/** The shortest form that tells apart the moments on a time axis from `first` to `last`. */
+export const tickFormatFor = (first?: Reading, last?: Reading): ((reading: Reading) => string) => {
+  const days = first && last ? daysBetween(dateOf(first.measuredAt), dateOf(last.measuredAt)) : 0;
+  if (days > YEARS_FROM_DAYS) return ({ measuredAt }) => String(yearOf(measuredAt));
+  const format = days > 365 ? formatMediumDate : days === 0 && first !== last ? formatLivedTime : formatShortDate;
+  return ({ measuredAt }) => format(measuredAt);
+};

@@ -6,20 +6,26 @@ import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated'
 import { Icon, Tappable, Text } from '../components';
 import { colors, motion, radii, space } from '../constants/theme';
 import { GlassBackground } from '../device/blur';
+import { useTextScale } from '../device/textSize';
 import MiniPlayer from './MiniPlayer';
 import type { TabDefinition } from './types';
 
 /** Five labels at their usual size just fill this width; wider screens let them grow in proportion. */
 const NARROWEST_SCREEN = 320;
 const LARGEST_LABEL_SCALE = 1.3;
+/** Below this, a pill round the label would touch its letters, so it holds the icon alone. */
+const ROOMY_SCREEN = 360;
+const ICON_PILL = { width: 48, height: 30, top: 4 };
 
-const ActivePill = ({ x, width }: Pick<LayoutRectangle, 'x' | 'width'>): ReactElement => {
+const ActivePill = ({ tab, isTight }: { tab: LayoutRectangle; isTight: boolean }): ReactElement => {
   const { spring } = motion;
+  const { width, height, top } = isTight ? ICON_PILL : { ...tab, top: 0 };
+  const x = tab.x + (tab.width - width) / 2;
   const position = useAnimatedStyle(() => ({
     width: withSpring(width, spring),
     transform: [{ translateX: withSpring(x, spring) }],
   }));
-  return <Animated.View style={[styles.pill, position]} />;
+  return <Animated.View style={[styles.pill, { top, height }, position]} />;
 };
 
 const CapsuleTabBar = ({
@@ -30,7 +36,10 @@ const CapsuleTabBar = ({
 }: BottomTabBarProps & { tabs: TabDefinition[] }): ReactElement => {
   const { t } = useTranslation();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
-  const labelScale = Math.max(1, Math.min(useWindowDimensions().width / NARROWEST_SCREEN, LARGEST_LABEL_SCALE));
+  const { width } = useWindowDimensions();
+  const labelScale = Math.max(1, Math.min(width / NARROWEST_SCREEN, LARGEST_LABEL_SCALE));
+  const isTight = width / Math.min(useTextScale(), labelScale) < ROOMY_SCREEN;
+  const below = Math.max(insets.bottom, space.md);
   const [layouts, setLayouts] = useState<Record<number, LayoutRectangle>>({});
   const active = layouts[state.index];
 
@@ -47,13 +56,14 @@ const CapsuleTabBar = ({
       role="navigation"
       aria-label={t('common.tabBar')}
       onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
-      style={[styles.dock, { paddingBottom: Math.max(insets.bottom, space.md) }]}
+      style={[styles.dock, { paddingBottom: below }]}
     >
+      <View style={[styles.ground, { height: below + radii.capsule }]} />
       <MiniPlayer />
       <View style={styles.capsule}>
         <GlassBackground />
         <View>
-          {active && <ActivePill x={active.x} width={active.width} />}
+          {active && <ActivePill tab={active} isTight={isTight} />}
           <View role="tablist" style={styles.tabs}>
             {tabs.map(({ label, icon }, index) => {
               const color = index === state.index ? 'text' : 'secondary';
@@ -85,6 +95,8 @@ const CapsuleTabBar = ({
 
 const styles = StyleSheet.create({
   dock: { position: 'absolute', left: 0, right: 0, bottom: 0, paddingHorizontal: space.sm, pointerEvents: 'box-none' },
+  // Hides the slivers of text that would show under the capsule.
+  ground: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: colors.page },
   capsule: {
     padding: space.xs,
     overflow: 'hidden',
@@ -93,11 +105,16 @@ const styles = StyleSheet.create({
     borderColor: colors.glassBorder,
   },
   tabs: { flexDirection: 'row' },
-  tab: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', minHeight: 60, paddingHorizontal: space.xs },
+  tab: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 3,
+    minHeight: 60,
+    paddingHorizontal: space.xs,
+  },
   pill: {
     position: 'absolute',
-    top: 0,
-    bottom: 0,
     left: 0,
     borderRadius: radii.capsule - space.xs,
     backgroundColor: colors.highlight,

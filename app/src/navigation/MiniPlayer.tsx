@@ -1,30 +1,40 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { cardSurface, IconButton, Text } from '../components';
-import { colors, space } from '../constants/theme';
+import { colors, sizes, space } from '../constants/theme';
 import { audioPlayer } from '../device/audioPlayer';
 import { JUMP_SECONDS } from '../device/playback.types';
 import { listenTo, stopListening, useListening } from '../hooks/useListening';
-
-const formatPosition = (seconds: number): string =>
-  `${Math.floor(seconds / 60)}:${String(Math.floor(seconds % 60)).padStart(2, '0')}`;
+import { formatDuration } from '../locales/format';
 
 /** Sits on the tab bar, so that it stays while the patient moves about the app. */
 const MiniPlayer = (): ReactElement | null => {
   const { t } = useTranslation();
-  const { item, isPlaying, seconds, hasFailed } = useListening();
+  const { item, isStarting, isPlaying, seconds, hasFailed } = useListening();
   if (!item) return null;
   const resume = (): Promise<void> => (hasFailed ? listenTo(item, seconds) : audioPlayer.play());
   return (
     <View role="region" aria-label={t('learn.player.name')} style={styles.player}>
-      <Text variant="label" centered numberOfLines={2} maxScale={1.3}>
+      <Text
+        testID={hasFailed ? undefined : 'excerpt'}
+        variant="label"
+        centered
+        numberOfLines={hasFailed ? undefined : 1}
+        maxScale={1.3}
+      >
         {hasFailed ? t('learn.player.failed') : item.title}
       </Text>
       <View style={styles.controls}>
-        <Text variant="label" color="secondary" maxScale={1.3}>
-          {formatPosition(seconds)}
-        </Text>
+        <View style={styles.position}>
+          {isStarting ? (
+            <ActivityIndicator aria-label={t('common.loading')} color={colors.action} />
+          ) : (
+            <Text variant="label" color="secondary" maxScale={1.3} style={styles.figures}>
+              {formatDuration(seconds)}
+            </Text>
+          )}
+        </View>
         <IconButton
           icon="rewind-15"
           label={t('learn.player.back')}
@@ -32,6 +42,7 @@ const MiniPlayer = (): ReactElement | null => {
         />
         <IconButton
           filled
+          disabled={isStarting}
           icon={isPlaying ? 'pause' : 'play'}
           label={t(isPlaying ? 'learn.player.pause' : 'learn.player.play')}
           onPress={() => void (isPlaying ? audioPlayer.pause() : resume())}
@@ -53,7 +64,9 @@ const MiniPlayer = (): ReactElement | null => {
 };
 
 const styles = StyleSheet.create({
-  player: { ...cardSurface, backgroundColor: colors.raised, padding: space.sm, marginBottom: space.sm },
+  player: { ...cardSurface, backgroundColor: colors.raised, gap: space.xs, padding: space.sm, marginBottom: space.sm },
+  position: { minWidth: sizes.target, alignItems: 'center' },
+  figures: { fontVariant: ['tabular-nums'] },
   controls: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-evenly' },
 });
 

@@ -15,7 +15,7 @@ const SyncBadge = (): ReactElement => {
   const label = isExpired ? t('sync.badge.expired') : isOffline ? t('sync.badge.offline') : undefined;
   useAnnouncement(label);
   return (
-    <View role="status" aria-live="polite" style={[styles.strip, { top: top + 2 }]}>
+    <View testID="sync-badge" role="status" aria-live="polite" style={[styles.strip, { top: top + 2 }]}>
       {label && <Pill tone="fair" icon="cloud-off-outline" label={label} maxScale={1.2} />}
     </View>
   );

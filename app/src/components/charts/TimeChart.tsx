@@ -4,36 +4,32 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
-import { colors, fonts, opacities, space, typeScale } from '../../constants/theme';
+import { colors, opacities } from '../../constants/theme';
 import { formatNumber } from '../../locales/format';
 import Card from '../Card';
-import IconButton from '../IconButton';
+import Pager from '../Pager';
 import Text from '../Text';
+import { CHART_THEME } from './chartTheme';
 
-const HEIGHT = 180;
+const HEIGHT = 200;
 const MOST_POINTS = 240;
 const MOST_DOTS = 40;
-
-const THEME = {
-  background: colors.card,
-  plotBackground: colors.card,
-  grid: colors.divider,
-  axis: colors.outline,
-  text: colors.text,
-  mutedText: colors.secondary,
-  typography: { fontFamily: fonts.regular, axisLabelSize: typeScale.caption.size },
-};
+const LABEL_GAP = 16;
 
 interface TimeChartProps<Point> {
   title: string;
+  /** Stands in place of the title. */
+  header?: ReactNode;
   /** Oldest first, with finite values. Any number of them. */
   points: readonly Point[];
   color: string;
   band?: ValueRange;
+  /** The value axis covers at least this. */
+  axis?: ValueRange;
   formatValue: (value: number) => string;
   formatWhen: (point: Point) => string;
-  /** A shorter form for the two ends of the time axis. */
-  formatEnd?: (point: Point) => string;
+  /** A shorter form for the time axis. */
+  formatTick?: (point: Point) => string;
   /** Notes under the chart. */
   children?: ReactNode;
 }
@@ -41,12 +37,14 @@ interface TimeChartProps<Point> {
 /** A line over a true time axis. A tap or the arrows choose a point, which is then given in words. */
 const TimeChart = <Point extends TimePoint>({
   title,
+  header,
   points,
   color,
   band,
+  axis,
   formatValue,
   formatWhen,
-  formatEnd = formatWhen,
+  formatTick = formatWhen,
   children,
 }: TimeChartProps<Point>): ReactElement => {
   const { t } = useTranslation();
@@ -57,7 +55,7 @@ const TimeChart = <Point extends TimePoint>({
   const found = chosenPoint ? drawn.indexOf(chosenPoint) : -1;
   const position = found < 0 ? drawn.length - 1 : found;
   const [first, last, chosen] = [drawn[0], drawn[drawn.length - 1], drawn[position]];
-  const heading = <Text variant="strong">{title}</Text>;
+  const heading = header ?? <Text variant="strong">{title}</Text>;
 
   if (!first || !last || !chosen) {
     return (
@@ -71,8 +69,9 @@ const TimeChart = <Point extends TimePoint>({
 
   const values = drawn.map(({ value }) => value);
   const [lowest, highest] = [Math.min(...values), Math.max(...values)];
-  const [bottom, top] = [Math.min(lowest, band?.min ?? lowest), Math.max(highest, band?.max ?? highest)];
-  const margin = (top - bottom) / 20 || 1;
+  const { min = lowest, max = highest } = axis ?? band ?? {};
+  const [bottom, top] = [Math.min(lowest, min), Math.max(highest, max)];
+  const margin = axis ? 0 : (top - bottom) / 20 || 1;
   const summary = t('readings.chart.summary', {
     title,
     total: formatNumber(points.length),
@@ -89,7 +88,7 @@ const TimeChart = <Point extends TimePoint>({
         accessible
         role="img"
         aria-label={summary}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        onLayout={({ nativeEvent }) => setWidth((known) => nativeEvent.layout.width || known)}
       >
         <View aria-hidden style={styles.plot}>
           {width > 0 && (
@@ -99,7 +98,7 @@ const TimeChart = <Point extends TimePoint>({
               series={[{ yKey: 'value', label: title, color, strokeWidth: drawn.length > MOST_DOTS ? 1.5 : 2.5 }]}
               width={width}
               height={HEIGHT}
-              theme={THEME}
+              theme={CHART_THEME}
               curve="linear"
               decimation={false}
               showDots={drawn.length <= MOST_DOTS}
@@ -107,7 +106,10 @@ const TimeChart = <Point extends TimePoint>({
               tooltip={false}
               crosshair
               showHorizontalGridLines
-              labelStrategy="hide"
+              showVerticalGridLines
+              labelStrategy="skip"
+              labelMinGap={LABEL_GAP}
+              formatXLabel={(_time, index) => formatTick(drawn[index] ?? last)}
               yDomain={{ min: Math.max(Math.min(0, bottom), bottom - margin), max: top + margin, nice: true }}
               formatYLabel={(value) => formatNumber(value)}
               referenceBands={band && [{ y1: band.min, y2: band.max, color: colors.good, opacity: opacities.glow }]}
@@ -116,44 +118,19 @@ const TimeChart = <Point extends TimePoint>({
             />
           )}
         </View>
-        {first !== last && (
-          <View style={styles.row}>
-            <Text variant="caption" color="secondary" style={styles.fill}>
-              {formatEnd(first)}
-            </Text>
-            <Text variant="caption" color="secondary" style={[styles.fill, styles.end]}>
-              {formatEnd(last)}
-            </Text>
-          </View>
-        )}
       </View>
-      <View style={styles.row}>
-        <IconButton
-          icon="chevron-left"
-          label={t('readings.chart.earlier')}
-          disabled={chosen === first}
-          onPress={() => choose(drawn[position - 1])}
-        />
-        <Text variant="label" centered aria-live="polite" style={styles.fill}>
-          {`${formatValue(chosen.value)}\n${formatWhen(chosen)}`}
-        </Text>
-        <IconButton
-          icon="chevron-right"
-          label={t('readings.chart.later')}
-          disabled={chosen === last}
-          onPress={() => choose(drawn[position + 1])}
-        />
-      </View>
+      <Pager
+        title={`${formatValue(chosen.value)}\n${formatWhen(chosen)}`}
+        labels={[t('readings.chart.earlier'), t('readings.chart.later')]}
+        hasEarlier={chosen !== first}
+        hasLater={chosen !== last}
+        onStep={(step) => choose(drawn[position + step])}
+      />
       {children}
     </Card>
   );
 };
 
-const styles = StyleSheet.create({
-  plot: { height: HEIGHT, overflow: 'hidden' },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  fill: { flex: 1 },
-  end: { textAlign: 'right' },
-});
+const styles = StyleSheet.create({ plot: { height: HEIGHT, overflow: 'hidden' } });
 
 export default TimeChart;

@@ -14,6 +14,8 @@ export const common = {
   loadFailedHint: 'Nothing was changed. Please try again.',
   saveFailed: 'That could not be saved on this device. Free some space, then try again.',
   notAvailableOffline: 'Not available offline',
+  checkConnection: 'Check your connection, then try again.',
+  goneHint: 'Go back to see what is there now.',
   on: 'On',
   off: 'Off',
   tabBar: 'Main sections',

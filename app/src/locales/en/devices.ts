@@ -2,6 +2,7 @@ export const devices = {
   title: 'Devices',
   menuDetail: 'Fitbit and Oura Ring',
   intro: 'Connect a device to see your steps, sleep and heart rate beside your plan.',
+  noneOffered: 'If you wear a Fitbit or an Oura Ring, ask your care team whether it can be connected.',
   name: { fitbit: 'Fitbit', oura: 'Oura Ring' },
   brings: {
     fitbit: 'Brings steps, sleep, resting heart rate and glucose. You sign in with your Google account.',

@@ -13,6 +13,7 @@ export const meals = {
   time: 'Time',
   inFuture: 'That time has not come yet. Choose an earlier one.',
   tags: 'Tags',
+  tagsHint: 'Optional. Tick all that fit this meal.',
   tagNames: { 'keto-friendly': 'Keto-friendly', sugar: 'Contains sugar', grains: 'Grains', processed: 'Processed' },
   check: 'Guideline check, as last saved',
   ok: 'Within the guideline',

@@ -9,6 +9,7 @@ export const media = {
     cameraDenied: 'The camera is not allowed. You can choose a photo instead, or allow the camera in your settings.',
     libraryDenied:
       'Your photo library is not allowed. You can save the meal without a photo, or allow it in your settings.',
+    cameraFailed: 'The camera did not work. Close any other app that uses it and try again, or choose a photo.',
     unreadable: 'That photo could not be read. Please try another.',
   },
   video: {
@@ -23,6 +24,7 @@ export const media = {
     cameraDenied:
       'Recording needs the camera and the microphone. You can choose a video instead, or allow both in your settings.',
     libraryDenied: 'Your videos could not be opened. You can record one instead.',
+    cameraFailed: 'The camera did not work. Close any other app that uses it and try again, or choose a video.',
     unreadable: 'That video could not be read. Please try another.',
     tooLong: 'That video is longer than 3 minutes. Please choose a shorter one.',
     tooLarge: 'That video is larger than 1 GB. Please choose a smaller one.',
@@ -32,8 +34,11 @@ export const media = {
     uploading: 'Uploading {{percent}} %',
     uploaded: 'Uploaded',
     failed: 'Upload failed',
-    failedHint: 'It is safe on this device.',
-    refusedHint: 'The clinic cannot take this type or size of file. It is still on this device.',
+    failedHint: 'It is safe on this device. Check your connection, then tap Retry.',
+    refusedHint:
+      'The clinic cannot take this type or size of file. It is still on this device. Remove it, then try another.',
+    fullHint:
+      'Your storage at the clinic is full. Delete some older videos, then tap Retry. This file is safe on this device.',
     retry: 'Retry',
     elsewhere: 'Not uploaded yet from the device that made it',
   },

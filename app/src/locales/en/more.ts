@@ -1,4 +1,6 @@
 export const more = {
   title: 'More',
-  settingsDetail: 'Units and your account',
+  clinic: 'From your clinic',
+  app: 'Your app',
+  settingsDetail: 'Units, reminders, account',
 } as const;

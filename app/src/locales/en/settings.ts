@@ -31,7 +31,14 @@ export const settings = {
   account: 'Account',
   signedInAs: 'Signed in as {{email}}',
   signOut: 'Sign out',
+  signOutHint:
+    'There is no need to sign out. If you do, this device has no records or reminders until you sign in again.',
   signOutFailed: 'Signing out did not finish. Please try again.',
+  offline: {
+    title: 'Sign out while offline?',
+    message: 'You cannot sign in again until you are online. Until then this device has no plan and no reminders.',
+    confirm: 'Sign out anyway',
+  },
   unsent: {
     title: 'Sign out and lose changes?',
     message_one:

@@ -1,6 +1,6 @@
 export const signIn = {
   title: 'Sign in',
-  welcome: 'Your daily plan, readings and progress, in one place.',
+  welcome: 'Your daily plan, readings and progress.',
   expired: 'Everything you recorded is still on this device, and will sync once you sign in.',
   email: 'E-mail',
   emailHint: 'We will send you a six-digit code. There is no password to remember.',
@@ -9,12 +9,16 @@ export const signIn = {
   code: 'Code',
   codeFormat: 'Enter the six digits from the e-mail',
   submit: 'Sign in',
+  noMail: 'No e-mail after a minute? Look in your junk folder, or ask for a new code.',
   resend: 'Resend code',
   resendIn: 'Resend code in {{seconds}} s',
-  resent: 'A new code is on its way.',
+  resent: 'A new code is on its way. Use the one in the newest e-mail.',
   otherAddress: 'Use another address',
   invalidCode: 'Code invalid or expired',
   unreachable: 'The server could not be reached. Check your connection, then try again.',
+  notSent:
+    'The code could not be sent. Check the address, and try again in a few minutes. If this goes on, tell your clinic.',
+  serverFault: 'Something went wrong on our side. Try again in a few minutes.',
   switchAccount: {
     title: 'Sign in as someone else?',
     message_one: '1 change made by {{email}} is only on this device. Signing in with another address erases it.',

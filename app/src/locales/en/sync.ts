@@ -9,7 +9,7 @@ export const sync = {
     notice_other: '{{count}} changes could not be synced. They are still on this device.',
     review: 'Review',
     title: 'Changes not synced',
-    intro: 'The server did not accept these. Each stays on this device until it is sent again or discarded.',
+    intro: 'The server did not accept these. Try again. If that does not help, discard the change and enter it anew.',
     none: 'No changes need your attention.',
     reason: 'Reason: {{reason}}',
     removal: 'Deleting: {{kind}}',

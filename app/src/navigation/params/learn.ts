@@ -1,4 +1,7 @@
 export type LearnParams = {
   Learn: undefined;
-  Article: { id: string };
+  Guide: { id: string };
+  Recipe: { id: string };
+  Resource: { id: string };
+  TownHall: { id: string };
 };

@@ -1,4 +1,5 @@
 export type SettingsParams = {
   Settings: undefined;
+  Passkeys: undefined;
   TimeZone: undefined;
 };

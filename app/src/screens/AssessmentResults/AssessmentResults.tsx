@@ -1,28 +1,49 @@
-import type { ReactElement } from 'react';
+import type { Assessment } from '@protocol/core/records';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Loading, Screen, Text } from '../../components';
+import { View } from 'react-native';
+import { Card, ListScreen, Loading, Text } from '../../components';
 import { useAssessments } from '../../hooks/useClinicRecords';
 import { formatFullDate, formatNumber } from '../../locales/format';
 import type { RouteProps } from '../../navigation/types';
+import { styles } from './styles';
+
+const renderResult = ({ item: { takenAt, score, subscores } }: { item: Assessment }): ReactElement => (
+  <Card aria-label={formatFullDate(takenAt)} style={styles.card}>
+    <View accessible style={styles.line}>
+      <Text variant="strong" style={styles.name}>
+        {formatFullDate(takenAt)}
+      </Text>
+      <Text variant="title" color="cyan">
+        {formatNumber(score)}
+      </Text>
+    </View>
+    {Object.entries(subscores ?? {}).map(([name, value]) => (
+      <View key={name} accessible style={[styles.line, styles.subscore]}>
+        <Text color="secondary" style={styles.name}>
+          {name}
+        </Text>
+        <Text variant="strong">{formatNumber(value)}</Text>
+      </View>
+    ))}
+  </Card>
+);
 
 const AssessmentResults = ({ route }: RouteProps<'AssessmentResults'>): ReactElement => {
   const { t } = useTranslation();
   const { test } = route.params;
-  const results = useAssessments()?.filter((result) => result.test === test);
+  const all = useAssessments();
+  const results = useMemo(() => all?.filter((result) => result.test === test), [all, test]);
   return (
-    <Screen title={t(`clinic.assessments.tests.${test}`)}>
+    <ListScreen
+      title={t(`clinic.assessments.tests.${test}`)}
+      data={results}
+      keyExtractor={({ id }) => id}
+      renderItem={renderResult}
+    >
       <Text color="secondary">{t(`clinic.assessments.scales.${test}`)}</Text>
       {!results && <Loading />}
-      {results?.map(({ id, takenAt, score, subscores }) => (
-        <Card key={id} aria-label={formatFullDate(takenAt)}>
-          <Text variant="strong">{formatFullDate(takenAt)}</Text>
-          <Text variant="hero">{formatNumber(score)}</Text>
-          {Object.entries(subscores ?? {}).map(([name, value]) => (
-            <Text key={name} color="secondary">{`${name}: ${formatNumber(value)}`}</Text>
-          ))}
-        </Card>
-      ))}
-    </Screen>
+    </ListScreen>
   );
 };
 

@@ -1,18 +1,19 @@
-import { dayTasksOn } from '@protocol/core/adherence';
+import { dayTasksOn, withToDo } from '@protocol/core/adherence';
 import { shiftDate } from '@protocol/core/calendar';
 import { planChangesIn } from '@protocol/core/progress';
 import { LIMITS } from '@protocol/core/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Loading, Screen, Section } from '../../components';
-import { useShownAdherence, useShownPlan } from '../../hooks/useProgress';
+import Pager from '../../components/Pager';
+import { useAdherenceIn } from '../../hooks/useAdherenceIn';
+import { usePlan } from '../../hooks/usePlan';
 import { useRecordsBetween } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import { formatFullDate, formatWeekday } from '../../locales/format';
 import type { RouteProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import AdherenceCard from '../shared/progress/AdherenceCard';
-import Pager from '../shared/progress/Pager';
 import PlanChangeRow from '../shared/progress/PlanChangeRow';
 import DayLogs from './DayLogs';
 import DayTasks from './DayTasks';
@@ -23,8 +24,8 @@ const Day = ({ route }: RouteProps<'Day'>): ReactElement => {
   const { date } = route.params;
   const range = { from: date, to: date };
   const today = useToday();
-  const plan = useShownPlan();
-  const share = useShownAdherence(range)?.days[0];
+  const plan = usePlan();
+  const share = useAdherenceIn(range)?.days[0];
   const completions = useRecordsBetween('completions', range);
   const changes = planChangesIn(plan, range);
 
@@ -50,7 +51,7 @@ const Day = ({ route }: RouteProps<'Day'>): ReactElement => {
       />
       {share && completions ? (
         <>
-          <AdherenceCard prominent title={t('history.day.tasks')} share={share}>
+          <AdherenceCard prominent title={t('history.day.tasks')} share={withToDo(share, [share], today)}>
             {share.due > 0 && (
               <Button
                 variant="secondary"
@@ -59,7 +60,7 @@ const Day = ({ route }: RouteProps<'Day'>): ReactElement => {
               />
             )}
           </AdherenceCard>
-          <DayTasks records={dayTasksOn(plan, completions, date)} />
+          <DayTasks records={dayTasksOn(plan, completions, date)} isToday={date === today} />
           <DayLogs date={date} />
           {changes.length > 0 && (
             <Section title={t('history.planChanges')}>

@@ -4,20 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { Card, Loading, MenuRow, Section, Text } from '../../components';
 import { useMealsUpTo } from '../../hooks/useMeals';
 import { useRecordsBetween } from '../../hooks/useRecords';
+import DayReadings from '../shared/DayReadings';
 import JournalRow from '../shared/JournalRow';
 import LoggedMeal from '../shared/LoggedMeal';
-import ReadingRow from '../shared/ReadingRow';
 import WearableTiles from '../shared/WearableTiles';
 
 const DayLogs = ({ date }: { date: LocalDate }): ReactElement => {
   const { t } = useTranslation();
   const range = { from: date, to: date };
   const meals = useMealsUpTo(date)?.filter(({ eatenAt }) => dateOf(eatenAt) === date);
-  const readings = useRecordsBetween('readings', range);
   const entries = useRecordsBetween('journal-entries', range);
   const wearables = useRecordsBetween('wearable-days', range);
   const sensorCount = useRecordsBetween('sensor-readings', range)?.length;
-  if (!meals || !readings || !entries || !wearables) return <Loading />;
+  if (!meals || !entries || !wearables) return <Loading />;
   return (
     <>
       {meals.length > 0 && (
@@ -27,15 +26,7 @@ const DayLogs = ({ date }: { date: LocalDate }): ReactElement => {
           ))}
         </Section>
       )}
-      {readings.length > 0 && (
-        <Section title={t('history.filters.readings')}>
-          {[...readings]
-            .sort((a, b) => instantOf(a.measuredAt) - instantOf(b.measuredAt))
-            .map((reading) => (
-              <ReadingRow key={reading.id} reading={reading} timeOnly />
-            ))}
-        </Section>
-      )}
+      <DayReadings date={date} />
       {entries.length > 0 && (
         <Section title={t('history.filters.journal')}>
           {[...entries]

@@ -6,7 +6,7 @@ import { Button, Card, confirm, Icon, Notice, Pill, Text } from '../../component
 import { colors } from '../../constants/theme';
 import { useDeviceActions } from '../../hooks/useDeviceActions';
 import { useDeviceSync } from '../../hooks/useWearableSync';
-import { formatLivedDateTime } from '../../locales/format';
+import { formatLivedMoment } from '../../locales/format';
 import LatestFigures from './LatestFigures';
 import { styles } from './styles';
 
@@ -51,7 +51,7 @@ const DeviceCard = ({ provider, device, isOffered }: DeviceCardProps): ReactElem
       {isLinked && (
         <Text color="secondary">
           {device?.lastSyncAt
-            ? t('devices.lastSync', { time: formatLivedDateTime(device.lastSyncAt) })
+            ? t('devices.lastSync', { time: formatLivedMoment(device.lastSyncAt) })
             : t('devices.neverSynced')}
         </Text>
       )}

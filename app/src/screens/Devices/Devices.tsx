@@ -32,7 +32,7 @@ const Devices = (): ReactElement => {
       {hasLink ? (
         <Button icon="sync" label={t('devices.syncNow')} busy={isRunning} onPress={sync} />
       ) : (
-        <Text color="secondary">{t('devices.intro')}</Text>
+        <Text color="secondary">{t(config?.wearables.length === 0 ? 'devices.noneOffered' : 'devices.intro')}</Text>
       )}
       {isRunning && <Notice icon="sync" message={t('devices.syncing')} />}
       {hasLink && !isRunning && outcome && <Notice {...outcome} />}

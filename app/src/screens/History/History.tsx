@@ -2,12 +2,13 @@ import { fromDayNumber, monthOf, type LocalDate } from '@protocol/core/calendar'
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, DateField, EmptyState, ListScreen, Loading, Notice, Section, Sheet, TextTabs } from '../../components';
+import { Button, EmptyState, ListScreen, Loading, Notice, Section, TextTabs } from '../../components';
 import { space } from '../../constants/theme';
 import { HISTORY_FILTERS, useHistoryDays, type HistoryFilter } from '../../hooks/useHistoryDays';
 import { useToday } from '../../hooks/useToday';
 import { formatFullDate, formatMonth } from '../../locales/format';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import DateSheet from '../shared/DateSheet';
 import DayRow from '../shared/progress/DayRow';
 
 const History = (): ReactElement => {
@@ -17,14 +18,9 @@ const History = (): ReactElement => {
   const [filter, setFilter] = useState<HistoryFilter>('all');
   // A jump starts the list at that date, so nothing in between is ever laid out.
   const [jumpedTo, setJumpedTo] = useState<LocalDate>();
-  const [draft, setDraft] = useState<LocalDate>();
+  const [isJumping, setIsJumping] = useState(false);
   const until = jumpedTo ?? today;
   const { days, firstDay, logs } = useHistoryDays(filter, until);
-
-  const jump = (): void => {
-    setJumpedTo(draft === today ? undefined : draft);
-    setDraft(undefined);
-  };
 
   const renderDay = ({ item, index }: { item: number; index: number }): ReactElement => {
     const date = fromDayNumber(item);
@@ -49,11 +45,11 @@ const History = (): ReactElement => {
       }
     >
       <View style={styles.actions}>
-        <Button variant="link" icon="calendar-search" label={t('history.jump')} onPress={() => setDraft(until)} />
+        <Button variant="link" icon="calendar-search" label={t('history.jump')} onPress={() => setIsJumping(true)} />
         <Button
           variant="link"
           icon="export-variant"
-          label={t('history.export.open')}
+          label={t('history.export')}
           onPress={() => navigation.navigate('ExportTasks')}
         />
       </View>
@@ -68,17 +64,19 @@ const History = (): ReactElement => {
       {!!jumpedTo && (
         <Notice
           message={t('history.showingFrom', { date: formatFullDate(jumpedTo) })}
-          action={{ label: t('history.backToToday'), onPress: () => setJumpedTo(undefined) }}
+          action={{ label: t('today.backToToday'), onPress: () => setJumpedTo(undefined) }}
         />
       )}
-      <Sheet
-        visible={!!draft}
-        title={t('history.jump')}
-        onClose={() => setDraft(undefined)}
-        footer={<Button label={t('history.go')} onPress={jump} />}
-      >
-        <DateField label={t('history.date')} value={draft ?? until} min={firstDay} max={today} onChange={setDraft} />
-      </Sheet>
+      {isJumping && (
+        <DateSheet
+          title={t('history.jump')}
+          confirmLabel={t('history.go')}
+          date={until}
+          within={{ from: firstDay, to: today }}
+          onChoose={(date) => setJumpedTo(date === today ? undefined : date)}
+          onClose={() => setIsJumping(false)}
+        />
+      )}
     </ListScreen>
   );
 };

@@ -38,7 +38,11 @@ const ImportStart = ({ stage, last, onUndo }: ImportStartProps): ReactElement =>
         />
       )}
       {status === 'added' ? (
-        <Notice tone="good" message={t('readingFiles.import.added', figures)} />
+        <Notice
+          tone="good"
+          title={t('readingFiles.import.added', figures)}
+          message={t('readingFiles.import.addedHint')}
+        />
       ) : (
         <EmptyState
           icon="file-import-outline"

@@ -1,10 +1,9 @@
 import type { FileReading, SkippedEntry } from '@protocol/core/meter-files';
-import { decimalsOf } from '@protocol/core/readings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuRow } from '../../components';
 import { READING_SYMBOLS } from '../../constants/symbols';
-import { formatLivedTime, formatMediumDate, formatNumber } from '../../locales/format';
+import { formatAsEntered, formatMeasuredAt } from '../../locales/formatReading';
 
 /** A reading keeps the file's unit here, so that it can be checked against the meter. */
 const PreviewRow = ({ item }: { item: FileReading | SkippedEntry }): ReactElement => {
@@ -14,19 +13,8 @@ const PreviewRow = ({ item }: { item: FileReading | SkippedEntry }): ReactElemen
     const label = t(text ? 'readingFiles.import.lineWithText' : 'readingFiles.import.line', { line, text });
     return <MenuRow label={label} detail={t(`readingFiles.import.reasons.${reason}`)} />;
   }
-  const { type, value, unit, qualifier, measuredAt } = item;
-  const shown =
-    value === null
-      ? t(`readings.qualifiers.${qualifier ?? 'high'}`)
-      : `${formatNumber(value, decimalsOf(unit))} ${unit}`;
-  return (
-    <MenuRow
-      icon={READING_SYMBOLS[type].icon}
-      iconColor={READING_SYMBOLS[type].color}
-      label={`${t(`readings.types.${type}`)} ${shown}`}
-      detail={`${formatMediumDate(measuredAt)}, ${formatLivedTime(measuredAt)}`}
-    />
-  );
+  const { icon, color } = READING_SYMBOLS[item.type];
+  return <MenuRow icon={icon} iconColor={color} label={formatAsEntered(item)} detail={formatMeasuredAt(item)} />;
 };
 
 export default PreviewRow;

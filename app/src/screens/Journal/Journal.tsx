@@ -1,22 +1,18 @@
 import type { JournalEntry } from '@protocol/core/records';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, EmptyState, ListScreen, Loading, SwipeRow, TextTabs } from '../../components';
+import { Button, ButtonRow, EmptyState, ListScreen, Loading, SwipeRow, TextTabs } from '../../components';
 import { useJournal, type JournalFilter } from '../../hooks/useJournal';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { askToDelete } from '../JournalEditor/askToDelete';
 import JournalRow from '../shared/JournalRow';
-import { styles } from './styles';
 
 const FILTERS = ['all', 'text', 'video'] as const;
 
 const renderEntry = ({ item }: { item: JournalEntry }): ReactElement => (
-  <View style={styles.row}>
-    <SwipeRow onDelete={() => void askToDelete(item.id)}>
-      <JournalRow entry={item} />
-    </SwipeRow>
-  </View>
+  <SwipeRow onDelete={() => void askToDelete(item.id)}>
+    <JournalRow entry={item} />
+  </SwipeRow>
 );
 
 const Journal = (): ReactElement => {
@@ -39,7 +35,7 @@ const Journal = (): ReactElement => {
         )
       }
     >
-      <View style={styles.top}>
+      <ButtonRow>
         <Button icon="pencil-outline" label={t('journal.write')} onPress={() => navigation.navigate('JournalEditor')} />
         <Button
           variant="secondary"
@@ -47,13 +43,13 @@ const Journal = (): ReactElement => {
           label={t('journal.addVideo')}
           onPress={() => navigation.navigate('NewVideoEntry')}
         />
-        <TextTabs
-          label={t('journal.filter.label')}
-          options={FILTERS.map((value) => ({ value, label: t(`journal.filter.${value}`) }))}
-          value={filter}
-          onChange={setFilter}
-        />
-      </View>
+      </ButtonRow>
+      <TextTabs
+        label={t('journal.filter.label')}
+        options={FILTERS.map((value) => ({ value, label: t(`journal.filter.${value}`) }))}
+        value={filter}
+        onChange={setFilter}
+      />
     </ListScreen>
   );
 };

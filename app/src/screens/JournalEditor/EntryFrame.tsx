@@ -2,7 +2,7 @@ import type { JournalEntry } from '@protocol/core/records';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Screen, showBanner, Text, trySaving, useLeaveGuard } from '../../components';
-import { formatLivedDateTime } from '../../locales/format';
+import { formatLivedMoment } from '../../locales/format';
 import { askToDelete } from './askToDelete';
 
 interface EntryFrameProps {
@@ -36,11 +36,12 @@ const EntryFrame = ({ kind, entry, isDirty, check, save, children }: EntryFrameP
       title={t(`journal.kind.${kind}`)}
       footer={<Button label={t('common.save')} busy={isSaving} onPress={() => void submit()} />}
     >
-      {entry && <Text color="secondary">{formatLivedDateTime(entry.createdAt)}</Text>}
+      {entry && <Text color="secondary">{formatLivedMoment(entry.createdAt)}</Text>}
       {children}
       {entry && (
         <Button
           variant="dangerLink"
+          icon="trash-can-outline"
           label={t('journal.delete')}
           onPress={() => void askToDelete(entry.id).then((isGone) => isGone && leave())}
         />

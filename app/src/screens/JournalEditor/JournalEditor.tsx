@@ -22,7 +22,11 @@ const JournalEditor = ({ route }: RouteProps<'JournalEditor'>): ReactElement => 
   if (entry === undefined || draft === undefined || (id && !entry)) {
     return (
       <Screen title={t('journal.title')}>
-        {id && entry === null ? <EmptyState icon="notebook-outline" message={t('journal.gone')} /> : <Loading />}
+        {id && entry === null ? (
+          <EmptyState icon="notebook-outline" message={t('journal.gone')} hint={t('common.goneHint')} />
+        ) : (
+          <Loading />
+        )}
       </Screen>
     );
   }

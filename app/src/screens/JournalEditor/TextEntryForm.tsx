@@ -3,9 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, SingleChoice, TextField } from '../../components';
+import { MOOD_ICONS, MOODS } from '../../constants/symbols';
 import { keepDraft, useEntrySaving, type Writing } from '../../hooks/useJournal';
+import { formatNumber } from '../../locales/format';
 import { session } from '../../store';
-import { MOODS } from '../shared/JournalRow';
 import EntryFrame from './EntryFrame';
 import { errorIn } from './fieldErrors';
 
@@ -30,6 +31,10 @@ const TextEntryForm = ({ entry, draft }: { entry: JournalEntry | null; draft: Wr
     [entryId, navigation],
   );
 
+  const moods = MOODS.map((value) => {
+    const label = t(`journal.moods.level${value}`);
+    return { value, label, spokenLabel: `${formatNumber(value)} ${label}`, icon: MOOD_ICONS[value] };
+  });
   const change = (changes: Partial<Writing>): void => {
     setWriting({ ...writing, ...changes });
     setWasEmpty(false);
@@ -70,8 +75,9 @@ const TextEntryForm = ({ entry, draft }: { entry: JournalEntry | null; draft: Wr
         onChangeText={(body) => change({ body })}
       />
       <SingleChoice<number>
+        tiles
         label={t('journal.fields.mood')}
-        options={MOODS.map((value) => ({ value, label: t(`journal.moods.level${value}`) }))}
+        options={moods}
         value={writing.mood}
         onChange={(mood) => change({ mood })}
       />

@@ -2,39 +2,40 @@ import { searchContent } from '@protocol/core/library';
 import { CONTENT_CATEGORIES, type ContentItem } from '@protocol/core/records';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, ListScreen, Loading, MenuRow, TextField, TextTabs, type IconName } from '../../components';
-import { useLibrary } from '../../hooks/useClinicRecords';
+import { ListScreen, Loading, MenuRow, TextField, TextTabs } from '../../components';
+import { CONTENT_ICONS } from '../../constants/symbols';
+import { useLibrary } from '../../hooks/useLibrary';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import GuidelineBadge from '../shared/content/GuidelineBadge';
 import NothingPublished from '../shared/NothingPublished';
+import NoMatch from './NoMatch';
 
 type Category = ContentItem['category'];
 
-const ICONS: Record<Category, IconName> = {
-  guide: 'book-open-outline',
-  recipe: 'silverware-fork-knife',
-  resource: 'leaf',
-  townhall: 'play-circle-outline',
-};
+const PAGES = { guide: 'Guide', recipe: 'Recipe', resource: 'Resource', townhall: 'TownHall' } as const;
 
 const Learn = (): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const library = useLibrary();
+  const { whole: library, front } = useLibrary();
   const [category, setCategory] = useState<Category>('guide');
   const [query, setQuery] = useState('');
-  const inCategory = useMemo(() => library?.filter((item) => item.category === category), [library, category]);
+  const listed = library ?? (query.trim() ? undefined : front);
+  const inCategory = useMemo(() => listed?.filter((item) => item.category === category), [listed, category]);
   const found = useMemo(() => searchContent(inCategory ?? [], query), [inCategory, query]);
   return (
     <ListScreen
       title={t('learn.title')}
       data={found}
+      ListFooterComponent={library ? null : <Loading />}
       keyExtractor={({ id }) => id}
-      renderItem={({ item: { id, title, summary } }) => (
+      renderItem={({ item }) => (
         <MenuRow
-          icon={ICONS[category]}
-          label={title}
-          detail={summary || undefined}
-          onPress={() => navigation.navigate('Article', { id })}
+          icon={CONTENT_ICONS[item.category]}
+          label={item.title}
+          detail={item.summary}
+          under={item.category === 'recipe' && <GuidelineBadge recipe={item} />}
+          onPress={() => navigation.navigate(PAGES[item.category], { id: item.id })}
         />
       )}
     >
@@ -51,11 +52,13 @@ const Learn = (): ReactElement => {
         value={category}
         onChange={setCategory}
       />
-      {!inCategory && <Loading />}
-      {inCategory?.length === 0 && <NothingPublished icon={ICONS[category]} message={t('learn.empty')} />}
-      {!!inCategory?.length && found.length === 0 && (
-        <EmptyState icon="magnify" message={t('learn.noMatch')} hint={t('learn.noMatchHint')} />
-      )}
+      {library &&
+        found.length === 0 &&
+        (query.trim() && library.length > 0 ? (
+          <NoMatch library={library} query={query} onShow={setCategory} />
+        ) : (
+          <NothingPublished icon={CONTENT_ICONS[category]} message={t('learn.empty')} />
+        ))}
     </ListScreen>
   );
 };

@@ -18,13 +18,13 @@ import {
   trySaving,
   useLeaveGuard,
 } from '../../components';
+import { MEAL_ICONS } from '../../constants/symbols';
 import { newId } from '../../device/ids';
 import { useMealPhoto } from '../../hooks/useMealPhoto';
 import { saveMeal } from '../../hooks/useMeals';
 import { useToday } from '../../hooks/useToday';
 import { useUser } from '../../hooks/useUser';
 import { confirmMealDeletion } from '../shared/confirmMealDeletion';
-import { MEAL_ICONS } from '../shared/mealIcons';
 import MealPhotoField from '../shared/MealPhotoField';
 import SavedResult from './SavedResult';
 
@@ -113,6 +113,7 @@ const MealForm = ({ meal, day }: { meal?: Meal; day?: LocalDate }): ReactElement
       />
       <MultiChoice
         label={t('meals.tags')}
+        hint={t('meals.tagsHint')}
         options={MEAL_TAGS.map((value) => ({ value, label: t(`meals.tagNames.${value}`) }))}
         value={tags.value}
         onChange={tags.onChange}

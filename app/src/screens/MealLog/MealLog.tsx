@@ -17,7 +17,11 @@ const MealLog = ({ route }: RouteProps<'MealLog'>): ReactElement => {
   if (opened?.id === id) return <MealForm key={id} meal={opened} />;
   return (
     <Screen title={t('meals.editTitle')}>
-      {stored === null ? <EmptyState icon="food-off-outline" message={t('meals.gone')} /> : <Loading />}
+      {stored === null ? (
+        <EmptyState icon="food-off-outline" message={t('meals.gone')} hint={t('common.goneHint')} />
+      ) : (
+        <Loading />
+      )}
     </Screen>
   );
 };

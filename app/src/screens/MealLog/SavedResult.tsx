@@ -2,7 +2,7 @@ import { dateOf } from '@protocol/core/calendar';
 import type { Meal } from '@protocol/core/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Field } from '../../components';
+import { Card, Text } from '../../components';
 import { useMealsUpTo } from '../../hooks/useMeals';
 import MealResult from '../shared/MealResult';
 
@@ -11,9 +11,10 @@ const SavedResult = ({ meal }: { meal: Meal }): ReactElement | null => {
   const checked = useMealsUpTo(dateOf(meal.eatenAt))?.find(({ id }) => id === meal.id);
   if (!checked) return null;
   return (
-    <Field label={t('meals.check')}>
+    <Card tone={checked.warnings.length > 0 ? 'fair' : 'good'}>
+      <Text variant="label">{t('meals.check')}</Text>
       <MealResult warnings={checked.warnings} />
-    </Field>
+    </Card>
   );
 };
 

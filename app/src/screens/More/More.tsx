@@ -1,33 +1,38 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { MenuRow, Screen } from '../../components';
+import { MenuRow, Screen, Section } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import SyncNotices from '../shared/SyncNotices';
-import ClinicRows from './ClinicRows';
-import { styles } from './styles';
+
+const CLINIC_ROWS = [
+  { route: 'Reports', icon: 'file-document-outline', label: 'clinic.reports.title' },
+  { route: 'Assessments', icon: 'brain', label: 'clinic.assessments.title' },
+  { route: 'CareTeam', icon: 'account-group-outline', label: 'clinic.careTeam.title' },
+  { route: 'Forums', icon: 'forum-outline', label: 'clinic.forums.title' },
+] as const;
+
+const OWN_ROWS = [
+  { route: 'Devices', icon: 'watch', label: 'devices.title', detail: 'devices.menuDetail' },
+  { route: 'Settings', icon: 'cog-outline', label: 'settings.title', detail: 'more.settingsDetail' },
+] as const;
 
 const More = (): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const toRow = (row: (typeof CLINIC_ROWS | typeof OWN_ROWS)[number]): ReactElement => (
+    <MenuRow
+      key={row.route}
+      icon={row.icon}
+      label={t(row.label)}
+      detail={'detail' in row ? t(row.detail) : undefined}
+      onPress={() => navigation.navigate(row.route)}
+    />
+  );
   return (
     <Screen title={t('more.title')}>
       <SyncNotices />
-      <View style={styles.menu}>
-        <ClinicRows />
-        <MenuRow
-          icon="watch"
-          label={t('devices.title')}
-          detail={t('devices.menuDetail')}
-          onPress={() => navigation.navigate('Devices')}
-        />
-        <MenuRow
-          icon="cog-outline"
-          label={t('settings.title')}
-          detail={t('more.settingsDetail')}
-          onPress={() => navigation.navigate('Settings')}
-        />
-      </View>
+      <Section title={t('more.clinic')}>{CLINIC_ROWS.map(toRow)}</Section>
+      <Section title={t('more.app')}>{OWN_ROWS.map(toRow)}</Section>
     </Screen>
   );
 };

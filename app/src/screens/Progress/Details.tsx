@@ -5,7 +5,9 @@ import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, MenuRow, Section } from '../../components';
 import { useLogCounts } from '../../hooks/useLogCounts';
-import { usePlanStart, useShownAdherence, useShownPlan } from '../../hooks/useProgress';
+import { useAdherenceIn } from '../../hooks/useAdherenceIn';
+import { usePlan } from '../../hooks/usePlan';
+import { usePlanStart } from '../../hooks/useProgress';
 import { useToday } from '../../hooks/useToday';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import DayRow from '../shared/progress/DayRow';
@@ -20,7 +22,7 @@ const Calendar = (): ReactElement => {
   const today = useToday();
   const [chosen, setChosen] = useState<Month>();
   const month = chosen ?? monthOf(today);
-  const days = useShownAdherence(wholeWeeksOf(rangeOfMonth(month)))?.days;
+  const days = useAdherenceIn(wholeWeeksOf(rangeOfMonth(month)))?.days;
   return <MonthCalendar month={month} days={days} firstDay={usePlanStart()} today={today} onChange={setChosen} />;
 };
 
@@ -29,7 +31,7 @@ const LatestDays = (): ReactElement => {
   const navigation = useAppNavigation();
   const today = useToday();
   const logs = useLogCounts();
-  const firstDay = firstDayOf(useShownPlan(), logs ? Object.values(logs) : [], today);
+  const firstDay = firstDayOf(usePlan(), logs ? Object.values(logs) : [], today);
   const dates = datesIn({ from: laterDate(firstDay, shiftDate(today, 1 - LATEST_DAYS)), to: today }).reverse();
   return (
     <Section title={t('progress.latestDays')}>

@@ -1,12 +1,14 @@
-import { daysBetween, mondayOf } from '@protocol/core/calendar';
+import { withToDo } from '@protocol/core/adherence';
 import { weeksEndingAt } from '@protocol/core/progress';
 import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Loading, Screen, Text } from '../../components';
-import { useShownAdherence, useShownPlan } from '../../hooks/useProgress';
+import { EmptyState, Loading, Screen } from '../../components';
+import { useAdherenceIn } from '../../hooks/useAdherenceIn';
+import { usePlan } from '../../hooks/usePlan';
 import { useHasDownloaded, useIsOffline } from '../../hooks/useSyncStatus';
 import { useToday } from '../../hooks/useToday';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import HeaderLink from '../shared/HeaderLink';
 import AdherenceCard from '../shared/progress/AdherenceCard';
 import WeekCard from '../shared/progress/WeekCard';
 import Details from './Details';
@@ -15,12 +17,12 @@ const Progress = (): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const today = useToday();
-  const hasPlan = useShownPlan().size > 0;
+  const hasPlan = usePlan().size > 0;
   const [hasDownloaded, isOffline] = [useHasDownloaded(), useIsOffline()];
-  const adherence = useShownAdherence(weeksEndingAt(today, 2));
+  const adherence = useAdherenceIn(weeksEndingAt(today, 2));
   const [lastWeek, week] = adherence?.weeks ?? [];
   const days = adherence?.days.slice(7);
-  const day = days?.[daysBetween(mondayOf(today), today)];
+  const day = days?.find(({ date }) => date === today);
   // The glance is painted before anything that reads the whole history begins.
   const showsDetails = useDeferredValue(!!adherence, false);
 
@@ -39,20 +41,17 @@ const Progress = (): ReactElement => {
     }
     return (
       <>
-        <AdherenceCard prominent title={t('progress.today')} share={day}>
-          {day.done + day.skipped < day.due && (
-            <Text variant="detail" color="secondary">
-              {t('progress.dayGoesOn')}
-            </Text>
-          )}
-        </AdherenceCard>
+        <AdherenceCard prominent title={t('progress.today')} share={withToDo(day, days, today)} />
         <WeekCard title={t('progress.weekSoFar')} week={week} lastWeek={lastWeek} days={days} today={today} />
       </>
     );
   };
 
   return (
-    <Screen title={t('progress.title')}>
+    <Screen
+      title={t('progress.title')}
+      actions={<HeaderLink icon="history" label={t('history.title')} onPress={() => navigation.navigate('History')} />}
+    >
       {renderGlance()}
       {showsDetails && <Details hasPlan={hasPlan} />}
     </Screen>

@@ -1,25 +1,17 @@
-import { gradeOf, type WeekAdherence } from '@protocol/core/adherence';
+import type { WeekAdherence } from '@protocol/core/adherence';
 import type { LocalDate } from '@protocol/core/calendar';
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
 import { Rect } from 'react-native-svg';
-import { colors, fonts, typeScale } from '../../constants/theme';
+import { CHART_THEME } from '../../components/charts/chartTheme';
+import { colors } from '../../constants/theme';
 import { formatPercent, formatShortDate } from '../../locales/format';
+import { lookOfShare } from '../shared/progress/tally';
 
 const HEIGHT = 200;
 // A week at 0 % keeps a stub, so that it differs from a blank week's gap.
 const LEAST_BAR = 3;
-
-const THEME = {
-  background: colors.card,
-  plotBackground: colors.card,
-  grid: colors.divider,
-  axis: colors.divider,
-  text: colors.secondary,
-  mutedText: colors.secondary,
-  typography: { fontFamily: fonts.regular, axisLabelSize: typeScale.caption.size },
-};
 
 interface WeekBarsProps {
   weeks: WeekAdherence[];
@@ -37,14 +29,14 @@ const WeekBars = ({ weeks, label, onOpen }: WeekBarsProps): ReactElement => {
     >
       {width > 0 && (
         <BarChart
-          data={weeks.map(({ monday, percent }) => ({ monday, percent }))}
+          data={weeks.map((week) => ({ monday: week.monday, percent: week.percent, color: lookOfShare(week)?.color }))}
           xKey="monday"
           yKey="percent"
           yDomain={[0, 100]}
           yTickCount={3}
           width={width}
           height={HEIGHT}
-          theme={THEME}
+          theme={CHART_THEME}
           legend={false}
           tooltip={false}
           selectionAnimation={false}
@@ -61,7 +53,7 @@ const WeekBars = ({ weeks, label, onOpen }: WeekBarsProps): ReactElement => {
                 width={bar.width}
                 height={height}
                 rx={4}
-                fill={colors[gradeOf(bar.value)]}
+                fill={colors[bar.raw?.color ?? 'muted']}
               />
             );
           }}

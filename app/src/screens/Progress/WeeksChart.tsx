@@ -1,17 +1,19 @@
+import { withToDo } from '@protocol/core/adherence';
 import { shiftDate, type LocalDate } from '@protocol/core/calendar';
 import { weeksEndingAt } from '@protocol/core/progress';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Card, Loading, Section, Text } from '../../components';
+import Pager from '../../components/Pager';
 import { space } from '../../constants/theme';
-import { usePlanStart, useShownAdherence } from '../../hooks/useProgress';
+import { useAdherenceIn } from '../../hooks/useAdherenceIn';
+import { usePlanStart } from '../../hooks/useProgress';
 import { useToday } from '../../hooks/useToday';
 import { formatShortDate } from '../../locales/format';
+import { formatRange } from '../../locales/formatRange';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import Pager from '../shared/progress/Pager';
 import ShareRow from '../shared/progress/ShareRow';
-import { rangeInWords } from '../shared/progress/tally';
 import WeekBars from './WeekBars';
 
 const WEEKS = 12;
@@ -22,9 +24,14 @@ const WeeksChart = (): ReactElement => {
   const [pagesBack, setPagesBack] = useState(0);
   const [showsList, setShowsList] = useState(false);
   const start = usePlanStart();
-  const range = weeksEndingAt(shiftDate(useToday(), -7 * WEEKS * pagesBack), WEEKS);
-  const weeks = useShownAdherence(range)?.weeks;
-  const title = rangeInWords(t, range);
+  const today = useToday();
+  const range = weeksEndingAt(shiftDate(today, -7 * WEEKS * pagesBack), WEEKS);
+  const adherence = useAdherenceIn(range);
+  const weeks = useMemo(
+    () => adherence?.weeks.map((week, index) => withToDo(week, adherence.days.slice(7 * index, 7 * index + 7), today)),
+    [adherence, today],
+  );
+  const title = formatRange(range);
   const open = useCallback((monday: LocalDate) => navigation.navigate('Week', { monday }), [navigation]);
   return (
     <Section title={t('progress.twelveWeeks')}>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Notice, Sheet, Text } from '../../components';
 import { openDialer } from '../../device/contact';
 import { useAllRecords } from '../../hooks/useRecords';
-import { formatReading } from '../../locales/formatReading';
+import { formatAsEntered } from '../../locales/formatReading';
 import type { Outcome } from './submitReadings';
 
 const AdviceSheet = ({ saved, advice, onClose }: Outcome & { onClose: () => void }): ReactElement => {
@@ -12,9 +12,6 @@ const AdviceSheet = ({ saved, advice, onClose }: Outcome & { onClose: () => void
   const reachable = useAllRecords('care-team')?.filter(({ phone }) => phone) ?? [];
   const { name = '', phone } = reachable.find(({ isPractitioner }) => isPractitioner) ?? reachable[0] ?? {};
   const level = advice[0]?.level ?? 'retest';
-  const values = saved.map(
-    (reading) => `${t(`readings.types.${reading.type}`)} ${formatReading(reading, reading.unit)}`,
-  );
 
   const buttons = (
     <>
@@ -36,7 +33,7 @@ const AdviceSheet = ({ saved, advice, onClose }: Outcome & { onClose: () => void
         title={advice.map(({ cause }) => t(`readings.advice.causes.${cause}`)).join(' ')}
         message={t(`readings.advice.steps.${level}`)}
       />
-      <Text color="secondary">{t('readings.advice.saved', { values: values.join(', ') })}</Text>
+      <Text color="secondary">{t('readings.advice.saved', { values: saved.map(formatAsEntered).join(', ') })}</Text>
       {hasCallFailed && !!phone && <Notice tone="danger" message={t('readings.advice.callFailed', { phone })} />}
     </Sheet>
   );

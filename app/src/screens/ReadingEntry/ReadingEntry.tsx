@@ -4,7 +4,7 @@ import ReadingForm from './ReadingForm';
 import RecentReadings from './RecentReadings';
 
 const ReadingEntry = ({ route: { params } }: RouteProps<'ReadingEntry'>): ReactElement => (
-  <ReadingForm initialType={params.type}>
+  <ReadingForm initialType={params.type} initialDate={params.date}>
     <RecentReadings firstType={params.type} />
   </ReadingForm>
 );

@@ -1,10 +1,9 @@
 import { convertGlucose, fitsOtherUnit, otherGlucoseUnit, parseTypedNumber, shownUnit } from '@protocol/core/readings';
-import { allowedRange, isInRange, UNITS, type ReadingType, type Unit } from '@protocol/core/records';
+import { allowedRange, isInRange, UNITS, type Reading, type ReadingType, type Unit } from '@protocol/core/records';
 import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Reading } from '@protocol/core/records';
 import { Button, FormTextField, Notice, SingleChoice } from '../../components';
 import { formatNumber } from '../../locales/format';
 import { formatLevel, formatLevelWithUnit } from '../../locales/formatReading';

@@ -12,6 +12,7 @@ import {
 import type { FieldErrors, ResolverResult } from 'react-hook-form';
 import { newId } from '../../device/ids';
 import { i18n } from '../../locales';
+import { formatNumber } from '../../locales/format';
 
 export type ValueName = 'value' | 'otherValue';
 export type MeterShows = 'number' | 'high' | 'low';
@@ -40,9 +41,13 @@ export interface DraftSetting {
 
 export const otherType = (type: ReadingType): ReadingType => (type === 'ketone' ? 'glucose' : 'ketone');
 
+/** Every digit, with the phone's decimal mark. */
+const asTyped = (value?: number | null): string =>
+  String(value ?? '').replace('.', formatNumber(0.5).includes(',') ? ',' : '.');
+
 export const draftOf = (type: ReadingType, glucoseUnit: Unit, stored?: Reading): Draft => ({
   type,
-  value: String(stored?.value ?? ''),
+  value: asTyped(stored?.value),
   shows: stored?.qualifier ?? 'number',
   withOther: false,
   otherValue: '',
@@ -70,9 +75,9 @@ export const resolveDraft = (
   const readingIn = (name: ValueName, type: ReadingType, shows: MeterShows): Reading => {
     const unit = shownUnit(type, draft.unit);
     // An imported value may have more decimals than can be typed.
-    const isUntouched = stored && stored.value !== null && draft[name] === String(stored.value);
+    const isUntouched = stored && stored.value !== null && draft[name] === asTyped(stored.value);
     const { value, problem } = isUntouched
-      ? { value: Number(draft[name]), problem: undefined }
+      ? { value: stored.value ?? undefined, problem: undefined }
       : parseTypedNumber(draft[name]);
     if (shows === 'number' && (value === undefined || !isInRange(value, allowedRange(type, unit)))) {
       const cause = problem ?? 'out-of-range';

@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, MenuRow, Sheet } from '../../components';
+import { MenuRow, Sheet } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import HeaderLink from '../shared/HeaderLink';
 
 const LINKS = [
   { route: 'ImportReadings', name: 'import', icon: 'file-import-outline' },
@@ -15,7 +16,7 @@ const FilesMenu = (): ReactElement => {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Button variant="link" label={t('readings.history.files')} onPress={() => setIsOpen(true)} />
+      <HeaderLink icon="export-variant" label={t('readings.history.files')} onPress={() => setIsOpen(true)} />
       <Sheet visible={isOpen} title={t('readings.history.files')} onClose={() => setIsOpen(false)}>
         {LINKS.map(({ route, name, icon }) => (
           <MenuRow

@@ -2,13 +2,12 @@ import type { DateRange } from '@protocol/core/calendar';
 import { READING_CONTEXTS, UNITS } from '@protocol/core/records';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, IconButton, MenuRow, Sheet, SingleChoice, SwitchRow, Text, trySaving } from '../../components';
+import { Button, MenuRow, Sheet, SingleChoice, SwitchRow, trySaving } from '../../components';
+import Pager from '../../components/Pager';
 import { PERIOD_DAYS, type HistoryFilter, type Period } from '../../hooks/useReadingHistory';
 import { useDayCounts } from '../../hooks/useRecords';
 import { changeUser, useUser } from '../../hooks/useUser';
-import { formatMediumDate } from '../../locales/format';
-import { styles } from './styles';
+import { formatRange } from '../../locales/formatRange';
 
 const SOURCES = ['fingerStick', 'manual', 'import'] as const;
 const PERIODS = Object.keys(PERIOD_DAYS) as Period[];
@@ -18,12 +17,14 @@ const WEARABLE_PERIODS = PERIODS.filter((period) => PERIOD_DAYS[period] <= PERIO
 interface FiltersProps {
   filter: HistoryFilter;
   range: DateRange;
+  hasEarlier: boolean;
   onChange: (changes: Partial<HistoryFilter>) => void;
 }
 
 const Filters = ({
   filter: { type, context, source, period, periodsBack },
   range,
+  hasEarlier,
   onChange,
 }: FiltersProps): ReactElement => {
   const { t } = useTranslation();
@@ -34,7 +35,7 @@ const Filters = ({
   const close = (): void => setIsOpen(false);
   const chosen = [
     t(`readings.history.periods.${period}`),
-    type && t(`readings.history.sources.${source}`),
+    type && source !== 'fingerStick' && t(`readings.history.sources.${source}`),
     context !== 'any' && t(`readings.contexts.${context}`),
   ];
 
@@ -60,23 +61,13 @@ const Filters = ({
           }
         />
       )}
-      <View style={styles.stepper}>
-        <IconButton
-          icon="chevron-left"
-          label={t('readings.history.earlier')}
-          disabled={period === 'all'}
-          onPress={() => onChange({ periodsBack: periodsBack + 1 })}
-        />
-        <Text variant="label" centered aria-live="polite" style={styles.dates}>
-          {[...new Set([range.from, range.to])].map(formatMediumDate).join(' – ')}
-        </Text>
-        <IconButton
-          icon="chevron-right"
-          label={t('readings.history.later')}
-          disabled={periodsBack === 0}
-          onPress={() => onChange({ periodsBack: periodsBack - 1 })}
-        />
-      </View>
+      <Pager
+        title={formatRange(range)}
+        labels={[t('readings.history.earlier'), t('readings.history.later')]}
+        hasEarlier={period !== 'all' && hasEarlier}
+        hasLater={periodsBack > 0}
+        onStep={(step) => onChange({ periodsBack: periodsBack - step })}
+      />
       <Sheet
         visible={isOpen}
         title={t('readings.history.filters')}

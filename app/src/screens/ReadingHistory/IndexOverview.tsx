@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Notice, Text } from '../../components';
 import TimeChart from '../../components/charts/TimeChart';
 import { colors } from '../../constants/theme';
-import { formatMediumDate, formatNumber } from '../../locales/format';
-import { formatMeasuredAt } from '../../locales/formatReading';
+import { formatNumber } from '../../locales/format';
+import { formatMeasuredAt, tickFormatFor } from '../../locales/formatReading';
 
 /** `pairs` are oldest first. */
 const IndexOverview = ({ pairs }: { pairs: readonly IndexPair[] }): ReactElement => {
@@ -15,6 +15,7 @@ const IndexOverview = ({ pairs }: { pairs: readonly IndexPair[] }): ReactElement
     () => pairs.map(({ glucose, index }) => ({ glucose, time: instantOf(glucose.measuredAt), value: index })),
     [pairs],
   );
+  const formatTick = tickFormatFor(pairs[0]?.glucose, pairs.at(-1)?.glucose);
   return (
     <>
       <TimeChart
@@ -23,7 +24,7 @@ const IndexOverview = ({ pairs }: { pairs: readonly IndexPair[] }): ReactElement
         color={colors.mint}
         formatValue={(value) => formatNumber(value, 1)}
         formatWhen={({ glucose }) => formatMeasuredAt(glucose)}
-        formatEnd={({ glucose }) => formatMediumDate(glucose.measuredAt)}
+        formatTick={({ glucose }) => formatTick(glucose)}
       >
         {pairs.length === 0 && <Text color="secondary">{t('readings.index.empty')}</Text>}
       </TimeChart>

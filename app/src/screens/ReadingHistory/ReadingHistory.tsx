@@ -1,13 +1,16 @@
-import { datesIn, mondayOf, type LocalDate } from '@protocol/core/calendar';
+import { datesIn, earlierDate, laterDate, mondayOf, type LocalDate } from '@protocol/core/calendar';
 import { glucoseKetoneIndexes, type IndexPair } from '@protocol/core/readings';
 import { READING_TYPES, type Reading, type ReadingType } from '@protocol/core/records';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, ListScreen, Loading, Notice, TextTabs } from '../../components';
 import { READING_SYMBOLS } from '../../constants/symbols';
+import { usePlanStart } from '../../hooks/useProgress';
 import { useReadingHistory, type HistoryFilter } from '../../hooks/useReadingHistory';
 import type { RouteProps } from '../../navigation/types';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 import ReadingRow from '../shared/ReadingRow';
+import { useReadingList } from '../shared/useReadingList';
 import FilesMenu from './FilesMenu';
 import Filters from './Filters';
 import IndexOverview from './IndexOverview';
@@ -26,20 +29,20 @@ const keyOf = (row: Row): string => {
   return 'index' in row ? `index:${row.glucose.id}` : row.id;
 };
 
-const renderRow = ({ item }: { item: Row }): ReactElement => {
-  if (typeof item === 'string') return <WeekRow monday={item} />;
-  return 'index' in item ? <IndexRow {...item} /> : <ReadingRow reading={item} />;
-};
-
 const ReadingHistory = ({ route }: RouteProps<'ReadingHistory'>): ReactElement => {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const list = useReadingList();
   const [tab, setTab] = useState<Tab>(route.params?.type ?? 'ketone');
   const [choices, setChoices] = useState<HistoryFilter>({ ...UNFILTERED, period: 'month', periodsBack: 0 });
   const change = (changes: Partial<HistoryFilter>): void => setChoices({ ...choices, ...changes });
   const type = READING_TYPES.find((candidate) => candidate === tab);
   const filter = type ? { ...choices, type } : { ...choices, ...UNFILTERED };
-  const { range, readings } = useReadingHistory(filter);
-  const { from, to } = range;
+  const { range, firstDate, readings } = useReadingHistory(filter);
+  const planStart = usePlanStart();
+  const since = tab === 'weeks' ? earlierDate(firstDate, planStart) : firstDate;
+  const hasEarlier = since < range.from;
+  const [from, to] = [laterDate(range.from, since), range.to];
   const pairs = useMemo(() => (tab === 'index' && readings ? glucoseKetoneIndexes(readings) : []), [tab, readings]);
   const rows = useMemo((): Row[] => {
     if (tab === 'weeks') return datesIn({ from: mondayOf(from), to }, 7).reverse();
@@ -50,6 +53,26 @@ const ReadingHistory = ({ route }: RouteProps<'ReadingHistory'>): ReactElement =
     setTab(chosen);
     if (choices.source === 'wearable') change({ ...UNFILTERED, period: 'month', periodsBack: 0 });
   };
+
+  const renderRow = ({ item }: { item: Row }): ReactElement => {
+    if (typeof item === 'string') return <WeekRow monday={item} />;
+    return 'index' in item ? <IndexRow {...item} /> : <ReadingRow reading={item} list={list} />;
+  };
+
+  const isNarrowed =
+    hasEarlier || filter.periodsBack > 0 || filter.context !== 'any' || filter.source !== 'fingerStick';
+  const whenEmpty = isNarrowed
+    ? {
+        message: t('readings.history.empty'),
+        action: {
+          label: t('readings.history.showAll'),
+          onPress: () => change({ ...UNFILTERED, period: 'all', periodsBack: 0 }),
+        },
+      }
+    : {
+        message: t('readings.history.noneYet'),
+        action: { label: t('readings.title'), onPress: () => type && navigation.navigate('ReadingEntry', { type }) },
+      };
 
   return (
     <ListScreen
@@ -69,15 +92,9 @@ const ReadingHistory = ({ route }: RouteProps<'ReadingHistory'>): ReactElement =
         value={tab}
         onChange={openTab}
       />
-      <Filters filter={filter} range={range} onChange={change} />
+      <Filters filter={filter} range={range} hasEarlier={hasEarlier} onChange={change} />
       {!readings && <Loading />}
-      {type && readings?.length === 0 && (
-        <EmptyState
-          icon={READING_SYMBOLS[type].icon}
-          message={t('readings.history.empty')}
-          hint={t('readings.history.emptyHint')}
-        />
-      )}
+      {type && readings?.length === 0 && <EmptyState icon={READING_SYMBOLS[type].icon} {...whenEmpty} />}
       {type && !!readings?.length && <TypeOverview type={type} readings={readings} />}
       {tab === 'index' && readings && <IndexOverview pairs={pairs} />}
       {tab === 'weeks' && <Notice message={t('readings.weeks.explanation')} />}

@@ -34,6 +34,8 @@ const Statistics = ({ type, group, readings }: StatisticsProps): ReactElement | 
             detail={unit}
           />
         ))}
+      </TileRow>
+      <TileRow>
         <StatTile label={t('readings.history.count')} value={formatNumber(count)} />
         {group !== 'glucose' && (
           <StatTile

@@ -2,7 +2,7 @@ import { isFastingGlucose } from '@protocol/core/readings';
 import type { Reading, ReadingType } from '@protocol/core/records';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Section } from '../../components';
+import { Section, Text } from '../../components';
 import ReadingChart from '../shared/ReadingChart';
 import Statistics from './Statistics';
 
@@ -14,6 +14,9 @@ const TypeOverview = ({ type, readings }: { type: ReadingType; readings: readonl
       <ReadingChart type={type} readings={readings} />
       <Statistics type="glucose" group="fasting" readings={fasting} />
       {fasting.length < readings.length && <Statistics type={type} group={type} readings={readings} />}
+      <Text variant="detail" color="secondary">
+        {t('readings.history.medianHint')}
+      </Text>
       <Section title={t('readings.history.list')} />
     </>
   );

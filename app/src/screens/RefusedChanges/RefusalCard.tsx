@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Card, confirm, Text, trySaving } from '../../components';
+import { Button, ButtonRow, Card, confirm, Text, trySaving } from '../../components';
 import { usePlan } from '../../hooks/usePlan';
 import { replica, type Refusal } from '../../store';
 import { describeRefusal } from './describeRefusal';
@@ -10,6 +10,8 @@ import { styles } from './styles';
 const RefusalCard = ({ refusal }: { refusal: Refusal }): ReactElement => {
   const { t } = useTranslation();
   const { title, detail } = describeRefusal(refusal, usePlan());
+  // The server begins with the field's name in its own terms, such as "eatenAt: ".
+  const reason = refusal.reason.replace(/^[\w.]+: /, '');
 
   const discard = async (): Promise<void> => {
     const agreed = await confirm({
@@ -26,17 +28,16 @@ const RefusalCard = ({ refusal }: { refusal: Refusal }): ReactElement => {
       <View style={styles.words}>
         <Text variant="strong">{title}</Text>
         {!!detail && <Text color="secondary">{detail}</Text>}
-        <Text color="fair">{t('sync.refused.reason', { reason: refusal.reason })}</Text>
+        <Text color="fair">{t('sync.refused.reason', { reason })}</Text>
       </View>
-      <View style={styles.buttons}>
+      <ButtonRow>
         <Button
           variant="secondary"
           label={t('common.tryAgain')}
-          style={styles.button}
           onPress={() => trySaving(() => replica.retryRefused(refusal))}
         />
-        <Button variant="dangerLink" label={t('sync.refused.discard')} style={styles.button} onPress={discard} />
-      </View>
+        <Button variant="dangerLink" label={t('sync.refused.discard')} onPress={discard} />
+      </ButtonRow>
     </Card>
   );
 };

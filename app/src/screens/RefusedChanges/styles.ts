@@ -3,6 +3,4 @@ import { space } from '../../constants/theme';
 
 export const styles = StyleSheet.create({
   words: { gap: space.xs },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  button: { flexGrow: 1 },
 });

@@ -11,7 +11,11 @@ const ReportViewer = ({ route }: RouteProps<'ReportViewer'>): ReactElement => {
   if (report) return <ReportPages report={report} />;
   return (
     <Screen title={t('clinic.reports.title')}>
-      {report === null ? <EmptyState icon="file-document-outline" message={t('learn.removed')} /> : <Loading />}
+      {report === null ? (
+        <EmptyState icon="file-document-outline" message={t('clinic.removed')} hint={t('common.goneHint')} />
+      ) : (
+        <Loading />
+      )}
     </Screen>
   );
 };

@@ -1,23 +1,27 @@
 import { dateOf } from '@protocol/core/calendar';
 import type { Report } from '@protocol/core/records';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Loading, MenuRow, Screen, Section } from '../../components';
+import { Button, Loading, MenuRow, Screen, Section } from '../../components';
 import { useReports } from '../../hooks/useClinicRecords';
 import { formatFullDate } from '../../locales/format';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import NothingPublished from '../shared/NothingPublished';
 
+const PAST_AT_A_TIME = 12;
+
 const Reports = (): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const reports = useReports();
-  const row = ({ id, title, type, publishedAt }: Report): ReactElement => (
+  const [shown, setShown] = useState(PAST_AT_A_TIME);
+  const row = ({ id, title, type, publishedAt, isCurrent }: Report): ReactElement => (
     <MenuRow
       key={id}
       icon="file-document-outline"
+      tone={isCurrent ? 'info' : undefined}
       label={title}
-      detail={`${t(`clinic.reports.types.${type}`)} · ${formatFullDate(dateOf(publishedAt))}`}
+      detail={`${t(`clinic.reports.types.${type}`)}\n${formatFullDate(dateOf(publishedAt))}`}
       onPress={() => navigation.navigate('ReportViewer', { id })}
     />
   );
@@ -28,7 +32,10 @@ const Reports = (): ReactElement => {
       {!reports && <Loading />}
       {reports?.length === 0 && <NothingPublished icon="file-document-outline" message={t('clinic.reports.empty')} />}
       {current.length > 0 && <Section title={t('clinic.reports.current')}>{current.map(row)}</Section>}
-      {past.length > 0 && <Section title={t('clinic.reports.past')}>{past.map(row)}</Section>}
+      {past.length > 0 && <Section title={t('clinic.reports.past')}>{past.slice(0, shown).map(row)}</Section>}
+      {past.length > shown && (
+        <Button variant="secondary" label={t('clinic.reports.older')} onPress={() => setShown(2 * shown)} />
+      )}
     </Screen>
   );
 };

@@ -53,8 +53,17 @@ const Settings = (): ReactElement => {
       />
       <ReminderNotice />
       <Section title={t('settings.account')}>
+        <MenuRow
+          icon="fingerprint"
+          label={t('passkeys.title')}
+          detail={t('passkeys.row')}
+          onPress={() => navigation.navigate('Passkeys')}
+        />
         <Card>
-          <Text color="secondary">{t('settings.signedInAs', { email: account?.email ?? '' })}</Text>
+          <Text>{t('settings.signedInAs', { email: account?.email ?? '' })}</Text>
+          <Text variant="detail" color="secondary">
+            {t('settings.signOutHint')}
+          </Text>
           <SignOutButton />
           <DeleteAccountButton />
         </Card>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, confirm, showBanner } from '../../components';
 import { useUnsentCount } from '../../hooks/useSyncStatus';
 import { session } from '../../store';
+import { connection } from '../../store/wakeUps';
 
 const SignOutButton = (): ReactElement => {
   const { t } = useTranslation();
@@ -17,8 +18,18 @@ const SignOutButton = (): ReactElement => {
       destructive: true,
     });
 
+  const agreesToBeLockedOut = (): Promise<boolean> =>
+    confirm({
+      title: t('settings.offline.title'),
+      message: t('settings.offline.message'),
+      confirmLabel: t('settings.offline.confirm'),
+      cancelLabel: t('settings.unsent.cancel'),
+      destructive: true,
+    });
+
   const signOut = async (): Promise<void> => {
     if (unsent > 0 && !(await agreesToLoseChanges())) return;
+    if (unsent === 0 && !connection.getState().isConnected && !(await agreesToBeLockedOut())) return;
     await session.signOut().catch(() => showBanner({ tone: 'danger', message: t('settings.signOutFailed') }));
   };
 

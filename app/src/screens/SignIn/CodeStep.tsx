@@ -1,23 +1,24 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform } from 'react-native';
 import { z } from 'zod';
 import { requestCode, verifyCode } from '../../api/signIn';
-import { Button, FormTextField, Notice, Screen, Text } from '../../components';
+import { Button, FormTextField, Notice, Screen, Text, useHasLargeText } from '../../components';
 import { deviceTimeZone } from '../../device/timeZone';
-import { useSession } from '../../hooks/useSession';
 import { i18n } from '../../locales';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { api, session } from '../../store';
-import { failureMessage } from './failureMessage';
+import { api } from '../../store';
+import { serverFailure } from '../shared/serverFailure';
 import ResendButton from './ResendButton';
+import { sendFailure } from './sendFailure';
+import { useSigningIn } from './useSigningIn';
 
-// A pasted code often brings spaces with it.
+// A pasted code often brings spaces, a dash or the mail's words with it.
 const codeForm = z.object({
   code: z
     .string()
-    .overwrite((code) => code.replace(/\s/g, ''))
+    .overwrite((code) => code.normalize('NFKC').replace(/\D/g, ''))
     .regex(/^\d{6}$/, i18n.t('signIn.codeFormat')),
 });
 
@@ -28,23 +29,31 @@ interface CodeStepProps {
 
 const CodeStep = ({ email, onBack }: CodeStepProps): ReactElement => {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const { account } = useSession();
+  const { enter } = useSigningIn();
+  // Six large digits would not fit a narrow phone.
+  const hasLargeText = useHasLargeText();
   const [wasResent, setWasResent] = useState(false);
   const { control, handleSubmit, setError, reset, formState } = useForm({
     resolver: zodResolver(codeForm),
     defaultValues: { code: '' },
   });
 
+  // Both steps are one screen, so Android's back gesture would otherwise leave the app.
+  useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
+    const listening = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return (): void => listening.remove();
+  }, [onBack]);
+
   const submit = handleSubmit(async ({ code }) => {
     setWasResent(false);
     try {
-      const grant = await verifyCode(api, email, code, deviceTimeZone());
-      await session.signIn(grant);
-      // Any other account gets a fresh navigator, which starts at Today.
-      if (grant.user.id === account?.id) navigation.goBack();
+      await enter(await verifyCode(api, email, code, deviceTimeZone()));
     } catch (error) {
-      setError('code', { message: failureMessage(error) }, { shouldFocus: true });
+      setError('code', { message: serverFailure(error) }, { shouldFocus: true });
     }
   });
 
@@ -56,7 +65,7 @@ const CodeStep = ({ email, onBack }: CodeStepProps): ReactElement => {
       return true;
     } catch (error) {
       setWasResent(false);
-      setError('code', { message: failureMessage(error) });
+      setError('code', { message: sendFailure(error) });
       return false;
     }
   };
@@ -72,7 +81,7 @@ const CodeStep = ({ email, onBack }: CodeStepProps): ReactElement => {
         control={control}
         name="code"
         label={t('signIn.code')}
-        large
+        large={!hasLargeText}
         autoFocus
         inputMode="numeric"
         autoComplete="one-time-code"
@@ -80,6 +89,9 @@ const CodeStep = ({ email, onBack }: CodeStepProps): ReactElement => {
         onSubmitEditing={() => formState.isSubmitting || submit()}
       />
       {wasResent && <Notice tone="good" message={t('signIn.resent')} />}
+      <Text variant="detail" color="secondary">
+        {t('signIn.noMail')}
+      </Text>
       <ResendButton onResend={resend} />
       <Button variant="link" label={t('signIn.otherAddress')} onPress={onBack} />
     </Screen>

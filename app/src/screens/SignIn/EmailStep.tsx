@@ -3,17 +3,23 @@ import { emailField } from '@protocol/core/records';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { z } from 'zod';
 import { requestCode } from '../../api/signIn';
-import { Button, confirm, FormTextField, Icon, Notice, Screen, Text } from '../../components';
+import { Button, FormTextField, Icon, Notice, Screen, Text, useHasLargeText } from '../../components';
 import { colors } from '../../constants/theme';
-import { useTextScale } from '../../device/textSize';
+import { useKeyboardHeight } from '../../device/keyboard';
+import { passkeyDevice } from '../../device/passkey';
 import { useSession } from '../../hooks/useSession';
-import { useUnsentCount } from '../../hooks/useSyncStatus';
 import { api } from '../../store';
-import { failureMessage } from './failureMessage';
+import PasskeyButton from './PasskeyButton';
+import { sendFailure } from './sendFailure';
 import { styles } from './styles';
+import { usePasskeySignIn } from './usePasskeySignIn';
+import { useSigningIn } from './useSigningIn';
+
+const ROOM_FOR_MARK = 660;
+const ROOM_FOR_PASSKEY = 480;
 
 const emailForm = z.object({ email: emailField });
 
@@ -25,24 +31,17 @@ interface EmailStepProps {
 const EmailStep = ({ email: firstEmail, onSent }: EmailStepProps): ReactElement => {
   const { t } = useTranslation();
   const { account } = useSession();
-  // With very large text the welcome would push the field off the screen.
-  const hasRoomForWelcome = useTextScale() < 1.5;
-  const unsent = useUnsentCount();
+  // The field comes first: with large text or little height, the rest makes way.
+  const hasLargeText = useHasLargeText();
+  const height = useWindowDimensions().height - useKeyboardHeight();
+  const isRoomy = !hasLargeText && height >= ROOM_FOR_PASSKEY;
+  const attempt = usePasskeySignIn();
+  const passkey = passkeyDevice.isSupported() && <PasskeyButton {...attempt} />;
+  const { mayUse } = useSigningIn();
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(emailForm),
     defaultValues: { email: firstEmail },
   });
-
-  const mayUse = async (email: string): Promise<boolean> =>
-    !account ||
-    account.email === email ||
-    unsent === 0 ||
-    confirm({
-      title: t('signIn.switchAccount.title'),
-      message: t('signIn.switchAccount.message', { count: unsent, email: account.email }),
-      confirmLabel: t('signIn.switchAccount.confirm'),
-      destructive: true,
-    });
 
   const submit = handleSubmit(async ({ email }) => {
     if (!(await mayUse(email))) return;
@@ -50,21 +49,28 @@ const EmailStep = ({ email: firstEmail, onSent }: EmailStepProps): ReactElement 
       await requestCode(api, email);
       onSent(email);
     } catch (error) {
-      setError('email', { message: failureMessage(error) });
+      setError('email', { message: sendFailure(error) });
     }
   });
 
   return (
     <Screen
       title={t('signIn.title')}
-      footer={<Button label={t('signIn.sendCode')} busy={formState.isSubmitting} onPress={submit} />}
+      footer={
+        <>
+          <Button label={t('signIn.sendCode')} busy={formState.isSubmitting} onPress={submit} />
+          {isRoomy && passkey}
+        </>
+      }
     >
       {account && <Notice message={t('signIn.expired')} />}
-      {!account && hasRoomForWelcome && (
+      {!account && isRoomy && (
         <View style={styles.brand}>
-          <View style={styles.mark}>
-            <Icon name="progress-check" size={52} color={colors.cyan} />
-          </View>
+          {height >= ROOM_FOR_MARK && (
+            <View style={styles.mark}>
+              <Icon name="progress-check" size={52} color={colors.cyan} />
+            </View>
+          )}
           <Text variant="figure" centered>
             {t('common.appName')}
           </Text>
@@ -85,6 +91,7 @@ const EmailStep = ({ email: firstEmail, onSent }: EmailStepProps): ReactElement 
         enterKeyHint="send"
         onSubmitEditing={() => formState.isSubmitting || submit()}
       />
+      {!isRoomy && passkey}
     </Screen>
   );
 };

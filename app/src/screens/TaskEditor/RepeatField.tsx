@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MultiChoice, SingleChoice } from '../../components';
 import { formatWeekdayNumber } from '../../locales/format';
+import { MONDAY_FIRST } from '../shared/describeRepeat';
 
-const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
 const REPEATS = ['daily', 'chosen'] as const;
 
 interface RepeatFieldProps {

@@ -58,13 +58,14 @@ const TaskForm = ({ taskId }: { taskId?: string }): ReactElement => {
   const isPaused = task?.active === false;
   const isRefused = isAtLimit && (!task || isPaused);
 
-  // A save that does not show on Today would look lost, so it says where the change went.
+  // A save that is not in view on Today would look lost, so it says where the change went.
   const explainSave = (values: z.output<typeof taskForm>): string | undefined => {
     const { title } = values;
     if (isPaused) return t('tasks.savedPaused', { title });
     if (startsTomorrow(values)) return t('tasks.savedDose');
     if (values.firstDay > today) return t('tasks.savedForLater', { title, date: formatLongDate(values.firstDay) });
-    return values.repeatDays.includes(weekdayOf(today)) ? undefined : t('tasks.savedNotToday', { title });
+    if (!values.repeatDays.includes(weekdayOf(today))) return t('tasks.savedNotToday', { title });
+    return values.slot === task?.slot ? undefined : t('tasks.savedUnder', { routine: t(`tasks.slots.${values.slot}`) });
   };
 
   const submit = handleSubmit(async (values) => {
@@ -106,7 +107,7 @@ const TaskForm = ({ taskId }: { taskId?: string }): ReactElement => {
           action={isRefused ? undefined : { label: t('tasks.resume'), onPress: () => switchTo('active') }}
         />
       )}
-      <FormTextField control={control} name="title" label={t('tasks.title')} />
+      <FormTextField control={control} name="title" label={t('tasks.title')} hint={t('tasks.titleHint')} />
       <SingleChoice
         tiles
         label={t('tasks.kind')}

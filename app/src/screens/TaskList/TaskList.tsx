@@ -2,7 +2,7 @@ import { compareTasks, standingsOn, type TaskStanding } from '@protocol/core/adh
 import { SLOTS } from '@protocol/core/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, MenuRow, Pill, Screen, Section, type IconName } from '../../components';
+import { Button, EmptyState, MenuRow, Screen, Section, type IconName } from '../../components';
 import { SLOT_ICONS, TASK_KIND_ICONS } from '../../constants/symbols';
 import { usePlan } from '../../hooks/usePlan';
 import { useToday } from '../../hooks/useToday';
@@ -29,6 +29,7 @@ const TaskList = (): ReactElement => {
     [
       task.dose,
       describeRepeat(task.repeatDays),
+      task.source === 'assigned' && t('tasks.assigned'),
       standing === 'upcoming' && t('tasks.startsOn', { date: formatMediumDate(task.from) }),
     ]
       .filter(Boolean)
@@ -50,7 +51,6 @@ const TaskList = (): ReactElement => {
                 icon={TASK_KIND_ICONS[entry.task.kind]}
                 label={entry.task.title}
                 detail={describe(entry)}
-                trailing={entry.task.source === 'assigned' && <Pill tone="info" label={t('tasks.assigned')} />}
                 onPress={() => navigation.navigate('TaskEditor', { taskId: entry.task.taskId })}
               />
             ))}

@@ -36,11 +36,11 @@ const TaskProgress = ({ route }: RouteProps<'TaskProgress'>): ReactElement => {
   }
   const days = marks && adherenceIn(plan, marks, wholeWeeksOf(range), today).days;
   const share =
-    marks && (slipsIn(plan, marks, { ...range, to: earlierDate(range.to, today) }).byTask[0] ?? NOTHING_DUE);
+    marks && (slipsIn(plan, marks, { ...range, to: earlierDate(range.to, today) }, today).byTask[0] ?? NOTHING_DUE);
   const changes = planChangesIn(plan, { from: first.from, to: LIMITS.lastDate }).reverse();
   return (
     <Screen title={(versionOn(versions, today) ?? first).title}>
-      <MonthCalendar month={month} days={days} firstDay={first.from} today={today} onChange={setMonth} />
+      <MonthCalendar oneTask month={month} days={days} firstDay={first.from} today={today} onChange={setMonth} />
       <ShareRow title={t('progress.thisMonth')} share={share} />
       <Section title={t('history.planChanges')}>
         {changes.map((change) => (

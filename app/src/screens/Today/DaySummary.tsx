@@ -2,11 +2,14 @@ import { countDayTasks, percentOf } from '@protocol/core/adherence';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Pill, Ring, Text } from '../../components';
-import { tones } from '../../constants/theme';
+import { Card, Pill, Ring, Text, useHasLargeText } from '../../components';
+import { GRADES } from '../../constants/grades';
+import { colors } from '../../constants/theme';
 import { useDayTasks } from '../../hooks/useDayTasks';
 import { formatLongDate, formatPercent } from '../../locales/format';
-import { gradeOfDay, type ShownDay } from './shownDay';
+import LookPill from '../shared/progress/LookPill';
+import { lookOfShare } from '../shared/progress/tally';
+import type { ShownDay } from './shownDay';
 import { styles } from './styles';
 import { useIsDownloading } from './useIsDownloading';
 
@@ -14,6 +17,7 @@ const DaySummary = ({ date, today }: ShownDay): ReactElement | null => {
   const { t } = useTranslation();
   const counts = countDayTasks(useDayTasks(date) ?? []);
   const isDownloading = useIsDownloading();
+  const hasLargeText = useHasLargeText();
   const { due, done, skipped } = counts;
 
   if (due === 0 || isDownloading) {
@@ -32,24 +36,37 @@ const DaySummary = ({ date, today }: ShownDay): ReactElement | null => {
     );
 
   const percent = percentOf(done, due);
-  const grade = gradeOfDay({ date, percent, ...counts }, today);
+  const toDo = date === today ? counts.open : 0;
+  const look = lookOfShare({ due, done, percent, toDo }) ?? GRADES.underWay;
+  // The ring gives way to large text, so that no line wraps as a count changes and moves the rows below.
   return (
-    <Card tone={grade?.tone} aria-label={formatLongDate(date)} style={styles.summary}>
+    <Card
+      tone={toDo > 0 || look === GRADES.low ? undefined : look.tone}
+      aria-label={formatLongDate(date)}
+      style={styles.summary}
+    >
       <View style={styles.summaryWords}>
         <Text variant="label" color="secondary">
           {formatLongDate(date)}
         </Text>
-        <Text variant="heading">{t('today.summary', counts)}</Text>
+        <Text variant="heading" maxScale={1.7}>
+          {t('today.summary', counts)}
+        </Text>
+        {hasLargeText && (
+          <Text variant="heading" color={look.color}>
+            {formatPercent(percent)}
+          </Text>
+        )}
         <View style={styles.wrap}>
-          {grade ? (
-            <Pill tone={grade.tone} icon={grade.icon} label={t(done === due ? 'today.allDone' : grade.labelKey)} />
+          {toDo > 0 ? (
+            <Pill icon={GRADES.underWay.icon} label={t('today.toGo', counts)} />
           ) : (
-            <Pill icon="progress-clock" label={t('today.toGo', counts)} />
+            <LookPill look={done === due ? { ...look, labelKey: 'today.allDone' } : look} />
           )}
           {skipped > 0 && <Pill label={t('today.skippedCount', counts)} />}
         </View>
       </View>
-      <Ring size={80} percent={percent} label={formatPercent(percent)} color={grade && tones[grade.tone].accent} />
+      {!hasLargeText && <Ring size={80} percent={percent} label={formatPercent(percent)} color={colors[look.color]} />}
     </Card>
   );
 };

@@ -3,26 +3,28 @@ import { READING_TYPES } from '@protocol/core/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, Tappable, Text, type Action, type IconName } from '../../components';
+import { Icon, Tappable, Text, useHasLargeText, type Action, type IconName } from '../../components';
 import { READING_SYMBOLS } from '../../constants/symbols';
 import { colors } from '../../constants/theme';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { styles } from './styles';
 
-const QuickAdd = ({ mealDate }: { mealDate?: LocalDate }): ReactElement => {
+/** On a past day, meals and readings start with its date. */
+const QuickAdd = ({ pastDay }: { pastDay?: LocalDate }): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const hasLargeText = useHasLargeText();
   const shortcuts: (Action & { icon: IconName; color: string })[] = [
     {
       label: t('today.meal'),
       icon: 'silverware-fork-knife',
       color: colors.mint,
-      onPress: () => navigation.navigate('MealLog', { date: mealDate }),
+      onPress: () => navigation.navigate('MealLog', { date: pastDay }),
     },
     ...READING_TYPES.map((type) => ({
       label: t(`readings.types.${type}`),
       ...READING_SYMBOLS[type],
-      onPress: () => navigation.navigate('ReadingEntry', { type }),
+      onPress: () => navigation.navigate('ReadingEntry', { type, date: pastDay }),
     })),
     {
       label: t('today.journal'),
@@ -34,7 +36,12 @@ const QuickAdd = ({ mealDate }: { mealDate?: LocalDate }): ReactElement => {
   return (
     <View role="group" aria-label={t('today.quickAdd')} style={styles.quickAdd}>
       {shortcuts.map(({ label, icon, color, onPress }) => (
-        <Tappable key={label} aria-label={label} onPress={onPress} style={styles.shortcut}>
+        <Tappable
+          key={label}
+          aria-label={label}
+          onPress={onPress}
+          style={[styles.shortcut, hasLargeText && styles.twoToARow]}
+        >
           <View style={styles.line}>
             <Icon name="plus" size={16} color={colors.secondary} />
             <Icon name={icon} size={22} color={color} />

@@ -1,9 +1,10 @@
 import { countDayTasks, type DayTask } from '@protocol/core/adherence';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Section, showBanner, Text, trySaving, type IconName } from '../../components';
+import { Button, Section, showBanner, Text, trySaving, useHasLargeText, type IconName } from '../../components';
 import { useDayChanges } from '../../hooks/useDayTasks';
 import type { ShownDay } from './shownDay';
+import { styles } from './styles';
 import TaskRow from './TaskRow';
 
 interface RoutineProps extends ShownDay {
@@ -16,6 +17,7 @@ interface RoutineProps extends ShownDay {
 const Routine = ({ title, icon, hint, items, date, today }: RoutineProps): ReactElement | null => {
   const { t } = useTranslation();
   const changes = useDayChanges(date);
+  const hasLargeText = useHasLargeText();
   if (items.length === 0) return null;
   const counts = countDayTasks(items);
   const isCounted = counts.due > 0 && date <= today;
@@ -36,7 +38,11 @@ const Routine = ({ title, icon, hint, items, date, today }: RoutineProps): React
       icon={icon}
       trailing={
         isCounted && (
-          <Text variant="label" color={counts.done === counts.due ? 'good' : 'secondary'}>
+          <Text
+            variant="label"
+            color={counts.done === counts.due ? 'good' : 'secondary'}
+            style={hasLargeText && styles.ownLine}
+          >
             {t('today.doneOfDue', counts)}
           </Text>
         )

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Button, FormTextField, Notice, Sheet, Text } from '../../components';
+import { Button, confirm, FormTextField, Notice, Sheet, Text } from '../../components';
 import type { DayChanges } from '../../hooks/useDayTasks';
 import { usePlan } from '../../hooks/usePlan';
 import { formatLongDate } from '../../locales/format';
@@ -22,7 +22,7 @@ const TaskOptions = ({ changes, onClose, ...row }: TaskOptionsProps): ReactEleme
   const navigation = useAppNavigation();
   const { task, status, date, today } = row;
   const isDeleted = usePlan().get(task.taskId)?.at(-1)?.deleted;
-  const { control, handleSubmit, setError, formState } = useForm({
+  const { control, handleSubmit, getValues, setError, formState } = useForm({
     resolver: zodResolver(skipForm),
     defaultValues: { reason: '' },
   });
@@ -31,17 +31,26 @@ const TaskOptions = ({ changes, onClose, ...row }: TaskOptionsProps): ReactEleme
   const apply = (change: Promise<void>): Promise<void> =>
     change.then(onClose, () => setError('root', { message: t('common.saveFailed') }));
   const skip = handleSubmit(({ reason }) => apply(changes.skip(task, reason)));
-  const openTask = (): void => {
-    onClose();
-    navigation.navigate('TaskEditor', { taskId: task.taskId });
+  const close = async (): Promise<boolean> => {
+    const mayClose =
+      !getValues('reason')?.trim() ||
+      (await confirm({
+        title: t('today.dropReason.title'),
+        message: t('today.dropReason.message'),
+        confirmLabel: t('today.dropReason.confirm'),
+        cancelLabel: t('common.leaveForm.cancel'),
+      }));
+    if (mayClose) onClose();
+    return mayClose;
+  };
+  const open = async (screen: 'TaskEditor' | 'TaskProgress'): Promise<void> => {
+    if (await close()) navigation.navigate(screen, { taskId: task.taskId });
   };
   const failure = formState.errors.root?.message;
 
   return (
-    <Sheet visible title={task.title} onClose={onClose}>
-      <Text color="secondary">
-        {[formatLongDate(date), task.dose, describeStatus(row)].filter(Boolean).join(' · ')}
-      </Text>
+    <Sheet visible title={task.title} onClose={close}>
+      <Text color="secondary">{[task.dose, formatLongDate(date), describeStatus(row)].filter(Boolean).join('\n')}</Text>
       {!!failure && <Notice tone="danger" message={failure} />}
       {status === 'open' && date <= today && (
         <>
@@ -60,9 +69,15 @@ const TaskOptions = ({ changes, onClose, ...row }: TaskOptionsProps): ReactEleme
         <Button
           variant="secondary"
           label={t(task.source === 'custom' ? 'tasks.editTitle' : 'today.about')}
-          onPress={openTask}
+          onPress={() => open('TaskEditor')}
         />
       )}
+      <Button
+        variant="link"
+        icon="calendar-check"
+        label={t('today.taskCalendar')}
+        onPress={() => open('TaskProgress')}
+      />
     </Sheet>
   );
 };

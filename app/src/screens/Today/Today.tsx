@@ -1,24 +1,26 @@
-import { earlierDate, laterDate, mondayOf, shiftDate, type LocalDate } from '@protocol/core/calendar';
-import { LIMITS } from '@protocol/core/records';
-import { useEffect, useState, type ReactElement } from 'react';
+import { mondayOf, shiftDate } from '@protocol/core/calendar';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, IconButton, Screen } from '../../components';
-import { useTextScale } from '../../device/textSize';
+import { IconButton, Screen } from '../../components';
 import { useToday } from '../../hooks/useToday';
+import { formatShortDate } from '../../locales/format';
 import type { RouteProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import DateSheet from '../shared/DateSheet';
+import DayReadings from '../shared/DayReadings';
+import HeaderLink from '../shared/HeaderLink';
 import MealsCard from '../shared/MealsCard';
 import ReconnectBanner from '../shared/ReconnectBanner';
 import ReminderNotice from '../shared/ReminderNotice';
 import SyncNotices from '../shared/SyncNotices';
-import DateSheet from './DateSheet';
 import DayPlan from './DayPlan';
 import DaySummary from './DaySummary';
 import OtherDayBanner from './OtherDayBanner';
 import QuickAdd from './QuickAdd';
 import Slider from './Slider';
 import { styles } from './styles';
+import { useShownDate } from './useShownDate';
 import WeekHeading from './WeekHeading';
 import WeekRow from './WeekRow';
 import ZoneOffer from './ZoneOffer';
@@ -28,31 +30,21 @@ const Today = ({ route }: RouteProps<'Today'>): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const today = useToday();
-  const asked = route.params?.date;
-  const date = asked ?? today;
+  const [date, show] = useShownDate(route.params, today);
   const [isJumping, setIsJumping] = useState(false);
-  const hasLargeText = useTextScale() > 1.4;
-  const allTasks = { label: t('tasks.all'), onPress: (): void => navigation.navigate('TaskList') };
-
-  // Today is held as no date at all, so that it moves on at midnight even when a reminder opened it.
-  useEffect(() => {
-    if (asked === today) navigation.setParams({ date: undefined });
-  }, [asked, today, navigation]);
-
-  const show = (day: LocalDate): void =>
-    navigation.setParams({ date: laterDate(LIMITS.firstDate, earlierDate(day, LIMITS.lastDate)) });
   const stepWeek = (step: number): void => show(shiftDate(date, 7 * step));
 
   return (
     <Screen
-      title={t('today.title')}
+      // The title stays in view when the banner has scrolled away, so it names another day too.
+      title={date === today ? t('today.title') : formatShortDate(date)}
       actions={
         <>
-          {hasLargeText ? (
-            <IconButton icon="format-list-checks" {...allTasks} />
-          ) : (
-            <Button variant="link" {...allTasks} />
-          )}
+          <HeaderLink
+            icon="format-list-checks"
+            label={t('tasks.all')}
+            onPress={() => navigation.navigate('TaskList')}
+          />
           <IconButton icon="calendar-month-outline" label={t('today.goToDate')} onPress={() => setIsJumping(true)} />
         </>
       }
@@ -66,17 +58,26 @@ const Today = ({ route }: RouteProps<'Today'>): ReactElement => {
       {date !== today && <OtherDayBanner date={date} today={today} onBack={() => show(today)} />}
       <SyncNotices />
       <ZoneOffer />
-      <ReminderNotice />
       <ReconnectBanner />
       <Slider page={date} onStep={(step) => show(shiftDate(date, step))}>
         <View style={styles.day}>
           <DaySummary date={date} today={today} />
-          {date <= today && <QuickAdd mealDate={asked} />}
+          {date <= today && <QuickAdd pastDay={date < today ? date : undefined} />}
           <DayPlan date={date} today={today} />
         </View>
       </Slider>
+      <ReminderNotice />
+      <DayReadings date={date} icon="water" />
       {date <= today && <MealsCard date={date} />}
-      {isJumping && <DateSheet date={date} onChoose={show} onClose={() => setIsJumping(false)} />}
+      {isJumping && (
+        <DateSheet
+          title={t('today.goToDate')}
+          confirmLabel={t('today.showDay')}
+          date={date}
+          onChoose={show}
+          onClose={() => setIsJumping(false)}
+        />
+      )}
     </Screen>
   );
 };

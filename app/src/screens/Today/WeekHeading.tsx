@@ -1,26 +1,23 @@
-import { isWithin, weekOf, yearOf } from '@protocol/core/calendar';
+import { isWithin, weekOf } from '@protocol/core/calendar';
+import { LIMITS } from '@protocol/core/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { IconButton, Text } from '../../components';
-import { formatMediumDate, formatShortDate } from '../../locales/format';
+import Pager from '../../components/Pager';
+import { formatRange } from '../../locales/formatRange';
 import type { ShownDay } from './shownDay';
-import { styles } from './styles';
 
 const WeekHeading = ({ date, today, onStep }: ShownDay & { onStep: (step: number) => void }): ReactElement => {
   const { t } = useTranslation();
   const week = weekOf(date);
-  const formatEnd = yearOf(week.to) === yearOf(today) ? formatShortDate : formatMediumDate;
   return (
-    <View style={styles.line}>
-      <IconButton icon="chevron-left" label={t('today.previousWeek')} onPress={() => onStep(-1)} />
-      <Text variant="strong" centered maxScale={1.5} style={styles.grow}>
-        {isWithin(today, week)
-          ? t('today.thisWeek')
-          : t('today.weekRange', { from: formatShortDate(week.from), to: formatEnd(week.to) })}
-      </Text>
-      <IconButton icon="chevron-right" label={t('today.nextWeek')} onPress={() => onStep(1)} />
-    </View>
+    <Pager
+      short
+      title={isWithin(today, week) ? t('today.thisWeek') : formatRange(week, today)}
+      labels={[t('progress.previousWeek'), t('progress.nextWeek')]}
+      hasEarlier={week.from > LIMITS.firstDate}
+      hasLater={week.to < LIMITS.lastDate}
+      onStep={onStep}
+    />
   );
 };
 

@@ -1,13 +1,14 @@
-import type { DayAdherence } from '@protocol/core/adherence';
+import { withToDo, type DayAdherence } from '@protocol/core/adherence';
 import { datesIn, dayOfMonth, weekOf, type LocalDate } from '@protocol/core/calendar';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Tappable, Text } from '../../components';
-import { colors, tones } from '../../constants/theme';
+import { colors } from '../../constants/theme';
 import { useAdherenceIn } from '../../hooks/useAdherenceIn';
 import { formatLongDate, formatNumber, formatWeekday } from '../../locales/format';
-import { gradeOfDay, type ShownDay } from './shownDay';
+import { lookOfShare } from '../shared/progress/tally';
+import type { ShownDay } from './shownDay';
 import { styles } from './styles';
 import { useIsDownloading } from './useIsDownloading';
 
@@ -17,12 +18,13 @@ type DayCellProps = ShownDay & Partial<DayAdherence> & { isChosen: boolean; onCh
 const DayCell = ({ today, isChosen, onChoose, ...day }: DayCellProps): ReactElement => {
   const { t } = useTranslation();
   const { date, due, done = 0, skipped = 0, percent = null } = day;
-  const grade = due ? gradeOfDay({ date, due, done, skipped, percent }, today) : undefined;
+  const counts = { date, due: due ?? 0, done, skipped, percent };
+  const look = lookOfShare(withToDo(counts, [counts], today));
   const hasFigures = due !== undefined && date <= today;
   const spoken = [
     formatLongDate(date),
     hasFigures && (due ? t('today.summary', { done, due }) : t('today.blankDay')),
-    grade && t(grade.labelKey),
+    look && t(look.labelKey),
   ];
   return (
     <Tappable
@@ -39,10 +41,7 @@ const DayCell = ({ today, isChosen, onChoose, ...day }: DayCellProps): ReactElem
         {formatNumber(dayOfMonth(date))}
       </Text>
       <View style={styles.dayMark}>
-        {grade && <Icon name={grade.icon} size={18} color={tones[grade.tone].accent} />}
-        {hasFigures && !grade && (
-          <Icon name={due ? 'progress-clock' : 'minus'} size={18} color={due ? colors.cyan : colors.muted} />
-        )}
+        {hasFigures && <Icon name={look?.icon ?? 'minus'} size={18} color={colors[look?.color ?? 'muted']} />}
       </View>
     </Tappable>
   );

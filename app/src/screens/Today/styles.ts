@@ -42,6 +42,7 @@ export const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
     borderRadius: radii.field,
   },
+  twoToARow: { minWidth: '45%' },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -58,4 +59,10 @@ export const styles = StyleSheet.create({
     paddingVertical: 10,
     paddingLeft: space.md,
   },
+  // A count that only just fits beside a heading would wrap at the next tick, and move the rows.
+  ownLine: { width: '100%' },
+  status: { flexGrow: 1, flexShrink: 1 },
+  largeStatus: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingRight: space.xs },
+  largeOptions: { position: 'absolute', top: space.xs, right: 0 },
+  besideOptions: { paddingRight: sizes.target },
 });

@@ -2,14 +2,15 @@ import { mondayOf, shiftDate, weekOf } from '@protocol/core/calendar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Loading, Screen, Section } from '../../components';
+import Pager from '../../components/Pager';
 import { useLogCounts } from '../../hooks/useLogCounts';
-import { usePlanStart, useShownAdherence } from '../../hooks/useProgress';
+import { useAdherenceIn } from '../../hooks/useAdherenceIn';
+import { usePlanStart } from '../../hooks/useProgress';
 import { useToday } from '../../hooks/useToday';
+import { formatRange } from '../../locales/formatRange';
 import type { RouteProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import DayRow from '../shared/progress/DayRow';
-import Pager from '../shared/progress/Pager';
-import { rangeInWords } from '../shared/progress/tally';
 import WeekCard from '../shared/progress/WeekCard';
 
 const Week = ({ route }: RouteProps<'Week'>): ReactElement => {
@@ -19,13 +20,13 @@ const Week = ({ route }: RouteProps<'Week'>): ReactElement => {
   const today = useToday();
   const start = usePlanStart();
   const logs = useLogCounts();
-  const adherence = useShownAdherence(weekOf(monday));
+  const adherence = useAdherenceIn(weekOf(monday));
   const week = adherence?.weeks[0];
   const isOver = monday < mondayOf(today);
   return (
     <Screen title={t('progress.week')}>
       <Pager
-        title={rangeInWords(t, weekOf(monday))}
+        title={formatRange(weekOf(monday))}
         labels={[t('progress.previousWeek'), t('progress.nextWeek')]}
         hasEarlier={monday > start}
         hasLater={isOver}

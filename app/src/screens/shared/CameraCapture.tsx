@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Button, Text } from '../../components';
 import { Viewfinder } from '../../device/camera';
 import type { MediaKind, VideoClip, ViewfinderHandle } from '../../device/media.types';
+import { formatDuration } from '../../locales/format';
 import { mediaStyles } from './mediaStyles';
 
 export type Captured = { uri: string } & Partial<VideoClip>;
@@ -16,9 +17,6 @@ interface CameraCaptureProps {
   onError: () => void;
 }
 
-export const formatLength = (seconds: number): string =>
-  `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-
 const RecordingClock = (): ReactElement => {
   const { t } = useTranslation();
   const [seconds, setSeconds] = useState(0);
@@ -28,7 +26,7 @@ const RecordingClock = (): ReactElement => {
   }, []);
   return (
     <Text centered>
-      {t('media.video.recording', { elapsed: formatLength(seconds), most: formatLength(LIMITS.videoSeconds) })}
+      {t('media.video.recording', { elapsed: formatDuration(seconds), most: formatDuration(LIMITS.videoSeconds) })}
     </Text>
   );
 };

@@ -4,7 +4,7 @@ import type { Meal } from '@protocol/core/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, Icon, Text } from '../../components';
+import { Card, Icon, Text, useHasLargeText } from '../../components';
 import { colors, space } from '../../constants/theme';
 import { useFromClock } from '../../hooks/useToday';
 import { useUser } from '../../hooks/useUser';
@@ -19,6 +19,7 @@ interface FastingCardProps {
 const FastingCard = ({ date, meals }: FastingCardProps): ReactElement => {
   const { t } = useTranslation();
   const { timezone, bedtime } = useUser();
+  const hasLargeText = useHasLargeText();
   const minute = useFromClock((now) => now);
   const isToday = date === dateAt(minute, timezone);
   // Counted to the end of this minute, so that a meal with seconds in its time is never "still to come".
@@ -27,7 +28,9 @@ const FastingCard = ({ date, meals }: FastingCardProps): ReactElement => {
   const isUnknown = overnight === undefined && !meals.some(({ eatenAt }) => dateOf(eatenAt) < date);
 
   const duration = (minutes: number): string =>
-    t('meals.fast.duration', { hours: Math.floor(minutes / 60), minutes: minutes % 60 });
+    minutes < 60
+      ? t('today.minutes', { minutes })
+      : t('meals.fast.duration', { hours: Math.floor(minutes / 60), minutes: minutes % 60 });
   const goal = ({ isComplete, completeAt }: RunningFast): string => {
     const ahead = dateOf(completeAt) > date ? 'reachesTomorrowAt' : 'reachesAt';
     return t(`meals.fast.${isComplete ? 'reachedAt' : ahead}`, { time: formatLivedTime(completeAt) });
@@ -42,7 +45,7 @@ const FastingCard = ({ date, meals }: FastingCardProps): ReactElement => {
 
   return (
     <Card aria-label={t('meals.fast.title')} tone={running?.isComplete ? 'good' : undefined} style={styles.card}>
-      <Icon name="timer-sand" size={26} color={running?.isComplete ? colors.good : colors.mint} />
+      {!hasLargeText && <Icon name="timer-sand" size={26} color={running?.isComplete ? colors.good : colors.mint} />}
       <View style={styles.words}>
         <Text variant={running ? 'label' : 'strong'} color={running ? 'secondary' : 'text'}>
           {t('meals.fast.title')}

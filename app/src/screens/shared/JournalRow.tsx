@@ -3,14 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MenuRow } from '../../components';
+import { MOOD_ICONS, MOODS } from '../../constants/symbols';
 import { useAttachment } from '../../hooks/useAttachment';
-import { formatLivedDateTime } from '../../locales/format';
+import { formatDuration, formatLivedMoment } from '../../locales/format';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { formatLength } from './CameraCapture';
 import { mediaStyles } from './mediaStyles';
 import UploadStatus from './UploadStatus';
-
-export const MOODS = [1, 2, 3, 4, 5] as const;
 
 const PREVIEW_LENGTH = 60;
 
@@ -26,19 +24,23 @@ const JournalRow = ({ entry }: { entry: JournalEntry }): ReactElement => {
   const video = useAttachment('journal-entries', isVideo ? entry.id : undefined);
   const mood = MOODS.find((each) => each === entry.mood);
   const facts = [
-    formatLivedDateTime(entry.createdAt),
-    mood && t('journal.moodIs', { mood: t(`journal.moods.level${mood}`) }),
-    isVideo && `${t('media.video.label')} ${formatLength(entry.durationSec ?? 0)}`,
+    formatLivedMoment(entry.createdAt),
+    mood && t('journal.moodIs', { mood: t(`journal.moods.level${mood}`), level: mood }),
+    isVideo && t('journal.videoOf', { length: formatDuration(entry.durationSec ?? 0) }),
   ];
+  const status = isVideo && video !== undefined && <UploadStatus file={video} />;
+  // A failure comes with a button, which cannot stand inside the row's own.
+  const hasFailed = video?.state === 'failed';
   return (
     <View style={mediaStyles.stack}>
       <MenuRow
-        icon={isVideo ? 'video-outline' : 'text-long'}
+        icon={isVideo ? 'video-outline' : mood ? MOOD_ICONS[mood] : 'text-long'}
         label={entry.title || previewOf(entry.body ?? '') || t(`journal.kind.${entry.kind}`)}
         detail={facts.filter(Boolean).join('\n')}
+        under={!hasFailed && status}
         onPress={() => navigation.navigate('JournalEditor', { id: entry.id })}
       />
-      {isVideo && video !== undefined && <UploadStatus file={video} />}
+      {hasFailed && status}
     </View>
   );
 };

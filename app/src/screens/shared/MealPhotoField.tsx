@@ -13,11 +13,11 @@ import UploadStatus from './UploadStatus';
 const MealPhotoField = ({ photo: { saved, chosen, choose } }: { photo: MealPhoto }): ReactElement => {
   const { t } = useTranslation();
   const standing = chosen === undefined ? saved : null;
-  // With no cache, no copy of a photo outlives a sign-out.
+  // Cached in memory only, so that no copy outlives a sign-out, and by name, since each signed address is new.
   const show = (uri: string, onError?: () => void): ReactElement => (
     <Image
-      source={{ uri }}
-      cachePolicy="none"
+      source={{ uri, cacheKey: standing?.name }}
+      cachePolicy="memory"
       alt={t('media.photo.described')}
       accessibilityLabel={t('media.photo.described')}
       style={StyleSheet.absoluteFill}

@@ -16,7 +16,7 @@ interface MediaChooserProps {
 const MediaChooser = ({ kind, onChosen, onCameraOpen }: MediaChooserProps): ReactElement => {
   const { t } = useTranslation();
   const [camera, setCamera] = useState<'closed' | 'open' | 'denied'>('closed');
-  const [problem, setProblem] = useState<'libraryDenied' | 'unreadable'>();
+  const [problem, setProblem] = useState<'libraryDenied' | 'unreadable' | 'cameraFailed'>();
   const [isBusy, setIsBusy] = useState(false);
 
   const showCamera = (state: typeof camera): void => {
@@ -51,7 +51,7 @@ const MediaChooser = ({ kind, onChosen, onCameraOpen }: MediaChooserProps): Reac
         }}
         onError={() => {
           showCamera('closed');
-          setProblem('unreadable');
+          setProblem('cameraFailed');
         }}
       />
     );

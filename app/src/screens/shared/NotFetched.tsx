@@ -5,9 +5,14 @@ import { useIsOffline } from '../../hooks/useSyncStatus';
 
 const NotFetched = ({ onRetry }: { onRetry: () => void }): ReactElement => {
   const { t } = useTranslation();
-  const message = t(useIsOffline() ? 'clinic.notAvailableOffline' : 'common.loadFailed');
+  const message = t(useIsOffline() ? 'common.notAvailableOffline' : 'common.loadFailed');
   return (
-    <EmptyState icon="cloud-off-outline" message={message} action={{ label: t('common.tryAgain'), onPress: onRetry }} />
+    <EmptyState
+      icon="cloud-off-outline"
+      message={message}
+      hint={t('common.checkConnection')}
+      action={{ label: t('common.tryAgain'), onPress: onRetry }}
+    />
   );
 };
 

@@ -8,12 +8,12 @@ const NothingPublished = ({ icon, message }: { icon: IconName; message: string }
   const { t } = useTranslation();
   const hasDownloaded = useHasDownloaded();
   const isOffline = useIsOffline();
-  if (hasDownloaded) return <EmptyState icon={icon} message={message} />;
+  if (hasDownloaded) return <EmptyState icon={icon} message={message} hint={t('clinic.appearsHere')} />;
   if (!isOffline) return <Loading />;
   return (
     <EmptyState
       icon="cloud-off-outline"
-      message={t('clinic.notAvailableOffline')}
+      message={t('common.notAvailableOffline')}
       hint={t('clinic.notAvailableHint')}
     />
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { DateField, SingleChoice, Text } from '../../components';
 import type { Period, PeriodChoice } from '../../hooks/usePeriod';
 import { useToday } from '../../hooks/useToday';
-import { formatMediumDate } from '../../locales/format';
+import { formatRange } from '../../locales/formatRange';
 
 const PeriodChooser = ({ period, choices }: { period: Period; choices: readonly PeriodChoice[] }): ReactElement => {
   const { t } = useTranslation();
@@ -34,9 +34,7 @@ const PeriodChooser = ({ period, choices }: { period: Period; choices: readonly 
           />
         </>
       ) : (
-        <Text variant="strong">
-          {t('readingFiles.period.span', { from: formatMediumDate(range.from), to: formatMediumDate(range.to) })}
-        </Text>
+        <Text variant="strong">{formatRange(range)}</Text>
       )}
     </>
   );

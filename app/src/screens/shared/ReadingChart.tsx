@@ -1,15 +1,14 @@
-import { dateOf, instantOf } from '@protocol/core/calendar';
+import { instantOf } from '@protocol/core/calendar';
 import { levelIn, shownUnit, targetRangeIn } from '@protocol/core/readings';
 import type { Reading, ReadingType } from '@protocol/core/records';
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../components';
 import TimeChart from '../../components/charts/TimeChart';
 import { READING_SYMBOLS } from '../../constants/symbols';
 import { useTargets } from '../../hooks/useTargets';
 import { useUser } from '../../hooks/useUser';
-import { formatLivedTime, formatMediumDate } from '../../locales/format';
-import { formatLevelRange, formatLevelWithUnit, formatMeasuredAt } from '../../locales/formatReading';
+import { formatLevelRange, formatLevelWithUnit, formatMeasuredAt, tickFormatFor } from '../../locales/formatReading';
 
 interface ReadingChartProps {
   type: ReadingType;
@@ -31,8 +30,7 @@ const ReadingChart = ({ type, readings }: ReadingChartProps): ReactElement => {
         .reverse(),
     [readings, type, unit],
   );
-  const [first, last] = [points[0]?.reading, points[points.length - 1]?.reading];
-  const isOneDay = first && last && dateOf(first.measuredAt) === dateOf(last.measuredAt);
+  const formatTick = tickFormatFor(points[0]?.reading, points.at(-1)?.reading);
 
   return (
     <TimeChart
@@ -42,7 +40,7 @@ const ReadingChart = ({ type, readings }: ReadingChartProps): ReactElement => {
       band={band}
       formatValue={(value) => formatLevelWithUnit(value, unit)}
       formatWhen={({ reading }) => formatMeasuredAt(reading)}
-      formatEnd={({ reading }) => (isOneDay ? formatLivedTime : formatMediumDate)(reading.measuredAt)}
+      formatTick={({ reading }) => formatTick(reading)}
     >
       {band && points.length > 0 && (
         <Text variant="caption" color="secondary">
@@ -58,4 +56,4 @@ const ReadingChart = ({ type, readings }: ReadingChartProps): ReactElement => {
   );
 };
 
-export default ReadingChart;
+export default memo(ReadingChart);

@@ -14,12 +14,13 @@ interface SavedMediaProps {
 /** A saved photo or video, from this device or by a signed address. */
 const SavedMedia = ({ file, show }: SavedMediaProps): ReactElement => {
   const { t } = useTranslation();
-  const { uri, fail, retry } = useFileUri(file);
+  const { value: uri, fail, retry } = useFileUri(file);
   const isOffline = useIsOffline();
   if (uri === null) {
     return (
       <Notice
-        message={t(isOffline ? 'common.notAvailableOffline' : 'common.loadFailed')}
+        title={t(isOffline ? 'common.notAvailableOffline' : 'common.loadFailed')}
+        message={t('common.checkConnection')}
         action={{ label: t('common.tryAgain'), onPress: retry }}
       />
     );

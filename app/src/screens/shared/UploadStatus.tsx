@@ -12,7 +12,7 @@ const UploadStatus = ({ file }: { file: AttachedFile | null }): ReactElement => 
         <Notice
           tone="danger"
           title={t('media.upload.failed')}
-          message={t(file.wasRefused ? 'media.upload.refusedHint' : 'media.upload.failedHint')}
+          message={t(`media.upload.${file.cause}Hint`)}
           action={{ label: t('media.upload.retry'), onPress: () => uploads.retry() }}
         />
       );

@@ -1,11 +1,13 @@
+import type { Share } from '@protocol/core/adherence';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, Pill, Ring, Text } from '../../../components';
+import { Card, Ring, Text, useHasLargeText } from '../../../components';
 import { GRADES } from '../../../constants/grades';
-import { space, tones } from '../../../constants/theme';
+import { colors, space } from '../../../constants/theme';
 import { formatPercent } from '../../../locales/format';
-import { countsInWords, gradeOfShare, type Share } from './tally';
+import LookPill from './LookPill';
+import { countsInWords, lookOfShare } from './tally';
 
 interface AdherenceCardProps {
   title: string;
@@ -17,23 +19,26 @@ interface AdherenceCardProps {
 
 const AdherenceCard = ({ title, share, prominent, children }: AdherenceCardProps): ReactElement => {
   const { t } = useTranslation();
-  const grade = gradeOfShare(share);
+  const hasLargeText = useHasLargeText();
+  const look = lookOfShare(share);
   return (
-    <Card tone={prominent && grade !== 'low' ? grade : undefined} aria-label={title}>
-      <View style={styles.summary}>
-        <View style={styles.words}>
+    <Card tone={prominent && look !== GRADES.low ? look?.tone : undefined} aria-label={title}>
+      <View style={[styles.summary, hasLargeText && styles.stacked]}>
+        <View style={[styles.words, !hasLargeText && styles.beside]}>
           <Text variant="heading" heading={2}>
             {title}
           </Text>
           <Text color="secondary">{countsInWords(t, share)}</Text>
-          {grade && <Pill tone={grade} icon={GRADES[grade].icon} label={t(GRADES[grade].labelKey)} />}
+          {look && <LookPill look={look} />}
         </View>
-        <Ring
-          percent={share.percent}
-          size={prominent ? 120 : 88}
-          color={grade && tones[grade].accent}
-          label={grade ? formatPercent(share.percent) : t('progress.nothingDue')}
-        />
+        {look && (
+          <Ring
+            percent={share.percent}
+            size={prominent || hasLargeText ? 120 : 88}
+            color={colors[look.color]}
+            label={formatPercent(share.percent)}
+          />
+        )}
       </View>
       {children}
     </Card>
@@ -41,8 +46,10 @@ const AdherenceCard = ({ title, share, prominent, children }: AdherenceCardProps
 };
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
-  words: { flexGrow: 1, flexShrink: 1, gap: space.sm },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  stacked: { flexDirection: 'column' },
+  words: { alignSelf: 'stretch', justifyContent: 'center', gap: space.sm },
+  beside: { flex: 1 },
 });
 
 export default AdherenceCard;

@@ -1,4 +1,3 @@
-import type { DayAdherence } from '@protocol/core/adherence';
 import type { LocalDate } from '@protocol/core/calendar';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,26 +6,27 @@ import { Tappable } from '../../../components';
 import { colors, radii } from '../../../constants/theme';
 import { formatLongDate } from '../../../locales/format';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { shareInWords } from './tally';
 
 interface DayCellProps {
-  day: DayAdherence;
+  date: LocalDate;
   today: LocalDate;
+  /** How the day went, for a screen reader. */
+  spoken: string;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** One of seven in a row. It speaks its figures and opens its day. */
-const DayCell = ({ day, today, style, children }: DayCellProps): ReactElement => {
+const DayCell = ({ date, today, spoken, style, children }: DayCellProps): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isToCome = day.date > today;
+  const isToCome = date > today;
   return (
     <Tappable
-      aria-label={`${formatLongDate(day.date)}: ${isToCome ? t('progress.toCome') : shareInWords(t, day)}`}
+      aria-label={`${formatLongDate(date)}: ${isToCome ? t('progress.toCome') : spoken}`}
       disabled={isToCome}
-      onPress={() => navigation.push('Day', { date: day.date })}
-      style={[styles.cell, style, day.date === today && styles.today]}
+      onPress={() => navigation.push('Day', { date })}
+      style={[styles.cell, style, date === today && styles.today]}
     >
       {children}
     </Tappable>

@@ -1,8 +1,10 @@
+import { withToDo } from '@protocol/core/adherence';
 import type { LocalDate } from '@protocol/core/calendar';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LOG_KINDS, type LogCounts } from '../../../hooks/useLogCounts';
-import { useShownAdherence } from '../../../hooks/useProgress';
+import { useAdherenceIn } from '../../../hooks/useAdherenceIn';
+import { useToday } from '../../../hooks/useToday';
 import { formatShortDate, formatWeekday } from '../../../locales/format';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import ShareRow from './ShareRow';
@@ -11,6 +13,8 @@ import ShareRow from './ShareRow';
 const DayRow = ({ date, logs }: { date: LocalDate; logs?: LogCounts }): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const today = useToday();
+  const day = useAdherenceIn({ from: date, to: date })?.days[0];
   const logged = LOG_KINDS.flatMap((kind) => {
     const count = logs?.[kind].get(date);
     return count ? t(`history.${kind}`, { count }) : [];
@@ -18,11 +22,11 @@ const DayRow = ({ date, logs }: { date: LocalDate; logs?: LogCounts }): ReactEle
   return (
     <ShareRow
       title={`${formatWeekday(date)}, ${formatShortDate(date)}`}
-      share={useShownAdherence({ from: date, to: date })?.days[0]}
+      share={day && withToDo(day, [day], today)}
       detail={logged.join(' · ')}
       onPress={() => navigation.push('Day', { date })}
     />
   );
 };
 
-export default DayRow;
+export default memo(DayRow);

@@ -1,45 +1,58 @@
-import type { DayAdherence, Grade } from '@protocol/core/adherence';
+import { withToDo, type DayAdherence, type Share } from '@protocol/core/adherence';
 import { dayOfMonth, monthOf, shiftMonth, type LocalDate, type Month } from '@protocol/core/calendar';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, Icon, Loading, Pill, Text } from '../../../components';
-import { GRADES } from '../../../constants/grades';
+import { Card, Icon, Loading, Text } from '../../../components';
+import Pager from '../../../components/Pager';
+import { GRADES, OUTCOMES, TO_DO, type Look } from '../../../constants/grades';
 import { colors, space, tones } from '../../../constants/theme';
-import { formatMonth, formatWeekday } from '../../../locales/format';
+import { formatMonth, formatNumber, formatWeekday } from '../../../locales/format';
 import DayCell from './DayCell';
-import Pager from './Pager';
-import { gradeOfShare } from './tally';
+import LookPill from './LookPill';
+import { lookOfShare, shareInWords } from './tally';
 
-const LEGEND: Grade[] = ['good', 'fair', 'low'];
+const GRADE_LEGEND = [GRADES.good, GRADES.fair, GRADES.low];
+const OUTCOME_LEGEND = [OUTCOMES.done, OUTCOMES.skipped, OUTCOMES.open];
+
+const lookOfTask = ({ due, done, skipped, toDo }: DayAdherence & Share): Look | undefined => {
+  if (due === 0) return undefined;
+  if (done || skipped) return done ? OUTCOMES.done : OUTCOMES.skipped;
+  return toDo ? TO_DO : OUTCOMES.open;
+};
 
 interface MonthCalendarProps {
   month: Month;
   /** The whole weeks that the month touches. Undefined while they are being read. */
   days?: DayAdherence[];
+  /** The days count a single task, so each shows what became of it and has no grade. */
+  oneTask?: boolean;
   firstDay: LocalDate;
   today: LocalDate;
   onChange: (month: Month) => void;
 }
 
-const MonthCalendar = ({ month, days, firstDay, today, onChange }: MonthCalendarProps): ReactElement => {
+const MonthCalendar = ({ month, days, oneTask, firstDay, today, onChange }: MonthCalendarProps): ReactElement => {
   const { t } = useTranslation();
   const weeks = days && Array.from({ length: days.length / 7 }, (_, week) => days.slice(7 * week, 7 * week + 7));
 
   const renderDay = (day: DayAdherence): ReactElement => {
-    if (monthOf(day.date) !== month) return <View key={day.date} style={[styles.column, styles.outside]} />;
-    const grade = gradeOfShare(day);
+    const { date } = day;
+    if (monthOf(date) !== month) return <View key={date} style={[styles.column, styles.outside]} />;
+    const share = withToDo(day, [day], today);
+    const look = oneTask ? lookOfTask(share) : lookOfShare(share);
     return (
       <DayCell
-        key={day.date}
-        day={day}
+        key={date}
+        date={date}
         today={today}
-        style={[styles.day, grade && { backgroundColor: tones[grade].fill }]}
+        spoken={oneTask && look ? t(look.labelKey) : shareInWords(t, share)}
+        style={[styles.day, look && { backgroundColor: tones[look.tone].fill }]}
       >
-        <Text variant="label" maxScale={1.3}>
-          {dayOfMonth(day.date)}
+        <Text variant="label" maxScale={1.5}>
+          {formatNumber(dayOfMonth(date))}
         </Text>
-        {grade && <Icon name={GRADES[grade].icon} size={16} color={tones[grade].accent} />}
+        {look && <Icon name={look.icon} size={16} color={colors[look.color]} />}
       </DayCell>
     );
   };
@@ -68,8 +81,8 @@ const MonthCalendar = ({ month, days, firstDay, today, onChange }: MonthCalendar
         )) ?? <Loading />}
       </View>
       <View style={styles.legend}>
-        {LEGEND.map((grade) => (
-          <Pill key={grade} tone={grade} icon={GRADES[grade].icon} label={t(GRADES[grade].labelKey)} />
+        {(oneTask ? OUTCOME_LEGEND : GRADE_LEGEND).map((look) => (
+          <LookPill key={look.labelKey} look={look} />
         ))}
       </View>
     </Card>

@@ -1,10 +1,10 @@
 import type { PlanChange, PlanField } from '@protocol/core/progress';
-import { EVERY_DAY, type Task } from '@protocol/core/records';
+import type { Task } from '@protocol/core/records';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuRow, type IconName } from '../../../components';
-import { formatWeekdayNumber } from '../../../locales/format';
+import { describeRepeat } from '../describeRepeat';
 
 const ICONS: Record<PlanChange['type'], IconName> = {
   started: 'plus-circle-outline',
@@ -17,9 +17,7 @@ const ICONS: Record<PlanChange['type'], IconName> = {
 const fieldInWords = (t: TFunction, task: Task, field: PlanField): string => {
   if (field === 'kind') return t(`tasks.kinds.${task.kind}`);
   if (field === 'slot') return t(`tasks.slots.${task.slot}`);
-  if (field !== 'repeatDays') return task[field] || t('history.none');
-  const days = [...EVERY_DAY.slice(1), 0].filter((day) => task.repeatDays.includes(day));
-  return days.length === 7 ? t('tasks.repeats.daily') : days.map((day) => formatWeekdayNumber(day, 'short')).join(', ');
+  return field === 'repeatDays' ? describeRepeat(task.repeatDays) : task[field] || t('history.none');
 };
 
 interface PlanChangeRowProps {

@@ -1,11 +1,11 @@
+import type { Share } from '@protocol/core/adherence';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, Icon, Text } from '../../../components';
-import { GRADES } from '../../../constants/grades';
+import { Card, Icon, Text, useHasLargeText } from '../../../components';
 import { colors, radii, space } from '../../../constants/theme';
 import { formatPercent } from '../../../locales/format';
-import { countsInWords, gradeOfShare, type Share } from './tally';
+import { countsInWords, lookOfShare } from './tally';
 
 interface ShareRowProps {
   title: string;
@@ -18,32 +18,34 @@ interface ShareRowProps {
 /** A day, a week or a task, with its percentage, counts and grade. */
 const ShareRow = ({ title, share, detail, onPress }: ShareRowProps): ReactElement => {
   const { t } = useTranslation();
-  const grade = share && gradeOfShare(share);
+  const hasLargeText = useHasLargeText();
+  const look = share && lookOfShare(share);
+  const [line, start] = hasLargeText ? [] : [styles.line, styles.start];
   return (
     <Card onPress={onPress} style={styles.row}>
       <View style={styles.body}>
-        <View style={styles.line}>
-          <Text variant="strong" style={styles.title}>
+        <View style={line}>
+          <Text variant="strong" style={start}>
             {title}
           </Text>
-          {grade && (
-            <Text variant="strong" color={grade}>
+          {look && (
+            <Text variant="strong" color={look.color}>
               {formatPercent(share.percent)}
             </Text>
           )}
         </View>
-        {grade && (
+        {look && (
           <View style={styles.track}>
-            <View style={[styles.bar, { width: `${share.percent ?? 0}%`, backgroundColor: colors[grade] }]} />
+            <View style={[styles.bar, { width: `${share.percent ?? 0}%`, backgroundColor: colors[look.color] }]} />
           </View>
         )}
-        <View style={styles.line}>
-          <Text variant="detail" color="secondary" style={styles.title}>
+        <View style={line}>
+          <Text variant="detail" color="secondary" style={start}>
             {share ? countsInWords(t, share) : t('common.loading')}
           </Text>
-          {grade && (
+          {look && (
             <Text variant="detail" color="secondary">
-              {t(GRADES[grade].labelKey)}
+              {t(look.labelKey)}
             </Text>
           )}
         </View>
@@ -53,7 +55,7 @@ const ShareRow = ({ title, share, detail, onPress }: ShareRowProps): ReactElemen
           </Text>
         )}
       </View>
-      {onPress && <Icon name="chevron-right" color={colors.muted} />}
+      {onPress && !hasLargeText && <Icon name="chevron-right" color={colors.muted} />}
     </Card>
   );
 };
@@ -62,7 +64,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: space.md },
   body: { flex: 1, gap: space.xs },
   line: { flexDirection: 'row', gap: space.sm },
-  title: { flex: 1 },
+  start: { flex: 1 },
   track: { borderRadius: radii.pill, backgroundColor: colors.track },
   bar: { height: 6, borderRadius: radii.pill },
 });

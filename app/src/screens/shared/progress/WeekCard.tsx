@@ -1,4 +1,4 @@
-import { percentOf, type DayAdherence, type WeekAdherence } from '@protocol/core/adherence';
+import { percentOf, withToDo, type DayAdherence, type WeekAdherence } from '@protocol/core/adherence';
 import type { LocalDate } from '@protocol/core/calendar';
 import { compareWeeks } from '@protocol/core/progress';
 import type { ReactElement } from 'react';
@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components';
 import { colors, radii, space } from '../../../constants/theme';
-import { formatPercent, formatWeekday } from '../../../locales/format';
+import { formatNumber, formatPercent, formatWeekday } from '../../../locales/format';
 import AdherenceCard from './AdherenceCard';
 import DayCell from './DayCell';
-import { gradeOfShare } from './tally';
+import { lookOfShare, shareInWords } from './tally';
 
 const BAR_HEIGHT = 72;
 
@@ -24,29 +24,41 @@ interface WeekCardProps {
 const WeekCard = ({ title, week, days, today, lastWeek }: WeekCardProps): ReactElement => {
   const { t } = useTranslation();
   const { done, fullWeekDue } = week;
-  const comparison = lastWeek && compareWeeks(week.percent, lastWeek.percent);
+  const share = withToDo(week, days, today);
+  const comparison = lastWeek && compareWeeks(share, lastWeek);
+
+  const renderDay = (day: DayAdherence): ReactElement => {
+    const ofDay = withToDo(day, [day], today);
+    const look = lookOfShare(ofDay);
+    return (
+      <DayCell key={day.date} date={day.date} today={today} spoken={shareInWords(t, ofDay)} style={styles.day}>
+        {/* Done over due, since "30/30" is wider than a seventh of a small phone. */}
+        {look && (
+          <View>
+            <Text variant="captionStrong" maxScale={1.4} centered>
+              {formatNumber(day.done)}
+            </Text>
+            <View style={styles.over} />
+            <Text variant="caption" color="secondary" maxScale={1.4} centered>
+              {formatNumber(day.due)}
+            </Text>
+          </View>
+        )}
+        <View style={styles.track}>
+          {look && (
+            <View style={[styles.bar, { height: `${day.percent ?? 0}%`, backgroundColor: colors[look.color] }]} />
+          )}
+        </View>
+        <Text variant="captionStrong" color={day.date === today ? 'action' : 'text'} maxScale={1}>
+          {formatWeekday(day.date, 'short')}
+        </Text>
+      </DayCell>
+    );
+  };
+
   return (
-    <AdherenceCard title={title} share={week}>
-      <View style={styles.bars}>
-        {days.map((day) => {
-          const grade = gradeOfShare(day);
-          return (
-            <DayCell key={day.date} day={day} today={today} style={styles.day}>
-              <Text variant="caption" color="secondary" maxScale={1} centered>
-                {day.due > 0 ? `${day.done}/${day.due}` : '–'}
-              </Text>
-              <View style={styles.track}>
-                {grade && (
-                  <View style={[styles.bar, { height: `${day.percent ?? 0}%`, backgroundColor: colors[grade] }]} />
-                )}
-              </View>
-              <Text variant="captionStrong" color={day.date === today ? 'action' : 'text'} maxScale={1}>
-                {formatWeekday(day.date, 'short')}
-              </Text>
-            </DayCell>
-          );
-        })}
-      </View>
+    <AdherenceCard title={title} share={share}>
+      <View style={styles.bars}>{days.map(renderDay)}</View>
       {comparison && (
         <Text variant="detail">
           {t(`progress.compared.${comparison}`, {
@@ -67,7 +79,8 @@ const WeekCard = ({ title, week, days, today, lastWeek }: WeekCardProps): ReactE
 
 const styles = StyleSheet.create({
   bars: { flexDirection: 'row', marginHorizontal: 2 - space.lg },
-  day: { gap: space.xs, paddingVertical: space.xs, borderWidth: 0 },
+  day: { justifyContent: 'flex-end', gap: space.xs, paddingVertical: space.xs, borderWidth: 0 },
+  over: { minWidth: 16, height: 1, backgroundColor: colors.outline },
   track: {
     width: 16,
     height: BAR_HEIGHT,
