@@ -1,3 +1,4 @@
+import { datesIn } from '@protocol/core/calendar';
 import { afterAll, afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
 import { completion, journalEntry, reading, taskVersion } from '../server/test/support/records';
 import { startTestServer } from '../server/test/support/testServer';
@@ -42,6 +43,11 @@ describe('storage', () => {
     expect(await phone.replica.between('readings', JANUARY)).toEqual([]);
     await phone.syncLoop.syncNow();
     expect(await patient.records.all('readings')).toEqual([]);
+  });
+
+  test("three years of a wearable's glucose can be read, though each day is a key", async () => {
+    const { phone } = await signedInPhone();
+    expect(await phone.replica.between('sensor-readings', { from: '2024-01-01', to: '2026-12-31' })).toEqual([]);
   });
 
   test('a failed or damaged read is never taken for empty data', async () => {
@@ -145,6 +151,28 @@ describe('sync', () => {
     await phone.syncLoop.stop();
     vi.useRealTimers();
     expect(sizes).toEqual([5000, 1250, 313]);
+  });
+
+  test('seven years of ticks are all sent again after a restore', async () => {
+    const { phone, patient } = await signedInPhone();
+    const dates = datesIn({ from: '2019-01-01', to: '2025-12-31' });
+    for (let task = 0; task < 20; task++) {
+      await phone.replica.commit(
+        dates.map((date) => ({ collection: 'completions', save: completion(`t${task}`, date) })),
+      );
+    }
+    await phone.restart();
+    expect(await phone.syncLoop.syncNow()).toBe(true);
+
+    const { db } = server.services;
+    await db
+      .deleteFrom('records')
+      .where('owner', '=', patient.user.id)
+      .where('collection', '=', 'completions')
+      .execute();
+    await db.updateTable('feeds').set({ epoch: 'restored' }).where('owner', '=', patient.user.id).execute();
+    expect(await phone.syncLoop.syncNow()).toBe(true);
+    expect(await patient.records.liveRows('completions')).toHaveLength(20 * dates.length);
   });
 
   test('a new epoch makes the phone send all that it holds, delete markers included', async () => {

@@ -1,4 +1,8 @@
+import assert from 'node:assert/strict';
 import { createAppStore } from '../../app/src/store/createAppStore';
+
+// As on Android before version 12.
+const requireFewKeys = (keys) => assert(keys.length <= 999, 'too many SQL variables');
 
 /** AsyncStorage in memory. `failWrites` and `failReads` stand for a full or failing disk. */
 export const memoryStorage = (values = new Map()) => {
@@ -11,12 +15,14 @@ export const memoryStorage = (values = new Map()) => {
       if (storage.failReads) {
         throw new Error('The disk could not be read');
       }
+      requireFewKeys(keys);
       return Object.fromEntries(keys.map((key) => [key, values.get(key) ?? null]));
     },
     setMany: async (entries) => {
       if (storage.failWrites) {
         throw new Error('The disk is full');
       }
+      requireFewKeys(Object.keys(entries));
       storage.lastWrite = entries;
       Object.entries(entries).forEach(([key, value]) => values.set(key, value));
     },
