@@ -11,16 +11,17 @@ const startAt = async (page, server, time) => {
 /** Headless Chromium shows no notifications, so this records what the page asks it to show. */
 const recordNotifications = (page, permission) =>
   page.addInitScript((answer) => {
-    const shown = [];
+    const [shown, withdrawn] = [[], []];
     class Recorder {
       static permission = 'default';
       static requestPermission = async () => (Recorder.permission = answer);
-      close = () => undefined;
-      constructor(title, { body }) {
+      close = () => withdrawn.push(this.body);
+      constructor(title, { body, tag }) {
+        Object.assign(this, { body, tag });
         shown.push({ title, body, at: Date.now() });
       }
     }
-    Object.assign(window, { shown, Notification: Recorder });
+    Object.assign(window, { shown, withdrawn, Notification: Recorder });
   }, permission);
 
 const addVitamin = async (page) => {
@@ -63,6 +64,11 @@ test('acceptance check 2: a supplement appears under morning and is announced at
       at: Date.parse('2027-01-06T08:00:00-05:00'),
     },
   ]);
+
+  await page.clock.resume();
+  expect(await page.evaluate('withdrawn')).toEqual([]);
+  await task(page, 'Vitamin D3').click();
+  await expect.poll(() => page.evaluate('withdrawn')).toContain('Vitamin D3, 2000 IU');
 });
 
 test('denied notifications show a notice, and the tasks stay', async ({ page, server }) => {

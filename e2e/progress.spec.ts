@@ -101,9 +101,10 @@ test('the task history is exported offline, and a backwards range is refused', a
   await context.setOffline(true);
   await button(page, 'Whole history').click();
   await button(page, 'Export').click();
+  await page.getByRole('radio', { name: 'Choose dates' }).click();
   await page.getByLabel('From', { exact: true }).fill('2027-01-12');
   await page.getByLabel('To', { exact: true }).fill('2027-01-11');
-  await expect(page.getByText('Choose a day on or after')).toBeVisible();
+  await expect(page.getByText('Choose a day on or before')).toBeVisible();
   await page.getByLabel('To', { exact: true }).fill('2027-01-12');
   const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Share CSV file').click()]);
   expect(
@@ -146,4 +147,41 @@ test("a day of the sample patient's shows every kind of record", async ({ page, 
   for (const name of ['Done', 'Meals', 'Readings', 'Journal', 'Wearables'])
     await expect(group(page, name)).toBeVisible();
   await expectAccessible(page);
+});
+
+test('an unfinished today is in progress on every screen, and a tick reaches them', async ({ page, server }) => {
+  await openProgressWith(page, server, [version('walk', 'Walk', '2027-01-13')]);
+  await expect(group(page, 'Today')).toContainText(/0 of 1 done.*In progress/);
+  await expect(group(page, 'This week so far')).toContainText('In progress');
+  await expect(row(group(page, 'Calendar'), /^Wednesday, January 13: .*In progress$/)).toBeVisible();
+  await expect(group(page, 'Latest days')).toContainText('In progress');
+  await row(page, /^What slips/).click();
+  await expect(page.getByRole('main').getByText('Low', { exact: true })).toHaveCount(0);
+  await row(page, /^Walk/).click();
+  await expect(button(page, 'Wednesday, January 13: To do')).toBeVisible();
+
+  await openTab(page, 'Today');
+  await tick(page, 'Walk');
+  await openTab(page, 'Progress');
+  await expect(button(page, 'Wednesday, January 13: Done')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(group(page, 'By task')).toContainText('1 of 1 doneGood');
+});
+
+test('History keeps few rows mounted behind another screen, and its place', async ({ page, server }) => {
+  await openProgressWith(page, server, [version('walk', 'Walk', '2026-06-01')]);
+  await button(page, 'History').click();
+  const earlier = row(page, /^Monday, Jan 4/);
+  await earlier.scrollIntoViewIfNeeded();
+  await earlier.click();
+  await button(page, 'Next day').click();
+  await button(page, 'Back').click();
+  await openTab(page, 'Today');
+  await tick(page, 'Walk');
+  await button(page, 'Glucose').click();
+  await button(page, 'Add ketones too').click();
+  expect(await page.getByTestId('history-day').count()).toBeLessThan(60);
+  await button(page, 'Back').click();
+  await openTab(page, 'Progress');
+  await expect(earlier).toBeInViewport();
 });

@@ -1,5 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import PDFDocument from 'pdfkit';
+import { LIBRARY } from '../server/src/records/feeds';
+import { RecordStore, removing } from '../server/src/records/recordStore';
 import { addSampleData, SAMPLE_EMAIL } from '../server/src/sample';
 import { button, expectAccessible, field, openTab } from './steps/controls';
 import { clinicCommandLine } from './support/commandLine';
@@ -7,9 +9,10 @@ import { expect, signIn, test } from './support/fixtures';
 
 test.use({ onDisk: true });
 
-const pdfFile = async (text) => {
+const pdfFile = async (text, pages = 1) => {
   const path = test.info().outputPath(`${text}.pdf`);
   const pdf = new PDFDocument().fontSize(60).text(text);
+  for (let number = 2; number <= pages; number++) pdf.addPage().text(`Page ${number}`);
   pdf.end();
   await writeFile(path, pdf);
   return path;
@@ -70,14 +73,41 @@ test('acceptance check 9: the current report is on top, and its page is drawn, o
           canvas
             .getContext('2d')
             .getImageData(0, 0, canvas.width, canvas.height)
-            .data.filter((value) => value < 100).length,
+            .data.filter((value, at, all) => at % 4 === 0 && value < 100 && all[at + 3] > 0).length,
       );
   await current.click();
-  expect(await darkPixels()).toBeGreaterThan(1000);
+  await expect.poll(darkPixels).toBeGreaterThan(1000);
   await button(page, 'Back').click();
   await page.context().setOffline(true);
   await current.click();
-  expect(await darkPixels()).toBeGreaterThan(1000);
+  await expect.poll(darkPixels).toBeGreaterThan(1000);
+});
+
+test('a report of 80 pages keeps only a few drawn, reaches its last, and can be enlarged', async ({ page, server }) => {
+  const clinic = await clinicCommandLine(server);
+  await clinic('add-patient', 'pat@example.com');
+  await clinic(
+    'publish-report',
+    'pat@example.com',
+    await pdfFile('Long', 80),
+    '--type',
+    'treatment',
+    '--title',
+    'Long',
+  );
+  await signIn(page, server, 'pat@example.com');
+  await openFromMore(page, 'Reports');
+  await page.getByRole('button', { name: /^Long/ }).click();
+  const report = page.frameLocator('iframe');
+  await expect(report.locator('section')).toHaveCount(80);
+  const last = report.locator('section').last();
+  await last.scrollIntoViewIfNeeded();
+  await expect(last).toHaveText('Page 80');
+  expect(await report.locator('canvas').count()).toBeLessThan(8);
+
+  const { width } = await last.boundingBox();
+  await button(report, 'Larger text').click();
+  expect((await last.boundingBox()).width).toBeCloseTo(2 * width);
 });
 
 test('scores, the care team and recipes show what the clinic published', async ({ page, server }) => {
@@ -93,13 +123,25 @@ test('scores, the care team and recipes show what the clinic published', async (
     ({ category, tags }) => category === 'recipe' && tags.includes('keto-friendly'),
   );
   await openTab(page, 'Learn');
-  await page.getByRole('tab', { name: 'Recipes' }).click();
   await field(page, 'Search').fill('no such dish');
   await expect(page.getByText('Nothing here matches your search.')).toBeVisible();
   await field(page, 'Search').fill(recipe.title.toUpperCase());
+  await button(page, 'Show Recipes').click();
   await page.getByRole('button', { name: recipe.title }).click();
-  await expect(page.getByText('Fits the eating guideline', { exact: true })).toBeVisible();
+  await expect(page.getByTestId('screen-Recipe').getByText('Fits the eating guideline')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Ingredients' })).toBeVisible();
+});
+
+test('Learn drops what the clinic removed while the app was closed', async ({ page, server }) => {
+  await signInAsSample(page, server);
+  await openTab(page, 'Learn');
+  await expect(page.getByRole('button', { name: 'The overnight fast' })).toBeVisible();
+  await page.goto('about:blank');
+  await new RecordStore(server.services, LIBRARY).writeAll('server', [removing('content', 'sample-overnight-fast')]);
+  await page.goto('/');
+  await openTab(page, 'Learn');
+  await expect(page.getByRole('button', { name: 'Taking a finger-stick reading' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'The overnight fast' })).toBeHidden();
 });
 
 test('acceptance check 10: audio takes over from the video, seeks, and obeys the media session', async ({
@@ -139,4 +181,13 @@ test('acceptance check 10: audio takes over from the video, seeks, and obeys the
   await expect.poll(seconds).toBe(paused + 15);
   await button(player, 'Back 15 seconds').click();
   await expect.poll(seconds).toBe(paused);
+
+  await button(player, 'Forward 15 seconds').click();
+  await expect.poll(seconds).toBe(paused + 15);
+  await button(player, 'Stop listening').click();
+  await openTab(page, 'Learn');
+  await button(page, 'Play video').click();
+  await expect
+    .poll(() => video.evaluate((element) => element.played.length && element.played.start(0)))
+    .toBeGreaterThanOrEqual(paused + 15);
 });

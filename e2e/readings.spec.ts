@@ -42,6 +42,11 @@ test('the morning’s two numbers are saved together, and give an index', async 
   await button(page, 'All readings').click();
   await openTab(page, 'Index');
   await expect(page.getByText('Index 3.3')).toBeVisible();
+
+  await page.reload();
+  const onToday = page.getByTestId('screen-Today').getByRole('group', { name: 'Readings' });
+  await expect(onToday).toContainText('90 mg/dL');
+  await expect(onToday).toContainText('1.5 mmol/L');
 });
 
 test('slips are caught: the unit, a number that fits both, a repeat and a future time', async ({ page, server }) => {
@@ -118,4 +123,46 @@ test('a note changes nothing else, a delete can be undone, and the unit switches
   await expect(page.getByRole('main').getByText('mg/dL')).toHaveCount(0);
   await expectAccessible(page);
   await expect.poll(stored).toMatchObject([measured]);
+});
+
+test('a save stays confirmed, follows a correction, and Done returns to Today', async ({ page, server }) => {
+  await start(page, server);
+  await enterGlucose(page, '90');
+  await expect(page.getByText('Glucose 90 mg/dL · In target')).toBeInViewport();
+  await row(page, '90 mg/dL').click();
+  await save(page, '109');
+  await expect(page.getByText('Glucose 109 mg/dL · Above target')).toBeVisible();
+  await button(page, 'Done').click();
+  await expect(page.getByRole('heading', { name: 'Today', exact: true })).toBeVisible();
+});
+
+test('a reading added from a past day gets that day’s date', async ({ page, server }) => {
+  const stored = await start(page, server);
+  await page.getByRole('radio', { name: 'Tuesday, January 5' }).click();
+  await enterGlucose(page, '90');
+  await expect.poll(stored).toMatchObject([{ measuredAt: expect.stringMatching(/^2027-01-05T/) }]);
+});
+
+test('a chart labels days between its ends, and an empty period leads to every reading', async ({ page, server }) => {
+  const measured = (_, day) => ({ measuredAt: `2026-10-${10 + day}T07:00:00-04:00` });
+  await start(page, server, { readings: Array.from({ length: 21 }, measured) });
+  await button(page, 'Glucose').click();
+  await button(page, 'All readings').click();
+  await button(page, 'Show every reading').click();
+  const labels = page.getByRole('img', { name: /^Glucose, mg/ }).locator('text', { hasText: 'Oct' });
+  await expect(labels).toContainText(['Oct 10', /Oct [12]\d/, 'Oct 30']);
+});
+
+test.describe('in German', () => {
+  test.use({ locale: 'de-DE' });
+
+  test('a reading opens with a decimal comma, and is saved unchanged', async ({ page, server }) => {
+    const stored = await start(page, server, { readings: [{ type: 'ketone', value: 1.234, unit: 'mmol/L' }] });
+    await button(page, 'Ketone').click();
+    await row(page, '1,2 mmol/L').click();
+    await expect(field(page, 'Value')).toHaveValue('1,234');
+    await field(page, 'Note (optional)').fill('Second strip');
+    await button(page, 'Save').click();
+    await expect.poll(stored).toMatchObject([{ value: 1.234, note: 'Second strip' }]);
+  });
 });

@@ -1,4 +1,4 @@
-import { button, expectAccessible, field } from './steps/controls';
+import { button, expectAccessible, field, offlineBadge, openSettings } from './steps/controls';
 import { addTask, task, tick } from './steps/day';
 import { expect, signIn, test } from './support/fixtures';
 
@@ -86,6 +86,18 @@ test('a refused change shows its reason, and can be sent again or discarded', as
   await button(page, 'Back').click();
   await expect(task(page, 'Walk')).toBeChecked();
   await expect(task(page, 'Read')).not.toBeChecked();
+});
+
+test('signing out while offline asks first, since there would be no way back in', async ({ page, context, server }) => {
+  await signIn(page, server);
+  await openSettings(page);
+  await context.setOffline(true);
+  await offlineBadge(page).waitFor();
+  await button(page, 'Sign out').click();
+  await button(page, 'Stay signed in').click();
+  await button(page, 'Sign out').click();
+  await button(page, 'Sign out anyway').click();
+  await expect(field(page, 'E-mail')).toBeVisible();
 });
 
 test('a second tab waits until the first is closed', async ({ page, context, server }) => {

@@ -109,6 +109,9 @@ test('leaving a form with unsaved input asks first', async ({ page, server }) =>
   await field(page, 'Title').fill('Walk');
   await button(page, 'Back').click();
   await button(page, 'Keep editing').click();
+  const browserAsks = page.waitForEvent('dialog');
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  await (await browserAsks).dismiss();
   await expect(field(page, 'Title')).toHaveValue('Walk');
   await button(page, 'Back').click();
   await button(page, 'Leave').click();

@@ -127,3 +127,62 @@ test('the editor refuses a task past the limit of 200', async ({ page, server })
   await expect(page.getByText('You can have at most 200 active tasks.')).toBeVisible();
   await expect(button(page, 'Save')).toBeDisabled();
 });
+
+for (const [width, percent] of [
+  [320, 100],
+  [320, 200],
+  [390, 140],
+  [430, 200],
+]) {
+  test(`at ${width} wide and ${percent} % text, a status is full size and no tick moves a row`, async ({
+    page,
+    server,
+  }) => {
+    await page.setViewportSize({ width, height: 2400 });
+    await openToday(page, server, { ...wednesday, time: '2027-01-06T10:48:00-05:00' });
+    await page.addStyleTag({ content: `html { font-size: ${percent}% }` });
+    await expect(task(page, 'Walk').getByText('To do')).toHaveCSS('font-size', `${(15 * percent) / 100}px`);
+    const topOfLast = async () => (await task(page, 'Read').boundingBox()).y;
+    await tick(page, 'Yoga');
+    const top = await topOfLast();
+    for (const title of ['Walk', 'Read']) {
+      await tick(page, title);
+      expect(await topOfLast()).toBe(top);
+    }
+  });
+}
+
+test('closing the options asks before it drops a typed reason', async ({ page, server }) => {
+  await openToday(page, server, wednesday);
+  await button(page, 'Options for Walk').click();
+  await field(page, 'Reason for skipping').fill('Icy path');
+  await button(page, 'Close').click();
+  await button(page, 'Keep editing').click();
+  await expect(field(page, 'Reason for skipping')).toHaveValue('Icy path');
+  await button(page, 'Close').click();
+  await button(page, 'Do not skip').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(task(page, 'Walk')).toContainText('To do');
+});
+
+test('another day names itself in the title, and gives way to today after a long absence', async ({ page, server }) => {
+  await openToday(page, server, wednesday);
+  const comeBack = () => page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await day(page, 'Tuesday, January 5').click();
+  await comeBack();
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Jan 5');
+  await setClocks(page, server, '2027-01-06T09:40:00-05:00');
+  await comeBack();
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Today');
+});
+
+test('a task begun before midnight and saved after it leaves yesterday as it was', async ({ page, server }) => {
+  await openToday(page, server, { ...wednesday, time: '2027-01-06T23:50:00-05:00' });
+  await button(page, 'Add task').click();
+  await field(page, 'Title').fill('Stretch');
+  await setClocks(page, server, '2027-01-07T00:01:00-05:00');
+  await page.clock.fastForward(60_000);
+  await button(page, 'Save').click();
+  await expect(day(page, 'Thursday, January 7, 0 of 5 done')).toBeChecked();
+  await expect(day(page, 'Wednesday, January 6, 1 of 4 done')).toBeVisible();
+});

@@ -41,14 +41,16 @@ export const enterGlucose = async (page, value) => {
   await button(page, 'Save').click();
 };
 
+export const listedReading = (page, shown) => page.getByTestId('screen-ReadingEntry').getByText(shown, { exact: true });
+
 export const addGlucose = async (page, value) => {
   await enterGlucose(page, value);
-  await expect(page.getByText(`${value} mg/dL`, { exact: true })).toBeVisible();
+  await expect(listedReading(page, `${value} mg/dL`)).toBeVisible();
   await button(page, 'Back').click();
 };
 
 export const expectListedReading = async (page, shown) => {
   await button(page, 'Glucose').click();
-  await expect(page.getByText(shown, { exact: true })).toBeVisible();
+  await expect(listedReading(page, shown)).toBeVisible();
   await button(page, 'Back').click();
 };

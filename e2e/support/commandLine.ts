@@ -1,9 +1,8 @@
 import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { fileURLToPath } from 'node:url';
-import { promisify } from 'node:util';
 
-const BUNDLE = fileURLToPath(new URL('../../dist/patient-protocol.mjs', import.meta.url));
+import { promisify } from 'node:util';
+import { BUNDLE } from '../../integration/support/builtServer';
 
 /** Gives a function that runs the built `patient-protocol clinic …` on a server started with `onDisk`. */
 export const clinicCommandLine = async (server) => {
