@@ -22,10 +22,13 @@ const forbid = (files, ...patterns) => ({
   rules: { 'no-restricted-imports': ['error', { patterns }] },
 });
 
+const withModuleFiles = (block) =>
+  block.files?.includes('**/*.ts') ? { ...block, files: [...block.files, '**/*.mts'] } : block;
+
 export default [
-  { ignores: ['**/dist/', '**/build/', 'app/android/', 'app/ios/', 'test-results/'] },
+  { ignores: ['dist/', 'app/android/', 'app/ios/', 'test-results/'] },
   // The preset reads plain JavaScript as Flow, which this project does not use.
-  ...reactNative.filter((block) => !block.plugins?.['ft-flow']),
+  ...reactNative.filter((block) => !block.plugins?.['ft-flow']).map(withModuleFiles),
   {
     rules: {
       // `void` marks a promise that is left to run, and marks are bit sets.
@@ -38,7 +41,7 @@ export default [
     languageOptions: { globals: { Buffer: 'readonly', self: 'readonly', caches: 'readonly' } },
   },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,mts,tsx}'],
     rules: {
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
     },

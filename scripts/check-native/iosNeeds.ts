@@ -22,6 +22,13 @@ function listed(key: string, value: string): IosNeed {
   };
 }
 
+function podAlias(name: string): IosNeed {
+  return {
+    description: `the pod ${name} from ios/aliases in the Podfile`,
+    isMet: ({ podfile }) => podfile.includes(`pod '${name}', :path => 'aliases'`),
+  };
+}
+
 export const iosNeeds: NeedsTable<IosProject> = {
   always: [
     {
@@ -52,6 +59,7 @@ export const iosNeeds: NeedsTable<IosProject> = {
     },
   ],
   byLibrary: {
+    '@bam.tech/react-native-image-resizer': [podAlias('React-Codegen'), podAlias('RCT-Folly')],
     '@react-native-vector-icons/material-design-icons': [listed('UIAppFonts', 'MaterialDesignIcons.ttf')],
     'expo-web-browser': [
       {
@@ -76,5 +84,7 @@ export const iosNeeds: NeedsTable<IosProject> = {
     'react-native-track-player': [listed('UIBackgroundModes', 'audio')],
     'react-native-video': [listed('UIBackgroundModes', 'audio')],
     'react-native-vision-camera': [usageText('NSCameraUsageDescription'), usageText('NSMicrophoneUsageDescription')],
+    // A long press on a picture offers to save it, and iOS ends an app that lacks this text.
+    'react-native-webview': [usageText('NSPhotoLibraryAddUsageDescription')],
   },
 };

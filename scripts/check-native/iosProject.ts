@@ -8,6 +8,7 @@ export interface IosProject {
   info: Record<string, unknown>;
   entitlements: Record<string, unknown>;
   appDelegate: string;
+  podfile: string;
   xcodeProject: string;
   /** Files that the Xcode project names and that do not exist. */
   missingFiles: string[];
@@ -42,6 +43,7 @@ export function readIosProject(): IosProject {
     info: readPlist('PatientProtocol/Info.plist'),
     entitlements: readPlist('PatientProtocol/PatientProtocol.entitlements'),
     appDelegate: readText('PatientProtocol/AppDelegate.swift'),
+    podfile: readText('Podfile'),
     xcodeProject,
     missingFiles: references.filter((path) => !existsSync(join(iosFolder, path))).map((path) => basename(path)),
     fonts: filesIn(join(appFolder, 'assets/fonts'), '.ttf'),
