@@ -8,7 +8,7 @@ import { startStandIns } from '../server/test/support/wearables';
 import { button, field, openTab } from './steps/controls';
 import { findChromium } from './support/chromium';
 import { clinicCommandLine } from './support/commandLine';
-import { test as base, expect, signIn } from './support/fixtures';
+import { test as base, expect, signIn, VISIBLE_REQUESTS } from './support/fixtures';
 
 const fileAt = (path) => fileURLToPath(new URL(path, import.meta.url));
 
@@ -115,27 +115,31 @@ test('a photo and a video show before and after their upload', async ({ page, se
   await expect(page.locator('video[src*="/media/signed/"]')).not.toHaveJSProperty('videoWidth', 0);
 });
 
-test("a town hall plays from the clinic's own https address", async ({ page, context, server }) => {
-  const mediaUrl = 'https://media.clinic.test/hall.webm';
-  // Answered here, so nothing leaves the browser.
-  await context.route(mediaUrl, (route) =>
-    route.fulfill({ contentType: 'video/webm', body: readFileSync(fileAt('fixtures/60-seconds.webm')) }),
-  );
-  await new RecordStore(server.services, LIBRARY).writeAll('server', [
-    saving('content', {
-      id: 'hall',
-      category: 'townhall',
-      title: 'May hall',
-      publishedAt: '2026-05-01T12:00:00Z',
-      mediaUrl,
-    }),
-  ]);
-  await signIn(page, server);
-  await openTab(page, 'Learn');
-  await page.getByRole('tab', { name: 'Town Halls' }).click();
-  await page.getByRole('button', { name: 'May hall' }).click();
-  await button(page, 'Play video').click();
-  await expect.poll(() => page.locator('video').evaluate((video) => video.currentTime)).toBeGreaterThan(0);
+test.describe('media on another host', () => {
+  test.use(VISIBLE_REQUESTS);
+
+  test("a town hall plays from the clinic's own https address", async ({ page, context, server }) => {
+    const mediaUrl = 'https://media.clinic.test/hall.webm';
+    // Answered here, so nothing leaves the browser.
+    await context.route(mediaUrl, (route) =>
+      route.fulfill({ contentType: 'video/webm', body: readFileSync(fileAt('fixtures/60-seconds.webm')) }),
+    );
+    await new RecordStore(server.services, LIBRARY).writeAll('server', [
+      saving('content', {
+        id: 'hall',
+        category: 'townhall',
+        title: 'May hall',
+        publishedAt: '2026-05-01T12:00:00Z',
+        mediaUrl,
+      }),
+    ]);
+    await signIn(page, server);
+    await openTab(page, 'Learn');
+    await page.getByRole('tab', { name: 'Town Halls' }).click();
+    await page.getByRole('button', { name: 'May hall' }).click();
+    await button(page, 'Play video').click();
+    await expect.poll(() => page.locator('video').evaluate((video) => video.currentTime)).toBeGreaterThan(0);
+  });
 });
 
 test("a wearable's consent window answers the app and closes itself", async ({ page, context, server }) => {

@@ -2,7 +2,9 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { button, expectAccessible, field, openTab } from './steps/controls';
-import { expect, signIn, test } from './support/fixtures';
+import { expect, signIn, test, VISIBLE_REQUESTS } from './support/fixtures';
+
+test.use(VISIBLE_REQUESTS);
 
 const fixture = (name) => fileURLToPath(new URL(`fixtures/${name}.webm`, import.meta.url));
 

@@ -5,7 +5,7 @@ import { fileURLToPath } from 'node:url';
 import { saving } from '../server/src/records/recordStore';
 import { button, expectAccessible, field, openSettings, openTab } from './steps/controls';
 import { addTask, listedReading, skip } from './steps/day';
-import { test as base, expect, signIn } from './support/fixtures';
+import { test as base, expect, signIn, VISIBLE_REQUESTS } from './support/fixtures';
 
 const MARK = 'zqmark';
 
@@ -139,7 +139,7 @@ test('marked text reaches no crash report, console line or server log', async ({
 });
 
 test.describe('without a DSN', () => {
-  test.use({ hasDsn: false, serviceWorkers: 'block' });
+  test.use({ hasDsn: false, ...VISIBLE_REQUESTS });
 
   test('a crashed screen has a way back and keeps the queue, and Sentry is never loaded', async ({ page, server }) => {
     const requested = [];

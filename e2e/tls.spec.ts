@@ -8,7 +8,7 @@ import { freePort } from '../server/test/support/freePort';
 import { startMailServer } from '../server/test/support/mailServer';
 import { button, field } from './steps/controls';
 import { addPasskey, attachAuthenticator, signOutFromPasskeys } from './steps/passkeys';
-import { signIn } from './support/fixtures';
+import { signIn, VISIBLE_REQUESTS } from './support/fixtures';
 
 const BUNDLE = fileURLToPath(new URL('../dist/patient-protocol.mjs', import.meta.url));
 
@@ -54,6 +54,8 @@ const test = base.extend({
     await exited;
   },
 });
+
+test.use(VISIBLE_REQUESTS);
 
 test('sign-in works over real TLS, by a code that went over TLS and then by a passkey', async ({
   page,

@@ -19,6 +19,9 @@ export const test = base.extend({
   baseURL: ({ server }, provide) => provide(server.url),
 });
 
+/** For `test.use` where a test routes or watches requests: a service worker now and then hides them from Playwright. */
+export const VISIBLE_REQUESTS = { serviceWorkers: 'block' };
+
 /** Signs in through the screens, and returns the address. */
 export const signIn = async (page, server, email = `${randomUUID()}@example.com`) => {
   await page.goto(server.url);
