@@ -6,6 +6,7 @@ import { requirePatient } from './auth/requirePatient';
 import { followRenewals, readCertificate } from './http/certificate';
 import { handleError } from './http/errorHandler';
 import { refusePlainHttp } from './http/exposure';
+import { notFound } from './http/httpError';
 import { installLogging, loggingOptions, type LogStream } from './http/logging';
 import type { Api } from './http/routes';
 import { installSchemas } from './http/schemas';
@@ -37,7 +38,7 @@ export const buildApp = async (services: Services, { webRoot, log }: AppOptions 
   refusePlainHttp(api, services.settings);
   followRenewals(api, services);
   api.setErrorHandler(handleError);
-  api.setNotFoundHandler((_request, reply) => reply.code(404).send({ message: 'Not found' }));
+  api.setNotFoundHandler((_request, reply) => reply.code(404).send(notFound().body));
   await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await installSchemas(api);
 

@@ -21,6 +21,17 @@ const upload = async (query, body) => {
 const uploadPdf = (patient) => upload(`?patientId=${patient.user.id}`, '%PDF-1.4\n%%EOF\n');
 const report = { type: 'treatment', title: 'First', publishedAt: '2025-01-01T00:00:00Z', isCurrent: true };
 
+test('a new current report makes the one before it a past report', async () => {
+  const patient = await server.signIn();
+  for (const id of ['first', 'second']) {
+    await staff('PUT', `/patients/${patient.user.id}/reports/${id}`, { ...report, filePath: await uploadPdf(patient) });
+  }
+  expect((await patient.call('GET', '/reports')).body.items).toMatchObject([
+    { id: 'first', isCurrent: false },
+    { id: 'second', isCurrent: true },
+  ]);
+});
+
 test("a patient's token and a revoked key are refused", async () => {
   const patient = await server.signIn();
   expect((await patient.call('POST', '/clinic/patients', { email: 'a@example.com' })).status).toBe(401);

@@ -23,6 +23,34 @@ test('each project runs on the database that it is named for', ({ task }) => {
   expect(isSqlite(server.services.db) ? 'sqlite' : 'postgres').toBe(task.file.projectName);
 });
 
+test.skipIf(isOnPostgres)('SQLite has a commit on disk before it answers', async () => {
+  const db = await (await emptyDatabase())();
+  const FULL = 2;
+  expect((await sql`pragma synchronous`.execute(db)).rows).toEqual([{ synchronous: FULL }]);
+  await db.destroy();
+});
+
+test('rows that 1.1.0 stored by position get their names, however many there are', async () => {
+  const connect = await emptyDatabase();
+  const old = await connect();
+  const rows = Array.from({ length: 2500 }, (_, seq) => ({
+    owner: `p${seq % 3}`,
+    collection: 'completions',
+    id: `t${seq}`,
+    seq,
+    stamp: 5,
+    data: seq % 10 ? JSON.stringify(['at', 'skipped', `a\u0000${seq}`]) : null,
+  }));
+  await old.insertInto('records').values(rows).execute();
+  await MIGRATIONS['010-named-fields'].up(old);
+  const named = ({ seq, data }) =>
+    data && JSON.stringify({ completedAt: 'at', reason: `a\u0000${seq}`, status: 'skipped' });
+  expect(await old.selectFrom('records').selectAll().orderBy('seq').execute()).toMatchObject(
+    rows.map((row) => ({ ...row, data: named(row) })),
+  );
+  await old.destroy();
+});
+
 test('records of one day are listed in the order of their bytes', async () => {
   const patient = await server.signIn();
   const ids = ['B', 'a-b', 'a.a', 'aB', 'a_a', 'aa', 'b'];

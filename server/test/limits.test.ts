@@ -3,6 +3,7 @@ import { request } from 'node:http';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { LIMITS } from '@protocol/core/records';
+import { SYNC_PROTOCOL } from '@protocol/core/sync';
 import { beforeAll, expect, test } from 'vitest';
 import { readMeterFileCommand } from '../src/cli/readMeterFile';
 import { createStaffKey } from '../src/clinic/staffKeys';
@@ -49,7 +50,15 @@ test.each([
 });
 
 test.each([
-  ['at most 1000 writes', 'POST', '/sync', { writes: Array(LIMITS.writesPerSync + 1).fill(['meals', 'a', 1, null]) }],
+  [
+    'at most 1000 writes',
+    'POST',
+    '/sync',
+    {
+      protocol: SYNC_PROTOCOL,
+      writes: Array(LIMITS.writesPerSync + 1).fill({ collection: 'meals', id: 'a', stamp: 1, fields: null }),
+    },
+  ],
   ['to: A range covers at most 25 years', 'GET', '/adherence?from=2001-01-01&to=2026-01-02'],
   ['to: A range covers at most 25 years', 'GET', '/summary.pdf?from=2001-01-01&to=2026-01-02'],
   ['eatenAt: Use a date from 2000 to 2100', 'PUT', '/meals/a', meal({ id: 'a', eatenAt: '1999-12-31T12:00:00Z' })],

@@ -200,9 +200,9 @@ test('a video that was whole when its server died is attached before the phone i
   const { patient, path } = await halfUploaded();
   appendFileSync(partOf(patient, path), VIDEO.subarray(500));
   const { db, now } = server.services;
-  const lock = { user_id: patient.user.id, upload_id: basename(path), holder: 'dead', is_wanted: 0 };
+  const lock = { user_id: patient.user.id, name: `upload/${basename(path)}`, holder: 'dead', is_wanted: 0 };
   await db
-    .insertInto('upload_locks')
+    .insertInto('leases')
     .values({ ...lock, held_until: now() + 200 })
     .execute();
   expect((await send(patient, 'HEAD', path)).headers.get('upload-offset')).toBe(String(VIDEO.length));

@@ -1,3 +1,4 @@
+import { SYNC_PROTOCOL } from '@protocol/core/sync';
 import { beforeAll, expect, test } from 'vitest';
 import { saving } from '../src/records/recordStore';
 import { completion, journalEntry, meal, reading, taskVersion } from './support/records';
@@ -22,7 +23,7 @@ const RECORDS = {
 
 const server = serverForFile();
 let owner, other, routes;
-const everythingOf = async (patient) => (await patient.call('POST', '/sync', {})).body.changes;
+const everythingOf = async (patient) => (await patient.call('POST', '/sync', { protocol: SYNC_PROTOCOL })).body.changes;
 
 beforeAll(async () => {
   [owner, other] = [await server.signIn(), await server.signIn()];
@@ -62,9 +63,14 @@ test("another user's record is a 404, and counts in no figure", async () => {
 
 test("no route lets one user read or change the other's records", async () => {
   const before = await everythingOf(owner);
-  const { cursor } = (await owner.call('POST', '/sync', {})).body;
-  const deletes = Object.entries(RECORDS).map(([collection, { id }]) => [collection, id, Date.now() + 1000, null]);
-  const replies = [await other.call('POST', '/sync', { cursor, writes: deletes })];
+  const { cursor } = (await owner.call('POST', '/sync', { protocol: SYNC_PROTOCOL })).body;
+  const deletes = Object.entries(RECORDS).map(([collection, { id }]) => ({
+    collection,
+    id,
+    stamp: Date.now() + 1000,
+    fields: null,
+  }));
+  const replies = [await other.call('POST', '/sync', { protocol: SYNC_PROTOCOL, cursor, writes: deletes })];
 
   for (const { method, path, url, record } of routes) {
     // A session each, since some of these routes end it or delete the account.

@@ -1,7 +1,9 @@
-import { dateOf, minutesOfDay, clockTimeOf, shiftDate, type LivedTime, type LocalDate } from '../calendar';
+import { clockTimeOf, dateOf, NIGHT_ENDS, shiftDate, type LivedTime, type LocalDate } from '../calendar';
+import { compareText, compareWords } from '../order';
 import { SLOTS, type Completion, type Task } from '../records';
+import { tasksDueOn } from './dueDays';
 import type { Outcome } from './marks';
-import { tasksDueOn, versionOn, type Plan } from './plan';
+import { versionOn, type Plan } from './plan';
 
 /** `notScheduled` is a tick for a task that was not due. It is shown, and counts nowhere. */
 export type DayTaskStatus = Outcome | 'notScheduled';
@@ -15,23 +17,16 @@ export interface DayTask {
   isEnteredLater: boolean;
 }
 
-const NIGHT_ENDS = minutesOfDay('04:00');
-
 /** The day whose evening is still going on: yesterday until 04:00, and none after that. */
 export const lastNightAt = (lived: LivedTime): LocalDate | undefined =>
-  minutesOfDay(clockTimeOf(lived)) < NIGHT_ENDS ? shiftDate(dateOf(lived), -1) : undefined;
+  clockTimeOf(lived) < NIGHT_ENDS ? shiftDate(dateOf(lived), -1) : undefined;
 
 const isEnteredLater = ({ slot }: Task, { date, completedAt }: Completion): boolean =>
   dateOf(completedAt) > date && !(slot === 'evening' && lastNightAt(completedAt) === date);
 
-// Hermes makes a new collator for each `localeCompare`, and an export sorts every day's tasks.
-const collator = new Intl.Collator();
-
 /** By routine, then by title. Never by status, so that no row moves when it is ticked. */
 export const compareTasks = (a: Task, b: Task): number =>
-  SLOTS.indexOf(a.slot) - SLOTS.indexOf(b.slot) ||
-  collator.compare(a.title, b.title) ||
-  collator.compare(a.taskId, b.taskId);
+  SLOTS.indexOf(a.slot) - SLOTS.indexOf(b.slot) || compareWords(a.title, b.title) || compareText(a.taskId, b.taskId);
 
 /** What happened to each task on a date. Completions of other dates are ignored. */
 export const dayTasksOn = (plan: Plan, completions: readonly Completion[], date: LocalDate): DayTask[] => {

@@ -1,4 +1,4 @@
-import { DAY_MS, toDayNumber, weekdayOfDayNumber, type DateRange } from '../calendar';
+import { DAY_MS, toDayNumber, weekdayOfDayNumber, type DateRange, type LocalDate } from '../calendar';
 import type { Task } from '../records';
 import { outcomeIn, type Marks, type Outcome } from './marks';
 import type { Plan } from './plan';
@@ -33,4 +33,12 @@ export const forEachDue = (plan: Plan, marks: Marks, range: DateRange, visit: Du
       }
     });
   }
+};
+
+const NO_MARKS: Marks = new Map();
+
+export const tasksDueOn = (plan: Plan, date: LocalDate): Task[] => {
+  const due: Task[] = [];
+  forEachDue(plan, NO_MARKS, { from: date, to: date }, (task) => due.push(task));
+  return due;
 };

@@ -1,4 +1,5 @@
-import { weekdayOf, type LocalDate } from '../calendar';
+import type { LocalDate } from '../calendar';
+import { compareText } from '../order';
 import type { Task } from '../records';
 
 /** Every version of every task, by `taskId`, earliest first. */
@@ -6,7 +7,7 @@ export type Plan = ReadonlyMap<string, readonly Task[]>;
 
 export const buildPlan = (tasks: readonly Task[]): Plan => {
   const plan = new Map<string, Task[]>();
-  for (const task of [...tasks].sort((a, b) => (a.from < b.from ? -1 : 1))) {
+  for (const task of [...tasks].sort((a, b) => compareText(a.from, b.from) || compareText(a.taskId, b.taskId))) {
     const versions = plan.get(task.taskId) ?? [];
     versions.push(task);
     plan.set(task.taskId, versions);
@@ -17,14 +18,6 @@ export const buildPlan = (tasks: readonly Task[]): Plan => {
 /** Undefined before the task's first version. */
 export const versionOn = (versions: readonly Task[], date: LocalDate): Task | undefined =>
   versions.filter((version) => version.from <= date).at(-1);
-
-const versionsOn = (plan: Plan, date: LocalDate): Task[] =>
-  [...plan.values()].flatMap((versions) => versionOn(versions, date) ?? []);
-
-export const tasksDueOn = (plan: Plan, date: LocalDate): Task[] => {
-  const weekday = weekdayOf(date);
-  return versionsOn(plan, date).filter((task) => task.active && task.repeatDays.includes(weekday));
-};
 
 export const firstPlannedDate = (plan: Plan): LocalDate | undefined =>
   [...plan.values()].flatMap((versions) => versions[0]?.from ?? []).sort()[0];

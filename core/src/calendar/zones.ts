@@ -7,6 +7,9 @@ export type LivedTime = string;
 /** A time of day, as `HH:mm` or `HH:mm:ss`. */
 export type ClockTime = string;
 
+/** Until this time, the evening of the day before is still going on. */
+export const NIGHT_ENDS: ClockTime = '04:00';
+
 const EARLIEST_ZONE_OFFSET_MS = 14 * HOUR_MS;
 
 const offsetMs = (zone: string, instant: number): number => tzOffset(zone, new Date(instant)) * MINUTE_MS;

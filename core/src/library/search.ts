@@ -1,4 +1,5 @@
 import { instantOf } from '../calendar';
+import { compareText } from '../order';
 import { CONTENT_CATEGORIES, type ContentItem } from '../records';
 
 const folded = (text: string): string =>
@@ -25,7 +26,10 @@ const searchTextOf = (item: ContentItem): string => {
 export const newestFirst = (items: readonly ContentItem[]): ContentItem[] =>
   items
     .map((item) => ({ item, published: instantOf(item.publishedAt) }))
-    .sort((a, b) => b.published - a.published || (a.item.title < b.item.title ? -1 : 1))
+    .sort(
+      (a, b) =>
+        b.published - a.published || compareText(a.item.title, b.item.title) || compareText(a.item.id, b.item.id),
+    )
     .map(({ item }) => item);
 
 /** The first `count` of each category, from items that are already newest first. */

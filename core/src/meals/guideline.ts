@@ -1,10 +1,10 @@
-import { clockTimeOf, dateOf, HOUR_MS, instantOf, minutesOfDay, shiftDate } from '../calendar';
+import { clockTimeOf, dateOf, HOUR_MS, instantOf, minutesOfDay, NIGHT_ENDS, shiftDate } from '../calendar';
+import { compareText } from '../order';
 import type { Meal } from '../records';
 
 export const FAST_HOURS = 12;
 export const HOURS_BEFORE_BED = 3;
 
-const NIGHT_ENDS = '04:00';
 export const MINUTES_A_DAY = 24 * 60;
 
 export const GUIDELINE_REASONS = {
@@ -51,5 +51,5 @@ const warningsOf = (meal: Meal, previous: Meal | undefined): GuidelineWarning[] 
 /** In time order. Include the day before the first one that you need, since the fast is measured from it. */
 export const checkMeals = (meals: readonly Meal[]): CheckedMeal[] =>
   [...meals]
-    .sort((a, b) => instantOf(a.eatenAt) - instantOf(b.eatenAt) || (a.id < b.id ? -1 : 1))
+    .sort((a, b) => instantOf(a.eatenAt) - instantOf(b.eatenAt) || compareText(a.id, b.id))
     .map((meal, index, ordered) => ({ ...meal, warnings: warningsOf(meal, ordered[index - 1]) }));

@@ -3,6 +3,7 @@ import {
   dateOf,
   instantAt,
   livedTimeAt,
+  NIGHT_ENDS,
   type ClockTime,
   type LivedTime,
   type LocalDate,
@@ -11,7 +12,7 @@ import type { Meal } from '../records';
 
 /** The form's first guess. */
 export const usualMealType = (time: ClockTime): Meal['type'] => {
-  if (time < '04:00' || time >= '22:00') {
+  if (time < NIGHT_ENDS || time >= '22:00') {
     return 'snack';
   }
   if (time < '11:00') {

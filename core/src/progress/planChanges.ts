@@ -1,5 +1,6 @@
 import type { Plan } from '../adherence';
 import { isWithin, type DateRange, type LocalDate } from '../calendar';
+import { compareText, compareWords } from '../order';
 import type { Task } from '../records';
 
 // Reminder times are left out, since they do not change what is due.
@@ -38,4 +39,7 @@ export const planChangesIn = (plan: Plan, range: DateRange): PlanChange[] =>
         return type ? [{ date: task.from, type, task, before, fields }] : [];
       }),
     )
-    .sort((a, b) => a.date.localeCompare(b.date) || a.task.title.localeCompare(b.task.title));
+    .sort(
+      (a, b) =>
+        compareText(a.date, b.date) || compareWords(a.task.title, b.task.title) || compareText(a.task.id, b.task.id),
+    );

@@ -7,6 +7,7 @@ import {
   livedTimeAt,
   MINUTE_MS,
   minutesOfDay,
+  NIGHT_ENDS,
   type ClockTime,
   type LivedTime,
   type LocalDate,
@@ -17,7 +18,7 @@ import { classedLevel, type Measurement } from './units';
 const REPEAT_WINDOW_MS = 2 * MINUTE_MS;
 const POST_MEAL_MS = 3 * HOUR_MS;
 const FASTING_MS = 8 * HOUR_MS;
-const MORNING = { from: minutesOfDay('04:00'), until: minutesOfDay('11:00') };
+const MORNING = { from: minutesOfDay(NIGHT_ENDS), until: minutesOfDay('11:00') };
 
 export const otherGlucoseUnit = (unit: Unit): Unit => (unit === 'mg/dL' ? 'mmol/L' : 'mg/dL');
 

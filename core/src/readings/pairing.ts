@@ -1,4 +1,5 @@
 import { instantOf, MINUTE_MS } from '../calendar';
+import { compareText } from '../order';
 import type { Reading } from '../records';
 import { isFromWearable } from './entry';
 import { levelIn } from './units';
@@ -24,7 +25,7 @@ export const glucoseKetoneIndexes = (readings: readonly Reading[]): IndexPair[] 
   const timed: Timed[] = readings
     .filter((reading) => !isFromWearable(reading))
     .map((reading) => ({ reading, at: instantOf(reading.measuredAt) }))
-    .sort((a, b) => a.at - b.at || (a.reading.id < b.reading.id ? -1 : 1));
+    .sort((a, b) => a.at - b.at || compareText(a.reading.id, b.reading.id));
 
   const candidates: { first: Timed; second: Timed }[] = [];
   timed.forEach((first, position) => {

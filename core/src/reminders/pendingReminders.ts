@@ -1,5 +1,6 @@
 import { outcomeOn, tasksDueOn, versionOn, type Marks, type Plan } from '../adherence';
 import { dateAt, instantAt, shiftDate, type ClockTime, type LocalDate } from '../calendar';
+import { compareText } from '../order';
 import type { Task } from '../records';
 
 /** iOS keeps 64 pending notifications and drops the rest without a word. */
@@ -33,7 +34,7 @@ export const remindingPlan = (plan: Plan, today: LocalDate): Plan =>
 const remindersOn = (plan: Plan, marks: Marks, date: LocalDate, zone: string): Reminder[] => {
   const open = tasksDueOn(plan, date)
     .filter(({ taskId }) => outcomeOn(marks, taskId, date) === 'open')
-    .sort((a, b) => (a.title.toLowerCase() < b.title.toLowerCase() ? -1 : 1));
+    .sort((a, b) => compareText(a.title.toLowerCase(), b.title.toLowerCase()) || compareText(a.taskId, b.taskId));
   return [...new Set(open.flatMap(({ reminderTimes }) => reminderTimes))]
     .map((time) => ({
       date,

@@ -1,42 +1,54 @@
-import type { Collection } from '../records';
-import { packTime, placeOfLivedTime, unpackTime } from './packedTimes';
-import type { Row } from './rows';
-import type { SyncReply } from './wire';
+import { z } from 'zod';
+import type { Fields, Row } from './rows';
 
-type Columns = SyncReply['changes'][number];
+/** Rows by column, so that each field's name stands once. It also compresses far better than row by row. */
+export const tableSchema = z.object({
+  ids: z.array(z.string()),
+  stampSteps: z.array(z.int()).describe('Each stamp less the one before it'),
+  deleted: z.array(z.int()).describe('The places of the delete markers'),
+  columns: z
+    .record(z.string(), z.array(z.unknown()))
+    .describe("By field name, each row's value. Null, or a column that has ended, means that the row has none"),
+});
 
-/** The rows' values pass into the result, and are changed if times are packed. */
-export const toColumns = (rows: readonly Row[], packTimes = false): Columns[] => {
-  const groups = new Map<Collection, { columns: Columns; lastStamp: number; timePlace: number }>();
-  for (const { collection, id, stamp, values } of rows) {
-    let group = groups.get(collection);
-    if (!group) {
-      const columns = { collection, ids: [], stampSteps: [], values: [] };
-      group = { columns, lastStamp: 0, timePlace: placeOfLivedTime(collection) };
-      groups.set(collection, group);
+export type Table = z.output<typeof tableSchema>;
+
+export type TableRow = Omit<Row, 'collection'>;
+
+export const toTable = (rows: Iterable<TableRow>): Table => {
+  const table: Table = { ids: [], stampSteps: [], deleted: [], columns: {} };
+  let lastStamp = 0;
+  for (const { id, stamp, fields } of rows) {
+    const place = table.ids.push(id) - 1;
+    table.stampSteps.push(stamp - lastStamp);
+    lastStamp = stamp;
+    if (!fields) {
+      table.deleted.push(place);
     }
-    if (packTimes) {
-      packTime(values, group.timePlace, stamp);
+    for (const name in fields) {
+      const column = (table.columns[name] ??= []);
+      while (column.length < place) {
+        column.push(null);
+      }
+      column.push(fields[name]);
     }
-    group.columns.ids.push(id);
-    group.columns.stampSteps.push(stamp - group.lastStamp);
-    group.columns.values.push(values);
-    group.lastStamp = stamp;
   }
-  return [...groups.values()].map(({ columns }) => columns);
+  return table;
 };
 
-export const fromColumns = (changes: readonly Columns[]): Row[] => {
-  const rows: Row[] = [];
-  for (const { collection, ids, stampSteps, values: column } of changes) {
-    const timePlace = placeOfLivedTime(collection);
-    let stamp = 0;
-    ids.forEach((id, index) => {
-      const values = column[index] ?? null;
-      stamp += stampSteps[index] ?? 0;
-      unpackTime(values, timePlace, stamp);
-      rows.push({ collection, id, stamp, values });
+export const forEachInTable = (
+  { ids, stampSteps, deleted, columns }: Table,
+  visit: (id: string, stamp: number, fields: Fields | null) => void,
+): void => {
+  const all: (Record<string, unknown> | null)[] = ids.map(() => ({}));
+  for (const [name, column] of Object.entries(columns)) {
+    column.forEach((value, place) => {
+      if (value !== null) {
+        (all[place] as Record<string, unknown>)[name] = value;
+      }
     });
   }
-  return rows;
+  deleted.forEach((place) => (all[place] = null));
+  let stamp = 0;
+  ids.forEach((id, place) => visit(id, (stamp += stampSteps[place] ?? 0), all[place] ?? null));
 };

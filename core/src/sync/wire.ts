@@ -1,5 +1,9 @@
 import { z } from 'zod';
 import { COLLECTION_NAMES, LIMITS } from '../records';
+import { tableSchema } from './columns';
+
+/** Raise this when an app of the last release would misread what the server sends. That app is then told to update. */
+export const SYNC_PROTOCOL = 2;
 
 export const ROWS_PER_PULL = 5000;
 
@@ -7,17 +11,17 @@ export const ROWS_PER_PULL = 5000;
 const LAST_STAMP = 8.64e15;
 
 /** Loose on purpose: each write is checked on its own, so that a bad one does not hold up the others. */
-const writeSchema = z
-  .tuple([z.string(), z.string(), z.int().min(0).max(LAST_STAMP), z.array(z.unknown()).nullable()])
-  .describe('[collection, id, stamp in milliseconds, packed values or null for a delete]');
+const writeSchema = z.object({
+  collection: z.string(),
+  id: z.string(),
+  stamp: z.int().min(0).max(LAST_STAMP).describe('In milliseconds'),
+  fields: z.record(z.string(), z.unknown()).nullable().describe('By name, or null for a delete'),
+});
 
 export const syncRequestSchema = z.object({
+  protocol: z.literal(SYNC_PROTOCOL),
   cursor: z.string().max(200).nullish(),
   limit: z.int().min(1).max(ROWS_PER_PULL).default(ROWS_PER_PULL),
-  packTimes: z
-    .boolean()
-    .optional()
-    .describe("Send a lived time as [its wall clock's seconds ahead of the stamp, the text after its seconds]"),
   writes: z
     .array(z.unknown())
     .max(LIMITS.writesPerSync, { error: `Send at most ${LIMITS.writesPerSync} writes at once`, abort: true })
@@ -25,13 +29,9 @@ export const syncRequestSchema = z.object({
     .default([]),
 });
 
-/** A collection's rows by column, which compresses far better than row by row. */
-const columnsSchema = z.object({
-  collection: z.enum(COLLECTION_NAMES),
-  ids: z.array(z.string()),
-  stampSteps: z.array(z.int()).describe('Each stamp less the one before it'),
-  values: z.array(z.array(z.unknown()).nullable()),
-});
+const changesSchema = tableSchema
+  .extend({ collection: z.enum(COLLECTION_NAMES) })
+  .describe("A lived time is sent as [its wall clock's seconds ahead of the stamp, the text after its seconds]");
 
 export const syncReplySchema = z.object({
   now: z.int().describe("The server's clock, in milliseconds"),
@@ -39,7 +39,7 @@ export const syncReplySchema = z.object({
   more: z.boolean(),
   restarted: z.boolean().describe('The cursor was from before a restore: send every record that you hold'),
   refused: z.array(z.object({ index: z.int(), message: z.string() })),
-  changes: z.array(columnsSchema),
+  changes: z.array(changesSchema),
 });
 
 export type WireWrite = z.output<typeof writeSchema>;

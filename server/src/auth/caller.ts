@@ -1,16 +1,13 @@
-import { isIPv6 } from 'node:net';
+import ipaddr from 'ipaddr.js';
+
+const PORT = /^\[(.*)\](?::\d+)?$|^([\d.]+):\d+$/;
 
 /** What a limit counts as one caller. Neither a new port, which some proxies add, nor a new address in one IPv6 network. */
 export const callerOf = (ip: string): string => {
-  const ipv4 = /(?:^|:)(\d+\.\d+\.\d+\.\d+)(?::\d+)?$/.exec(ip)?.[1];
-  const address = ip.replace(/^\[|\].*$/g, '').toLowerCase();
-  if (ipv4 || !isIPv6(address)) {
-    return ipv4 ?? ip;
+  const bare = ip.replace(PORT, '$1$2');
+  if (!ipaddr.isValid(bare)) {
+    return ip;
   }
-  const [head = [], tail = []] = address.split('::').map((half) => half.split(':').filter(Boolean));
-  const groups = [...head, ...Array<string>(8 - head.length - tail.length).fill('0'), ...tail];
-  return groups
-    .slice(0, 4)
-    .map((group) => group.padStart(4, '0'))
-    .join(':');
+  const address = ipaddr.process(bare);
+  return String(address.kind() === 'ipv4' ? address : ipaddr.IPv6.networkAddressFromCIDR(`${address}/64`));
 };

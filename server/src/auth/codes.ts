@@ -26,7 +26,9 @@ const mailCode = (services: Services, email: string, code: string, log: FastifyB
     })
     .catch((err: unknown) => {
       log.error({ err }, 'mail could not be sent');
-      throw new HttpError(503, 'The code could not be sent. Check the address, and try again in a few minutes');
+      throw new HttpError(503, 'The code could not be sent. Check the address, and try again in a few minutes', {
+        code: 'mail-failed',
+      });
     });
 
 /**

@@ -50,7 +50,7 @@ export const countRequest = async (services: Services, limit: RateLimit, subject
   if (count > limit.most) {
     const wait = expires_at - now;
     throw new HttpError(429, `Too many tries. Try again in ${inWords(wait)}`, {
-      'retry-after': String(Math.ceil(wait / 1000)),
+      headers: { 'retry-after': String(Math.ceil(wait / 1000)) },
     });
   }
 };

@@ -17,7 +17,8 @@ export const REFRESH_LIFE_MS = 180 * DAY_MS;
 // A token names its user, so that a deleted account can be told from an ended session after its rows are gone.
 const TOKEN_SHAPE = /^([\w-]{36})\.([\w-]{16})\.[\w-]{43}$/;
 
-const signInAgain = (): HttpError => new HttpError(401, 'Sign in again', { 'www-authenticate': 'Bearer' });
+const signInAgain = (): HttpError =>
+  new HttpError(401, 'Sign in again', { code: 'session-expired', headers: { 'www-authenticate': 'Bearer' } });
 
 /** Derived from `seed`, so that a refresh which is sent twice gives the same pair both times. */
 const pairFrom = ({ secret }: Services, session: Pick<SessionRow, 'id' | 'user_id'>, seed: string): TokenPair => ({

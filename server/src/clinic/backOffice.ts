@@ -1,5 +1,5 @@
 import type { Readable } from 'node:stream';
-import { splitDatedId, type Collection, type RecordOf } from '@protocol/core/records';
+import type { Collection, RecordOf } from '@protocol/core/records';
 import { findOrCreateAccount, type NewAccount } from '../auth/accounts';
 import { inTransaction, type Db } from '../db/database';
 import { HttpError } from '../http/httpError';
@@ -15,21 +15,6 @@ export const PATIENT_COLLECTIONS = ['tasks', 'reports', 'assessments', 'care-tea
 export type Published = Extract<Collection, (typeof PATIENT_COLLECTIONS)[number] | 'content'>;
 
 const isPatientsOwn = (record: object): boolean => 'source' in record && record.source === 'custom';
-
-/** Comes before the write, whose outcome could otherwise show what a patient's own task holds. */
-const refusePatientsTasks = async (db: Db, owner: string, writes: readonly Write[]): Promise<void> => {
-  const rows = await db
-    .selectFrom('records')
-    .select('id')
-    .where('owner', '=', owner)
-    .where('collection', '=', 'tasks')
-    .where('task_source', '=', 'custom')
-    .execute();
-  const taken = new Set(rows.map(({ id }) => splitDatedId(id).taskId));
-  if (writes.some(({ collection, id }) => collection === 'tasks' && taken.has(splitDatedId(id).taskId))) {
-    throw new HttpError(403, 'source: The clinic can write only assigned tasks');
-  }
-};
 
 /** All that the holder of a staff key can do. The routes and the command line both go through it. */
 export class BackOffice {
@@ -81,7 +66,6 @@ export class BackOffice {
         writes.filter(({ collection }) => collection === withFiles).map(({ id }) => records.get(withFiles, id)),
       );
       const earlierFiles = fileIdsOf(earlier.flatMap((record) => record ?? []));
-      await refusePatientsTasks(db, owner, writes);
       const before = await Promise.all(writes.map(({ collection, id }) => records.row(collection, id)));
       await records.writeAll('clinic', writes);
       let changed = 0;

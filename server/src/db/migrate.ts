@@ -9,7 +9,7 @@ export class NewerFormatError extends Error {
 }
 
 /** Throws if one of them is unknown to this version. */
-export const stepsTaken = async <T>(db: Kysely<T>): Promise<string[]> => {
+const stepsTaken = async <T>(db: Kysely<T>): Promise<string[]> => {
   const tables = await db.introspection.getTables({ withInternalKyselyTables: true });
   if (!tables.some(({ name }) => name === DEFAULT_MIGRATION_TABLE)) {
     return [];
@@ -21,6 +21,9 @@ export const stepsTaken = async <T>(db: Kysely<T>): Promise<string[]> => {
   return rows.map(({ name }) => name);
 };
 
+export const isUpToDate = async <T>(db: Kysely<T>): Promise<boolean> =>
+  (await stepsTaken(db)).length === Object.keys(MIGRATIONS).length;
+
 const takeSteps = async <T>(db: Kysely<T>): Promise<void> => {
   const provider = { getMigrations: (): Promise<typeof MIGRATIONS> => Promise.resolve(MIGRATIONS) };
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
@@ -31,7 +34,7 @@ const takeSteps = async <T>(db: Kysely<T>): Promise<void> => {
 
 /** Brings the tables up to date, all or nothing, and one process at a time. Close the database if it throws. */
 export const migrate = async <T>(db: Kysely<T>): Promise<void> => {
-  if ((await stepsTaken(db)).length === Object.keys(MIGRATIONS).length) {
+  if (await isUpToDate(db)) {
     return;
   }
   // Kysely takes a lock and a transaction on PostgreSQL, where a step may take long, but neither on SQLite.

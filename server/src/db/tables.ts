@@ -11,7 +11,7 @@ export interface RecordsTable {
   stamp: number;
   /** Empty if the record belongs to no day, and null for a delete marker. */
   day: string | null;
-  /** The packed values as JSON, or null for a delete marker. */
+  /** The fields by name, as JSON, or null for a delete marker. */
   data: string | null;
   /** The side that a task belongs to. It outlives a delete. */
   task_source: Task['source'] | null;
@@ -34,4 +34,24 @@ export interface Tables {
   rate_limits: { key: string; count: number; expires_at: number };
   feeds: { owner: string; epoch: string; seq: number };
   records: RecordsTable;
+  passkeys: {
+    id: string;
+    user_id: string;
+    /** The authenticator's own id, and its key in COSE form, both as base64url. */
+    credential_id: string;
+    public_key: string;
+    counter: number;
+    platform: 'ios' | 'android' | 'web';
+    created_at: number;
+    last_used_at: number | null;
+  };
+  /** `user_id` is set for adding a passkey, and null for signing in. */
+  passkey_challenges: { challenge_hash: string; user_id: string | null; expires_at: number };
+  staff_keys: { name: string; key_hash: string; created_at: number; revoked_at: number | null };
+  staff_changes: { at: number; key_name: string; patient_id: string | null; action: string; subject: string };
+  /** Accounts that were made without a time zone, until one is given. */
+  unknown_zones: { user_id: string };
+  /** Facts about this installation as a whole. */
+  installation: { name: 'ledger' | 'origin' | 'folder'; value: string };
+  leases: { user_id: string; name: string; holder: string; held_until: number; is_wanted: 0 | 1 };
 }

@@ -7,16 +7,18 @@ const messageOf = (error: FastifyError): string =>
     ? `The body is too large. JSON may take up to ${LIMITS.jsonBodyBytes / 1024 / 1024} MB`
     : error.message;
 
-export const handleError = (error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply => {
-  if (error instanceof HttpError) {
-    return reply.code(error.statusCode).headers(error.headers).send({ message: error.message });
-  }
+const refusalFor = (error: FastifyError, request: FastifyRequest): HttpError => {
   if (error.statusCode && error.statusCode < 500) {
-    return reply.code(error.statusCode).send({ message: messageOf(error) });
+    return new HttpError(error.statusCode, messageOf(error));
   }
   if (request.raw.readableAborted) {
-    return reply.code(400).send({ message: 'The body was cut short' });
+    return new HttpError(400, 'The body was cut short');
   }
   request.log.error({ route: request.routeOptions.url, err: error }, 'request failed');
-  return reply.code(500).send({ message: 'The server could not do that. Try again in a moment' });
+  return new HttpError(500, 'The server could not do that. Try again in a moment');
+};
+
+export const handleError = (error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply => {
+  const { statusCode, headers, body } = error instanceof HttpError ? error : refusalFor(error, request);
+  return reply.code(statusCode).headers(headers).send(body);
 };

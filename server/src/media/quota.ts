@@ -1,4 +1,3 @@
-import { NO_ROOM } from '@protocol/core/media';
 import { LIMITS } from '@protocol/core/records';
 import { HttpError } from '../http/httpError';
 import type { RecordStore } from '../records/recordStore';
@@ -12,6 +11,6 @@ import { promisedBytes } from './unfinishedUploads';
 export const checkQuota = async (records: RecordStore, files: FileStore, id: string, bytes: number): Promise<void> => {
   const total = (await records.attachedBytesBesides(id)) + (await promisedBytes(files)) + bytes;
   if (total > LIMITS.mediaBytesPerPatient) {
-    throw new HttpError(413, `file: ${NO_ROOM}`);
+    throw new HttpError(413, 'file: This account has used its 50 GB. Delete some videos first', { code: 'no-room' });
   }
 };

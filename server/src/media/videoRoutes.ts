@@ -53,6 +53,11 @@ const asWebRequest = ({ method, headers, raw }: FastifyRequest): Request =>
     duplex: 'half',
   });
 
+const asTusReply = ({ statusCode, body }: HttpError): { status_code: number; body: string } => ({
+  status_code: statusCode,
+  body: JSON.stringify(body),
+});
+
 /** tus sees only this patient's folder, so another's upload is not found, whatever the method. */
 const serve = async (request: FastifyRequest, files: FileStore, id?: string): Promise<Response> => {
   const { records } = request.patient;
@@ -79,14 +84,14 @@ const serve = async (request: FastifyRequest, files: FileStore, id?: string): Pr
     onUploadFinish: (_request, upload) => finish(records, files, upload),
     onResponseError: (_request, error) => {
       if (error instanceof HttpError) {
-        return { status_code: error.statusCode, body: error.message };
+        return asTusReply(error);
       }
       if ('status_code' in error && error.status_code < 500) {
         return undefined;
       }
       request.log.error({ route: request.routeOptions.url, err: error }, 'upload failed');
       // tus would put a file system error's text, with its path, in the reply.
-      return { status_code: 500, body: 'The upload failed. Try again' };
+      return asTusReply(new HttpError(500, 'The upload failed. Try again'));
     },
   });
   return tus.handleWeb(asWebRequest(request));
@@ -108,7 +113,7 @@ export const videoRoutes: Routes = (api, services) => {
       const { patient, params, raw } = request;
       return withUploadLock(
         services,
-        { user_id: patient.id, upload_id: params.id },
+        { user_id: patient.id, name: `upload/${params.id}` },
         {
           work: () => serve(request, filesOf(request), params.id),
           // A request that has arrived whole is about to end by itself.

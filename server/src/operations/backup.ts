@@ -4,12 +4,12 @@ import { dirname, join } from 'node:path';
 import { sql } from 'kysely';
 import type { Db } from '../db/database';
 import { shareFolder } from '../db/folderLock';
-import { stepsTaken } from '../db/migrate';
+import { isUpToDate } from '../db/migrate';
 import { DATABASE_FILE, withSqliteFile } from '../db/sqlite';
 import type { Settings } from '../settings';
 import { refuseUnfinishedRestore } from './dataFolder';
 import { flush, ifMissing, makePrivateFolder, writeWhole } from './disk';
-import { ensureLedgerId, readFact } from './installation';
+import { readFact } from './installation';
 import { BACKUP_FORMAT, checksumOf, copyWithChecksum, MANIFEST_FILE, SECRET_FILE, type Manifest } from './manifest';
 import { namedFiles } from './namedFiles';
 
@@ -60,9 +60,10 @@ const copyRowsAndMedia = async (
 };
 
 const writeBackup = async (live: Db, settings: Settings, draft: string): Promise<BackupResult> => {
-  // A backup upgrades nothing, so the tables may be those of a version that had no ledger.
-  const hasFacts = (await stepsTaken(live)).includes('008-operations');
-  const ledgerId = (hasFacts && (await readFact(live, 'ledger'))) || (await ensureLedgerId(settings));
+  const ledgerId = (await isUpToDate(live)) && (await readFact(live, 'ledger'));
+  if (!ledgerId) {
+    throw new Error('This version has not served this data yet. Start the server once, then back up');
+  }
   const secret = await copyWithChecksum(settings.dataDir, draft, SECRET_FILE);
   if (!secret) {
     throw new Error(`${join(settings.dataDir, SECRET_FILE)} is missing. Start the server once, then back up`);

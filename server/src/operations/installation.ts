@@ -22,7 +22,7 @@ export const readLedgerId = (settings: Settings): Promise<string | undefined> =>
   readFile(idFile(settings), 'utf8').catch(ifMissing);
 
 /** Begins a ledger if there is none. */
-export const ensureLedgerId = async (settings: Settings): Promise<string> => {
+const ensureLedgerId = async (settings: Settings): Promise<string> => {
   requireWritable('LEDGER_DIR', ledgerFolder(settings));
   let id = await readLedgerId(settings);
   if (!id) {

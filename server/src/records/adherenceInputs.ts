@@ -1,8 +1,8 @@
 import { buildMarks, buildPlan, wholeWeeksOf, type Marks, type Plan } from '@protocol/core/adherence';
 import { dateAt, type DateRange, type LocalDate } from '@protocol/core/calendar';
 import { splitDatedId, type Completion } from '@protocol/core/records';
-import { fieldOfValues, type Values } from '@protocol/core/sync';
 import type { RecordStore } from './recordStore';
+import { fieldsIn } from './storedRows';
 
 export interface AdherenceInputs {
   plan: Plan;
@@ -16,9 +16,9 @@ export const readAdherenceInputs = async (
   range: DateRange,
   now: number,
 ): Promise<AdherenceInputs> => {
-  const completions = (await records.liveRows('completions', wholeWeeksOf(range))).map(({ id, data }) => ({
-    ...splitDatedId(id),
-    status: fieldOfValues('completions', JSON.parse(data as string) as Values, 'status') as Completion['status'],
+  const completions = (await records.liveRows('completions', wholeWeeksOf(range))).map((row) => ({
+    ...splitDatedId(row.id),
+    status: fieldsIn(row)?.status as Completion['status'],
   }));
   return {
     plan: buildPlan(await records.all('tasks')),

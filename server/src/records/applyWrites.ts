@@ -1,11 +1,11 @@
 import { idField, type Collection, type Writer } from '@protocol/core/records';
-import { fieldOfValues, keyOfRow, type RowKey, type Values } from '@protocol/core/sync';
+import { keyOfRow, type RowKey } from '@protocol/core/sync';
 import type { Db } from '../db/database';
 import { HttpError } from '../http/httpError';
 import { checkWrite, type CheckedWrite, type Write } from './checkWrite';
 import { reservePlaces } from './feeds';
 import { repeatedImports } from './repeatedImports';
-import { loadRows, saveRows, type SentRow } from './storedRows';
+import { fieldsIn, hasSameRecord, loadRows, saveRows, type SentRow } from './storedRows';
 import { TaskRules } from './taskRules';
 import { WorkingSet } from './workingSet';
 
@@ -42,7 +42,7 @@ const orRefusal = <T>(work: () => T): T | HttpError => {
 };
 
 const keepOneCurrentReport = (rows: WorkingSet, write: CheckedWrite, now: number): void => {
-  if (write.data !== null && fieldOfValues('reports', JSON.parse(write.data) as Values, 'isCurrent')) {
+  if (fieldsIn(write)?.isCurrent) {
     for (const report of rows.recordsOf('reports').filter(({ id, isCurrent }) => isCurrent && id !== write.id)) {
       const record = { ...report, isCurrent: false };
       rows.put(checkWrite('server', { collection: 'reports', id: report.id, stamp: null, record }, now));
@@ -83,8 +83,11 @@ export const applyWrites = async (context: Context, writes: readonly Write[]): P
   const isRepeatedImport = await repeatedImports(db, owner, rows, accepted);
 
   const apply = (write: CheckedWrite): void => {
+    if (write.collection === 'tasks') {
+      taskRules?.requireOwner(writer, write);
+    }
     // Publishing the same thing again changes nothing, so it gives phones nothing to download.
-    const isRepeat = writer !== 'patient' && write.stamp === null && rows.get(write.key)?.data === write.data;
+    const isRepeat = writer !== 'patient' && write.stamp === null && hasSameRecord(rows.get(write.key), write);
     if (isRepeat || isRepeatedImport(write) || !rows.wins(write)) {
       return;
     }

@@ -8,7 +8,7 @@ import {
   type Task,
   type Writer,
 } from '@protocol/core/records';
-import { dayOfRow, keyOfRow, packRecord, type RowKey } from '@protocol/core/sync';
+import { dayOfRow, fieldsOf, keyOfRow, type RowKey } from '@protocol/core/sync';
 import { z } from 'zod';
 import { HttpError, parseOrRefuse } from '../http/httpError';
 import type { StoredRow } from './storedRows';
@@ -24,8 +24,6 @@ export interface CheckedWrite extends Omit<StoredRow, 'stamp' | 'lowered_stamps'
   /** Its `keyOfRow`, made once because a batch looks each write up several times. */
   key: string;
 }
-
-export const TASK_SOURCES: Partial<Record<Writer, Task['source']>> = { patient: 'custom', clinic: 'assigned' };
 
 // The schemas ask for a stamp, but a write's own is kept beside its record.
 const ANY_STAMP = '2000-01-01T00:00:00Z';
@@ -71,14 +69,14 @@ export const checkWrite = (writer: Writer, write: Write, now: number): CheckedWr
   const draft = Object.assign({}, write.record, { id, updatedAt: ANY_STAMP });
   const record = parseOrRefuse(schemaOf(collection), draft);
   checkTimes(collection, record, now);
-  const values = packRecord(collection, record);
+  const fields = fieldsOf(collection, record);
   return {
     key,
     collection,
     id,
     stamp,
-    day: dayOfRow(collection, id, values) ?? '',
-    data: JSON.stringify(values),
+    day: dayOfRow(collection, id, fields) ?? '',
+    data: JSON.stringify(fields),
     task_source: collection === 'tasks' ? (record.source as Task['source']) : null,
   };
 };

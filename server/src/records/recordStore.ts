@@ -7,7 +7,7 @@ import {
   type RecordOf,
   type Writer,
 } from '@protocol/core/records';
-import { STORED_FIELDS, type RowKey } from '@protocol/core/sync';
+import type { RowKey } from '@protocol/core/sync';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { inTransaction, type Db } from '../db/database';
 import { inSharedCommit } from '../db/sharedCommit';
@@ -65,7 +65,7 @@ export class RecordStore {
     return (await this.liveRows(collection, range)).map((row) => recordOfRow(collection, row));
   }
 
-  /** As `all`, but still packed, for a caller that needs one field of many rows. */
+  /** As `all`, but still as text, for a caller that needs one field of many rows. */
   liveRows(collection: Collection, range?: DateRange): Promise<Omit<SentRow, 'collection'>[]> {
     const live = this.rowsOf(collection).where('day', '>=', range?.from ?? '');
     return (range ? live.where('day', '<=', range.to) : live).execute();
@@ -73,11 +73,10 @@ export class RecordStore {
 
   /** Added up by the database, since every upload asks and years of meals hold thousands of photos. */
   async attachedBytesBesides(id: string): Promise<number> {
-    const values = isSqlite(this.context.db) ? sql`data` : sql`data::json`;
-    const place = sql.lit(STORED_FIELDS.attachments.findIndex(({ name }) => name === 'bytes'));
+    const fields = isSqlite(this.context.db) ? sql`data` : sql`data::json`;
     const { bytes } = await this.rowsOf('attachments')
       .clearSelect()
-      .select(sql`sum(cast(${values} ->> ${place} as bigint))`.as('bytes'))
+      .select(sql`sum(cast(${fields} ->> 'bytes' as bigint))`.as('bytes'))
       .where('id', '!=', id)
       .executeTakeFirstOrThrow();
     return Number(bytes);

@@ -1,13 +1,12 @@
 import { FILE_ROW_PREFIX } from '@protocol/core/records';
-import { fieldOfValues, keyOfRow, type Values } from '@protocol/core/sync';
+import { keyOfRow } from '@protocol/core/sync';
 import type { Db } from '../db/database';
 import type { CheckedWrite } from './checkWrite';
+import { currentData, fieldsIn, hasSameRecord } from './storedRows';
 import type { WorkingSet } from './workingSet';
 
-const isFromFile = ({ collection, data }: CheckedWrite): boolean =>
-  collection === 'readings' &&
-  data !== null &&
-  String(fieldOfValues(collection, JSON.parse(data) as Values, 'externalId')).startsWith(FILE_ROW_PREFIX);
+const isFromFile = (write: CheckedWrite): boolean =>
+  write.collection === 'readings' && String(fieldsIn(write)?.externalId).startsWith(FILE_ROW_PREFIX);
 
 /**
  * Two phones that import one file before they sync give its readings different ids. The test that this returns
@@ -25,16 +24,17 @@ export const repeatedImports = async (
   }
   const held = await db
     .selectFrom('records')
-    .select(['id', 'data'])
+    .select(['collection', 'id', 'data'])
     .where('owner', '=', owner)
     .where('collection', '=', 'readings')
     .where('day', 'in', [...new Set([...fresh].map(({ day }) => day))])
     .where('data', 'like', `%"${FILE_ROW_PREFIX}%`)
     .execute();
-  const idsByData = new Map(held.map(({ id, data }) => [data, id]));
+  const idsByData = new Map(held.map((row) => [currentData(row), row.id]));
   return (write) => {
     const id = fresh.has(write) && !rows.get(write.key) ? idsByData.get(write.data) : undefined;
     // An earlier write of this batch may have deleted or changed the other one.
-    return id !== undefined && (rows.get(keyOfRow({ collection: 'readings', id })) ?? write).data === write.data;
+    const other = id === undefined ? undefined : rows.get(keyOfRow({ collection: 'readings', id }));
+    return other ? hasSameRecord(other, write) : id !== undefined;
   };
 };

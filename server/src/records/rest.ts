@@ -1,10 +1,11 @@
 import { COLLECTIONS, idField, livedTimeField, type Collection, type Writer } from '@protocol/core/records';
 import { z } from 'zod';
 import { HttpError, notFound, parseOrRefuse } from '../http/httpError';
-import { TASK_SOURCES, type Write } from './checkWrite';
+import type { Write } from './checkWrite';
 import { presentRecords } from './presentRecords';
 import { removing, type ListPosition, type RecordStore } from './recordStore';
 import { recordOfRow } from './storedRows';
+import { TASK_SOURCES } from './taskRules';
 
 // What the REST routes do with a record, for the patient and for the clinic alike.
 

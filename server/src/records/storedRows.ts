@@ -1,5 +1,5 @@
 import type { Collection, RecordOf } from '@protocol/core/records';
-import { keyOfRow, unpackRecord, type RowKey, type Values } from '@protocol/core/sync';
+import { draftOf, fieldsOf, keyOfRow, recordOf, type Fields, type RowKey } from '@protocol/core/sync';
 import { CompiledQuery } from 'kysely';
 import type { Db } from '../db/database';
 import type { RecordsTable } from '../db/tables';
@@ -17,8 +17,20 @@ const inChunks = <T>(items: readonly T[]): T[][] =>
     items.slice(index * ROWS_PER_STATEMENT, (index + 1) * ROWS_PER_STATEMENT),
   );
 
+export const fieldsIn = ({ data }: Pick<StoredRow, 'data'>): Fields | null =>
+  data === null ? null : (JSON.parse(data) as Fields);
+
 export const recordOfRow = <C extends Collection>(collection: C, row: Omit<SentRow, 'collection'>): RecordOf<C> =>
-  unpackRecord(collection, row.id, row.stamp, JSON.parse(row.data as string) as Values);
+  recordOf(collection, row.id, row.stamp, fieldsIn(row) as Fields);
+
+/** The text that the row's record would be stored as today, when its schema may have gained fields. */
+export const currentData = (row: Omit<SentRow, 'stamp'>): string | null => {
+  const fields = fieldsIn(row);
+  return fields && JSON.stringify(fieldsOf(row.collection, draftOf(row.collection, row.id, fields)));
+};
+
+export const hasSameRecord = (stored: StoredRow | undefined, write: Pick<StoredRow, 'data'>): boolean =>
+  stored !== undefined && currentData(stored) === write.data;
 
 /** The rows, markers included, under these keys, and every row of the `whole` collections. By `keyOfRow`. */
 export const loadRows = async (

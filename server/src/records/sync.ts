@@ -1,18 +1,10 @@
 import { isCollection } from '@protocol/core/records';
-import {
-  toColumns,
-  unpackFields,
-  type Row,
-  type Values,
-  type SyncReply,
-  type SyncRequest,
-  type WireWrite,
-} from '@protocol/core/sync';
+import { draftOf, toChanges, type Row, type SyncReply, type SyncRequest, type WireWrite } from '@protocol/core/sync';
 import { HttpError } from '../http/httpError';
 import type { Write } from './checkWrite';
 import type { Feed } from './feeds';
 import type { RecordStore } from './recordStore';
-import type { SentRow } from './storedRows';
+import { fieldsIn, type SentRow } from './storedRows';
 
 interface Pull {
   rows: SentRow[];
@@ -21,7 +13,7 @@ interface Pull {
 }
 
 // A page of long journal entries or articles must arrive as quickly as a page of ticks.
-const CHARACTERS_PER_ROW = 200;
+const CHARACTERS_PER_ROW = 250;
 const LIBRARY_ROW_WEIGHT = 20;
 
 const CURSOR_SHAPE = /^([\w-]+)\.(\d{1,15})\.([\w-]+)\.(\d{1,15})$/;
@@ -49,9 +41,9 @@ const pull = async (
 
 const sortWrites = (sent: WireWrite[]): { writes: Write[]; indexes: number[]; refused: SyncReply['refused'] } => {
   const sorted: ReturnType<typeof sortWrites> = { writes: [], indexes: [], refused: [] };
-  sent.forEach(([collection, id, stamp, values], index) => {
+  sent.forEach(({ collection, id, stamp, fields }, index) => {
     if (isCollection(collection)) {
-      sorted.writes.push({ collection, id, stamp, record: values && unpackFields(collection, id, values) });
+      sorted.writes.push({ collection, id, stamp, record: fields && draftOf(collection, id, fields) });
       sorted.indexes.push(index);
     } else {
       sorted.refused.push({ index, message: 'collection: There is no such collection' });
@@ -60,11 +52,11 @@ const sortWrites = (sent: WireWrite[]): { writes: Write[]; indexes: number[]; re
   return sorted;
 };
 
-const rowOf = ({ collection, id, stamp, data }: SentRow): Row => ({
-  collection,
-  id,
-  stamp,
-  values: data === null ? null : (JSON.parse(data) as Values),
+const rowOf = (row: SentRow): Row => ({
+  collection: row.collection,
+  id: row.id,
+  stamp: row.stamp,
+  fields: fieldsIn(row),
 });
 
 /** Applies a device's writes, and answers with what changed since its cursor. */
@@ -95,6 +87,6 @@ export const sync = async (records: RecordStore, request: SyncRequest, now: () =
     more: library.more,
     restarted: Boolean(request.cursor) && ownPlace === undefined,
     refused,
-    changes: toColumns([...own.rows, ...(written?.corrections ?? []), ...library.rows].map(rowOf), request.packTimes),
+    changes: toChanges([...own.rows, ...(written?.corrections ?? []), ...library.rows].map(rowOf)),
   };
 };

@@ -2,9 +2,11 @@ import { buildPlan, countActiveTasks, supersededVersions } from '@protocol/core/
 import { dateAt, type LocalDate } from '@protocol/core/calendar';
 import { LIMITS, splitDatedId, type Task, type Writer } from '@protocol/core/records';
 import { HttpError } from '../http/httpError';
-import { checkWrite, TASK_SOURCES, type CheckedWrite } from './checkWrite';
+import { checkWrite, type CheckedWrite } from './checkWrite';
 import { recordOfRow } from './storedRows';
 import type { WorkingSet } from './workingSet';
+
+export const TASK_SOURCES: Partial<Record<Writer, Task['source']>> = { patient: 'custom', clinic: 'assigned' };
 
 /** The rules that hold between a patient's task versions. It needs all of them in the working set. */
 export class TaskRules {
@@ -30,13 +32,18 @@ export class TaskRules {
     }
   }
 
+  /** A task belongs to the side that first wrote it. Ask before the write is compared, or its outcome shows what the task holds. */
+  requireOwner(writer: Writer, write: CheckedWrite): void {
+    const side = TASK_SOURCES[writer];
+    const sources = [this.sources.get(splitDatedId(write.id).taskId), write.task_source];
+    if (side && sources.some((source) => source && source !== side)) {
+      throw new HttpError(403, `source: The ${writer} can write only ${side} tasks`);
+    }
+  }
+
   /** Throws the refusal, or stores the write. */
   put(writer: Writer, write: CheckedWrite): void {
     const { taskId, date } = splitDatedId(write.id);
-    const side = TASK_SOURCES[writer];
-    if (side && [this.sources.get(taskId), write.task_source].some((source) => source && source !== side)) {
-      throw new HttpError(403, `source: The ${writer} can write only ${side} tasks`);
-    }
     if (writer === 'clinic' && date < this.today) {
       throw new HttpError(400, `from: The clinic's changes start today (${this.today}) or later`);
     }

@@ -23,7 +23,7 @@ declare module '../db/tables' {
   interface Tables {
     device_links: Link;
     device_consents: { user_id: string; provider: Provider; state_hash: string; expires_at: number };
-    device_runs: { user_id: string; started_at: number; held_until: number };
+    device_runs: { user_id: string; started_at: number };
   }
 }
 

@@ -1,17 +1,14 @@
-import { MINUTE_MS } from '@protocol/core/calendar';
 import type { Provider } from '@protocol/core/records';
-import { z } from 'zod';
-import { hashToken } from '../secret';
+import * as oauth from 'openid-client';
 import { googleHealth } from './googleHealth';
 import { oura } from './oura';
-import { ProviderFailure, type ProviderClient, type ProviderReply } from './provider';
+import { ProviderFailure, type ProviderClient } from './provider';
+import { sendToProvider } from './providerHttp';
 import type { ProviderSettings } from './providerSettings';
 
 const CLIENTS: Record<Provider, ProviderClient> = { fitbit: googleHealth, oura };
-const CALL_TIMEOUT_MS = 30_000;
 // A patient waits for a revocation, and the app gives up after 10 s.
 const REVOKE_TIMEOUT_MS = 4000;
-const LONGEST_PAUSE_MS = 24 * 60 * MINUTE_MS;
 
 export interface Tokens {
   access: string;
@@ -19,35 +16,41 @@ export interface Tokens {
   expiresAt: number;
 }
 
-const tokenReplySchema = z.object({
-  access_token: z.string(),
-  refresh_token: z.string().optional(),
-  expires_in: z.coerce.number(),
-  scope: z.string().optional(),
-});
+/** Oura may add an ID token, which we did not ask for and know no issuer of. The library would refuse the whole reply. */
+const withoutIdToken = async (response: Response): Promise<Response> => {
+  const { id_token, ...tokens } = (await response.json()) as Record<string, unknown>;
+  return Response.json(tokens, { status: response.status });
+};
 
-const send = async (url: string, init: RequestInit, timeout = CALL_TIMEOUT_MS): Promise<ProviderReply> => {
-  // Oura may refuse a call that has no User-Agent of the app's own.
-  const headers = { ...init.headers, 'user-agent': 'PatientProtocol/1' };
-  const response = await fetch(url, {
-    ...init,
-    headers,
-    redirect: 'error',
-    signal: AbortSignal.timeout(timeout),
-  }).catch(() => {
-    throw new ProviderFailure('unavailable');
-  });
-  const body: unknown = await response.json().catch(() => null);
-  if (response.status === 429 || response.status >= 500) {
-    const pause = Number(response.headers.get('retry-after')) * 1000 || 0;
-    throw new ProviderFailure('unavailable', response.status, Math.round(Math.min(pause, LONGEST_PAUSE_MS)));
+const configure = (settings: ProviderSettings): oauth.Configuration => {
+  const { authorizeUrl, tokenUrl, revokeUrl, clientId, clientSecret } = settings;
+  const endpoints = { authorization_endpoint: authorizeUrl, token_endpoint: tokenUrl, revocation_endpoint: revokeUrl };
+  const config = new oauth.Configuration({ issuer: new URL(tokenUrl).origin, ...endpoints }, clientId, clientSecret);
+  // The settings take plain HTTP only for this machine.
+  oauth.allowInsecureRequests(config);
+  config[oauth.customFetch] = async (url, request): Promise<Response> => {
+    const isRevoking = url === new URL(revokeUrl).href;
+    const response = await sendToProvider(url, request as RequestInit, isRevoking ? REVOKE_TIMEOUT_MS : undefined);
+    return response.ok && !isRevoking ? withoutIdToken(response) : response;
+  };
+  return config;
+};
+
+const failureOf = (error: Error): ProviderFailure => {
+  if (error instanceof oauth.ResponseBodyError || error instanceof oauth.WWWAuthenticateChallengeError) {
+    // Only this error means that the patient's grant is dead. The others are the clinic's to put right.
+    return new ProviderFailure('error' in error && error.error === 'invalid_grant' ? 'expired' : 'setup', error.status);
   }
-  return { status: response.status, body };
+  if (error.cause instanceof Response && !error.cause.ok) {
+    return new ProviderFailure('setup', error.cause.status);
+  }
+  return error.cause instanceof ProviderFailure ? error.cause : new ProviderFailure('unavailable');
 };
 
 /** One provider's OAuth and data calls, with the clinic's credentials. */
 export class ProviderApi {
   readonly client: ProviderClient;
+  private readonly config: oauth.Configuration;
 
   constructor(
     readonly provider: Provider,
@@ -55,43 +58,45 @@ export class ProviderApi {
     private readonly now: () => number,
   ) {
     this.client = CLIENTS[provider];
+    this.config = configure(settings);
   }
 
-  consentUrl(redirectUri: string, state: string, verifier: string): string {
-    return `${this.settings.authorizeUrl}?${new URLSearchParams({
+  async consentUrl(redirectUri: string, state: string, verifier: string): Promise<string> {
+    return oauth.buildAuthorizationUrl(this.config, {
       ...this.client.authorizeQuery,
-      response_type: 'code',
-      client_id: this.settings.clientId,
       redirect_uri: redirectUri,
       state,
-      code_challenge: hashToken(verifier),
+      code_challenge: await oauth.calculatePKCECodeChallenge(verifier),
       code_challenge_method: 'S256',
-    })}`;
+    }).href;
   }
 
+  /** The app hands over the code alone, and the state was checked against our own table. */
   exchange(code: string, redirectUri: string, verifier: string): Promise<Tokens & { isUseful: boolean }> {
-    return this.grant({ grant_type: 'authorization_code', code, redirect_uri: redirectUri, code_verifier: verifier });
+    const form = { code, redirect_uri: redirectUri, code_verifier: verifier };
+    return this.tokensFrom(oauth.genericGrantRequest(this.config, 'authorization_code', form));
   }
 
   refresh(tokens: Tokens): Promise<Tokens> {
-    return this.grant({ grant_type: 'refresh_token', refresh_token: tokens.refresh });
+    return this.tokensFrom(oauth.refreshTokenGrant(this.config, tokens.refresh), tokens.refresh);
   }
 
   /** Resolves to whether the provider confirmed it. */
   revoke(tokens: Tokens): Promise<boolean> {
-    return this.post(this.settings.revokeUrl, { token: tokens.refresh }, REVOKE_TIMEOUT_MS).then(
-      ({ status }) => status < 300,
+    return oauth.tokenRevocation(this.config, tokens.refresh).then(
+      () => true,
       () => false,
     );
   }
 
   /** As `CallProvider`. A token that is not accepted is an `expired` failure. */
   async call(tokens: Tokens, path: string, body?: object): Promise<unknown> {
-    const reply = await send(this.settings.apiUrl + path, {
+    const response = await sendToProvider(this.settings.apiUrl + path, {
       method: body ? 'POST' : 'GET',
       body: body && JSON.stringify(body),
       headers: { authorization: `Bearer ${tokens.access}`, ...(body && { 'content-type': 'application/json' }) },
     });
+    const reply = { status: response.status, body: await response.json().catch(() => null) };
     if (reply.status === 200) {
       return reply.body;
     }
@@ -102,18 +107,15 @@ export class ProviderApi {
     throw new ProviderFailure(meaning, reply.status);
   }
 
-  private async grant(form: Record<string, string>): Promise<Tokens & { isUseful: boolean }> {
-    const { status, body } = await this.post(this.settings.tokenUrl, form);
-    if (status !== 200) {
-      // Only this error means that the patient's grant is dead. The others are the clinic's to put right.
-      const isDead = z.object({ error: z.literal('invalid_grant') }).safeParse(body).success;
-      throw new ProviderFailure(isDead ? 'expired' : 'setup', status);
-    }
-    const reply = tokenReplySchema.safeParse(body).data;
+  private async tokensFrom(
+    grant: Promise<oauth.TokenEndpointResponse>,
+    earlierRefresh?: string,
+  ): Promise<Tokens & { isUseful: boolean }> {
+    const reply = await grant.catch((error: Error) => Promise.reject(failureOf(error)));
     // Google sends no new refresh token on a refresh.
-    const refresh = reply?.refresh_token ?? form.refresh_token;
-    if (!reply || !refresh) {
-      throw new ProviderFailure('unavailable', status);
+    const refresh = reply.refresh_token ?? earlierRefresh;
+    if (!refresh || reply.expires_in === undefined) {
+      throw new ProviderFailure('unavailable');
     }
     return {
       access: reply.access_token,
@@ -121,11 +123,5 @@ export class ProviderApi {
       expiresAt: this.now() + reply.expires_in * 1000,
       isUseful: reply.scope?.split(' ').some(this.client.isUsefulScope) ?? true,
     };
-  }
-
-  private post(url: string, form: Record<string, string>, timeout?: number): Promise<ProviderReply> {
-    const { clientId, clientSecret } = this.settings;
-    const body = new URLSearchParams({ ...form, client_id: clientId, client_secret: clientSecret });
-    return send(url, { method: 'POST', body }, timeout);
   }
 }

@@ -1,48 +1,29 @@
 import { MINUTE_MS } from '@protocol/core/calendar';
+import { isLeased, takeLease, type Lease, type LeaseKey } from '../db/lease';
 import type { Services } from '../services';
 
 export const SYNC_INTERVAL_MS = 15 * MINUTE_MS;
 
-// Renewed before every call to a provider, and far longer than one. It lapses only if the instance died.
+// Renewed before every call to a provider, and far longer than one.
 const HOLD_MS = 2 * MINUTE_MS;
 
-/** The right to run a patient's sync, across instances. Only its holder refreshes tokens. */
-export interface RunLock {
-  /** Throws if another run has taken over. */
-  renew: () => Promise<void>;
-  release: () => Promise<unknown>;
-}
+const keyOf = (userId: string): LeaseKey => ({ user_id: userId, name: 'device-run' });
 
-/** Undefined if a run is under way, or one began in the last 15 minutes. */
-export const claimRun = async ({ db, now }: Services, userId: string): Promise<RunLock | undefined> => {
-  const run = { started_at: now(), held_until: now() + HOLD_MS };
-  const claimed = await db
+export const isRunning = (services: Services, userId: string): Promise<boolean> => isLeased(services, keyOf(userId));
+
+/** The right to run a patient's sync, and so to refresh tokens. Undefined if a run is under way, or began in the last 15 minutes. */
+export const claimRun = async (services: Services, userId: string): Promise<Lease | undefined> => {
+  const started_at = services.now();
+  const mayStart = await services.db
     .insertInto('device_runs')
-    .values({ user_id: userId, ...run })
+    .values({ user_id: userId, started_at })
     .onConflict((conflict) =>
       conflict
         .column('user_id')
-        .doUpdateSet(run)
-        .where('device_runs.started_at', '<=', run.started_at - SYNC_INTERVAL_MS)
-        .where('device_runs.held_until', '<=', run.started_at),
+        .doUpdateSet({ started_at })
+        .where('device_runs.started_at', '<=', started_at - SYNC_INTERVAL_MS),
     )
     .returning('user_id')
     .executeTakeFirst();
-  const holdUntil = (time: number): Promise<unknown> =>
-    db
-      .updateTable('device_runs')
-      .set({ held_until: time })
-      .where((eb) => eb.and({ user_id: userId, started_at: run.started_at }))
-      .returning('user_id')
-      .executeTakeFirst();
-  return (
-    claimed && {
-      renew: async () => {
-        if (!(await holdUntil(now() + HOLD_MS))) {
-          throw new Error('Another run took over');
-        }
-      },
-      release: () => holdUntil(0),
-    }
-  );
+  return mayStart && takeLease(services, keyOf(userId), HOLD_MS);
 };

@@ -2,12 +2,13 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { livedTimeAt, MINUTE_MS } from '@protocol/core/calendar';
 import type { DeviceSync, Provider } from '@protocol/core/records';
 import type { FastifyBaseLogger } from 'fastify';
+import type { Lease } from '../db/lease';
 import type { RecordStore } from '../records/recordStore';
 import type { Services } from '../services';
 import { linksOf, type Link } from './links';
 import { ProviderFailure } from './provider';
 import type { ProviderApi } from './providerApi';
-import { claimRun, SYNC_INTERVAL_MS, type RunLock } from './runLock';
+import { claimRun, isRunning, SYNC_INTERVAL_MS } from './runLock';
 import { syncLink } from './syncLink';
 
 // Well inside the app's 10 s timeout. A longer run goes on after the reply.
@@ -52,11 +53,13 @@ export class SyncRuns {
     });
   }
 
-  private async run(records: RecordStore, lock: RunLock): Promise<void> {
+  private async run(records: RecordStore, lock: Lease): Promise<void> {
     const { services } = this;
-    const carryOn = (): Promise<void> => {
+    const carryOn = async (): Promise<void> => {
       this.closing.signal.throwIfAborted();
-      return lock.renew();
+      if ((await lock.renew()) === 'lost') {
+        throw new Error('Another run took over');
+      }
     };
     try {
       // Read again under the lock, for the newest tokens.
@@ -80,13 +83,13 @@ export class SyncRuns {
   }
 
   private async describe(records: RecordStore, settled: DeviceSync['state']): Promise<DeviceSync> {
-    const { db, now } = this.services;
+    const { db } = this.services;
     const run = await db.selectFrom('device_runs').selectAll().where('user_id', '=', records.owner).executeTakeFirst();
     const links = await linksOf(db, records.owner);
     // Rounded up, since the app shows it to the minute.
     const next = run && Math.ceil((run.started_at + SYNC_INTERVAL_MS) / MINUTE_MS) * MINUTE_MS;
     return {
-      state: run && run.held_until > now() ? 'running' : settled,
+      state: (await isRunning(this.services, records.owner)) ? 'running' : settled,
       nextSyncAt: next ? livedTimeAt(next, (await records.profile()).timezone) : null,
       devices: (await records.all('devices')).map((device) => ({
         ...device,

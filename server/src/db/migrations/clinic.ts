@@ -1,14 +1,5 @@
 import type { Kysely, Migration } from 'kysely';
 
-declare module '../tables' {
-  interface Tables {
-    staff_keys: { name: string; key_hash: string; created_at: number; revoked_at: number | null };
-    staff_changes: { at: number; key_name: string; patient_id: string | null; action: string; subject: string };
-    /** Accounts that were made without a time zone, until one is given. */
-    unknown_zones: { user_id: string };
-  }
-}
-
 export const clinic: Migration = {
   async up({ schema }: Kysely<unknown>): Promise<void> {
     await schema

@@ -1,6 +1,8 @@
 import type { Migration } from 'kysely';
 import { accounts } from './accounts';
 import { clinic } from './clinic';
+import { leases } from './leases';
+import { namedFields } from './namedFields';
 import { operations } from './operations';
 import { passkeys } from './passkeys';
 import { records } from './records';
@@ -9,7 +11,7 @@ import { wearables } from './wearables';
 
 const NO_CHANGE: Migration = { up: () => Promise.resolve() };
 
-/** Run in the order of their names. A released migration never changes. */
+/** Run in the order of their names. A released migration never changes, so none imports code that may. */
 export const MIGRATIONS: Record<string, Migration> = {
   '001-accounts': accounts,
   '002-records': records,
@@ -20,4 +22,6 @@ export const MIGRATIONS: Record<string, Migration> = {
   '007-passkeys': passkeys,
   '008-operations': operations,
   '009-upload-locks': uploadLocks,
+  '010-named-fields': namedFields,
+  '011-leases': leases,
 };

@@ -1,12 +1,4 @@
-import { sql, type Kysely, type Migration } from 'kysely';
-import { isSqlite } from '../sqlite';
-
-declare module '../tables' {
-  interface Tables {
-    /** Facts about this installation as a whole. */
-    installation: { name: 'ledger' | 'origin' | 'folder'; value: string };
-  }
-}
+import { PostgresIntrospector, sql, type Kysely, type Migration } from 'kysely';
 
 export const operations: Migration = {
   async up(db: Kysely<unknown>): Promise<void> {
@@ -16,7 +8,7 @@ export const operations: Migration = {
       .addColumn('value', 'text', (column) => column.notNull())
       .execute();
     // Records sort by their bytes, as in SQLite, whatever the language that the database was made with.
-    if (!isSqlite(db)) {
+    if (db.introspection instanceof PostgresIntrospector) {
       const changes = ['owner', 'collection', 'id', 'day'].map(
         (name) => sql`alter ${sql.ref(name)} type text collate "C"`,
       );

@@ -1,23 +1,5 @@
 import type { Kysely, Migration } from 'kysely';
 
-declare module '../tables' {
-  interface Tables {
-    passkeys: {
-      id: string;
-      user_id: string;
-      /** The authenticator's own id, and its key in COSE form, both as base64url. */
-      credential_id: string;
-      public_key: string;
-      counter: number;
-      platform: 'ios' | 'android' | 'web';
-      created_at: number;
-      last_used_at: number | null;
-    };
-    /** `user_id` is set for adding a passkey, and null for signing in. */
-    passkey_challenges: { challenge_hash: string; user_id: string | null; expires_at: number };
-  }
-}
-
 export const passkeys: Migration = {
   async up({ schema }: Kysely<unknown>): Promise<void> {
     await schema

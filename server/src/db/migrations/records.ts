@@ -1,16 +1,18 @@
+import { randomBytes } from 'node:crypto';
 import type { Kysely, Migration } from 'kysely';
-import { LIBRARY, newFeed } from '../../records/feeds';
-import type { Tables } from '../tables';
 
 export const records: Migration = {
-  async up(db: Kysely<Tables>): Promise<void> {
+  async up(db: Kysely<{ feeds: { owner: string; epoch: string; seq: number } }>): Promise<void> {
     await db.schema
       .createTable('feeds')
       .addColumn('owner', 'text', (column) => column.primaryKey())
       .addColumn('epoch', 'text', (column) => column.notNull())
       .addColumn('seq', 'bigint', (column) => column.notNull())
       .execute();
-    await db.insertInto('feeds').values(newFeed(LIBRARY)).execute();
+    await db
+      .insertInto('feeds')
+      .values({ owner: 'library', epoch: randomBytes(9).toString('base64url'), seq: 0 })
+      .execute();
     await db.schema
       .createTable('records')
       .addColumn('owner', 'text', (column) => column.notNull())

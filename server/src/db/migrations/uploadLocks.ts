@@ -1,11 +1,5 @@
 import type { Kysely, Migration } from 'kysely';
 
-declare module '../tables' {
-  interface Tables {
-    upload_locks: { user_id: string; upload_id: string; holder: string; held_until: number; is_wanted: 0 | 1 };
-  }
-}
-
 export const uploadLocks: Migration = {
   async up({ schema }: Kysely<unknown>): Promise<void> {
     await schema

@@ -1,5 +1,0 @@
-export type AccountParams = {
-  SignIn: undefined;
-  SignInAgain: undefined;
-  RefusedChanges: undefined;
-};

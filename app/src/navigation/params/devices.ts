@@ -1,3 +1,0 @@
-export type DevicesParams = {
-  Devices: undefined;
-};

@@ -1,3 +1,0 @@
-export type MoreParams = {
-  More: undefined;
-};

@@ -1,8 +1,0 @@
-import type { LocalDate } from '@protocol/core/calendar';
-
-export type ProgressParams = {
-  Progress: undefined;
-  Week: { monday: LocalDate };
-  WhatSlips: undefined;
-  TaskProgress: { taskId: string };
-};

@@ -1,5 +1,0 @@
-export type ReadingFilesParams = {
-  ImportReadings: undefined;
-  ExportReadings: undefined;
-  VisitSummary: undefined;
-};

@@ -1,5 +1,0 @@
-export type SettingsParams = {
-  Settings: undefined;
-  Passkeys: undefined;
-  TimeZone: undefined;
-};

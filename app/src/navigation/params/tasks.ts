@@ -1,5 +1,0 @@
-export type TasksParams = {
-  TaskList: undefined;
-  /** Without an id it adds a task. */
-  TaskEditor: { taskId: string } | undefined;
-};
