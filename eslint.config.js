@@ -13,6 +13,14 @@ const APP = { group: ['@protocol/app', '**/app/src/**'], message: 'Nothing impor
 const SERVER = { group: ['@protocol/server', '**/server/src/**'], message: 'Nothing imports the server.' };
 const REACT = { group: ['react', 'react-*', '@react-*/**', 'zustand'], message: 'Only the app may use React.' };
 const SCREENS = { group: ['**/screens/**'], message: 'Only navigation and other screens import a screen.' };
+const INSIDE_STORE = {
+  regex: '/store/(?!queries$)',
+  message: 'Pages and keys stay inside the store. Ask it with a query.',
+};
+const LIVE_CODE = {
+  regex: '^(\\.\\./|@protocol/(?!core/format1$))',
+  message: 'A migration never changes, so it imports nothing that may.',
+};
 const VIEWS = { group: ['**/components', '**/components/**', '**/hooks/**'], message: 'The store knows no views.' };
 const STORAGE = { group: ['@react-native-async-storage/*'], message: 'Only the store touches storage.' };
 
@@ -60,6 +68,14 @@ export default [
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-floating-promises': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "ConditionalExpression[consequent.argument.value=1][consequent.operator='-'][alternate.value=1][test.operator='<']",
+          message: 'A comparator gives 0 for a tie, or engines sort differently. Use core/order.',
+        },
+      ],
     },
   },
   // Jest fakes React Native's own modules, and runs compiled code to see what a build setting became.
@@ -69,7 +85,8 @@ export default [
 
   forbid(['core/src/**'], APP, SERVER, NODE, REACT),
   forbid(['server/src/**'], APP, REACT),
-  forbid(['app/src/**'], SERVER, NODE, STORAGE),
-  forbid(['app/src/{components,hooks,device}/**'], SERVER, NODE, STORAGE, SCREENS),
+  forbid(['app/src/**'], SERVER, NODE, STORAGE, INSIDE_STORE, SCREENS),
+  forbid(['app/src/{navigation,screens}/**'], SERVER, NODE, STORAGE, INSIDE_STORE),
   forbid(['app/src/{store,api}/**'], SERVER, NODE, SCREENS, VIEWS),
+  { ...forbid(['{app/src/store,server/src/db}/migrations/*'], LIVE_CODE), ignores: ['**/index.ts'] },
 ];

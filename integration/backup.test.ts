@@ -9,8 +9,9 @@ import { dropReplacedData } from '../server/src/operations/replacedData';
 import { readSettings } from '../server/src/settings';
 import { meal, reading } from '../server/test/support/records';
 import { isOnPostgres } from '../server/test/support/testDatabase';
+import { readKept } from './stored/openKept';
 import { newInstallation } from './support/builtServer';
-import { jpegOf, putPhoto } from './support/serverState';
+import { downloadFile, jpegOf, putPhoto } from './support/serverState';
 
 const DAY = 24 * 60 * 60_000;
 
@@ -105,5 +106,30 @@ describe.skipIf(isOnPostgres)('the embedded database', () => {
       return existsSync(join(replaced, DATABASE_FILE));
     };
     expect([await isKeptAfter(20), await isKeptAfter(22)]).toEqual([true, false]);
+  });
+});
+
+describe.skipIf(isOnPostgres)('what 1.1.0 left', () => {
+  const kept = (name) => join(import.meta.dirname, 'stored', '1.1.0', name);
+
+  test('its backup restores whole', async () => {
+    const clinic = await newInstallation();
+    onTestFinished(clinic.remove);
+    cpSync(kept('server/ledger'), join(clinic.dataDir, 'ledger'), { recursive: true });
+    await clinic.command(['restore', kept('backup')]);
+    await clinic.server.start();
+    const { grant, server: lists } = readKept('1.1.0', 'expected.json');
+    const patient = await clinic.server.signIn(grant.user.email);
+    for (const collection of ['tasks', 'readings', 'meals', 'reports', 'attachments']) {
+      expect((await patient.call('GET', `/${collection}`)).body.items).toMatchObject(lists[collection]);
+    }
+    expect(await downloadFile(clinic.server, patient, lists.attachments[0].fileId)).toEqual(jpegOf(100));
+  });
+
+  test('its tables are not backed up before a start has upgraded them', async () => {
+    const clinic = await newInstallation();
+    onTestFinished(clinic.remove);
+    cpSync(kept('server'), clinic.dataDir, { recursive: true });
+    await expect(clinic.backUp()).rejects.toThrow('Start the server once');
   });
 });

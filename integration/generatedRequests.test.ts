@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { request } from 'node:http';
+import { SYNC_PROTOCOL } from '@protocol/core/sync';
 import fc from 'fast-check';
 import { expect, onTestFinished, test } from 'vitest';
 import { Random } from '../server/src/sample/random';
@@ -40,13 +41,13 @@ const knownFor = async (name, { port, patient, fileId }) => {
   const record = { phone: '555 0100', filePath: fileId, mediaUrl: null, audioUrl: null, qualifier: null };
   const particular = {
     '/(tasks|completions)/': { id: dated, taskId: 'walk', from: dated.slice(5), dose: null, deleted: false },
-    'PUT /tasks': { source: 'custom' },
+    'PUT /tasks': { source: 'custom', id: 'own:2099-01-05', taskId: 'own' },
     '/readings/': { unit: 'mmol/L' },
     '/targets/': { id: 'current' },
     '/media/meals/': { id: 'lunch', file: JPEG },
     'POST /clinic/media': { file: PDF },
     'POST /media/video': { headers: BEGIN },
-    'POST /sync': { cursor: null },
+    'POST /sync': { protocol: SYNC_PROTOCOL, cursor: null },
   };
   const known = Object.entries(particular).filter(([pattern]) => new RegExp(pattern).test(name));
   if (name.includes('/media/video/')) {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { LAST_IMPORT, previewImport, storeImport, undoImport } from '../app/src/store/importReadings';
+import { LAST_IMPORT, previewImport, storeImport, undoImport } from '../app/src/readings/importReadings';
 import { serverForFile } from '../server/test/support/serverForFile';
 import { testDevice } from './support/testDevice';
 
@@ -26,8 +26,8 @@ test('two phones that import one file before they sync store each reading once',
   for (const phone of [first, second, first]) await phone.syncLoop.syncNow();
 
   expect(await patient.records.all('readings')).toHaveLength(4);
-  expect(await first.replica.between('readings', RANGE)).toHaveLength(4);
-  expect(await second.replica.between('readings', RANGE)).toHaveLength(4);
+  expect(await first.replica.range('readings', RANGE)).toHaveLength(4);
+  expect(await second.replica.range('readings', RANGE)).toHaveLength(4);
   await Promise.all([first.syncLoop.stop(), second.syncLoop.stop()]);
 });
 
@@ -35,7 +35,7 @@ test('importing a file again keeps a correction', async () => {
   const phone = await phoneOf(await server.signIn());
   await phone.syncLoop.stop();
   await add(phone, await preview(phone));
-  const mistyped = (await phone.replica.between('readings', RANGE)).find(({ value }) => value === 91);
+  const mistyped = (await phone.replica.range('readings', RANGE)).find(({ value }) => value === 91);
   await phone.replica.save('readings', { ...mistyped, value: 97 });
   expect((await preview(phone)).fresh).toEqual([]);
 });

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { LAST_IMPORT, previewImport, storeImport, undoImport } from '../app/src/store/importReadings';
+import { LAST_IMPORT, previewImport, storeImport, undoImport } from '../app/src/readings/importReadings';
 import { serverForFile } from '../server/test/support/serverForFile';
 import { testDevice } from './support/testDevice';
 
@@ -25,5 +25,5 @@ test('an import cut short by a full disk can be finished without duplicates, and
   await storeImport(replica, second.fresh, { id: 'b', fileName: 'a.csv' });
   expect((await preview()).fresh).toEqual([]);
   await undoImport(replica, await replica.getLocal(LAST_IMPORT));
-  expect(await replica.between('readings', RANGE)).toHaveLength(500);
+  expect(await replica.range('readings', RANGE)).toHaveLength(500);
 });

@@ -39,7 +39,7 @@ test('a save whose reply is lost is one reading after the retry', async () => {
   link.hears = true;
   await phone.syncLoop.syncNow();
   expect(await patient.records.all('readings')).toHaveLength(1);
-  expect(await phone.replica.between('readings', JANUARY)).toHaveLength(1);
+  expect(await phone.replica.range('readings', JANUARY)).toHaveLength(1);
 });
 
 test('an older copy from another phone does not bring a deleted reading back', async () => {
@@ -50,7 +50,7 @@ test('an older copy from another phone does not bring a deleted reading back', a
   await patient.call('PUT', `/readings/${shared.id}`, { ...shared, updatedAt: shared.measuredAt });
   const a = await phoneOf(patient, { sends: true, hears: true }, clock);
   const b = await phoneOf(await server.signIn(patient.email), linkOfB, clock);
-  expect(await a.replica.between('readings', JANUARY)).toHaveLength(1);
+  expect(await a.replica.range('readings', JANUARY)).toHaveLength(1);
 
   linkOfB.sends = false;
   await b.replica.save('readings', { ...shared, note: 'Edited offline' });
@@ -62,6 +62,6 @@ test('an older copy from another phone does not bring a deleted reading back', a
   await b.syncLoop.syncNow();
   await a.syncLoop.syncNow();
 
-  expect(await a.replica.between('readings', JANUARY)).toEqual([]);
-  expect(await b.replica.between('readings', JANUARY)).toEqual([]);
+  expect(await a.replica.range('readings', JANUARY)).toEqual([]);
+  expect(await b.replica.range('readings', JANUARY)).toEqual([]);
 });

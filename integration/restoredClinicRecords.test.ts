@@ -24,6 +24,6 @@ test('a supplement that a restore lost and the clinic assigned again is on the p
   await phone.syncLoop.syncNow();
 
   const taskIdsOf = (tasks) => tasks.map(({ taskId }) => taskId).sort();
-  expect(taskIdsOf(await phone.replica.all('tasks'))).toEqual(['again', 'kept', 'own']);
+  expect(taskIdsOf(await phone.replica.range('tasks'))).toEqual(['again', 'kept', 'own']);
   expect(taskIdsOf(await records.all('tasks'))).toEqual(['again', 'kept', 'own']);
 });

@@ -1,5 +1,7 @@
 import { datesIn } from '@protocol/core/calendar';
+import { SYNC_PROTOCOL } from '@protocol/core/sync';
 import { afterAll, afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
+import { queries } from '../app/src/store/queries';
 import { completion, journalEntry, reading, taskVersion } from '../server/test/support/records';
 import { startTestServer } from '../server/test/support/testServer';
 import { testDevice } from './support/testDevice';
@@ -32,7 +34,7 @@ const signedInPhone = async (email) => {
   return { patient, phone, link };
 };
 
-const refusalsOn = async (phone) => [...(await phone.database.read(['refusals']))[0].values()];
+const refusalsOn = (phone) => phone.replica.read(queries.refusals);
 
 describe('storage', () => {
   test('a failed write rejects, shows the true state and queues nothing', async () => {
@@ -40,14 +42,14 @@ describe('storage', () => {
     phone.storage.failWrites = true;
     await expect(phone.replica.save('readings', reading())).rejects.toThrow('disk is full');
     phone.storage.failWrites = false;
-    expect(await phone.replica.between('readings', JANUARY)).toEqual([]);
+    expect(await phone.replica.range('readings', JANUARY)).toEqual([]);
     await phone.syncLoop.syncNow();
     expect(await patient.records.all('readings')).toEqual([]);
   });
 
   test("three years of a wearable's glucose can be read, though each day is a key", async () => {
     const { phone } = await signedInPhone();
-    expect(await phone.replica.between('sensor-readings', { from: '2024-01-01', to: '2026-12-31' })).toEqual([]);
+    expect(await phone.replica.range('sensor-readings', { from: '2024-01-01', to: '2026-12-31' })).toEqual([]);
   });
 
   test('a failed or damaged read is never taken for empty data', async () => {
@@ -60,14 +62,14 @@ describe('storage', () => {
     phone.storage.failReads = false;
     phone.storage.values.set('records/readings/2026-01', '[["cut off');
     await phone.restart();
-    await expect(phone.replica.between('readings', JANUARY)).rejects.toThrow();
+    await expect(phone.replica.range('readings', JANUARY)).rejects.toThrow();
     await expect(phone.replica.save('readings', reading())).rejects.toThrow();
     expect(phone.storage.values.get('records/readings/2026-01')).toBe('[["cut off');
   });
 
   test('data from a newer format is left alone', async () => {
     const { phone } = await signedInPhone();
-    phone.storage.values.set('account', phone.storage.values.get('account').replace('"format":1', '"format":2'));
+    phone.storage.values.set('account', phone.storage.values.get('account').replace(/"format":\d+/, '"format":99'));
     await phone.restart();
     expect(phone.status()).toBe('newer-format');
   });
@@ -77,7 +79,7 @@ describe('storage', () => {
     const entries = Array.from({ length: 40 }, () => journalEntry({ body: '語😀'.repeat(3333) }));
     await phone.replica.commit(entries.map((save) => ({ collection: 'journal-entries', save })));
     await phone.restart();
-    expect(await phone.replica.between('journal-entries', JANUARY)).toMatchObject(entries);
+    expect(await phone.replica.range('journal-entries', JANUARY)).toMatchObject(entries);
     for (const value of phone.storage.values.values()) {
       expect(Buffer.byteLength(value)).toBeLessThanOrEqual(256_000);
       expect(value.isWellFormed()).toBe(true);
@@ -89,7 +91,71 @@ describe('storage', () => {
   });
 });
 
+describe('memory', () => {
+  test('pages go once nothing watches them, and a watched one stays', async () => {
+    const { phone } = await signedInPhone();
+    const years = { from: '2016-01-01', to: '2025-12-31' };
+    const saves = datesIn(years).map((date) => reading({ measuredAt: `${date}T07:00:00Z`, note: 'n'.repeat(400) }));
+    await phone.replica.commit(saves.map((save) => ({ collection: 'readings', save })));
+    const monthsInMemory = () =>
+      [...phone.database.state.getState().pages.keys()].filter((key) => key.startsWith('records/readings')).length;
+
+    const [all, first] = [years, { from: years.from, to: years.from }].map((dates) =>
+      phone.replica.watch(queries.range('readings', dates)),
+    );
+    const [stopAll] = [all, first].map((watch) => watch.subscribe(() => {}));
+    await vi.waitFor(() => expect(all.current()).toHaveLength(saves.length));
+    expect(monthsInMemory()).toBe(120);
+    stopAll();
+    await vi.waitFor(() => expect(monthsInMemory()).toBeLessThan(40));
+    expect(first.current()).toMatchObject([saves[0]]);
+  });
+
+  test('a watched record is followed into another month', async () => {
+    const { phone } = await signedInPhone();
+    const moved = reading();
+    await phone.replica.save('readings', moved);
+    const watch = phone.replica.watch(queries.find('readings', moved.id));
+    const seen = [];
+    watch.subscribe(() => seen.push(watch.current()?.measuredAt));
+    await phone.replica.save('readings', { ...moved, measuredAt: '2025-03-01T07:00:00Z' });
+    expect(seen).toEqual(['2025-03-01T07:00:00Z']);
+  });
+});
+
 describe('sync', () => {
+  test("a device stamps by the server's clock, so its later change wins though its own clock is a day behind", async () => {
+    const { phone: first, patient } = await signedInPhone();
+    const slow = testDevice({ serverUrl: server.url, clock: () => Date.now() - DAY });
+    devices.push(slow);
+    await slow.session.signIn((await server.signIn(patient.email)).grant);
+    await slow.syncLoop.syncNow();
+    await first.replica.save('completions', completion('t', '2026-01-05'));
+    await new Promise((resolve) => setTimeout(resolve, 200));
+    await slow.replica.save('completions', completion('t', '2026-01-05', { status: 'skipped' }));
+    await first.syncLoop.syncNow();
+    await slow.syncLoop.syncNow();
+    expect(await patient.records.all('completions')).toMatchObject([{ status: 'skipped' }]);
+  });
+
+  test('an app that is too old is told to update, and keeps its queue', async () => {
+    const patient = await server.signIn();
+    let protocol = SYNC_PROTOCOL - 1;
+    const send = (url, call) => fetch(url, { ...call, body: JSON.stringify({ ...JSON.parse(call.body), protocol }) });
+    const phone = testDevice({ serverUrl: server.url, send });
+    devices.push(phone);
+    await phone.session.signIn(patient.grant);
+    await phone.replica.save('readings', reading());
+    expect(await phone.syncLoop.syncNow()).toBe(false);
+    expect(phone.syncLoop.activity.getState().problem).toBe('update-required');
+    const asVersion1 = await patient.call('POST', '/sync', { packTimes: true, writes: [['meals', 'a', 1, null]] });
+    expect(asVersion1).toMatchObject({ status: 426, body: { code: 'update-required' } });
+
+    protocol = SYNC_PROTOCOL;
+    expect(await phone.syncLoop.syncNow()).toBe(true);
+    expect(await patient.records.all('readings')).toHaveLength(1);
+  });
+
   test('a refused record stays with its reason and holds up no other', async () => {
     const { phone, patient } = await signedInPhone();
     const early = completion('t', '2099-01-01', { completedAt: '2026-01-05T08:00:00-05:00' });
@@ -117,7 +183,7 @@ describe('sync', () => {
     await phone.syncLoop.syncNow();
     await phone.replica.discardRefused((await refusalsOn(phone))[0]);
     await phone.syncLoop.syncNow();
-    expect(await phone.replica.all('tasks')).toMatchObject([assigned]);
+    expect(await phone.replica.range('tasks')).toMatchObject([assigned]);
   });
 
   test('a long queue goes in batches that respect both limits', async () => {
@@ -133,8 +199,8 @@ describe('sync', () => {
     expect(Math.max(...link.bodies.map((body) => JSON.parse(body).writes.length))).toBe(1000);
 
     const { phone: second } = await signedInPhone(patient.email);
-    expect(await second.replica.between('readings', JANUARY)).toHaveLength(2500);
-    expect(await second.replica.between('journal-entries', JANUARY)).toHaveLength(250);
+    expect(await second.replica.range('readings', JANUARY)).toHaveLength(2500);
+    expect(await second.replica.range('journal-entries', JANUARY)).toHaveLength(250);
   });
 
   test('batches shrink after a timeout', async () => {
@@ -194,6 +260,18 @@ describe('sync', () => {
 });
 
 describe('sessions', () => {
+  test("tokens that the keychain kept from an earlier account are not used for this one's records", async () => {
+    const { phone } = await signedInPhone();
+    const earlier = await server.signIn();
+    await phone.syncLoop.stop();
+    await phone.replica.save('readings', reading());
+    await phone.secureStore.writeSecret(JSON.stringify({ ...earlier.grant, userId: earlier.user.id }));
+    await phone.restart();
+    await phone.syncLoop.syncNow();
+    expect(phone.status()).toBe('expired');
+    expect(await earlier.records.all('readings')).toEqual([]);
+  });
+
   const phoneWithExpiredSession = async () => {
     const signedIn = await signedInPhone();
     server.advanceClock(181 * DAY);
@@ -216,7 +294,7 @@ describe('sessions', () => {
     await phone.session.signIn(other.grant);
     await phone.syncLoop.syncNow();
     expect(await other.records.all('readings')).toEqual([]);
-    expect(await phone.replica.between('readings', JANUARY)).toEqual([]);
+    expect(await phone.replica.range('readings', JANUARY)).toEqual([]);
   });
 
   test('a phone does not bring back the records of a deleted account under its old address', async () => {

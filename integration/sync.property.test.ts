@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { buildMarks, outcomeOn } from '@protocol/core/adherence';
-import { dayCountsIn } from '../app/src/store/digests';
+import { queries } from '../app/src/store/queries';
 import { completion, reading } from '../server/test/support/records';
 import { startTestServer } from '../server/test/support/testServer';
 import { testDevice } from './support/testDevice';
@@ -49,12 +49,12 @@ const ruleModel = () => {
   const seen = new Set();
   return {
     standing,
-    arrive: ([collection, id, stamp, values]) => {
+    arrive: ({ collection, id, stamp, fields }) => {
       const key = `${collection}/${id}`;
       const stored = standing.get(key)?.stamp ?? 0;
       if (!seen.has(`${key}@${stamp}`) && stamp > stored) {
         standing.set(key, {
-          values,
+          fields,
           stamp: stamp > Date.now() + 5 * MINUTE ? Math.max(Date.now(), stored + 1) : stamp,
         });
         seen.add(`${key}@${stamp}`);
@@ -73,7 +73,7 @@ const startPhone = async (email, model, arrivedNotes, startingSkew) => {
     if (url === '/sync' && reply.statusCode === 200) {
       JSON.parse(body).writes.forEach((write) => {
         model.arrive(write);
-        arrivedNotes.add(write[3]?.at(-1));
+        arrivedNotes.add(write.fields?.note ?? write.fields?.reason);
       });
     }
     const during = phone.whileInFlight;
@@ -137,24 +137,19 @@ test('three devices with skewed clocks converge and lose no write', async () => 
 
         expect(notes.filter((note) => !arrivedNotes.has(note))).toEqual([]);
         const [readings, ticks] = [byId(await records.all('readings')), byId(await records.all('completions'))];
-        const winners = [...model.standing.values()].flatMap(({ values }) => values?.at(-1) ?? []);
+        const winners = [...model.standing.values()].flatMap(({ fields }) => fields?.note ?? fields?.reason ?? []);
         expect([...readings.map(({ note }) => note), ...ticks.map(({ reason }) => reason)].sort()).toEqual(
           winners.sort(),
         );
         for (const { device } of phones) {
           await device.restart();
-          expect(byId(await device.replica.between('readings', RANGE))).toEqual(readings);
-          expect(byId(await device.replica.between('completions', RANGE))).toEqual(ticks);
-          const [counts, ...years] = await device.database.read(['day-counts/readings', 'marks/2025', 'marks/2026']);
-          const marks = new Map([
-            [2025, years[0]],
-            [2026, years[1]],
-          ]);
+          expect(byId(await device.replica.range('readings', RANGE))).toEqual(readings);
+          expect(byId(await device.replica.range('completions', RANGE))).toEqual(ticks);
+          const counts = await device.replica.read(queries.counts('readings'));
+          const marks = await device.replica.read(queries.marks(RANGE));
           for (const date of DATES) {
             expect(outcomeOn(marks, 't', date)).toBe(outcomeOn(buildMarks(ticks), 't', date));
-            expect(dayCountsIn(counts).get(date) ?? 0).toBe(
-              readings.filter(({ measuredAt }) => measuredAt.startsWith(date)).length,
-            );
+            expect(counts.get(date) ?? 0).toBe(readings.filter(({ measuredAt }) => measuredAt.startsWith(date)).length);
           }
           await device.syncLoop.stop();
         }

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import TrackPlayer, { Event } from 'react-native-track-player';
 import { audioPlayer, playbackService } from '../src/device/audioPlayer';
-import { listenTo, stopListening } from '../src/hooks/useListening';
+import { listenTo, stopListening } from '../src/clinic/useListening';
 import { replica } from '../src/store';
-import { openScreen, renderApp, settle } from './support';
+import { openScreen, renderApp, serverReply, settle } from './support';
 import { netInfoFake } from './support/fakes';
 
 const publishedAt = '2027-01-01T09:00:00Z';
@@ -105,7 +105,7 @@ test('an open forum gets only its address, and stays open when the connection dr
   jest
     .mocked(fetch)
     .mockImplementation(async (url) =>
-      Response.json(
+      serverReply(
         String(url).endsWith('/config')
           ? { forumUrl: 'https://forum.example.com', wearables: [] }
           : { now: Date.now(), cursor: '1', more: false, changes: [], refused: [] },

@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
 import * as buildSettings from '../src/device/buildSettings';
 import { reportCrash, startCrashReports } from '../src/device/crashReports';
-import * as clinicRecords from '../src/hooks/useClinicRecords';
-import * as uploadQueue from '../src/hooks/useUploadQueue';
+import * as clinicRecords from '../src/clinic/useClinicRecords';
+import * as uploadQueue from '../src/diary/useUploadQueue';
 import { openScreen, renderApp, settle, task } from './support';
 
 // The SDK is the real one. Only its native module and the network are fakes.

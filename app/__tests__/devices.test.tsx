@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { replica } from '../src/store';
-import { openScreen, renderApp, settle } from './support';
+import { openScreen, renderApp, serverReply, settle } from './support';
 
 const callsTo = (path: string) => jest.mocked(fetch).mock.calls.filter(([url]) => String(url).endsWith(path));
 
@@ -21,13 +21,11 @@ test('connecting opens the system browser, and sends the server what came back',
   await renderApp();
   await openScreen('Devices');
   const offline = jest.mocked(fetch).getMockImplementation()!;
-  jest.mocked(fetch).mockImplementation(async (url, init) =>
-    String(url).endsWith('/connect')
-      ? new Response(JSON.stringify({ url: 'https://consent.example/' }), {
-          headers: { 'content-type': 'application/json' },
-        })
-      : offline(url, init),
-  );
+  jest
+    .mocked(fetch)
+    .mockImplementation(async (url, init) =>
+      String(url).endsWith('/connect') ? serverReply({ url: 'https://consent.example/' }) : offline(url, init),
+    );
   jest
     .mocked(openAuthSessionAsync)
     .mockResolvedValueOnce({ type: 'success', url: 'patientprotocol://devices?state=app.1&code=4%2Fa' });

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { launchApp, openScreen, renderApp, settle } from './support';
+import { launchApp, openScreen, renderApp, serverReply, settle } from './support';
 
 const [KEYBOARD, BOTTOM_BAR] = [336, 34];
 
@@ -36,7 +36,7 @@ test('Save rises to just above the keyboard, and returns to above the home bar',
 test('the code step, which opens under a keyboard that is already up, keeps clear of it', async () => {
   await launchApp();
   keyboard('Show');
-  jest.mocked(fetch).mockResolvedValueOnce(new Response(null, { status: 204 }));
+  jest.mocked(fetch).mockResolvedValueOnce(serverReply());
   fireEvent.changeText(screen.getByLabelText('E-mail'), 'ruth@example.org');
   fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
   await settle();

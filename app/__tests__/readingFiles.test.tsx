@@ -29,7 +29,7 @@ test('an import adds only what is new, and leaves no copy of the file', async ()
   await press('Choose a file');
   await press('Add 1 reading');
   expect(screen.getByText('1 reading added')).toBeTruthy();
-  const held = await replica.between('readings', { from: TODAY, to: TODAY });
+  const held = await replica.range('readings', { from: TODAY, to: TODAY });
   expect(held.map(({ type, source }) => `${type} ${source}`).sort()).toEqual(['glucose manual', 'ketone import']);
   expect(copy.exists).toBe(false);
 });

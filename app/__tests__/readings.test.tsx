@@ -48,3 +48,18 @@ test('A wearable’s glucose stays out of the finger-stick list, is one tap away
   expect(screen.getByText(/cannot be changed here/)).toBeVisible();
   expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
 });
+
+test.each([
+  [true, 1],
+  [false, 0],
+])(
+  'Ketones of 3.2 are urgent only for a patient whom the clinic marked as at higher risk: %s',
+  async (higherRisk, sheets) => {
+    await renderApp({ records: [{ collection: 'targets', save: { id: 'current', higherRisk } }] });
+    await openScreen('ReadingEntry', { type: 'ketone' });
+    fireEvent.changeText(screen.getByLabelText('Value'), '3.2');
+    await press('button', 'Save');
+    expect(screen.queryAllByText('Get medical help now')).toHaveLength(sheets);
+    expect(screen.getAllByText(/3\.2 mmol\/L/)[0]).toBeOnTheScreen();
+  },
+);

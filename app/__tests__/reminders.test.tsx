@@ -160,7 +160,7 @@ test('the meal form saves a meal with its result, and the time zone can be searc
   fireEvent.changeText(screen.getByLabelText('Description'), 'Toast');
   await press('checkbox', 'Grains');
   await press('button', 'Save');
-  expect(await replica.between('meals', { from: '2027-01-06', to: '2027-01-06' })).toMatchObject([
+  expect(await replica.range('meals', { from: '2027-01-06', to: '2027-01-06' })).toMatchObject([
     { type: 'lunch', description: 'Toast', tags: ['grains'], eatenAt: '2027-01-06T12:00:00-05:00' },
   ]);
 

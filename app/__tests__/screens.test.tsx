@@ -2,9 +2,20 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { getGenericPassword } from 'react-native-keychain';
-import { DATABASE_NAME } from '../src/constants/pageKeys';
+import { DATABASE_NAME } from '../src/constants/storage';
 import { replica } from '../src/store';
-import { TODAY, openScreen, reading, renderApp, launchApp, settle, task, tick } from './support';
+import {
+  TODAY,
+  openScreen,
+  reading,
+  renderApp,
+  launchApp,
+  serverRefusal,
+  serverReply,
+  settle,
+  task,
+  tick,
+} from './support';
 
 const fourTasks = [
   task('walk', 'Morning walk'),
@@ -26,7 +37,7 @@ test('Sign in asks for an address, then for the code', async () => {
   await launchApp();
   expectTexts('Sign in', 'E-mail');
 
-  jest.mocked(fetch).mockResolvedValueOnce(new Response(null, { status: 204 }));
+  jest.mocked(fetch).mockResolvedValueOnce(serverReply());
   fireEvent.changeText(screen.getByLabelText('E-mail'), 'ruth@example.org');
   await press('button', 'Send code');
 
@@ -121,7 +132,7 @@ test('Changes not synced gives the reason of the server', async () => {
   const reply = { now: Date.now(), cursor: '1', more: false, restarted: false, changes: [] };
   jest.mocked(fetch).mockImplementation(async (_url, request) => {
     const { writes } = JSON.parse(String(request?.body));
-    return Response.json({ ...reply, refused: writes?.length ? refused : [] });
+    return serverReply({ ...reply, refused: writes?.length ? refused : [] });
   });
   await renderApp({ records: [task('walk', 'Morning walk')] });
   await openScreen('RefusedChanges');
@@ -130,7 +141,7 @@ test('Changes not synced gives the reason of the server', async () => {
 });
 
 test('An expired session keeps Today and leads to Sign in', async () => {
-  jest.mocked(fetch).mockImplementation(async () => Response.json({ message: 'Expired' }, { status: 401 }));
+  jest.mocked(fetch).mockImplementation(async () => serverRefusal(401, 'session-expired'));
   await renderApp({ records: fourTasks });
   expectTexts('Morning walk', /Your sign-in has expired/);
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Alert, BackHandler, Platform } from 'react-native';
 import { Passkey } from 'react-native-passkey';
-import { launchApp, openScreen, patient, renderApp, settle } from './support';
+import { launchApp, openScreen, patient, renderApp, serverRefusal, serverReply, settle } from './support';
 
 const OPTIONS = { challenge: 'Y2hhbGxlbmdl', rpId: 'clinic.test' };
 const ASSERTION = { id: 'a2V5', response: { authenticatorData: 'YQ', clientDataJSON: 'Yw', signature: 'cw' } };
@@ -9,11 +9,11 @@ const ATTESTATION = { id: 'a2V5', rawId: 'a2V5', response: { clientDataJSON: 'Yw
 // Still 9 January where the patient lives.
 const STORED = { id: 'one', platform: 'ios', createdAt: '2027-01-10T02:00:00.000Z', lastUsedAt: null };
 
-/** `replies` maps "METHOD path" to a function that gives a body or a status. Any other call fails. */
+/** `replies` maps "METHOD path" to a function that gives a body or a whole reply. Any other call fails. */
 const serve = (replies) =>
   jest.mocked(fetch).mockImplementation(async (url, { method }) => {
     const reply = replies[`${method} ${new URL(String(url)).pathname}`]();
-    return typeof reply === 'number' ? new Response(null, { status: reply }) : Response.json(reply);
+    return reply instanceof Response ? reply : serverReply(reply);
   });
 
 const bodiesPostedTo = (path) =>
@@ -33,8 +33,8 @@ const answerAlert = async (label) => {
   await settle();
 };
 
-const askForCode = async (status) => {
-  serve({ 'POST /auth/code': () => status });
+const askForCode = async (reply) => {
+  serve({ 'POST /auth/code': () => reply });
   await launchApp();
   fireEvent.changeText(screen.getByLabelText('E-mail'), 'ruth@example.org');
   await press('Send code');
@@ -86,7 +86,7 @@ test('a passkey is added, listed, and removed after a question', async () => {
     'POST /me/passkeys/options': () => OPTIONS,
     'POST /me/passkeys': () => items.push(STORED) && STORED,
     // As when the reply to an earlier try was lost.
-    'DELETE /me/passkeys/one': () => items.pop() && 404,
+    'DELETE /me/passkeys/one': () => items.pop() && serverRefusal(404, 'not-found'),
   });
   await openScreen('Passkeys');
   jest.mocked(Passkey.createPlatformKey).mockResolvedValueOnce(ATTESTATION);
@@ -122,16 +122,16 @@ test('offline, the list says so and does not look empty', async () => {
 });
 
 test.each([
-  [503, /^The code could not be sent/],
-  [502, /^Something went wrong on our side/],
-])('a %i in place of a code is put in plain words', async (status, words) => {
-  await askForCode(status);
+  [503, 'mail-failed', /^The code could not be sent/],
+  [500, 'server-fault', /^Something went wrong on our side/],
+])('a %i in place of a code is put in plain words', async (status, code, words) => {
+  await askForCode(serverRefusal(status, code));
   expect(screen.getByText(words)).toBeVisible();
 });
 
 test("Android's back gesture leads from the code to the address", async () => {
   const listen = jest.spyOn(BackHandler, 'addEventListener');
-  await askForCode(204);
+  await askForCode(serverReply());
   if (Platform.OS === 'android') await act(async () => listen.mock.lastCall[1]());
   else await press('Back');
   expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('ruth@example.org');

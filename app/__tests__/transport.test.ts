@@ -1,4 +1,3 @@
-import { UNREACHABLE } from '../src/api/apiError';
 import { createTransport } from '../src/api/transport';
 
 const download = (bytes: number[], headers: Record<string, string>) =>
@@ -7,7 +6,7 @@ const download = (bytes: number[], headers: Record<string, string>) =>
   });
 
 test('a file that was cut short is a failed call, though Android resolves with the part that came', async () => {
-  await expect(download([1, 2], { 'content-length': '3' })).rejects.toMatchObject({ status: UNREACHABLE });
+  await expect(download([1, 2], { 'content-length': '3' })).rejects.toMatchObject({ code: 'unreachable' });
 });
 
 test.each([

@@ -15,7 +15,11 @@ if (root) createRoot(root, rootOptions).render(createElement(App));
 
 // Browsers offer service workers on HTTPS and localhost only. Without one, the app needs the server to open.
 if ('serviceWorker' in navigator) {
-  navigator.serviceWorker
-    .register('/service-worker.js')
-    .catch((error: unknown) => console.warn('The app will not open offline.', error));
+  // The lock tells a new worker which build this tab runs. It is held for as long as the page lives.
+  void navigator.locks.request(new URL(import.meta.url).pathname, { mode: 'shared' }, () => {
+    navigator.serviceWorker
+      .register('/service-worker.js')
+      .catch((error: unknown) => console.warn('The app will not open offline.', error));
+    return new Promise(() => undefined);
+  });
 }

@@ -8,12 +8,20 @@ interface WorkerEvent {
   respondWith(response: Promise<Response>): void;
 }
 
+interface Tab {
+  id: string;
+  url: string;
+  focus(): Promise<unknown>;
+  navigate(url: string): Promise<unknown>;
+  postMessage(message: unknown): void;
+}
+
 declare const SHELL: { version: string; files: string[] };
 declare const self: {
   location: URL;
   clients: {
     claim(): Promise<void>;
-    matchAll(): Promise<{ focus(): Promise<unknown>; postMessage(message: unknown): void }[]>;
+    matchAll(): Promise<Tab[]>;
     openWindow(url: string): Promise<unknown>;
   };
   skipWaiting(): Promise<void>;
@@ -37,6 +45,18 @@ const dropOlderShells = async (): Promise<void> => {
   const older = (await caches.keys()).filter((name) => name.startsWith(CACHE_PREFIX) && name !== CACHE_NAME);
   await Promise.all(older.map((name) => caches.delete(name)));
   await self.clients.claim();
+  if (older.length > 0) await reloadOlderTabs();
+};
+
+/** A tab of an older build has lost its files, and may no longer sync. Each tab of this one holds a lock on its script. */
+const reloadOlderTabs = async (): Promise<void> => {
+  const { held = [] } = await navigator.locks.query();
+  const current = held.filter(({ name = '' }) => SHELL.files.includes(name)).map(({ clientId }) => clientId);
+  const older = (await self.clients.matchAll()).filter(
+    ({ id, url }) => !current.includes(id) && new URL(url).pathname === '/',
+  );
+  // Not awaited: the reload itself waits for this worker to be active. A form with unsaved input asks first.
+  older.forEach((tab) => void tab.navigate(tab.url).catch(() => undefined));
 };
 
 const storedFile = async (path: string): Promise<Response> =>

@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { test as base, expect } from '@playwright/test';
 import { startTestServer } from '../../server/test/support/testServer';
 
-const webRoot = fileURLToPath(new URL('../../dist/web/', import.meta.url));
+export const webRoot = fileURLToPath(new URL('../../dist/web/', import.meta.url));
 
 /** Each test gets a real server of its own, serving the browser build. */
 export const test = base.extend({

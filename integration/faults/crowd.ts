@@ -64,7 +64,7 @@ export class Crowd {
     for (const { email, phones, saved } of this.patients) {
       const holders = [
         (collection) => listAll((path) => phones[0].api.request('GET', path), collection),
-        ...phones.map((phone) => (collection) => phone.replica.between(collection, YEAR)),
+        ...phones.map((phone) => (collection) => phone.replica.range(collection, YEAR)),
       ];
       for (const [index, list] of holders.entries()) {
         const records = (await Promise.all(COLLECTIONS.map(list))).flat();

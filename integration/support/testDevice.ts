@@ -26,6 +26,10 @@ export const memoryStorage = (values = new Map()) => {
       storage.lastWrite = entries;
       Object.entries(entries).forEach(([key, value]) => values.set(key, value));
     },
+    removeMany: async (keys) => {
+      requireFewKeys(keys);
+      keys.forEach((key) => values.delete(key));
+    },
     getAllKeys: async () => [...values.keys()],
     clear: async () => values.clear(),
   };
@@ -44,6 +48,7 @@ export const testDevice = ({ serverUrl, send = fetch, clock = () => Date.now(), 
   const device = {
     ...boot(),
     storage,
+    secureStore,
     status: () => device.session.state.getState().status,
     restart: async () => {
       await device.syncLoop.stop();

@@ -3,7 +3,7 @@ import { CommonActions } from '@react-navigation/native';
 import { act, cleanup, render } from '@testing-library/react-native';
 import App from '../../src/App';
 import { navigationRef } from '../../src/navigation/navigationRef';
-import type { ScreenParams } from '../../src/navigation/params';
+import type { ScreenParams } from '../../src/navigation/types';
 import { tabs } from '../../src/navigation/routes';
 import { replica, session, type Change } from '../../src/store';
 import { NOW, patient } from './records';

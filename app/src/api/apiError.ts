@@ -1,14 +1,31 @@
-export const UNREACHABLE = 0;
+import type { ErrorCode, ErrorReply } from '@protocol/core/sync';
+
+/** `foreign` is an answer that is not the server's own, such as a proxy's error page. */
+type Cause = ErrorCode | 'unreachable' | 'timeout' | 'foreign';
 
 /** A call that failed. `message` is the server's own wording when it answered. */
 export class ApiError extends Error {
   override readonly name = 'ApiError';
 
   constructor(
-    readonly status: number,
+    readonly code: Cause,
     message: string,
-    readonly isTimeout = false,
+    readonly status = 0,
   ) {
     super(message);
   }
 }
+
+export const hasCode = (error: unknown, ...codes: Cause[]): error is ApiError =>
+  error instanceof ApiError && codes.includes(error.code);
+
+export const isUnreachable = (error: unknown): boolean => hasCode(error, 'unreachable', 'timeout');
+
+export const errorOfReply = (status: number, body: string): ApiError => {
+  try {
+    const { code = 'foreign', message } = JSON.parse(body) as Partial<ErrorReply>;
+    return new ApiError(code, message ?? '', status);
+  } catch {
+    return new ApiError('foreign', `The server answered ${status}`, status);
+  }
+};

@@ -1,5 +1,5 @@
 import type { Grant } from '@protocol/core/records';
-import { ApiError } from './apiError';
+import { ApiError, hasCode } from './apiError';
 import type { CallOptions, Method, Transport } from './transport';
 
 export type TokenPair = Pick<Grant, 'token' | 'refreshToken'>;
@@ -11,8 +11,6 @@ export interface Credentials {
   /** The server will not take `pair` again. */
   end: (pair: TokenPair, cause: 'expired' | 'deleted') => void;
 }
-
-const hasStatus = (error: unknown, status: number): boolean => error instanceof ApiError && error.status === status;
 
 /** Calls the server as the signed-in patient, and refreshes the token when it has run out. */
 export class ApiClient {
@@ -28,19 +26,19 @@ export class ApiClient {
     return this.withToken((token) => this.anonymous<T>(method, path, options, token));
   }
 
-  /** For calls that another library makes. `call` runs again with a new token if it throws a 401 `ApiError`. */
+  /** For calls that another library makes. `call` runs again with a new token if it throws `session-expired`. */
   async withToken<T>(call: (token: string) => Promise<T>): Promise<T> {
     const pair = this.pair();
     try {
       return await call(pair.token).catch(async (error: unknown) => {
-        if (!hasStatus(error, 401)) {
+        if (!hasCode(error, 'session-expired')) {
           throw error;
         }
         await this.refresh(pair);
         return call(this.pair().token);
       });
     } catch (error) {
-      if (hasStatus(error, 410)) {
+      if (hasCode(error, 'account-deleted')) {
         this.credentials.end(pair, 'deleted');
       }
       throw error;
@@ -50,7 +48,7 @@ export class ApiClient {
   private pair(): TokenPair {
     const pair = this.credentials.current();
     if (!pair) {
-      throw new ApiError(401, 'Sign in again');
+      throw new ApiError('session-expired', 'Sign in again');
     }
     return pair;
   }
@@ -64,7 +62,7 @@ export class ApiClient {
     })
       .then((renewed) => this.credentials.renew(stale, renewed))
       .catch((error: unknown) => {
-        if (hasStatus(error, 401)) {
+        if (hasCode(error, 'session-expired')) {
           this.credentials.end(stale, 'expired');
         }
         throw error;

@@ -1,6 +1,6 @@
 import type { Grant } from '@protocol/core/records';
 import type { PasskeyDevice, PasskeyPlatform, PasskeyRefusal } from '../device/passkey.types';
-import { ApiError } from './apiError';
+import { hasCode } from './apiError';
 import type { ApiClient } from './client';
 
 export interface Passkey {
@@ -23,10 +23,10 @@ export const addPasskey = async (api: ApiClient, device: PasskeyDevice): Promise
 export const removePasskey = (api: ApiClient, id: string): Promise<void> =>
   api.request<void>('DELETE', `/me/passkeys/${id}`).catch((error: unknown) => {
     // It is gone already: another device removed it, or the reply to an earlier try was lost.
-    if (!(error instanceof ApiError && error.status === 404)) throw error;
+    if (!hasCode(error, 'not-found')) throw error;
   });
 
-/** Rejects with status 401 if the server does not know the passkey that the device offered. */
+/** Rejects with `not-accepted` if the server does not know the passkey that the device offered. */
 export const verifyPasskey = async (api: ApiClient, device: PasskeyDevice): Promise<Grant | PasskeyRefusal> => {
   const credential = await device.get(await api.anonymous('POST', '/auth/passkey/options'));
   return typeof credential === 'string'

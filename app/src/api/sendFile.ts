@@ -1,7 +1,7 @@
 import { Upload, type DetailedError } from 'tus-js-client';
 import { serverUrl } from '../device/buildSettings';
 import type { OpenFile } from '../device/media.types';
-import { ApiError, UNREACHABLE } from './apiError';
+import { ApiError, errorOfReply } from './apiError';
 
 const CHUNK_BYTES = 2 * 1024 * 1024;
 const STALLED_MS = 30_000;
@@ -21,7 +21,7 @@ interface VideoSending extends Sending {
   onProgress: (share: number) => void;
 }
 
-const unreachable = (): ApiError => new ApiError(UNREACHABLE, 'The upload was interrupted');
+const unreachable = (): ApiError => new ApiError('unreachable', 'The upload was interrupted');
 
 export const sendVideo = ({
   recordId,
@@ -69,7 +69,7 @@ export const sendVideo = ({
       onSuccess: () => resolve(),
       onError: (error) => {
         const response = (error as DetailedError).originalResponse;
-        reject(response ? new ApiError(response.getStatus(), response.getBody()) : unreachable());
+        reject(response ? errorOfReply(response.getStatus(), response.getBody()) : unreachable());
       },
     });
     signal.addEventListener('abort', stop);
@@ -86,7 +86,9 @@ export const sendPhoto = ({ recordId, file, token, signal }: Sending): Promise<v
     request.setRequestHeader('content-type', 'image/jpeg');
     request.timeout = PHOTO_MS;
     request.onloadend = (): void =>
-      request.status === 200 ? resolve() : reject(new ApiError(request.status, request.responseText));
+      request.status === 200
+        ? resolve()
+        : reject(request.status ? errorOfReply(request.status, request.responseText) : unreachable());
     signal.addEventListener('abort', () => request.abort());
     request.send(file.read(0, file.size));
   });

@@ -4,7 +4,7 @@ import type { ApiClient } from './client';
 export const requestCode = (api: ApiClient, email: string): Promise<void> =>
   api.anonymous('POST', '/auth/code', { body: { email } });
 
-/** Rejects with status 401 if the code is wrong or has expired. The zone is used only for a new account. */
+/** Rejects with `not-accepted` if the code is wrong or has expired. The zone is used only for a new account. */
 export const verifyCode = (api: ApiClient, email: string, code: string, timezone: string): Promise<Grant> =>
   api.anonymous('POST', '/auth/verify', { body: { email, code, timezone } });
 

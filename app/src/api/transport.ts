@@ -1,4 +1,4 @@
-import { ApiError, UNREACHABLE } from './apiError';
+import { ApiError, errorOfReply } from './apiError';
 
 export type Method = 'GET' | 'POST' | 'PUT' | 'DELETE';
 
@@ -14,12 +14,6 @@ export type Transport = <T>(method: Method, path: string, options?: CallOptions,
 
 const TIMEOUT_MS = 10_000;
 
-const messageOf = async (response: Response): Promise<string> => {
-  // A proxy in front of the server answers with its own page, not with JSON.
-  const reply = (await response.json().catch(() => null)) as { message?: string } | null;
-  return reply?.message ?? `The server answered ${response.status}`;
-};
-
 const readBytes = async (response: Response): Promise<Uint8Array> => {
   const bytes = new Uint8Array(await response.arrayBuffer());
   const { headers } = response;
@@ -32,7 +26,7 @@ const readBytes = async (response: Response): Promise<Uint8Array> => {
 
 const readReply = async (response: Response, kind: CallOptions['reply']): Promise<unknown> => {
   if (!response.ok) {
-    throw new ApiError(response.status, await messageOf(response));
+    throw errorOfReply(response.status, await response.text());
   }
   if (kind === 'bytes') {
     return readBytes(response);
@@ -65,7 +59,9 @@ export const createTransport =
       return (await readReply(response, reply)) as T;
     } catch (error) {
       const isTimeout = controller.signal.aborted && !signal?.aborted;
-      throw error instanceof ApiError ? error : new ApiError(UNREACHABLE, 'The server could not be reached', isTimeout);
+      throw error instanceof ApiError
+        ? error
+        : new ApiError(isTimeout ? 'timeout' : 'unreachable', 'The server could not be reached');
     } finally {
       clearTimeout(timer);
       signal?.removeEventListener('abort', abort);

@@ -12,23 +12,19 @@ import notifee, {
 import type { LocalDate } from '@protocol/core/calendar';
 import { Linking, Platform } from 'react-native';
 import { i18n } from '../locales';
+import { takeTurns } from '../utils/takeTurns';
 import type { NotificationAccess, Notifications, PendingNotification } from './notifications.types';
 
 const CHANNEL = 'reminders';
 
 /** Each pending notification's signature. Those of an earlier run have none, since a forced stop drops their alarms. */
 let scheduled: Map<string, string | null> | undefined;
-let lastJob: Promise<unknown> = Promise.resolve();
 let tapListener: ((date: LocalDate) => void) | undefined;
 /** A tap that came while the app was still opening. */
 let unheardTap: LocalDate | undefined;
 
 /** One job at a time, so that a sign-out's cancelling comes after any scheduling that is under way. */
-const inTurn = (job: () => Promise<void>): Promise<void> => {
-  const result = lastJob.then(job);
-  lastJob = result.catch(() => undefined);
-  return result;
-};
+const inTurn = takeTurns();
 
 const asHtml = (character: string): string => (character === '\n' ? '<br>' : `&#${character.charCodeAt(0)};`);
 

@@ -1,4 +1,4 @@
-import { DATABASE_NAME } from '../constants/pageKeys';
+import { DATABASE_NAME } from '../constants/storage';
 
 // After a reload, the page that came before needs a moment to let go.
 const PATIENCE_MS = 1000;

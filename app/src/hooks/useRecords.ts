@@ -1,52 +1,53 @@
 import type { DateRange } from '@protocol/core/calendar';
 import type { Collection, RecordOf } from '@protocol/core/records';
-import { useMemo } from 'react';
-import { PAGE_KEYS } from '../constants/pageKeys';
-import { dayCountsIn, type CountedSeries, type DayCounts } from '../store/digests';
-import { firstPageOf, pageFromIndex } from '../store/locations';
-import { recordInPage, recordsInPages } from '../store/pageRecords';
-import { pagesOfRange, pagesOfSeries, type DatedSeries, type RecordIn, type UndatedSeries } from '../store/series';
-import { usePages } from './usePages';
+import { useMemo, useSyncExternalStore } from 'react';
+import {
+  queries,
+  replica,
+  type CountedSeries,
+  type DatedSeries,
+  type DayCounts,
+  type Query,
+  type RecordIn,
+  type UndatedSeries,
+} from '../store';
 
-// Each of these is undefined while it is being read.
+// Each of these is undefined while it is being read. A failed read throws to the screen's error boundary.
 
-/** In no set order. Reads only the pages that the range touches. */
+const NO_QUERY = { subscribe: () => (): void => undefined, current: (): undefined => undefined };
+
+export const useWatch = <T>(query: Query<T> | undefined): typeof NO_QUERY | ReturnType<typeof replica.watch<T>> =>
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- a query is known by its name
+  useMemo(() => (query ? replica.watch(query) : NO_QUERY), [query?.name]);
+
+/** The same value for as long as the answer stays. */
+export const useQuery = <T>(query: Query<T> | undefined): T | undefined => {
+  const { subscribe, current } = useWatch(query);
+  return useSyncExternalStore(subscribe, current);
+};
+
+/** In no set order. */
 export const useRecordsBetween = <S extends DatedSeries>(
   series: S,
   range: DateRange | undefined,
-): RecordIn<S>[] | undefined => {
-  const [from, to] = [range?.from, range?.to];
-  const dates = useMemo(() => (from && to ? { from, to } : undefined), [from, to]);
-  const pages = usePages(useMemo(() => dates && pagesOfRange(series, dates), [series, dates]));
-  return useMemo(() => pages && recordsInPages(series, pages, dates), [series, pages, dates]);
-};
+): RecordIn<S>[] | undefined => useQuery(range && queries.range<[S, DateRange]>(series, range));
 
-export const useAllRecords = <S extends UndatedSeries>(series: S): RecordIn<S>[] | undefined => {
-  const pages = usePages(pagesOfSeries(series));
-  return useMemo(() => pages && recordsInPages(series, pages), [series, pages]);
-};
+export const useAllRecords = <S extends UndatedSeries>(series: S): RecordIn<S>[] | undefined =>
+  useQuery(queries.range<[S]>(series));
 
 /** Null if there is no such record, or no id. */
 export const useRecord = <C extends Collection>(
   collection: C,
   id: string | undefined,
 ): RecordOf<C> | null | undefined => {
-  const first = id === undefined ? undefined : firstPageOf({ collection, id });
-  const firstPage = usePages(first && [first.page])?.[0];
-  const indexed = id && first?.isIndex && firstPage ? pageFromIndex({ collection, id }, firstPage) : undefined;
-  const indexedPage = usePages(indexed ? [indexed] : undefined)?.[0];
-  if (id === undefined || (first?.isIndex && firstPage && !indexed)) {
-    return null;
-  }
-  const page = first?.isIndex ? indexedPage : firstPage;
-  return page && recordInPage(collection, page, id);
+  const record = useQuery(id === undefined ? undefined : queries.find(collection, id));
+  return id === undefined ? null : record;
 };
 
-/** Which days have records and how many, over all time, without reading any record. */
-export const useDayCounts = (series: CountedSeries): DayCounts | undefined => {
-  const page = usePages([PAGE_KEYS.dayCounts(series)])?.[0];
-  return useMemo(() => page && dayCountsIn(page), [page]);
-};
+/** A value kept with `replica.setLocal`. Null if it was never set. */
+export const useLocalValue = <V>(name: string): V | null | undefined => useQuery(queries.local<V>(name));
+
+export const useDayCounts = (series: CountedSeries): DayCounts | undefined => useQuery(queries.counts(series));
 
 /** The records of the most recent days: at least `count` if there are that many, in no set order. */
 export const useRecentRecords = <S extends CountedSeries>(series: S, count: number): RecordIn<S>[] | undefined => {

@@ -1,8 +1,6 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import { session, syncLoop } from '../store';
-import type { SessionState } from '../store/session';
-import { onWakeUp, trackConnection } from '../store/wakeUps';
+import { onWakeUp, session, syncLoop, trackConnection, type SessionState } from '../store';
 
 export const useSession = (): SessionState => useStore(session.state);
 

@@ -1,13 +1,9 @@
-import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import { PAGE_KEYS } from '../constants/pageKeys';
-import { syncLoop, type Refusal } from '../store';
-import { queueLength, type QueueEnds } from '../store/queue';
-import type { SyncState } from '../store/syncState';
-import { PENDING_UPLOADS, type PendingUploads } from '../store/uploads';
-import { connection } from '../store/wakeUps';
-import { useLocalValue } from './useLocalValue';
-import { useOpenCell, useOpenPage } from './usePages';
+import { PENDING_UPLOADS, type PendingUploads } from '../diary/uploads';
+import { connection, queries, syncLoop, type Refusal } from '../store';
+import { useLocalValue, useQuery } from './useRecords';
+
+const NO_REFUSALS: Refusal[] = [];
 
 /** True when there is no connection, or the last sync did not get through. */
 export const useIsOffline = (): boolean => {
@@ -18,16 +14,17 @@ export const useIsOffline = (): boolean => {
 /** True when what the server sent could not be stored on this device. */
 export const useHasStorageProblem = (): boolean => useStore(syncLoop.activity, ({ problem }) => problem === 'storage');
 
-/** False until the first download is whole. Until then an empty list may only mean "not here yet". */
-export const useHasDownloaded = (): boolean => useOpenCell<SyncState>(PAGE_KEYS.syncState)?.hasDownloaded ?? false;
+/** True when the server no longer syncs with this version of the app. */
+export const useNeedsUpdate = (): boolean =>
+  useStore(syncLoop.activity, ({ problem }) => problem === 'update-required');
 
-export const useRefusals = (): Refusal[] => {
-  const page = useOpenPage(PAGE_KEYS.refusals);
-  return useMemo(() => [...(page?.values() ?? [])] as Refusal[], [page]);
-};
+/** False until the first download is whole. Until then an empty list may only mean "not here yet". */
+export const useHasDownloaded = (): boolean => useQuery(queries.hasDownloaded) ?? false;
+
+export const useRefusals = (): Refusal[] => useQuery(queries.refusals) ?? NO_REFUSALS;
 
 /** The changes that exist only on this device, refused ones and files included. */
 export const useUnsentCount = (): number =>
-  queueLength(useOpenCell<QueueEnds>(PAGE_KEYS.queueEnds)) +
+  (useQuery(queries.queued) ?? 0) +
   useRefusals().length +
   Object.keys(useLocalValue<PendingUploads>(PENDING_UPLOADS) ?? {}).length;

@@ -1,6 +1,6 @@
-import { useReminderSchedule } from '../hooks/useReminderSchedule';
-import { useUploadQueue } from '../hooks/useUploadQueue';
-import { useWearableSync } from '../hooks/useWearableSync';
+import { useUploadQueue } from '../diary/useUploadQueue';
+import { useReminderSchedule } from '../reminders/useReminders';
+import { useWearableSync } from '../wearables/useWearableSync';
 
 /** What goes on for a signed-in patient whichever screen is open. */
 const BackgroundWork = (): null => {

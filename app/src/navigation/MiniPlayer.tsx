@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { listenTo, stopListening, useListening } from '../clinic/useListening';
 import { cardSurface, IconButton, Text } from '../components';
 import { colors, sizes, space } from '../constants/theme';
 import { audioPlayer } from '../device/audioPlayer';
 import { JUMP_SECONDS } from '../device/playback.types';
-import { listenTo, stopListening, useListening } from '../hooks/useListening';
 import { formatDuration } from '../locales/format';
 
 /** Sits on the tab bar, so that it stays while the patient moves about the app. */

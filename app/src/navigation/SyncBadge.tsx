@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Pill, useAnnouncement } from '../components';
 import { useSession } from '../hooks/useSession';
-import { useIsOffline } from '../hooks/useSyncStatus';
+import { useIsOffline, useNeedsUpdate } from '../hooks/useSyncStatus';
 
 /** Lies over the strip that every screen leaves free above its title. */
 const SyncBadge = (): ReactElement => {
@@ -12,7 +12,9 @@ const SyncBadge = (): ReactElement => {
   const { top } = useSafeAreaInsets();
   const isOffline = useIsOffline();
   const isExpired = useSession().status === 'expired';
-  const label = isExpired ? t('sync.badge.expired') : isOffline ? t('sync.badge.offline') : undefined;
+  const needsUpdate = useNeedsUpdate();
+  const cause = (isExpired && 'expired') || (needsUpdate && 'update') || (isOffline && 'offline');
+  const label = cause ? t(`sync.badge.${cause}`) : undefined;
   useAnnouncement(label);
   return (
     <View testID="sync-badge" role="status" aria-live="polite" style={[styles.strip, { top: top + 2 }]}>

@@ -1,8 +1,63 @@
+import type { LocalDate } from '@protocol/core/calendar';
+import type { AssessmentTest, ReadingType } from '@protocol/core/records';
 import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
 import type { ParseKeys } from 'i18next';
 import type { ComponentType } from 'react';
 import type { IconName } from '../components';
-import type { ScreenParams } from './params';
+
+/** Every screen's name and route parameters. Routes carry ids and dates, never records. */
+export type ScreenParams = {
+  /** Without a date it shows today, and moves on at midnight. */
+  Today: { date?: LocalDate } | undefined;
+  TaskList: undefined;
+  /** Without an id it adds a task. */
+  TaskEditor: { taskId: string } | undefined;
+
+  Progress: undefined;
+  Week: { monday: LocalDate };
+  WhatSlips: undefined;
+  TaskProgress: { taskId: string };
+  History: undefined;
+  Day: { date: LocalDate };
+  ExportTasks: undefined;
+
+  /** Without a date, the reading is measured now. */
+  ReadingEntry: { type: ReadingType; date?: LocalDate };
+  ReadingEditor: { id: string };
+  ReadingHistory: { type?: ReadingType } | undefined;
+  ImportReadings: undefined;
+  ExportReadings: undefined;
+  VisitSummary: undefined;
+
+  /** Without an id it logs a new meal, on `date` or else today. */
+  MealLog: { id?: string; date?: LocalDate } | undefined;
+  Journal: undefined;
+  /** Without an id it starts a new text entry. With one it opens that entry, of either kind. */
+  JournalEditor: { id: string } | undefined;
+  NewVideoEntry: undefined;
+
+  Learn: undefined;
+  Guide: { id: string };
+  Recipe: { id: string };
+  Resource: { id: string };
+  TownHall: { id: string };
+
+  More: undefined;
+  Assessments: undefined;
+  AssessmentResults: { test: AssessmentTest };
+  Reports: undefined;
+  ReportViewer: { id: string };
+  Forums: undefined;
+  CareTeam: undefined;
+  Devices: undefined;
+
+  Settings: undefined;
+  Passkeys: undefined;
+  TimeZone: undefined;
+  SignIn: undefined;
+  SignInAgain: undefined;
+  RefusedChanges: undefined;
+};
 
 export type ScreenName = keyof ScreenParams;
 
@@ -22,12 +77,4 @@ export interface TabDefinition {
   firstPage: ScreenName;
   label: ParseKeys;
   icon: IconName;
-}
-
-export interface FeatureRoutes {
-  tab?: TabDefinition;
-  /** Open inside whichever tab is showing, under the tab bar. */
-  pages?: ScreenTable;
-  /** Open over the tab bar. */
-  forms?: ScreenTable;
 }

@@ -1,6 +1,7 @@
 import { PROFILE_ID, type User } from '@protocol/core/records';
-import { packRecord } from '@protocol/core/sync';
-import { PAGE_KEYS, STORE_FORMAT } from '../constants/pageKeys';
+import { fieldsOf } from '@protocol/core/sync';
+import { STORE_FORMAT } from './migrations';
+import { PAGE_KEYS } from './pageKeys';
 import { placeRows } from './placeRows';
 import type { Transaction } from './transaction';
 
@@ -15,8 +16,8 @@ export const writeAccount = async (tx: Transaction, user: User): Promise<Account
   const { id, email, createdAt, updatedAt } = user;
   // A device that already has the profile may hold an unsent change to it.
   if (!(await readAccount(tx))) {
-    const values = packRecord('profile', user);
-    await placeRows(tx, [{ collection: 'profile', id: PROFILE_ID, stamp: Date.parse(updatedAt), values }], 'server');
+    const fields = fieldsOf('profile', user);
+    await placeRows(tx, [{ collection: 'profile', id: PROFILE_ID, stamp: Date.parse(updatedAt), fields }], 'server');
   }
   const account: Account = { id, email, createdAt, format: STORE_FORMAT };
   await tx.writeCell(PAGE_KEYS.account, account);

@@ -1,10 +1,10 @@
 import { ApiClient } from '../api/client';
 import { createTransport } from '../api/transport';
 import { Database } from './database';
-import type { KeyValueStorage } from './pageFiles';
 import { Replica } from './replica';
 import { Session, type SessionParts } from './session';
 import { SyncLoop } from './syncLoop';
+import type { KeyValueStorage } from './textFiles';
 import { TokenVault, type SecureStore } from './tokenVault';
 
 /** All that the store needs of a device. Tests and benchmarks pass their own. */

@@ -1,44 +1,45 @@
 import { createStore } from 'zustand/vanilla';
-import { RECORDS_PREFIX } from '../constants/pageKeys';
-import { PageFiles, type KeyValueStorage, type Page } from './pageFiles';
+import { takeTurns } from '../utils/takeTurns';
+import { migrate } from './migrations';
+import { PageFiles, type Page } from './pageFiles';
+import type { KeyValueStorage } from './textFiles';
 import { Transaction } from './transaction';
 
-export interface DatabaseState {
-  /** The pages read so far. A page is replaced, never changed, so screens compare by identity. */
-  pages: ReadonlyMap<string, Page>;
-}
+export type OpenPages = ReadonlyMap<string, Page>;
 
-interface TransactOptions {
-  /** Keeps records that no screen has asked for out of memory, as in a first download. */
-  isBulk?: boolean;
-}
+// Pages that nothing holds stay up to this length, so that a run of ticks or a step back reads nothing again.
+const MOST_IDLE_CHARACTERS = 500_000;
+const LEAST_PAGE_COST = 2000;
 
-/** The device's pages: read when first needed, and changed by one transaction at a time. */
+/** The device's pages: read when first needed, changed by one transaction at a time, and dropped when none is held. */
 export class Database {
-  readonly state = createStore<DatabaseState>(() => ({ pages: new Map() }));
+  /** Least recently used first. A page is replaced, never changed, so readers compare by identity. */
+  readonly state = createStore<{ pages: OpenPages }>(() => ({ pages: new Map() }));
   private readonly files: PageFiles;
-  private last: Promise<unknown> = Promise.resolve();
+  private readonly holds = new Map<string, number>();
+  private readonly inTurn = takeTurns();
 
-  constructor(storage: KeyValueStorage) {
+  constructor(private readonly storage: KeyValueStorage) {
     this.files = new PageFiles(storage);
   }
 
+  /** Brings what an earlier version stored up to date. False if a later one stored it, and it is left alone. */
+  upgrade(): Promise<boolean> {
+    return this.inTurn(() => migrate(this.storage));
+  }
+
   /** Screens see the change before it is written. If the write fails they see the old state again, and this rejects. */
-  transact<T>(work: (tx: Transaction) => Promise<T>, { isBulk = false }: TransactOptions = {}): Promise<T> {
+  transact<T>(work: (tx: Transaction) => Promise<T>): Promise<T> {
     return this.inTurn(async () => {
       const before = this.state.getState().pages;
       const tx = new Transaction(this.files, before);
       const result = await work(tx);
-      const show = (changed: [string, Page][]): void => {
-        const kept = changed.filter(([key]) => !isBulk || before.has(key) || !key.startsWith(RECORDS_PREFIX));
-        this.state.setState({ pages: new Map([...before, ...kept]) });
-      };
       if (tx.loaded.size + tx.edited.size > 0) {
-        show([...tx.loaded, ...tx.edited]);
+        this.show(before, [...tx.loaded, ...tx.edited]);
       }
       if (tx.edited.size > 0) {
         await this.files.write(tx.edited).catch((error: unknown) => {
-          show([...tx.loaded]);
+          this.show(before, [...tx.loaded]);
           throw error;
         });
       }
@@ -46,11 +47,19 @@ export class Database {
     });
   }
 
-  read<V>(keys: readonly string[]): Promise<Page<V>[]> {
-    return this.transact(async (tx) => {
-      await tx.load(keys);
-      return keys.map((key) => tx.page<V>(key));
-    });
+  /** Keeps these pages in memory once they are read, until the function that this returns is called. */
+  hold(keys: readonly string[]): () => void {
+    const count = (change: number): void =>
+      keys.forEach((key) => {
+        const holders = (this.holds.get(key) ?? 0) + change;
+        return holders > 0 ? this.holds.set(key, holders) : this.holds.delete(key);
+      });
+    count(1);
+    return () => {
+      count(-1);
+      // Later, since a screen lets go of its pages just before it takes hold of the next ones.
+      void this.inTurn(async () => this.show(this.state.getState().pages, []));
+    };
   }
 
   wipe(): Promise<void> {
@@ -60,9 +69,20 @@ export class Database {
     });
   }
 
-  private inTurn<T>(job: () => Promise<T>): Promise<T> {
-    const result = this.last.then(job);
-    this.last = result.catch(() => undefined);
-    return result;
+  private show(before: OpenPages, changed: readonly [string, Page][]): void {
+    const pages = new Map(before);
+    for (const [key, page] of changed) {
+      pages.delete(key);
+      pages.set(key, page);
+    }
+    let room = MOST_IDLE_CHARACTERS;
+    for (const key of [...pages.keys()].reverse()) {
+      if (!this.holds.has(key) && (room -= Math.max(LEAST_PAGE_COST, this.files.lengthOf(key))) < 0) {
+        pages.delete(key);
+      }
+    }
+    if (changed.length > 0 || pages.size < before.size) {
+      this.state.setState({ pages });
+    }
   }
 }

@@ -1,8 +1,8 @@
 import { withOutcome, type Outcome, type YearMarks } from '@protocol/core/adherence';
 import { dayOfMonth, monthOf, yearOf, type LocalDate } from '@protocol/core/calendar';
 import { splitDatedId } from '@protocol/core/records';
-import { dayOfRow, fieldOfValues, type Row, type Values } from '@protocol/core/sync';
-import { PAGE_KEYS } from '../constants/pageKeys';
+import { dayOfRow, type Fields, type Row } from '@protocol/core/sync';
+import { PAGE_KEYS } from './pageKeys';
 import type { Page } from './pageFiles';
 import { isDated, seriesOf, type DatedSeries } from './series';
 import type { Transaction } from './transaction';
@@ -30,16 +30,16 @@ const addToDay = (counts: Map<string, MonthCounts>, date: LocalDate, change: num
   counts.set(monthOf(date), month);
 };
 
-export const updateDigest = (tx: Transaction, page: string, row: Row, before: Values | null): void => {
-  const { collection, id, values } = row;
+export const updateDigest = (tx: Transaction, page: string, row: Row, before: Fields | null): void => {
+  const { collection, id, fields } = row;
   if (collection === 'completions') {
     const { taskId, date } = splitDatedId(id);
-    const outcome = values ? (fieldOfValues(collection, values, 'status') as Outcome) : 'open';
+    const outcome = fields ? (fields.status as Outcome) : 'open';
     const marks = tx.edit<YearMarks>(page);
     marks.set(taskId, withOutcome(marks.get(taskId), date, outcome));
     return;
   }
-  const [oldDay, newDay] = [before, values].map((copy) => copy && dayOfRow(collection, id, copy));
+  const [oldDay, newDay] = [before, fields].map((copy) => copy && dayOfRow(collection, id, copy));
   if (oldDay && oldDay !== newDay) {
     addToDay(tx.edit(page), oldDay, -1);
   }

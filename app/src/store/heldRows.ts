@@ -1,11 +1,12 @@
 import { COLLECTIONS, isCollection } from '@protocol/core/records';
-import { fieldOfValues, type Row } from '@protocol/core/sync';
-import { LOCATIONS_PREFIX, RECORDS_PREFIX } from '../constants/pageKeys';
-import type { Entry, Location } from './locations';
+import type { Row } from '@protocol/core/sync';
+import { LOCATIONS_PREFIX, RECORDS_PREFIX } from './pageKeys';
+import type { Location } from './locations';
+import type { Entry } from './pageFiles';
 import type { Transaction } from './transaction';
 
-const isAssignedTask = ({ collection, values }: Row): boolean =>
-  collection === 'tasks' && values !== null && fieldOfValues(collection, values, 'source') === 'assigned';
+const isAssignedTask = ({ collection, fields }: Row): boolean =>
+  collection === 'tasks' && fields?.source === 'assigned';
 
 const isPatients = (row: Row): boolean =>
   COLLECTIONS[row.collection].writers.includes('patient') && !isAssignedTask(row);
@@ -20,11 +21,11 @@ export const heldRows = async (tx: Transaction): Promise<{ own: Row[]; published
     }
     await tx.load([key]);
     if (key.startsWith(RECORDS_PREFIX)) {
-      tx.page<Entry>(key).forEach(([stamp, values], id) => rows.push({ collection, id, stamp, values }));
+      tx.page<Entry>(key).forEach((entry) => rows.push({ ...entry, collection }));
     } else if (key.startsWith(LOCATIONS_PREFIX)) {
       tx.page<Location>(key).forEach((location, id) => {
         if (typeof location === 'number') {
-          rows.push({ collection, id, stamp: location, values: null });
+          rows.push({ collection, id, stamp: location, fields: null });
         }
       });
     }

@@ -1,10 +1,7 @@
 import type { LocalDate } from '@protocol/core/calendar';
-import type { RowKey, Values } from '@protocol/core/sync';
+import type { RowKey } from '@protocol/core/sync';
 import type { Page } from './pageFiles';
 import { dateInId, isDated, locationsPageOf, pageOfDate, pageOfUndated, seriesOf } from './series';
-
-/** What a records page holds under an id. Null values are a delete marker. */
-export type Entry = readonly [stamp: number, values: Values | null];
 
 /** What the locations index holds under an id: the record's date, or the stamp of its delete. */
 export type Location = LocalDate | number;

@@ -1,93 +1,67 @@
-import type { AsyncStorage } from '@react-native-async-storage/async-storage';
-
-export type KeyValueStorage = Pick<AsyncStorage, 'getMany' | 'setMany' | 'getAllKeys' | 'clear'>;
+import { forEachInTable, toTable, type Table, type TableRow } from '@protocol/core/sync';
+import { RECORDS_PREFIX } from './pageKeys';
+import { TextFiles, type KeyValueStorage } from './textFiles';
 
 /** Everything on the device is kept in pages: small maps that are read and written whole. */
 export type Page<V = unknown> = ReadonlyMap<string, V>;
 
-// A UTF-16 unit takes at most 3 bytes, so no stored value passes 256 kB.
-const LONGEST_PART = 85_000;
-const PART_SEPARATOR = '#';
-// Each key is a variable of one SQL statement, and SQLite before Android 12 takes no more.
-const MOST_KEYS = 999;
+/** What a records page holds under an id. Null fields are a delete marker. */
+export type Entry = TableRow;
 
-const partKeys = (key: string, count: number): string[] =>
-  Array.from({ length: count }, (_, index) => `${key}${PART_SEPARATOR}${index}`);
+const encode = (key: string, page: Page): string =>
+  JSON.stringify(key.startsWith(RECORDS_PREFIX) ? toTable((page as Page<Entry>).values()) : [...page]);
 
-const splitIntoParts = (text: string): string[] => {
-  const parts: string[] = [];
-  for (let start = 0; start < text.length;) {
-    // Half of a surrogate pair would not survive the trip to native code.
-    const end = start + LONGEST_PART - ((text.codePointAt(start + LONGEST_PART - 1) ?? 0) > 0xffff ? 1 : 0);
-    parts.push(text.slice(start, end));
-    start = end;
+const decode = (key: string, text: string): Page => {
+  const stored: unknown = JSON.parse(text);
+  if (key.startsWith(RECORDS_PREFIX)) {
+    const page = new Map<string, Entry>();
+    forEachInTable(stored as Table, (id, stamp, fields) => page.set(id, { id, stamp, fields }));
+    return page;
   }
-  return parts;
+  if (!Array.isArray(stored)) {
+    throw new Error('A stored page is damaged');
+  }
+  return new Map(stored as [string, unknown][]);
 };
 
-/** Turns pages into stored values and back. A long page is stored as the number of its parts, and the parts. */
+/** Turns pages into stored text and back. A page of records names each field once. */
 export class PageFiles {
-  private readonly partCounts = new Map<string, number>();
+  private readonly texts: TextFiles;
+  private readonly lengths = new Map<string, number>();
 
-  constructor(private readonly storage: KeyValueStorage) {}
+  constructor(storage: KeyValueStorage) {
+    this.texts = new TextFiles(storage);
+  }
 
   /** A key that was never written is an empty page. Anything unreadable throws. */
-  async read(keys: string[]): Promise<Map<string, Page>> {
-    const values = await this.getMany(keys);
-    const pages = new Map<string, Page>();
-    for (const key of keys) {
-      const stored: unknown = JSON.parse(values[key] ?? '[]');
-      const entries = typeof stored === 'number' ? await this.readParts(key, stored) : stored;
-      if (!Array.isArray(entries)) {
-        throw new Error('A stored page is damaged');
-      }
-      pages.set(key, new Map(entries as [string, unknown][]));
-    }
-    return pages;
+  async read(keys: readonly string[]): Promise<Map<string, Page>> {
+    const texts = await this.texts.read(keys);
+    this.noteLengths(texts);
+    return new Map(keys.map((key) => [key, texts.has(key) ? decode(key, texts.get(key) as string) : new Map()]));
   }
 
-  /** All or nothing: AsyncStorage runs one `setMany` as one transaction. Keep it under `MOST_KEYS` pages. */
+  /** All or nothing. */
   async write(pages: ReadonlyMap<string, Page>): Promise<void> {
-    const values: Record<string, string> = {};
-    const counts = new Map<string, number>();
-    for (const [key, page] of pages) {
-      const text = JSON.stringify([...page]);
-      const parts = text.length > LONGEST_PART ? splitIntoParts(text) : [];
-      values[key] = parts.length > 0 ? String(parts.length) : text;
-      // Parts that are no longer needed are blanked, since they may hold what was deleted.
-      partKeys(key, Math.max(parts.length, this.partCounts.get(key) ?? 0)).forEach((partKey, index) => {
-        values[partKey] = parts[index] ?? '';
-      });
-      counts.set(key, parts.length);
-    }
-    await this.storage.setMany(values);
-    counts.forEach((count, key) => this.partCounts.set(key, count));
+    const texts = new Map([...pages].map(([key, page]) => [key, encode(key, page)]));
+    await this.texts.write(texts);
+    this.noteLengths(texts);
   }
 
-  async keys(): Promise<string[]> {
-    return (await this.storage.getAllKeys()).filter((key) => !key.includes(PART_SEPARATOR));
+  /** In characters, when the page was last read or written. */
+  lengthOf(key: string): number {
+    return this.lengths.get(key) ?? 0;
+  }
+
+  keys(): Promise<string[]> {
+    return this.texts.names();
   }
 
   async clear(): Promise<void> {
-    await this.storage.clear();
-    this.partCounts.clear();
+    await this.texts.clear();
+    this.lengths.clear();
   }
 
-  private async getMany(keys: string[]): Promise<Record<string, string | null>> {
-    const values = {};
-    for (let start = 0; start < keys.length; start += MOST_KEYS) {
-      Object.assign(values, await this.storage.getMany(keys.slice(start, start + MOST_KEYS)));
-    }
-    return values;
-  }
-
-  private async readParts(key: string, count: number): Promise<unknown> {
-    const keys = partKeys(key, count);
-    const parts = await this.getMany(keys);
-    if (keys.some((partKey) => !parts[partKey])) {
-      throw new Error('A part of a stored page is missing');
-    }
-    this.partCounts.set(key, count);
-    return JSON.parse(keys.map((partKey) => parts[partKey]).join(''));
+  private noteLengths(texts: ReadonlyMap<string, string>): void {
+    texts.forEach((text, key) => this.lengths.set(key, text.length));
   }
 }

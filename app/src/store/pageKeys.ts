@@ -1,9 +1,3 @@
-/** The name of the AsyncStorage database. */
-export const DATABASE_NAME = 'patient-protocol';
-
-/** Raise this, and add a migration, whenever a key or a value's shape changes. */
-export const STORE_FORMAT = 1;
-
 export const RECORDS_PREFIX = 'records/';
 export const LOCATIONS_PREFIX = 'locations/';
 

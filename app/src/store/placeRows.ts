@@ -1,6 +1,7 @@
 import { dayOfRow, stampAfter, type Row } from '@protocol/core/sync';
 import { digestPageOf, updateDigest } from './digests';
-import { firstPageOf, pageFromIndex, type Entry, type Location } from './locations';
+import { firstPageOf, pageFromIndex, type Location } from './locations';
+import type { Entry } from './pageFiles';
 import { pageOfDate, seriesOf, type DatedSeries } from './series';
 import type { Transaction } from './transaction';
 
@@ -11,10 +12,12 @@ interface Placement {
   digest: string | undefined;
 }
 
-const NEVER_STORED: Entry = [0, null];
+type Copy = Omit<Entry, 'id'>;
 
-const dayOf = ({ collection, id, values }: Row): string | undefined =>
-  values ? dayOfRow(collection, id, values) : undefined;
+const NEVER_STORED: Copy = { stamp: 0, fields: null };
+
+const dayOf = ({ collection, id, fields }: Row): string | undefined =>
+  fields ? dayOfRow(collection, id, fields) : undefined;
 
 const pagesToMove = (tx: Transaction, { row, page }: Placement): string[] => {
   const day = dayOf(row);
@@ -22,10 +25,10 @@ const pagesToMove = (tx: Transaction, { row, page }: Placement): string[] => {
   return pages.filter((key) => key !== undefined);
 };
 
-const takeIndexed = (tx: Transaction, { row, page }: Placement): Entry => {
+const takeIndexed = (tx: Transaction, { row, page }: Placement): Copy => {
   const oldPage = pageFromIndex(row, tx.page(page));
   if (!oldPage) {
-    return [tx.page<number>(page).get(row.id) ?? 0, null];
+    return { stamp: tx.page<number>(page).get(row.id) ?? 0, fields: null };
   }
   const entry = tx.page<Entry>(oldPage).get(row.id) ?? NEVER_STORED;
   tx.edit(oldPage).delete(row.id);
@@ -38,7 +41,7 @@ const putIndexed = (tx: Transaction, index: string, row: Row): void => {
     tx.edit<Location>(index).set(row.id, day ?? row.stamp);
   }
   if (day) {
-    tx.edit<Entry>(pageOfDate(seriesOf(row) as DatedSeries, day)).set(row.id, [row.stamp, row.values]);
+    tx.edit<Entry>(pageOfDate(seriesOf(row) as DatedSeries, day)).set(row.id, row);
   }
 };
 
@@ -58,17 +61,15 @@ export const placeRows = async (tx: Transaction, rows: readonly Row[], from: 'de
 
   return placements.map((placement) => {
     const { row, page, isIndex, digest } = placement;
-    const [oldStamp, oldValues] = isIndex
-      ? takeIndexed(tx, placement)
-      : (tx.page<Entry>(page).get(row.id) ?? NEVER_STORED);
-    const placed = from === 'device' ? { ...row, stamp: stampAfter(oldStamp, row.stamp) } : row;
+    const old = isIndex ? takeIndexed(tx, placement) : (tx.page<Entry>(page).get(row.id) ?? NEVER_STORED);
+    const placed = from === 'device' ? { ...row, stamp: stampAfter(old.stamp, row.stamp) } : row;
     if (isIndex) {
       putIndexed(tx, page, placed);
     } else {
-      tx.edit<Entry>(page).set(row.id, [placed.stamp, placed.values]);
+      tx.edit<Entry>(page).set(row.id, placed);
     }
     if (digest) {
-      updateDigest(tx, digest, placed, oldValues);
+      updateDigest(tx, digest, placed, old.fields);
     }
     return placed;
   });

@@ -1,12 +1,9 @@
-import type { Collection } from '@protocol/core/records';
-import { keyOfRow, type Row, type Values } from '@protocol/core/sync';
-import { PAGE_KEYS } from '../constants/pageKeys';
+import { keyOfRow, type Row } from '@protocol/core/sync';
+import { PAGE_KEYS } from './pageKeys';
 import type { Transaction } from './transaction';
 
-export type QueuedWrite = [collection: Collection, id: string, stamp: number, values: Values | null];
-
 /** Writes are numbered as they are made. Those from `first` up to `next` are not yet acknowledged. */
-export interface QueueEnds {
+interface QueueEnds {
   first: number;
   next: number;
 }
@@ -14,7 +11,7 @@ export interface QueueEnds {
 const EMPTY_QUEUE: QueueEnds = { first: 0, next: 0 };
 
 // Small segments keep a tick cheap however long the phone has been offline.
-const SEGMENT_LENGTH = 50;
+const SEGMENT_LENGTH = 20;
 
 export const queueLength = ({ first, next }: QueueEnds = EMPTY_QUEUE): number => next - first;
 
@@ -32,21 +29,18 @@ const loadPositions = async (tx: Transaction, first: number, count: number): Pro
 export const enqueue = async (tx: Transaction, rows: readonly Row[]): Promise<void> => {
   const { first, next } = await readEnds(tx);
   await loadPositions(tx, next, rows.length);
-  rows.forEach(({ collection, id, stamp, values }, index) => {
-    tx.edit<QueuedWrite>(segmentOf(next + index)).set(String(next + index), [collection, id, stamp, values]);
-  });
+  rows.forEach((row, index) => tx.edit<Row>(segmentOf(next + index)).set(String(next + index), row));
   await tx.writeCell<QueueEnds>(PAGE_KEYS.queueEnds, { first, next: next + rows.length });
 };
 
 /** Oldest first. */
-export const peekQueue = async (tx: Transaction, most = Infinity): Promise<QueuedWrite[]> => {
+export const peekQueue = async (tx: Transaction, most = Infinity): Promise<Row[]> => {
   const ends = await readEnds(tx);
   const positions = await loadPositions(tx, ends.first, Math.min(most, queueLength(ends)));
-  return positions.map((position) => tx.page(segmentOf(position)).get(String(position)) as QueuedWrite);
+  return positions.map((position) => tx.page(segmentOf(position)).get(String(position)) as Row);
 };
 
-export const queuedKeys = async (tx: Transaction): Promise<Set<string>> =>
-  new Set((await peekQueue(tx)).map(([collection, id]) => keyOfRow({ collection, id })));
+export const queuedKeys = async (tx: Transaction): Promise<Set<string>> => new Set((await peekQueue(tx)).map(keyOfRow));
 
 /** Drops the oldest writes, and returns how many are left. */
 export const dequeue = async (tx: Transaction, count: number): Promise<number> => {

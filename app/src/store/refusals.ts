@@ -1,12 +1,11 @@
-import { keyOfRow, type RowKey } from '@protocol/core/sync';
-import { PAGE_KEYS } from '../constants/pageKeys';
-import type { QueuedWrite } from './queue';
+import { keyOfRow, type Row, type RowKey } from '@protocol/core/sync';
+import { PAGE_KEYS } from './pageKeys';
 import type { Transaction } from './transaction';
 
 /** A record that the server would not take. It stays on the device until it is changed, sent again or discarded. */
-export interface Refusal extends RowKey {
+export interface Refusal {
   reason: string;
-  write: QueuedWrite;
+  write: Row;
 }
 
 export const forgetRefusals = async (tx: Transaction, keys: readonly RowKey[]): Promise<void> => {
@@ -16,7 +15,6 @@ export const forgetRefusals = async (tx: Transaction, keys: readonly RowKey[]): 
   }
 };
 
-export const noteRefusal = (tx: Transaction, write: QueuedWrite, reason: string): void => {
-  const [collection, id] = write;
-  tx.edit<Refusal>(PAGE_KEYS.refusals).set(keyOfRow({ collection, id }), { collection, id, reason, write });
+export const noteRefusal = (tx: Transaction, write: Row, reason: string): void => {
+  tx.edit<Refusal>(PAGE_KEYS.refusals).set(keyOfRow(write), { reason, write });
 };

@@ -1,15 +1,14 @@
-import type { DateRange } from '@protocol/core/calendar';
 import { COLLECTIONS, type Collection, type DraftOf, type RecordOf } from '@protocol/core/records';
-import { packRecord, type Row, type RowKey } from '@protocol/core/sync';
-import { PAGE_KEYS } from '../constants/pageKeys';
+import { fieldsOf, type Row } from '@protocol/core/sync';
 import type { Database } from './database';
-import { firstPageOf, pageFromIndex } from './locations';
-import { recordInPage, recordsInPages } from './pageRecords';
+import { PAGE_KEYS } from './pageKeys';
 import { placeRows } from './placeRows';
+import { queries, type Query, type RangeOf } from './queries';
 import { enqueue } from './queue';
 import { forgetRefusals, type Refusal } from './refusals';
-import { pagesOfRange, pagesOfSeries, type DatedSeries, type RecordIn, type UndatedSeries } from './series';
+import type { RecordIn } from './series';
 import { readSyncState } from './syncState';
+import { answerIn, Watch } from './watch';
 
 export type Change =
   { [C in Collection]: { collection: C; save: DraftOf<C> } }[Collection] | { collection: Collection; remove: string };
@@ -17,19 +16,36 @@ export type Change =
 const toRow = (change: Change, stamp: number): Row => {
   const { collection } = change;
   if ('remove' in change) {
-    return { collection, id: change.remove, stamp, values: null };
+    return { collection, id: change.remove, stamp, fields: null };
   }
   const record = COLLECTIONS[collection].schema.parse({ ...change.save, updatedAt: new Date(stamp).toISOString() });
-  return { collection, id: change.save.id, stamp, values: packRecord(collection, record) };
+  return { collection, id: change.save.id, stamp, fields: fieldsOf(collection, record) };
 };
 
-/** This device's copy of the patient's records, and the only way to change it. */
+/** This device's copy of the patient's records, and the only way to read or change it. */
 export class Replica {
   constructor(
     private readonly database: Database,
     private readonly clock: () => number,
     private readonly onQueued: () => void,
   ) {}
+
+  read<T>(query: Query<T>): Promise<T> {
+    return this.database.transact((tx) => answerIn(tx, query));
+  }
+
+  find<C extends Collection>(collection: C, id: string): Promise<RecordOf<C> | null> {
+    return this.read(queries.find(collection, id));
+  }
+
+  range<Asked extends RangeOf>(...asked: Asked): Promise<RecordIn<Asked[0]>[]> {
+    return this.read(queries.range<Asked>(...asked));
+  }
+
+  /** To subscribe to a query's answer. */
+  watch<T>(query: Query<T>): Watch<T> {
+    return new Watch(this.database, query);
+  }
 
   /** Stores the changes and their places in the queue, all or nothing. Rejects if a record is invalid or the write fails. */
   async commit(changes: readonly Change[]): Promise<void> {
@@ -53,28 +69,6 @@ export class Replica {
     return this.commit([{ collection, remove: id }]);
   }
 
-  async between<S extends DatedSeries>(series: S, range: DateRange): Promise<RecordIn<S>[]> {
-    return recordsInPages(series, await this.database.read(pagesOfRange(series, range)), range);
-  }
-
-  async all<S extends UndatedSeries>(series: S): Promise<RecordIn<S>[]> {
-    return recordsInPages(series, await this.database.read(pagesOfSeries(series)));
-  }
-
-  find<C extends Collection>(collection: C, id: string): Promise<RecordOf<C> | null> {
-    const key: RowKey = { collection, id };
-    return this.database.transact(async (tx) => {
-      const first = firstPageOf(key);
-      await tx.load([first.page]);
-      const page = first.isIndex ? pageFromIndex(key, tx.page(first.page)) : first.page;
-      if (!page) {
-        return null;
-      }
-      await tx.load([page]);
-      return recordInPage(collection, tx.page(page), id);
-    });
-  }
-
   /** Keeps a value on this device alone, until sign-out. Undefined removes it. */
   setLocal<V>(name: string, value: V | undefined): Promise<void> {
     return this.database.transact(async (tx) => {
@@ -84,17 +78,17 @@ export class Replica {
     });
   }
 
-  getLocal<V>(name: string): Promise<V | undefined> {
-    return this.database.transact((tx) => tx.readCell<V>(PAGE_KEYS.local(name)));
+  getLocal<V>(name: string): Promise<V | null> {
+    return this.read(queries.local<V>(name));
   }
 
-  retryRefused({ write: [collection, id, stamp, values] }: Refusal): Promise<void> {
-    return this.requeue({ collection, id, stamp, values });
+  retryRefused({ write }: Refusal): Promise<void> {
+    return this.requeue(write);
   }
 
   /** A delete with the earliest stamp always loses, so the server answers with the record that stands. */
-  discardRefused({ collection, id }: Refusal): Promise<void> {
-    return this.requeue({ collection, id, stamp: 0, values: null });
+  discardRefused({ write: { collection, id } }: Refusal): Promise<void> {
+    return this.requeue({ collection, id, stamp: 0, fields: null });
   }
 
   private async requeue(row: Row): Promise<void> {

@@ -1,7 +1,7 @@
 import { datesIn, mondayOf, monthOf, monthsIn, type DateRange, type LocalDate } from '@protocol/core/calendar';
 import { sensorDateOf, type Collection, type RecordOf } from '@protocol/core/records';
 import type { RowKey } from '@protocol/core/sync';
-import { PAGE_KEYS } from '../constants/pageKeys';
+import { PAGE_KEYS } from './pageKeys';
 
 /** A wearable's many glucose values are kept apart, so that they never slow or bury the finger-stick readings. */
 export type Series = Collection | 'sensor-readings';

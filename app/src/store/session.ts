@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { ApiError } from '../api/apiError';
 import type { TokenPair } from '../api/client';
 import type { Transport } from '../api/transport';
-import { PAGE_KEYS, STORE_FORMAT } from '../constants/pageKeys';
+import { PAGE_KEYS } from './pageKeys';
 import { readAccount, writeAccount, type Account } from './account';
 import type { Database } from './database';
 import { pagesOfSeries } from './series';
@@ -39,7 +39,9 @@ export class Session {
   readonly state = createStore<SessionState>(() => ({ status: 'opening' }));
   private readonly wipeListeners = new Set<() => Promise<void>>();
 
-  constructor(private readonly parts: SessionParts) {}
+  constructor(private readonly parts: SessionParts) {
+    parts.database.hold(FIRST_PAGES);
+  }
 
   /** Call it again to retry after `unreadable`. */
   async open(): Promise<void> {
@@ -47,12 +49,13 @@ export class Session {
     this.show({ status: 'opening' });
     try {
       await claimStorage(() => this.show({ status: 'open-elsewhere' }));
-      const account = await database.transact(readAccount);
-      if (!account || account.format > STORE_FORMAT) {
-        this.show({ status: account ? 'newer-format' : 'signed-out' });
+      const isReadable = await database.upgrade();
+      const account = isReadable && (await database.transact(readAccount));
+      if (!account) {
+        this.show({ status: isReadable ? 'signed-out' : 'newer-format' });
         return;
       }
-      await Promise.all([vault.open(account.id), database.read(FIRST_PAGES)]);
+      await Promise.all([vault.open(account.id), database.transact((tx) => tx.load(FIRST_PAGES))]);
       this.enter(account);
     } catch {
       this.show({ status: 'unreadable' });
@@ -69,7 +72,7 @@ export class Session {
     }
     const account = await database.transact((tx) => writeAccount(tx, user));
     await vault.keep(user.id, pair);
-    await database.read(FIRST_PAGES);
+    await database.transact((tx) => tx.load(FIRST_PAGES));
     this.enter(account);
   }
 
@@ -108,8 +111,8 @@ export class Session {
       await transport('GET', '/me', {}, vault.pair?.token);
       return false;
     } catch (error) {
-      if (error instanceof ApiError && (error.status === 401 || error.status === 410)) {
-        return error.status === 410;
+      if (error instanceof ApiError && (error.code === 'session-expired' || error.code === 'account-deleted')) {
+        return error.code === 'account-deleted';
       }
       throw error;
     }

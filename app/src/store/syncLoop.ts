@@ -1,24 +1,24 @@
 import { LIMITS } from '@protocol/core/records';
-import { ROWS_PER_PULL, type SyncReply, type SyncRequest } from '@protocol/core/sync';
+import { ROWS_PER_PULL, SYNC_PROTOCOL, type Row, type SyncReply, type SyncRequest } from '@protocol/core/sync';
 import { createStore } from 'zustand/vanilla';
 import { ApiError } from '../api/apiError';
 import type { ApiClient } from '../api/client';
-import { PAGE_KEYS } from '../constants/pageKeys';
+import { PAGE_KEYS } from './pageKeys';
 import { applyReply } from './applyReply';
 import type { Database } from './database';
 import { heldRows } from './heldRows';
-import { enqueue, peekQueue, queueLength, type QueuedWrite } from './queue';
+import { enqueue, peekQueue, queueLength } from './queue';
 import { readSyncState } from './syncState';
 import { cellValue } from './transaction';
 
-export interface SyncActivity {
+interface SyncActivity {
   isSyncing: boolean;
   /** Why the last try failed, if it did. */
-  problem: 'server' | 'storage' | null;
+  problem: 'server' | 'storage' | 'update-required' | null;
 }
 
 interface Answer {
-  sent: QueuedWrite[];
+  sent: Row[];
   reply: SyncReply;
   clockOffset: number;
 }
@@ -32,13 +32,20 @@ const LONGEST_RETRY_MS = 30_000;
 const CHARACTERS_PER_BATCH = 1_000_000;
 const SMALLEST_SHARE = 1 / 256;
 
-const takeByLength = (writes: QueuedWrite[], longest: number): QueuedWrite[] => {
+const takeByLength = (writes: Row[], longest: number): Row[] => {
   if (JSON.stringify(writes).length <= longest) {
     return writes;
   }
   let length = 0;
   const tooMany = writes.findIndex((write) => (length += JSON.stringify(write).length) > longest);
   return tooMany === -1 ? writes : writes.slice(0, Math.max(1, tooMany));
+};
+
+const problemOf = (error: unknown): SyncActivity['problem'] => {
+  if (!(error instanceof ApiError)) {
+    return 'storage';
+  }
+  return error.code === 'update-required' ? error.code : 'server';
 };
 
 /** Sends the queue and pulls changes: soon after a change, on request, and again after a failure. */
@@ -98,11 +105,11 @@ export class SyncLoop {
       this.failures = 0;
       this.activity.setState({ isSyncing: false, problem: null });
     } catch (error) {
-      if (error instanceof ApiError && (error.isTimeout || error.status === 413)) {
+      if (error instanceof ApiError && (error.code === 'timeout' || error.status === 413)) {
         this.share = Math.max(SMALLEST_SHARE, this.share / 4);
       }
       this.failures++;
-      this.activity.setState({ isSyncing: false, problem: error instanceof ApiError ? 'server' : 'storage' });
+      this.activity.setState({ isSyncing: false, problem: problemOf(error) });
     }
     if (this.timer === undefined) {
       const retry = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** (this.failures - 1));
@@ -132,8 +139,8 @@ export class SyncLoop {
     return queueLength(cellValue(this.database.state.getState().pages.get(PAGE_KEYS.queueEnds)));
   }
 
-  private async exchange(cursor: string | null, writes: QueuedWrite[], signal: AbortSignal): Promise<Answer> {
-    const body: SyncRequest = { cursor, writes, limit: Math.ceil(ROWS_PER_PULL * this.share), packTimes: true };
+  private async exchange(cursor: string | null, writes: Row[], signal: AbortSignal): Promise<Answer> {
+    const body: SyncRequest = { protocol: SYNC_PROTOCOL, cursor, writes, limit: Math.ceil(ROWS_PER_PULL * this.share) };
     const reply = await this.api.request<SyncReply>('POST', '/sync', { body, signal });
     // It grows slowly, or every other batch on a weak connection would time out again.
     this.share = Math.min(1, this.share * 1.2);
@@ -142,7 +149,7 @@ export class SyncLoop {
 
   /** If this stops part way, the old cursor is still stored, so the server asks again. */
   private async queueEverything(): Promise<void> {
-    const { own } = await this.database.transact(heldRows, { isBulk: true });
+    const { own } = await this.database.transact(heldRows);
     for (let start = 0; start < own.length; start += ROWS_PER_PULL) {
       await this.database.transact((tx) => enqueue(tx, own.slice(start, start + ROWS_PER_PULL)));
     }
@@ -152,7 +159,7 @@ export class SyncLoop {
     if (reply.restarted) {
       await this.queueEverything();
     }
-    return this.database.transact((tx) => applyReply(tx, sent, reply, clockOffset), { isBulk: true });
+    return this.database.transact((tx) => applyReply(tx, sent, reply, clockOffset));
   }
 
   private runAfter(delay: number): void {

@@ -1,4 +1,4 @@
-import { PAGE_KEYS } from '../constants/pageKeys';
+import { PAGE_KEYS } from './pageKeys';
 import type { Transaction } from './transaction';
 
 export interface SyncState {

@@ -1,8 +1,14 @@
 export const sync = {
-  badge: { offline: 'Offline — will sync', expired: 'Sign in again to sync' },
+  badge: { offline: 'Offline — will sync', expired: 'Sign in again to sync', update: 'Update the app to sync' },
   downloading: 'Fetching your records…',
   expired: 'Your sign-in has expired. What you record is kept on this device until you sign in again.',
   signInAgain: 'Sign in again',
+  update: {
+    onPhone:
+      'This app needs an update before it can sync. Update it in the app store. What you record is kept on this device until then.',
+    inBrowser: 'A new version of this app is ready, and it is needed to sync. What you recorded is kept.',
+    reload: 'Update now',
+  },
   storageProblem: 'New records could not be stored on this device. Free some space, then try again.',
   refused: {
     notice_one: '1 change could not be synced. It is still on this device.',

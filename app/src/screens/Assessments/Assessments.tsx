@@ -1,9 +1,9 @@
 import { ASSESSMENT_TESTS } from '@protocol/core/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import NothingPublished from '../../clinic/NothingPublished';
+import { useAssessments } from '../../clinic/useClinicRecords';
 import { Loading, Screen, Text } from '../../components';
-import { useAssessments } from '../../hooks/useClinicRecords';
-import NothingPublished from '../shared/NothingPublished';
 import TestCard from './TestCard';
 
 const Assessments = (): ReactElement => {

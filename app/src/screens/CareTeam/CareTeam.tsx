@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import NothingPublished from '../../clinic/NothingPublished';
+import { useTeamMembers } from '../../clinic/useClinicRecords';
 import { Loading, Screen } from '../../components';
-import { useTeamMembers } from '../../hooks/useClinicRecords';
-import NothingPublished from '../shared/NothingPublished';
 import MemberCard from './MemberCard';
 
 const CareTeam = (): ReactElement => {

@@ -2,12 +2,12 @@ import { dateOf, instantOf, type LocalDate } from '@protocol/core/calendar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Loading, MenuRow, Section, Text } from '../../components';
-import { useMealsUpTo } from '../../hooks/useMeals';
+import JournalRow from '../../diary/JournalRow';
+import LoggedMeal from '../../diary/LoggedMeal';
+import { useMealsUpTo } from '../../diary/useMeals';
 import { useRecordsBetween } from '../../hooks/useRecords';
-import DayReadings from '../shared/DayReadings';
-import JournalRow from '../shared/JournalRow';
-import LoggedMeal from '../shared/LoggedMeal';
-import WearableTiles from '../shared/WearableTiles';
+import DayReadings from '../../readings/DayReadings';
+import WearableTiles from '../../wearables/WearableTiles';
 
 const DayLogs = ({ date }: { date: LocalDate }): ReactElement => {
   const { t } = useTranslation();

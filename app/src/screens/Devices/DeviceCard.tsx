@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, confirm, Icon, Notice, Pill, Text } from '../../components';
 import { colors } from '../../constants/theme';
-import { useDeviceActions } from '../../hooks/useDeviceActions';
-import { useDeviceSync } from '../../hooks/useWearableSync';
 import { formatLivedMoment } from '../../locales/format';
+import { useDeviceActions } from '../../wearables/useDeviceActions';
+import { useDeviceSync } from '../../wearables/useWearableSync';
 import LatestFigures from './LatestFigures';
 import { styles } from './styles';
 

@@ -1,12 +1,12 @@
 import { PROVIDERS } from '@protocol/core/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useClinicConfig } from '../../clinic/useClinicConfig';
 import { Button, Loading, Notice, Screen, Text } from '../../components';
-import { useClinicConfig } from '../../hooks/useClinicConfig';
-import { useDeviceActions } from '../../hooks/useDeviceActions';
 import { useAllRecords } from '../../hooks/useRecords';
-import { useDeviceSync } from '../../hooks/useWearableSync';
-import ReconnectBanner from '../shared/ReconnectBanner';
+import ReconnectBanner from '../../wearables/ReconnectBanner';
+import { useDeviceActions } from '../../wearables/useDeviceActions';
+import { useDeviceSync } from '../../wearables/useWearableSync';
 import DeviceCard from './DeviceCard';
 
 const Devices = (): ReactElement => {

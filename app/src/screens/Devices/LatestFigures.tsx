@@ -6,7 +6,7 @@ import { Text } from '../../components';
 import { useRecordsBetween } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import { formatLongDate } from '../../locales/format';
-import WearableTiles from '../shared/WearableTiles';
+import WearableTiles from '../../wearables/WearableTiles';
 
 const RECENT_DAYS = 30;
 

@@ -2,11 +2,11 @@ import { isWithin } from '@protocol/core/calendar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Loading, Text } from '../../components';
-import { readingsFile } from '../../hooks/useFileSharing';
-import { usePeriod } from '../../hooks/usePeriod';
 import { useDayCounts } from '../../hooks/useRecords';
 import { formatNumber } from '../../locales/format';
-import ShareScreen from '../shared/ShareScreen';
+import ShareScreen from '../../sharing/ShareScreen';
+import { readingsFile } from '../../sharing/useFileSharing';
+import { usePeriod } from '../../sharing/usePeriod';
 
 const ExportReadings = (): ReactElement => {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { tasksFile } from '../../hooks/useFileSharing';
-import { usePeriod } from '../../hooks/usePeriod';
-import { usePlanStart } from '../../hooks/useProgress';
 import { useToday } from '../../hooks/useToday';
-import ShareScreen from '../shared/ShareScreen';
+import { usePlanStart } from '../../progress/useProgress';
+import ShareScreen from '../../sharing/ShareScreen';
+import { tasksFile } from '../../sharing/useFileSharing';
+import { usePeriod } from '../../sharing/usePeriod';
 
 const ExportTasks = (): ReactElement => {
   const period = usePeriod('quarter', { from: usePlanStart(), to: useToday() });

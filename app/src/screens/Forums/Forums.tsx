@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useClinicConfig } from '../../clinic/useClinicConfig';
 import { EmptyState, Loading, Screen } from '../../components';
 import WebPage from '../../device/webPage';
-import { useClinicConfig } from '../../hooks/useClinicConfig';
 import { useIsOffline } from '../../hooks/useSyncStatus';
 
 const Forums = (): ReactElement => {

@@ -1,10 +1,10 @@
 import { readingMinutes } from '@protocol/core/library';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import Blocks from '../../clinic/Blocks';
+import ContentPage from '../../clinic/ContentPage';
 import { Text } from '../../components';
 import type { RouteProps } from '../../navigation/types';
-import Blocks from '../shared/content/Blocks';
-import ContentPage from '../shared/content/ContentPage';
 
 /** Read from top to bottom, so it says how long that takes. */
 const Guide = ({ route }: RouteProps<'Guide'>): ReactElement => {

@@ -2,14 +2,13 @@ import { fromDayNumber, monthOf, type LocalDate } from '@protocol/core/calendar'
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, EmptyState, ListScreen, Loading, Notice, Section, TextTabs } from '../../components';
+import { Button, DateSheet, EmptyState, ListScreen, Loading, Notice, Section, TextTabs } from '../../components';
 import { space } from '../../constants/theme';
-import { HISTORY_FILTERS, useHistoryDays, type HistoryFilter } from '../../hooks/useHistoryDays';
 import { useToday } from '../../hooks/useToday';
 import { formatFullDate, formatMonth } from '../../locales/format';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import DateSheet from '../shared/DateSheet';
-import DayRow from '../shared/progress/DayRow';
+import DayRow from '../../progress/DayRow';
+import { HISTORY_FILTERS, useHistoryDays, type HistoryFilter } from './useHistoryDays';
 
 const History = (): ReactElement => {
   const { t } = useTranslation();

@@ -2,12 +2,12 @@ import { usePreventRemove } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Loading, Screen, showBanner, trySaving } from '../../components';
-import { useReadingImport } from '../../hooks/useReadingImport';
 import { formatPercent } from '../../locales/format';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import ImportStart from './ImportStart';
 import PreviewList from './PreviewList';
 import Question from './Question';
+import { useReadingImport } from './useReadingImport';
 
 const ImportReadings = (): ReactElement => {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, confirm, EmptyState, Notice, Text } from '../../components';
-import type { RestingStage } from '../../hooks/useReadingImport';
 import { formatNumber } from '../../locales/format';
-import type { StoredImport } from '../../store/importReadings';
+import type { StoredImport } from '../../readings/importReadings';
+import type { RestingStage } from './useReadingImport';
 
 interface ImportStartProps {
   stage: RestingStage;

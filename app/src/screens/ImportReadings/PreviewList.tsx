@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ListScreen, Notice, SingleChoice, Text } from '../../components';
 import { formatMediumDate, formatNumber } from '../../locales/format';
-import type { ImportPreview } from '../../store/importReadings';
+import type { ImportPreview } from '../../readings/importReadings';
 import PreviewRow from './PreviewRow';
 
 const GROUPS = ['fresh', 'duplicates', 'skipped'] as const;

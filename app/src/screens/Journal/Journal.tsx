@@ -2,10 +2,10 @@ import type { JournalEntry } from '@protocol/core/records';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow, EmptyState, ListScreen, Loading, SwipeRow, TextTabs } from '../../components';
-import { useJournal, type JournalFilter } from '../../hooks/useJournal';
+import JournalRow from '../../diary/JournalRow';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { askToDelete } from '../JournalEditor/askToDelete';
-import JournalRow from '../shared/JournalRow';
+import { useJournal, type JournalFilter } from './useJournal';
 
 const FILTERS = ['all', 'text', 'video'] as const;
 

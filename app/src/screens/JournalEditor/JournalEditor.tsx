@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Loading, Screen } from '../../components';
-import { draftName, type Writing } from '../../hooks/useJournal';
-import { useLocalValue } from '../../hooks/useLocalValue';
-import { useRecord } from '../../hooks/useRecords';
+import { draftName, type Writing } from '../../diary/entries';
+import { useLocalValue, useRecord } from '../../hooks/useRecords';
 import type { RouteProps } from '../../navigation/types';
 import TextEntryForm from './TextEntryForm';
 import VideoEntryForm from './VideoEntryForm';

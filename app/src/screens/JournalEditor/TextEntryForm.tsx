@@ -4,7 +4,8 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, SingleChoice, TextField } from '../../components';
 import { MOOD_ICONS, MOODS } from '../../constants/symbols';
-import { keepDraft, useEntrySaving, type Writing } from '../../hooks/useJournal';
+import { newId } from '../../device/ids';
+import { keepDraft, saveEntry, type Writing } from '../../diary/entries';
 import { formatNumber } from '../../locales/format';
 import { session } from '../../store';
 import EntryFrame from './EntryFrame';
@@ -13,7 +14,8 @@ import { errorIn } from './fieldErrors';
 const TextEntryForm = ({ entry, draft }: { entry: JournalEntry | null; draft: Writing | null }): ReactElement => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const saveEntry = useEntrySaving(entry);
+  // Saving again after a failure makes no second entry.
+  const [id] = useState(() => entry?.id ?? newId());
   const saved: Writing = { title: entry?.title ?? '', body: entry?.body ?? '', mood: entry?.mood ?? null };
   const [restored] = useState(draft);
   const [writing, setWriting] = useState(draft ?? saved);
@@ -47,7 +49,7 @@ const TextEntryForm = ({ entry, draft }: { entry: JournalEntry | null; draft: Wr
     return !isEmpty && !titleError && !bodyError;
   };
   const save = async (): Promise<void> => {
-    await saveEntry({ kind: 'text', ...writing });
+    await saveEntry({ ...entry, id, kind: 'text', ...writing });
     await keepDraft(entryId, undefined);
   };
 

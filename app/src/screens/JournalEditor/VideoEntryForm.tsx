@@ -5,21 +5,22 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Field, TextField } from '../../components';
 import { ClipPlayer } from '../../device/clipPlayer';
+import { newId } from '../../device/ids';
 import { discardFile } from '../../device/keptFiles';
-import { useAttachment } from '../../hooks/useAttachment';
-import { useEntrySaving } from '../../hooks/useJournal';
-import { useDiscardLater } from '../../hooks/useMealPhoto';
-import type { Captured } from '../shared/CameraCapture';
-import MediaChooser from '../shared/MediaChooser';
-import { mediaStyles } from '../shared/mediaStyles';
-import SavedMedia from '../shared/SavedMedia';
-import UploadStatus from '../shared/UploadStatus';
+import type { Captured } from '../../diary/CameraCapture';
+import { saveEntry } from '../../diary/entries';
+import MediaChooser from '../../diary/MediaChooser';
+import { mediaStyles } from '../../diary/mediaStyles';
+import SavedMedia from '../../diary/SavedMedia';
+import UploadStatus from '../../diary/UploadStatus';
+import { useAttachment, useDiscardLater } from '../../diary/useAttachment';
 import EntryFrame from './EntryFrame';
 import { errorIn } from './fieldErrors';
 
 const VideoEntryForm = ({ entry }: { entry: JournalEntry | null }): ReactElement => {
   const { t } = useTranslation();
-  const saveEntry = useEntrySaving(entry);
+  // Saving again after a failure makes no second entry.
+  const [id] = useState(() => entry?.id ?? newId());
   const saved = useAttachment('journal-entries', entry?.id);
   const [caption, setCaption] = useState(entry?.title ?? '');
   const [clip, setClip] = useState<{ uri: string; durationSec: number }>();
@@ -43,7 +44,10 @@ const VideoEntryForm = ({ entry }: { entry: JournalEntry | null }): ReactElement
     return hasVideo && !captionError;
   };
   const save = (): Promise<void> =>
-    saveEntry({ kind: 'video', title: caption, durationSec: clip?.durationSec ?? entry?.durationSec }, clip?.uri);
+    saveEntry(
+      { ...entry, id, kind: 'video', title: caption, durationSec: clip?.durationSec ?? entry?.durationSec },
+      clip?.uri,
+    );
   const play = (uri: string, onError: () => void): ReactElement => (
     <ClipPlayer uri={uri} label={t('journal.kind.video')} onError={onError} />
   );

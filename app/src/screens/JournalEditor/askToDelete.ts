@@ -1,5 +1,5 @@
 import { confirm, trySaving } from '../../components';
-import { deleteEntry } from '../../hooks/useJournal';
+import { deleteEntry } from '../../diary/entries';
 import { i18n } from '../../locales';
 
 /** Resolves to whether the entry was deleted. */

@@ -2,13 +2,13 @@ import { searchContent } from '@protocol/core/library';
 import { CONTENT_CATEGORIES, type ContentItem } from '@protocol/core/records';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import GuidelineBadge from '../../clinic/GuidelineBadge';
+import NothingPublished from '../../clinic/NothingPublished';
 import { ListScreen, Loading, MenuRow, TextField, TextTabs } from '../../components';
 import { CONTENT_ICONS } from '../../constants/symbols';
-import { useLibrary } from '../../hooks/useLibrary';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import GuidelineBadge from '../shared/content/GuidelineBadge';
-import NothingPublished from '../shared/NothingPublished';
 import NoMatch from './NoMatch';
+import { useLibrary } from './useLibrary';
 
 type Category = ContentItem['category'];
 

@@ -20,13 +20,14 @@ import {
 } from '../../components';
 import { MEAL_ICONS } from '../../constants/symbols';
 import { newId } from '../../device/ids';
-import { useMealPhoto } from '../../hooks/useMealPhoto';
-import { saveMeal } from '../../hooks/useMeals';
+import { confirmMealDeletion } from '../../diary/confirmMealDeletion';
+import { saveMeal } from '../../diary/meals';
 import { useToday } from '../../hooks/useToday';
 import { useUser } from '../../hooks/useUser';
-import { confirmMealDeletion } from '../shared/confirmMealDeletion';
-import MealPhotoField from '../shared/MealPhotoField';
+import { replica } from '../../store';
+import MealPhotoField from './MealPhotoField';
 import SavedResult from './SavedResult';
+import { useMealPhoto } from './useMealPhoto';
 
 const { shape } = mealSchema;
 const mealForm = z.object({
@@ -67,7 +68,7 @@ const MealForm = ({ meal, day }: { meal?: Meal; day?: LocalDate }): ReactElement
       return;
     }
     await trySaving(async () => {
-      const warnings = await saveMeal({ ...details, id, eatenAt, bedtime: meal?.bedtime ?? bedtime });
+      const warnings = await saveMeal(replica, { ...details, id, eatenAt, bedtime: meal?.bedtime ?? bedtime });
       await photo.save(id);
       const result = warnings.map((warning) => t(`meals.warnings.${warning}`)).join('. ') || t('meals.ok');
       showBanner({

@@ -3,8 +3,8 @@ import type { Meal } from '@protocol/core/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Text } from '../../components';
-import { useMealsUpTo } from '../../hooks/useMeals';
-import MealResult from '../shared/MealResult';
+import MealResult from '../../diary/MealResult';
+import { useMealsUpTo } from '../../diary/useMeals';
 
 const SavedResult = ({ meal }: { meal: Meal }): ReactElement | null => {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import SyncNotices from '../../account/SyncNotices';
 import { MenuRow, Screen, Section } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import SyncNotices from '../shared/SyncNotices';
 
 const CLINIC_ROWS = [
   { route: 'Reports', icon: 'file-document-outline', label: 'clinic.reports.title' },

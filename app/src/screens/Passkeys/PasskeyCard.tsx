@@ -2,12 +2,12 @@ import { dateAt } from '@protocol/core/calendar';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { serverFailure } from '../../account/serverFailure';
 import { removePasskey, type Passkey } from '../../api/passkeys';
 import { Button, Card, confirm, showBanner, Text } from '../../components';
 import { useUser } from '../../hooks/useUser';
 import { formatMediumDate } from '../../locales/format';
 import { api } from '../../store';
-import { serverFailure } from '../shared/serverFailure';
 
 const PasskeyCard = ({ passkey, onRemoved }: { passkey: Passkey; onRemoved: () => void }): ReactElement => {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { serverFailure } from '../../account/serverFailure';
 import { addPasskey, listPasskeys, type Passkey } from '../../api/passkeys';
 import { Button, LoadFailure, Loading, Notice, Screen, Section, showBanner, Text } from '../../components';
 import { passkeyDevice } from '../../device/passkey';
 import { useFetched } from '../../hooks/useFetched';
 import { useSession } from '../../hooks/useSession';
 import { api } from '../../store';
-import { serverFailure } from '../shared/serverFailure';
 import PasskeyCard from './PasskeyCard';
 
 const fetchPasskeys = (): Promise<Passkey[]> => listPasskeys(api);

@@ -2,15 +2,14 @@ import { withToDo } from '@protocol/core/adherence';
 import { weeksEndingAt } from '@protocol/core/progress';
 import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Loading, Screen } from '../../components';
-import { useAdherenceIn } from '../../hooks/useAdherenceIn';
-import { usePlan } from '../../hooks/usePlan';
+import { EmptyState, HeaderLink, Loading, Screen } from '../../components';
 import { useHasDownloaded, useIsOffline } from '../../hooks/useSyncStatus';
 import { useToday } from '../../hooks/useToday';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import HeaderLink from '../shared/HeaderLink';
-import AdherenceCard from '../shared/progress/AdherenceCard';
-import WeekCard from '../shared/progress/WeekCard';
+import { usePlan } from '../../plan/usePlan';
+import AdherenceCard from '../../progress/AdherenceCard';
+import { useAdherenceIn } from '../../progress/useProgress';
+import WeekCard from '../../progress/WeekCard';
 import Details from './Details';
 
 const Progress = (): ReactElement => {

@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, StatTile, Text, TileRow } from '../../components';
 import { colors } from '../../constants/theme';
-import { useFigure, usePlanStart } from '../../hooks/useProgress';
 import { useToday } from '../../hooks/useToday';
+import { useFigure, usePlanStart } from '../../progress/useProgress';
 
 const streaksUntil = (plan: Plan, marks: Marks, { to }: DateRange): Streaks => streaksOf(plan, marks, to);
 

@@ -7,7 +7,7 @@ import { Rect } from 'react-native-svg';
 import { CHART_THEME } from '../../components/charts/chartTheme';
 import { colors } from '../../constants/theme';
 import { formatPercent, formatShortDate } from '../../locales/format';
-import { lookOfShare } from '../shared/progress/tally';
+import { lookOfShare } from '../../progress/tally';
 
 const HEIGHT = 200;
 // A week at 0 % keeps a stub, so that it differs from a blank week's gap.

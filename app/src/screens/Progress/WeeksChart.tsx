@@ -7,13 +7,12 @@ import { StyleSheet } from 'react-native';
 import { Button, Card, Loading, Section, Text } from '../../components';
 import Pager from '../../components/Pager';
 import { space } from '../../constants/theme';
-import { useAdherenceIn } from '../../hooks/useAdherenceIn';
-import { usePlanStart } from '../../hooks/useProgress';
 import { useToday } from '../../hooks/useToday';
 import { formatShortDate } from '../../locales/format';
 import { formatRange } from '../../locales/formatRange';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import ShareRow from '../shared/progress/ShareRow';
+import ShareRow from '../../progress/ShareRow';
+import { useAdherenceIn, usePlanStart } from '../../progress/useProgress';
 import WeekBars from './WeekBars';
 
 const WEEKS = 12;

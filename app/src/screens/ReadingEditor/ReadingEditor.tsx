@@ -2,7 +2,7 @@ import { isFromWearable } from '@protocol/core/readings';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Loading, MenuRow, Notice, Screen, showBanner, trySaving } from '../../components';
-import { deleteReading, saveReadings } from '../../hooks/useReadings';
+import { deleteReading, saveReadings } from '../../readings/recording';
 import { useRecord } from '../../hooks/useRecords';
 import { useUser } from '../../hooks/useUser';
 import { formatMeasuredAt, formatReading } from '../../locales/formatReading';

@@ -17,9 +17,9 @@ import {
   useLeaveGuard,
 } from '../../components';
 import { CONTEXT_ICONS } from '../../constants/symbols';
-import { useLikelyContext, useWallTime } from '../../hooks/useReadings';
 import { useUser } from '../../hooks/useUser';
 import { formatLongDate } from '../../locales/format';
+import { useLikelyContext, useWallTime } from '../../readings/useReadings';
 import AdviceSheet from './AdviceSheet';
 import { draftOf, otherType, resolveDraft, type Draft } from './draft';
 import SavedNotice from './SavedNotice';

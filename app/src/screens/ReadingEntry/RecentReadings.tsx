@@ -2,11 +2,11 @@ import type { ReadingType } from '@protocol/core/records';
 import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Loading, Section, Text } from '../../components';
-import { useLatestReadings } from '../../hooks/useReadings';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import ReadingChart from '../shared/ReadingChart';
-import ReadingRow from '../shared/ReadingRow';
-import { useReadingList } from '../shared/useReadingList';
+import ReadingChart from '../../readings/ReadingChart';
+import ReadingRow from '../../readings/ReadingRow';
+import { useReadingList } from '../../readings/useReadingList';
+import { useLatestReadings } from '../../readings/useReadings';
 import { otherType } from './draft';
 
 const LISTED = 30;

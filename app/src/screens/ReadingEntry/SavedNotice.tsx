@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, useAnnouncement } from '../../components';
 import { useRecord } from '../../hooks/useRecords';
-import { useTargets } from '../../hooks/useTargets';
 import { formatAsEntered } from '../../locales/formatReading';
+import { useTargets } from '../../readings/useReadings';
 
 /** It stays until the next entry, so that nobody has to remember whether they pressed Save. */
 const SavedNotice = ({ ids: [first, second] }: { ids: readonly string[] }): ReactElement | null => {

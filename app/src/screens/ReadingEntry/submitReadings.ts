@@ -1,6 +1,6 @@
 import { adviceAfterSaving, type Advice } from '@protocol/core/readings';
 import type { Reading } from '@protocol/core/records';
-import { readSurroundings, saveReadings } from '../../hooks/useReadings';
+import { readSurroundings, saveReadings } from '../../readings/recording';
 import { askBeforeSaving } from './askBeforeSaving';
 
 export interface Outcome {

@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MenuRow, Sheet } from '../../components';
+import { HeaderLink, MenuRow, Sheet } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import HeaderLink from '../shared/HeaderLink';
 
 const LINKS = [
   { route: 'ImportReadings', name: 'import', icon: 'file-import-outline' },

@@ -2,12 +2,14 @@ import type { DateRange } from '@protocol/core/calendar';
 import { READING_CONTEXTS, UNITS } from '@protocol/core/records';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { changeProfile } from '../../account/profile';
 import { Button, MenuRow, Sheet, SingleChoice, SwitchRow, trySaving } from '../../components';
 import Pager from '../../components/Pager';
-import { PERIOD_DAYS, type HistoryFilter, type Period } from '../../hooks/useReadingHistory';
 import { useDayCounts } from '../../hooks/useRecords';
-import { changeUser, useUser } from '../../hooks/useUser';
+import { useUser } from '../../hooks/useUser';
 import { formatRange } from '../../locales/formatRange';
+import { replica } from '../../store';
+import { PERIOD_DAYS, type HistoryFilter, type Period } from './useReadingHistory';
 
 const SOURCES = ['fingerStick', 'manual', 'import'] as const;
 const PERIODS = Object.keys(PERIOD_DAYS) as Period[];
@@ -106,7 +108,7 @@ const Filters = ({
           label={t('readings.history.glucoseUnit')}
           options={UNITS.map((value) => ({ value, label: value }))}
           value={glucoseUnit}
-          onChange={(value) => trySaving(() => changeUser({ glucoseUnit: value }))}
+          onChange={(value) => trySaving(() => changeProfile(replica, { glucoseUnit: value }))}
         />
       </Sheet>
     </>

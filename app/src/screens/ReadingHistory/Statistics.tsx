@@ -3,10 +3,10 @@ import type { Reading, ReadingType } from '@protocol/core/records';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section, StatTile, TileRow } from '../../components';
-import { useTargets } from '../../hooks/useTargets';
 import { useUser } from '../../hooks/useUser';
 import { formatNumber, formatPercent } from '../../locales/format';
 import { formatLevel } from '../../locales/formatReading';
+import { useTargets } from '../../readings/useReadings';
 
 interface StatisticsProps {
   type: ReadingType;

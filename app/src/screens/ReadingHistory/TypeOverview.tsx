@@ -3,7 +3,7 @@ import type { Reading, ReadingType } from '@protocol/core/records';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section, Text } from '../../components';
-import ReadingChart from '../shared/ReadingChart';
+import ReadingChart from '../../readings/ReadingChart';
 import Statistics from './Statistics';
 
 const TypeOverview = ({ type, readings }: { type: ReadingType; readings: readonly Reading[] }): ReactElement => {

@@ -4,12 +4,12 @@ import type { Reading, Unit } from '@protocol/core/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, StatTile, Text, TileRow } from '../../components';
-import { useAdherenceIn } from '../../hooks/useAdherenceIn';
 import { useRecordsBetween } from '../../hooks/useRecords';
-import { useTargets } from '../../hooks/useTargets';
 import { useUser } from '../../hooks/useUser';
 import { formatMediumDate, formatPercent } from '../../locales/format';
 import { formatLevel } from '../../locales/formatReading';
+import { useAdherenceIn } from '../../progress/useProgress';
+import { useTargets } from '../../readings/useReadings';
 
 /** Always the whole week, even where the chosen period cuts it. */
 const WeekRow = ({ monday }: { monday: LocalDate }): ReactElement => {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import Blocks from '../../clinic/Blocks';
+import ContentPage from '../../clinic/ContentPage';
+import GuidelineBadge from '../../clinic/GuidelineBadge';
 import { Text } from '../../components';
 import type { RouteProps } from '../../navigation/types';
-import Blocks from '../shared/content/Blocks';
-import ContentPage from '../shared/content/ContentPage';
-import GuidelineBadge from '../shared/content/GuidelineBadge';
 
 const Recipe = ({ route }: RouteProps<'Recipe'>): ReactElement => (
   <ContentPage category="recipe" id={route.params.id}>

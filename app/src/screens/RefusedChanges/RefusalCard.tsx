@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, ButtonRow, Card, confirm, Text, trySaving } from '../../components';
-import { usePlan } from '../../hooks/usePlan';
+import { usePlan } from '../../plan/usePlan';
 import { replica, type Refusal } from '../../store';
 import { describeRefusal } from './describeRefusal';
 import { styles } from './styles';

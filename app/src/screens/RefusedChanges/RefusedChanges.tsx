@@ -12,7 +12,7 @@ const RefusedChanges = (): ReactElement => {
     <ListScreen
       title={t('sync.refused.title')}
       data={refusals}
-      keyExtractor={keyOfRow}
+      keyExtractor={({ write }) => keyOfRow(write)}
       renderItem={({ item }) => <RefusalCard refusal={item} />}
     >
       {refusals.length > 0 ? (

@@ -1,6 +1,6 @@
 import type { Plan } from '@protocol/core/adherence';
 import { splitDatedId } from '@protocol/core/records';
-import { dayOfRow, fieldOfValues } from '@protocol/core/sync';
+import { dayOfRow } from '@protocol/core/sync';
 import { i18n } from '../../locales';
 import { sync } from '../../locales/en/sync';
 import { formatMediumDate } from '../../locales/format';
@@ -12,13 +12,13 @@ const hasName = (collection: string): collection is keyof typeof sync.refused.ki
 
 /** Enough of a refused record for the patient to recognise it. */
 export const describeRefusal = (
-  { write: [collection, id, , values] }: Refusal,
+  { write: { collection, id, fields } }: Refusal,
   plan: Plan,
 ): { title: string; detail: string } => {
   const kind = i18n.t(`sync.refused.kinds.${hasName(collection) ? collection : 'other'}`);
   const taskTitle = collection === 'completions' ? plan.get(splitDatedId(id).taskId)?.at(-1)?.title : undefined;
-  if (!values) return { title: i18n.t('sync.refused.removal', { kind }), detail: taskTitle ?? '' };
-  const name = taskTitle ?? TELLING_FIELDS.flatMap((field) => fieldOfValues(collection, values, field) ?? []).join(' ');
-  const day = dayOfRow(collection, id, values);
+  if (!fields) return { title: i18n.t('sync.refused.removal', { kind }), detail: taskTitle ?? '' };
+  const name = taskTitle ?? TELLING_FIELDS.flatMap((field) => fields[field] ?? []).join(' ');
+  const day = dayOfRow(collection, id, fields);
   return { title: kind, detail: [name, day && formatMediumDate(day)].filter(Boolean).join(' · ') };
 };

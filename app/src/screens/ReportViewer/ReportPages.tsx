@@ -3,11 +3,11 @@ import type { Report } from '@protocol/core/records';
 import { toByteArray } from 'base64-js';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import NotFetched from '../../clinic/NotFetched';
+import { useReportFile } from '../../clinic/useClinicFiles';
 import { Button, Loading, Screen, showBanner } from '../../components';
 import PdfView from '../../device/pdfView';
 import { shareFile } from '../../device/share';
-import { useReportFile } from '../../hooks/useClinicFiles';
-import NotFetched from '../shared/NotFetched';
 
 const ReportPages = ({ report }: { report: Report }): ReactElement => {
   const { t } = useTranslation();

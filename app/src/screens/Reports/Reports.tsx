@@ -2,11 +2,11 @@ import { dateOf } from '@protocol/core/calendar';
 import type { Report } from '@protocol/core/records';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import NothingPublished from '../../clinic/NothingPublished';
+import { useReports } from '../../clinic/useClinicRecords';
 import { Button, Loading, MenuRow, Screen, Section } from '../../components';
-import { useReports } from '../../hooks/useClinicRecords';
 import { formatFullDate } from '../../locales/format';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import NothingPublished from '../shared/NothingPublished';
 
 const PAST_AT_A_TIME = 12;
 

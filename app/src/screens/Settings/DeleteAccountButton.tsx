@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, confirm, showBanner } from '../../components';
-import { deleteAccount } from '../../hooks/deleteAccount';
+import { deleteAccount } from './deleteAccount';
 
 const DeleteAccountButton = (): ReactElement => {
   const { t } = useTranslation();

@@ -1,12 +1,15 @@
 import { UNITS } from '@protocol/core/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { changeProfile } from '../../account/profile';
 import { Card, MenuRow, Screen, Section, SingleChoice, SwitchRow, Text, TimeField, trySaving } from '../../components';
-import { setRemindersOn, useRemindersOn } from '../../hooks/useReminderStatus';
 import { useSession } from '../../hooks/useSession';
-import { changeUser, useUser } from '../../hooks/useUser';
+import { useUser } from '../../hooks/useUser';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import ReminderNotice from '../shared/ReminderNotice';
+import ReminderNotice from '../../reminders/ReminderNotice';
+import { setRemindersOn } from '../../reminders/schedule';
+import { useRemindersOn } from '../../reminders/useReminders';
+import { replica } from '../../store';
 import DeleteAccountButton from './DeleteAccountButton';
 import SignOutButton from './SignOutButton';
 import { cityOf } from './zoneNames';
@@ -27,7 +30,7 @@ const Settings = (): ReactElement => {
           hint={t('settings.glucoseUnitHint')}
           options={UNIT_OPTIONS}
           value={user.glucoseUnit}
-          onChange={(glucoseUnit) => trySaving(() => changeUser({ glucoseUnit }))}
+          onChange={(glucoseUnit) => trySaving(() => changeProfile(replica, { glucoseUnit }))}
         />
       </Card>
       <Card>
@@ -35,7 +38,7 @@ const Settings = (): ReactElement => {
           label={t('settings.bedtime')}
           hint={t('settings.bedtimeHint')}
           value={user.bedtime}
-          onChange={(bedtime) => trySaving(() => changeUser({ bedtime }))}
+          onChange={(bedtime) => trySaving(() => changeProfile(replica, { bedtime }))}
         />
       </Card>
       <MenuRow

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, confirm, showBanner } from '../../components';
 import { useUnsentCount } from '../../hooks/useSyncStatus';
-import { session } from '../../store';
-import { connection } from '../../store/wakeUps';
+import { connection, session } from '../../store';
 
 const SignOutButton = (): ReactElement => {
   const { t } = useTranslation();

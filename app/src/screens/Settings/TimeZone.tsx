@@ -1,10 +1,13 @@
 import { supportedValuesOf } from '@formatjs/intl-supportedvaluesof';
+import { compareText } from '@protocol/core/order';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { changeProfile } from '../../account/profile';
 import { EmptyState, ListScreen, Loading, MenuRow, Pill, showBanner, TextField, trySaving } from '../../components';
 import { deviceTimeZone } from '../../device/timeZone';
-import { changeUser, useUser } from '../../hooks/useUser';
+import { useUser } from '../../hooks/useUser';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { replica } from '../../store';
 import { cityOf, matchingZones } from './zoneNames';
 
 /** Hermes cannot list its zones. FormatJS tries each in turn, so that is done once, after the screen is drawn. */
@@ -17,7 +20,7 @@ const useKnownZones = (): string[] | undefined => {
       knownZones ??= supportedValuesOf('timeZone')
         // The sign of an Etc/GMT zone is the opposite of what people expect.
         .filter((zone) => !zone.startsWith('Etc/'))
-        .sort((a, b) => (cityOf(a) < cityOf(b) ? -1 : 1));
+        .sort((a, b) => compareText(cityOf(a), cityOf(b)));
       setZones(knownZones);
     });
     return (): void => clearTimeout(timer);
@@ -38,7 +41,7 @@ const TimeZone = (): ReactElement => {
   );
 
   const choose = async (zone: string): Promise<void> => {
-    if (!(await trySaving(() => changeUser({ timezone: zone })))) return;
+    if (!(await trySaving(() => changeProfile(replica, { timezone: zone })))) return;
     showBanner({ tone: 'good', message: t('settings.zone.changed', { zone: cityOf(zone) }) });
     navigation.goBack();
   };

@@ -1,6 +1,6 @@
-import { ApiError } from '../../api/apiError';
+import { serverFailure } from '../../account/serverFailure';
+import { hasCode } from '../../api/apiError';
 import { i18n } from '../../locales';
-import { serverFailure } from '../shared/serverFailure';
 
 export const sendFailure = (error: unknown): string =>
-  error instanceof ApiError && error.status === 503 ? i18n.t('signIn.notSent') : serverFailure(error);
+  hasCode(error, 'mail-failed') ? i18n.t('signIn.notSent') : serverFailure(error);

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { serverFailure } from '../../account/serverFailure';
 import { verifyPasskey } from '../../api/passkeys';
 import { dropGrant } from '../../api/signIn';
 import { useAnnouncement } from '../../components';
 import { passkeyDevice } from '../../device/passkey';
 import { api } from '../../store';
-import { serverFailure } from '../shared/serverFailure';
 import { useSigningIn } from './useSigningIn';
 
 export interface PasskeyAttempt {

@@ -1,12 +1,12 @@
 import { versionOn } from '@protocol/core/adherence';
-import { type Task } from '@protocol/core/records';
+import type { Task } from '@protocol/core/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Notice, Screen, Text } from '../../components';
 import { useToday } from '../../hooks/useToday';
 import { formatTime } from '../../locales/format';
-import { describeRepeat } from '../shared/describeRepeat';
+import { describeRepeat } from '../../plan/describeRepeat';
 
 const AssignedTask = ({ versions, first }: { versions: readonly Task[]; first: Task }): ReactElement => {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MultiChoice, SingleChoice } from '../../components';
 import { formatWeekdayNumber } from '../../locales/format';
-import { MONDAY_FIRST } from '../shared/describeRepeat';
+import { MONDAY_FIRST } from '../../plan/describeRepeat';
 
 const REPEATS = ['daily', 'chosen'] as const;
 

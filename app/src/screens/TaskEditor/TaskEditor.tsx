@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Screen } from '../../components';
-import { usePlan } from '../../hooks/usePlan';
 import type { RouteProps } from '../../navigation/types';
+import { usePlan } from '../../plan/usePlan';
 import AssignedTask from './AssignedTask';
 import TaskForm from './TaskForm';
 

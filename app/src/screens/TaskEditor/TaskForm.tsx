@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { weekdayOf } from '@protocol/core/calendar';
 import { dateField, EVERY_DAY, LIMITS, SLOTS, TASK_KINDS, taskDetailsFields } from '@protocol/core/records';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -18,11 +18,14 @@ import {
   useLeaveGuard,
 } from '../../components';
 import { SLOT_ICONS, TASK_KIND_ICONS } from '../../constants/symbols';
-import { useTaskEditing } from '../../hooks/useTaskEditing';
+import { newId } from '../../device/ids';
 import { useToday } from '../../hooks/useToday';
 import { formatLongDate } from '../../locales/format';
+import { saveTask, switchTask } from '../../plan/editing';
+import { replica } from '../../store';
 import ReminderTimes from './ReminderTimes';
 import RepeatField from './RepeatField';
+import { useTaskEditing } from './useTaskEditing';
 
 // The form always holds these two, so it drops their defaults.
 const taskForm = z.object({
@@ -35,7 +38,8 @@ const taskForm = z.object({
 const TaskForm = ({ taskId }: { taskId?: string }): ReactElement => {
   const { t } = useTranslation();
   const today = useToday();
-  const { task, openFirstDay, isAtLimit, startsTomorrow, save, setState } = useTaskEditing(taskId);
+  const [id] = useState(() => taskId ?? newId());
+  const { task, openFirstDay, isAtLimit, startsTomorrow } = useTaskEditing(taskId);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(taskForm),
     defaultValues: {
@@ -70,14 +74,14 @@ const TaskForm = ({ taskId }: { taskId?: string }): ReactElement => {
 
   const submit = handleSubmit(async (values) => {
     const message = explainSave(values);
-    if (!(await trySaving(() => save(values, values.firstDay)))) return;
+    if (!(await trySaving(() => saveTask(replica, id, values, values.firstDay)))) return;
     leave();
     if (message) showBanner({ message });
   });
 
   // The form stays open if it holds other changes, so that pausing loses none of them.
   const switchTo = async (state: 'paused' | 'active'): Promise<void> => {
-    if (!(await trySaving(() => setState(state)))) return;
+    if (!(await trySaving(() => switchTask(replica, id, state)))) return;
     if (!formState.isDirty) leave();
     showBanner({ message: t(`tasks.switched.${state}`, { title: task?.title ?? '' }) });
   };
@@ -89,7 +93,7 @@ const TaskForm = ({ taskId }: { taskId?: string }): ReactElement => {
       confirmLabel: t('common.delete'),
       destructive: true,
     });
-    if (agreed && (await trySaving(() => setState('deleted')))) leave();
+    if (agreed && (await trySaving(() => switchTask(replica, id, 'deleted')))) leave();
   };
 
   return (

@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, MenuRow, Screen, Section, type IconName } from '../../components';
 import { SLOT_ICONS, TASK_KIND_ICONS } from '../../constants/symbols';
-import { usePlan } from '../../hooks/usePlan';
 import { useToday } from '../../hooks/useToday';
 import { formatMediumDate } from '../../locales/format';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { describeRepeat } from '../shared/describeRepeat';
+import { describeRepeat } from '../../plan/describeRepeat';
+import { usePlan } from '../../plan/usePlan';
 
 const TaskList = (): ReactElement => {
   const { t } = useTranslation();

@@ -5,14 +5,14 @@ import { LIMITS } from '@protocol/core/records';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Screen, Section } from '../../components';
-import { useMarks } from '../../hooks/useMarks';
-import { usePlan } from '../../hooks/usePlan';
 import { useToday } from '../../hooks/useToday';
 import { formatMediumDate } from '../../locales/format';
 import type { RouteProps } from '../../navigation/types';
-import MonthCalendar from '../shared/progress/MonthCalendar';
-import PlanChangeRow from '../shared/progress/PlanChangeRow';
-import ShareRow from '../shared/progress/ShareRow';
+import { usePlan } from '../../plan/usePlan';
+import MonthCalendar from '../../progress/MonthCalendar';
+import PlanChangeRow from '../../progress/PlanChangeRow';
+import ShareRow from '../../progress/ShareRow';
+import { useMarks } from '../../progress/useProgress';
 
 const NOTHING_DUE = { due: 0, done: 0, percent: null };
 

@@ -2,7 +2,8 @@ import { countDayTasks, type DayTask } from '@protocol/core/adherence';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Section, showBanner, Text, trySaving, useHasLargeText, type IconName } from '../../components';
-import { useDayChanges } from '../../hooks/useDayTasks';
+import { reopen, tick } from '../../plan/ticking';
+import { replica } from '../../store';
 import type { ShownDay } from './shownDay';
 import { styles } from './styles';
 import TaskRow from './TaskRow';
@@ -16,7 +17,6 @@ interface RoutineProps extends ShownDay {
 
 const Routine = ({ title, icon, hint, items, date, today }: RoutineProps): ReactElement | null => {
   const { t } = useTranslation();
-  const changes = useDayChanges(date);
   const hasLargeText = useHasLargeText();
   if (items.length === 0) return null;
   const counts = countDayTasks(items);
@@ -25,10 +25,10 @@ const Routine = ({ title, icon, hint, items, date, today }: RoutineProps): React
   // A skip was a decision, so it is left as it is.
   const markAll = async (): Promise<void> => {
     const open = items.filter(({ status }) => status === 'open').map(({ task }) => task);
-    if (!(await trySaving(() => changes.tick(open)))) return;
+    if (!(await trySaving(() => tick(replica, date, open)))) return;
     showBanner({
       message: t('today.markedAll', { count: open.length }),
-      action: { label: t('common.undo'), onPress: () => trySaving(() => changes.reopen(open)) },
+      action: { label: t('common.undo'), onPress: () => trySaving(() => reopen(replica, date, open)) },
     });
   };
 
@@ -54,7 +54,7 @@ const Routine = ({ title, icon, hint, items, date, today }: RoutineProps): React
         </Text>
       )}
       {items.map((item) => (
-        <TaskRow key={`${item.task.taskId}:${date}`} {...item} date={date} today={today} changes={changes} />
+        <TaskRow key={`${item.task.taskId}:${date}`} {...item} date={date} today={today} />
       ))}
       {/* It stays, dimmed, when nothing is open, so that the rows below do not move. */}
       {isCounted && counts.due > 1 && (

@@ -6,18 +6,19 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button, confirm, FormTextField, Notice, Sheet, Text } from '../../components';
-import type { DayChanges } from '../../hooks/useDayTasks';
-import { usePlan } from '../../hooks/usePlan';
 import { formatLongDate } from '../../locales/format';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { reopen, skip } from '../../plan/ticking';
+import { usePlan } from '../../plan/usePlan';
+import { replica } from '../../store';
 import { describeStatus } from './describeStatus';
 import type { ShownDay } from './shownDay';
 
 const skipForm = z.object({ reason: completionSchema.shape.reason });
 
-type TaskOptionsProps = DayTask & ShownDay & { changes: DayChanges; onClose: () => void };
+type TaskOptionsProps = DayTask & ShownDay & { onClose: () => void };
 
-const TaskOptions = ({ changes, onClose, ...row }: TaskOptionsProps): ReactElement => {
+const TaskOptions = ({ onClose, ...row }: TaskOptionsProps): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { task, status, date, today } = row;
@@ -30,7 +31,7 @@ const TaskOptions = ({ changes, onClose, ...row }: TaskOptionsProps): ReactEleme
   // A sheet covers the banner, so a failed write is told here.
   const apply = (change: Promise<void>): Promise<void> =>
     change.then(onClose, () => setError('root', { message: t('common.saveFailed') }));
-  const skip = handleSubmit(({ reason }) => apply(changes.skip(task, reason)));
+  const submit = handleSubmit(({ reason }) => apply(skip(replica, date, task, reason)));
   const close = async (): Promise<boolean> => {
     const mayClose =
       !getValues('reason')?.trim() ||
@@ -59,12 +60,14 @@ const TaskOptions = ({ changes, onClose, ...row }: TaskOptionsProps): ReactEleme
             name="reason"
             label={t('today.reason')}
             hint={t('today.reasonHint')}
-            onSubmitEditing={skip}
+            onSubmitEditing={submit}
           />
-          <Button label={t('today.skip')} busy={formState.isSubmitting} onPress={skip} />
+          <Button label={t('today.skip')} busy={formState.isSubmitting} onPress={submit} />
         </>
       )}
-      {status === 'skipped' && <Button label={t('today.unskip')} onPress={() => apply(changes.reopen([task]))} />}
+      {status === 'skipped' && (
+        <Button label={t('today.unskip')} onPress={() => apply(reopen(replica, date, [task]))} />
+      )}
       {!isDeleted && (
         <Button
           variant="secondary"

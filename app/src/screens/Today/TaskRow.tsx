@@ -5,17 +5,18 @@ import { View } from 'react-native';
 import { IconButton, showBanner, Tappable, trySaving, useHasLargeText } from '../../components';
 import { OUTCOMES } from '../../constants/grades';
 import { colors } from '../../constants/theme';
-import type { DayChanges } from '../../hooks/useDayTasks';
+import { reopen, restore, tick } from '../../plan/ticking';
+import { replica } from '../../store';
 import { describeStatus } from './describeStatus';
 import type { ShownDay } from './shownDay';
 import { styles } from './styles';
 import TaskOptions from './TaskOptions';
 import TaskWords from './TaskWords';
 
-const TaskRow = ({ changes, ...row }: DayTask & ShownDay & { changes: DayChanges }): ReactElement => {
+const TaskRow = (row: DayTask & ShownDay): ReactElement => {
   const { t } = useTranslation();
   const [showsOptions, setShowsOptions] = useState(false);
-  const { task, status, completion } = row;
+  const { task, status, completion, date } = row;
   const hasLargeText = useHasLargeText();
   const isTicked = completion?.status === 'done';
   const assigned = task.source === 'assigned' && t('tasks.assigned');
@@ -23,11 +24,11 @@ const TaskRow = ({ changes, ...row }: DayTask & ShownDay & { changes: DayChanges
 
   const toggle = async (): Promise<void> => {
     if (!isTicked) {
-      await trySaving(() => changes.tick([task]));
-    } else if (await trySaving(() => changes.reopen([task]))) {
+      await trySaving(() => tick(replica, date, [task]));
+    } else if (await trySaving(() => reopen(replica, date, [task]))) {
       showBanner({
         message: t('today.unticked', { title: task.title }),
-        action: { label: t('common.undo'), onPress: () => trySaving(() => changes.restore(completion)) },
+        action: { label: t('common.undo'), onPress: () => trySaving(() => restore(replica, completion)) },
       });
     }
   };
@@ -45,11 +46,7 @@ const TaskRow = ({ changes, ...row }: DayTask & ShownDay & { changes: DayChanges
     <View style={styles.row}>
       <View style={[styles.stripe, { backgroundColor: colors[OUTCOMES[status].color] }]} />
       {/* A day to come is there to be read, so its rows are not dimmed. */}
-      {row.date > row.today ? (
-        <View accessible aria-disabled {...checkbox} />
-      ) : (
-        <Tappable onPress={toggle} {...checkbox} />
-      )}
+      {date > row.today ? <View accessible aria-disabled {...checkbox} /> : <Tappable onPress={toggle} {...checkbox} />}
       <View style={hasLargeText && styles.largeOptions}>
         <IconButton
           icon="dots-vertical"
@@ -58,7 +55,7 @@ const TaskRow = ({ changes, ...row }: DayTask & ShownDay & { changes: DayChanges
           onPress={() => setShowsOptions(true)}
         />
       </View>
-      {showsOptions && <TaskOptions {...row} changes={changes} onClose={() => setShowsOptions(false)} />}
+      {showsOptions && <TaskOptions {...row} onClose={() => setShowsOptions(false)} />}
     </View>
   );
 };

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, trySaving } from '../../components';
-import { useZoneOffer } from '../../hooks/useZoneOffer';
+import { useZoneOffer } from './useZoneOffer';
 
 const placeOf = (zone: string): string => zone.slice(zone.lastIndexOf('/') + 1).replace(/_/g, ' ');
 

@@ -1,5 +1,5 @@
 import { useSession } from '../../hooks/useSession';
-import { useHasDownloaded, useHasStorageProblem, useIsOffline } from '../../hooks/useSyncStatus';
+import { useHasDownloaded, useHasStorageProblem, useIsOffline, useNeedsUpdate } from '../../hooks/useSyncStatus';
 
 /**
  * While the first download runs, a dose that was taken could still look open, so no task or figure is shown.
@@ -8,6 +8,7 @@ import { useHasDownloaded, useHasStorageProblem, useIsOffline } from '../../hook
 export const useIsDownloading = (): boolean => {
   const isOffline = useIsOffline();
   const hasStorageProblem = useHasStorageProblem();
+  const needsUpdate = useNeedsUpdate();
   const isExpired = useSession().status === 'expired';
-  return !useHasDownloaded() && !isOffline && !hasStorageProblem && !isExpired;
+  return !useHasDownloaded() && !isOffline && !hasStorageProblem && !isExpired && !needsUpdate;
 };

@@ -2,11 +2,11 @@ import { dateOf } from '@protocol/core/calendar';
 import type { ContentItem } from '@protocol/core/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import Blocks from '../../clinic/Blocks';
+import ContentPage from '../../clinic/ContentPage';
 import { Text } from '../../components';
 import { formatFullDate } from '../../locales/format';
 import type { RouteProps } from '../../navigation/types';
-import Blocks from '../shared/content/Blocks';
-import ContentPage from '../shared/content/ContentPage';
 import TownHallPlayer from './TownHallPlayer';
 
 const TownHall = ({ route }: RouteProps<'TownHall'>): ReactElement => {

@@ -3,8 +3,8 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { listenTo, stopListening, useListening } from '../../clinic/useListening';
 import { Icon, SwitchRow, Tappable, Text } from '../../components';
-import { listenTo, stopListening, useListening } from '../../hooks/useListening';
 import { styles } from './styles';
 import TownHallVideo from './TownHallVideo';
 

@@ -1,9 +1,9 @@
 import type { ReactElement, RefObject } from 'react';
 import { View } from 'react-native';
+import NotFetched from '../../clinic/NotFetched';
+import { useRecordingUrl } from '../../clinic/useClinicFiles';
 import { Loading } from '../../components';
 import BackgroundVideo from '../../device/backgroundVideo';
-import { useRecordingUrl } from '../../hooks/useClinicFiles';
-import NotFetched from '../shared/NotFetched';
 import { styles } from './styles';
 
 interface TownHallVideoProps {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { summaryFile } from '../../hooks/useFileSharing';
-import { usePeriod } from '../../hooks/usePeriod';
 import { useIsOffline } from '../../hooks/useSyncStatus';
-import ShareScreen from '../shared/ShareScreen';
+import ShareScreen from '../../sharing/ShareScreen';
+import { summaryFile } from '../../sharing/useFileSharing';
+import { usePeriod } from '../../sharing/usePeriod';
 
 const VisitSummary = (): ReactElement => (
   <ShareScreen

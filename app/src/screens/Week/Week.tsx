@@ -3,15 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Loading, Screen, Section } from '../../components';
 import Pager from '../../components/Pager';
-import { useLogCounts } from '../../hooks/useLogCounts';
-import { useAdherenceIn } from '../../hooks/useAdherenceIn';
-import { usePlanStart } from '../../hooks/useProgress';
 import { useToday } from '../../hooks/useToday';
 import { formatRange } from '../../locales/formatRange';
 import type { RouteProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import DayRow from '../shared/progress/DayRow';
-import WeekCard from '../shared/progress/WeekCard';
+import DayRow from '../../progress/DayRow';
+import { useAdherenceIn, useLogCounts, usePlanStart } from '../../progress/useProgress';
+import WeekCard from '../../progress/WeekCard';
 
 const Week = ({ route }: RouteProps<'Week'>): ReactElement => {
   const { t } = useTranslation();

@@ -3,11 +3,11 @@ import { slipsIn } from '@protocol/core/progress';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Loading, Screen, Section, Text, TextTabs } from '../../components';
-import { useFigure, usePlanStart } from '../../hooks/useProgress';
 import { useToday } from '../../hooks/useToday';
 import { formatMediumDate, formatWeekdayNumber } from '../../locales/format';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import ShareRow from '../shared/progress/ShareRow';
+import ShareRow from '../../progress/ShareRow';
+import { useFigure, usePlanStart } from '../../progress/useProgress';
 
 const PERIODS = ['four', 'twelve', 'all'] as const;
 const DAYS = { four: 28, twelve: 84 };

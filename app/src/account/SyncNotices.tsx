@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../components';
+import { reloadApp } from '../device/appUpdate';
+import { useSession } from '../hooks/useSession';
+import { useHasStorageProblem, useNeedsUpdate, useRefusals } from '../hooks/useSyncStatus';
+import { useAppNavigation } from '../navigation/useAppNavigation';
+import { syncLoop } from '../store';
+
+/** Whatever stops a sync and needs the patient. Usually nothing. */
+const SyncNotices = (): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isExpired = useSession().status === 'expired';
+  const hasStorageProblem = useHasStorageProblem();
+  const needsUpdate = useNeedsUpdate();
+  const count = useRefusals().length;
+  return (
+    <>
+      {isExpired && (
+        <Notice
+          tone="fair"
+          message={t('sync.expired')}
+          action={{ label: t('sync.signInAgain'), onPress: () => navigation.navigate('SignInAgain') }}
+        />
+      )}
+      {needsUpdate && (
+        <Notice
+          tone="fair"
+          icon="update"
+          message={t(reloadApp ? 'sync.update.inBrowser' : 'sync.update.onPhone')}
+          action={reloadApp && { label: t('sync.update.reload'), onPress: reloadApp }}
+        />
+      )}
+      {hasStorageProblem && (
+        <Notice
+          tone="fair"
+          message={t('sync.storageProblem')}
+          action={{ label: t('common.tryAgain'), onPress: () => void syncLoop.syncNow() }}
+        />
+      )}
+      {count > 0 && (
+        <Notice
+          tone="fair"
+          message={t('sync.refused.notice', { count })}
+          action={{ label: t('sync.refused.review'), onPress: () => navigation.navigate('RefusedChanges') }}
+        />
+      )}
+    </>
+  );
+};
+
+export default SyncNotices;

@@ -1,0 +1,2 @@
+/** A phone gets a new version only from its store. */
+export const reloadApp: (() => void) | undefined = undefined;

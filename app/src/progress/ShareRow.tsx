@@ -1,0 +1,72 @@
+import type { Share } from '@protocol/core/adherence';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card, Icon, Text, useHasLargeText } from '../components';
+import { colors, radii, space } from '../constants/theme';
+import { formatPercent } from '../locales/format';
+import { countsInWords, lookOfShare } from './tally';
+
+interface ShareRowProps {
+  title: string;
+  /** Undefined while it is being read. */
+  share?: Share;
+  detail?: string;
+  onPress?: () => void;
+}
+
+/** A day, a week or a task, with its percentage, counts and grade. */
+const ShareRow = ({ title, share, detail, onPress }: ShareRowProps): ReactElement => {
+  const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
+  const look = share && lookOfShare(share);
+  const [line, start] = hasLargeText ? [] : [styles.line, styles.start];
+  return (
+    <Card onPress={onPress} style={styles.row}>
+      <View style={styles.body}>
+        <View style={line}>
+          <Text variant="strong" style={start}>
+            {title}
+          </Text>
+          {look && (
+            <Text variant="strong" color={look.color}>
+              {formatPercent(share.percent)}
+            </Text>
+          )}
+        </View>
+        {look && (
+          <View style={styles.track}>
+            <View style={[styles.bar, { width: `${share.percent ?? 0}%`, backgroundColor: colors[look.color] }]} />
+          </View>
+        )}
+        <View style={line}>
+          <Text variant="detail" color="secondary" style={start}>
+            {share ? countsInWords(t, share) : t('common.loading')}
+          </Text>
+          {look && (
+            <Text variant="detail" color="secondary">
+              {t(look.labelKey)}
+            </Text>
+          )}
+        </View>
+        {!!detail && (
+          <Text variant="detail" color="secondary">
+            {detail}
+          </Text>
+        )}
+      </View>
+      {onPress && !hasLargeText && <Icon name="chevron-right" color={colors.muted} />}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: space.md },
+  body: { flex: 1, gap: space.xs },
+  line: { flexDirection: 'row', gap: space.sm },
+  start: { flex: 1 },
+  track: { borderRadius: radii.pill, backgroundColor: colors.track },
+  bar: { height: 6, borderRadius: radii.pill },
+});
+
+export default ShareRow;

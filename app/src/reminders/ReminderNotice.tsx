@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../components';
+import { useReminderProblem } from './useReminders';
+
+/** Says so when reminders are wanted but would not come, or not on time. */
+const ReminderNotice = (): ReactElement | null => {
+  const { t } = useTranslation();
+  const found = useReminderProblem();
+  if (!found) return null;
+  const { problem, repair } = found;
+  return (
+    <Notice
+      tone="fair"
+      icon="bell-alert-outline"
+      title={t(`reminders.${problem}.title`)}
+      message={t(`reminders.${problem}.message`)}
+      action={{ label: t(`reminders.${problem}.action`), onPress: repair }}
+    />
+  );
+};
+
+export default ReminderNotice;

@@ -1,0 +1,52 @@
+import { READING_TYPES } from '@protocol/core/records';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, Loading, StatTile, Text, TileRow } from '../../components';
+import { READING_SYMBOLS } from '../../constants/symbols';
+import { useUser } from '../../hooks/useUser';
+import { formatMediumDate } from '../../locales/format';
+import { formatReading } from '../../locales/formatReading';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useLatestReadings } from '../../readings/useReadings';
+
+const SEARCHED = 30;
+
+/** The latest of each type, and the way to the full history. */
+const ReadingsCard = (): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { glucoseUnit } = useUser();
+  const readings = useLatestReadings(SEARCHED);
+  const latest = READING_TYPES.flatMap((type) => readings?.find((reading) => reading.type === type) ?? []);
+
+  return (
+    <Card>
+      <Text variant="heading" heading={2}>
+        {t('readings.card.title')}
+      </Text>
+      {!readings && <Loading />}
+      {readings?.length === 0 && <Text color="secondary">{t('readings.none')}</Text>}
+      {latest.length > 0 && (
+        <TileRow>
+          {latest.map((reading) => (
+            <StatTile
+              key={reading.type}
+              icon={READING_SYMBOLS[reading.type].icon}
+              iconColor={READING_SYMBOLS[reading.type].color}
+              value={formatReading(reading, glucoseUnit)}
+              label={t(`readings.types.${reading.type}`)}
+              detail={formatMediumDate(reading.measuredAt)}
+            />
+          ))}
+        </TileRow>
+      )}
+      <Button
+        variant="secondary"
+        label={t('readings.card.open')}
+        onPress={() => navigation.navigate('ReadingHistory', { type: latest[0]?.type })}
+      />
+    </Card>
+  );
+};
+
+export default ReadingsCard;

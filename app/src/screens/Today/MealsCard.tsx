@@ -1,0 +1,30 @@
+import { dateOf, type LocalDate } from '@protocol/core/calendar';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Section, SwipeRow } from '../../components';
+import { confirmMealDeletion } from '../../diary/confirmMealDeletion';
+import LoggedMeal from '../../diary/LoggedMeal';
+import { useMealsUpTo } from '../../diary/useMeals';
+import { useToday } from '../../hooks/useToday';
+import FastingCard from './FastingCard';
+
+/** A day's fasting window and meals. A day that is still to come has neither. */
+const MealsCard = ({ date }: { date: LocalDate }): ReactElement | null => {
+  const { t } = useTranslation();
+  const today = useToday();
+  const meals = useMealsUpTo(date);
+  const ofDay = meals?.filter(({ eatenAt }) => dateOf(eatenAt) === date) ?? [];
+  if (!meals || (date > today && ofDay.length === 0)) return null;
+  return (
+    <Section title={t('meals.title')} icon="silverware-fork-knife">
+      <FastingCard date={date} meals={meals} />
+      {ofDay.map((meal) => (
+        <SwipeRow key={meal.id} onDelete={() => confirmMealDeletion(meal)}>
+          <LoggedMeal meal={meal} />
+        </SwipeRow>
+      ))}
+    </Section>
+  );
+};
+
+export default MealsCard;

@@ -1,0 +1,60 @@
+import { nameValues } from '@protocol/core/format1';
+import type { Migration, StoreToMigrate } from './types';
+
+type Values = unknown[] | null;
+type OldWrite = [collection: string, id: string, stamp: number, values: Values];
+type Entries<V> = [string, V][];
+
+const SEGMENT_LENGTH = 20;
+
+const asWrite = ([collection, id, stamp, values]: OldWrite): object => ({
+  collection,
+  id,
+  stamp,
+  fields: values && nameValues(collection, values),
+});
+
+const asTable = (collection: string, entries: Entries<[stamp: number, values: Values]>): object => {
+  const columns: Record<string, unknown[]> = {};
+  entries.forEach(([, [, values]], place) => {
+    for (const [name, value] of Object.entries(nameValues(collection, values ?? []))) {
+      (columns[name] ??= entries.map(() => null))[place] = value;
+    }
+  });
+  return {
+    ids: entries.map(([id]) => id),
+    stampSteps: entries.map(([, [stamp]], place) => stamp - (entries[place - 1]?.[1][0] ?? 0)),
+    deleted: entries.flatMap(([, [, values]], place) => (values ? [] : place)),
+    columns,
+  };
+};
+
+/** Each write keeps its number, in shorter segments. */
+const migrateQueue = async ({ keys, read, write }: StoreToMigrate): Promise<void> => {
+  const segments = new Map<string, Entries<object> | null>();
+  for (const key of keys.filter((each) => each.startsWith('queue/'))) {
+    segments.set(key, segments.get(key) ?? null);
+    for (const [position, old] of await read<Entries<OldWrite>>(key)) {
+      const segment = `queue/${Math.floor(Number(position) / SEGMENT_LENGTH)}`;
+      segments.set(segment, [...(segments.get(segment) ?? []), [position, asWrite(old)]]);
+    }
+  }
+  for (const [key, entries] of segments) {
+    await write(key, entries);
+  }
+};
+
+/** Records, queued writes and refusals name their fields. Drafts and waiting uploads always did, and stay as they are. */
+export const namedFields: Migration = async (store) => {
+  const { keys, read, write } = store;
+  for (const key of keys.filter((each) => each.startsWith('records/'))) {
+    const series = key.split('/')[1] as string;
+    await write(key, asTable(series === 'sensor-readings' ? 'readings' : series, await read(key)));
+  }
+  await migrateQueue(store);
+  const refusals = await read<Entries<{ reason: string; write: OldWrite }>>('refusals');
+  await write(
+    'refusals',
+    refusals.map(([key, { reason, write: old }]) => [key, { reason, write: asWrite(old) }]),
+  );
+};
