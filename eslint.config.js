@@ -80,6 +80,19 @@ export default [
   },
   // Jest fakes React Native's own modules, and runs compiled code to see what a build setting became.
   { files: ['app/__tests__/**'], rules: { '@react-native/no-deep-imports': 'off', 'no-new-func': 'off' } },
+  {
+    files: ['app/src/**/*.{ts,tsx}'],
+    // These measure a wait, or speak to the device in its own time.
+    ignores: [
+      ...TESTS,
+      'app/src/{device,store}/**',
+      '**/{importReadings,useShownDate}.ts',
+      'app/src/screens/SignIn/**',
+    ],
+    rules: {
+      'no-restricted-properties': ['error', { object: 'Date', property: 'now', message: "Use the store's clock." }],
+    },
+  },
   // Health data must never reach a log.
   { files: SOURCE, ignores: ['server/src/cli/**'], rules: { 'no-console': 'error' } },
 

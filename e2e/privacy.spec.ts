@@ -91,14 +91,15 @@ const crashCareTeam = async (page, { records }) => {
   await records.writeAll('clinic', [member('a'), member('b')]);
   await page.reload();
   await page.evaluate((mark) => {
-    const compare = String.prototype.localeCompare;
-    // eslint-disable-next-line no-extend-native
-    String.prototype.localeCompare = function (...others) {
-      if (this.startsWith(`${mark} a`) || this.startsWith(`${mark} b`)) {
-        throw new RangeError(`Cannot sort ${this}\n    at ${mark} (${mark}.js:1:1)`);
-      }
-      return compare.apply(this, others);
-    };
+    const { get } = Object.getOwnPropertyDescriptor(Intl.Collator.prototype, 'compare');
+    Object.defineProperty(Intl.Collator.prototype, 'compare', {
+      get() {
+        return (a, b) => {
+          if (a.startsWith(mark)) throw new RangeError(`Cannot sort ${a}\n    at ${mark} (${mark}.js:1:1)`);
+          return get.call(this)(a, b);
+        };
+      },
+    });
   }, MARK);
   await openTab(page, 'More');
   await page.getByRole('button', { name: /Care team/i }).click();

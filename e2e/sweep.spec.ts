@@ -6,6 +6,7 @@ import { inspect } from './sweep/inspect';
 import { layoutFaults } from './sweep/layoutFaults';
 import { otherTours } from './sweep/otherTours';
 import { newPatient } from './sweep/patients';
+import { secondTapFaults } from './sweep/secondTaps';
 import { take } from './sweep/steps';
 import { findChromium } from './support/chromium';
 import { expect, test } from './support/fixtures';
@@ -21,7 +22,7 @@ test.use({
 });
 
 for (const [name, [arrive, ...stops]] of tours) {
-  test(`nothing is inaccessible, cut off or covered: ${name}`, async ({ page, server }) => {
+  test(`nothing is inaccessible, cut off, covered or tapped twice: ${name}`, async ({ page, server }) => {
     test.slow();
     await arrive({ page, server });
     for (const { where, route, sheet, steps } of stops) {
@@ -32,6 +33,7 @@ for (const [name, [arrive, ...stops]] of tours) {
         await expect(screen.getByText('Loading…')).toHaveCount(0);
         await expect(page.getByRole('dialog')).toHaveCount(sheet ? 1 : 0);
         expect.soft(await inspect(page, sheet ? page.getByRole('dialog') : screen, where)).toEqual([]);
+        expect.soft(await secondTapFaults(page, where)).toEqual([]);
       });
     }
   });
@@ -70,9 +72,9 @@ const sourcesIn = (folder) => {
 };
 
 test('the tours reach every route and every sheet', () => {
-  const routes = sourcesIn('navigation/params')
+  const routes = sourcesIn('navigation')
     .flatMap(({ name, text }) => ts.createSourceFile(name, text, ts.ScriptTarget.Latest).statements)
-    .flatMap((statement) => statement.type?.members ?? [])
+    .flatMap((statement) => (statement.name?.text === 'ScreenParams' ? statement.type.members : []))
     .map((member) => member.name.text);
   // The date wheel's sheet exists only on iOS.
   const sheets = sourcesIn('.')

@@ -15,10 +15,7 @@ test('a new release reloads a tab that runs an older build, and leaves its own t
   await current.waitForFunction(() => navigator.serviceWorker.controller);
   const older = await context.newPage();
   // Like 1.1.0, this tab does not say which build it runs.
-  await older.addInitScript(() => {
-    const request = navigator.locks.request.bind(navigator.locks);
-    navigator.locks.request = (name, ...rest) => request(name.replace('/assets/', '/older/'), ...rest);
-  });
+  await older.addInitScript(() => (navigator.serviceWorker.addEventListener = () => {}));
   await older.goto(server.url);
   await current.evaluate(() => (window.wasNotReloaded = true));
 

@@ -312,9 +312,43 @@ describe('sessions', () => {
     phone.session.onWipe(onWipe);
     await patient.call('DELETE', '/me');
     await phone.syncLoop.syncNow();
-    await vi.waitFor(() => expect(phone.status()).toBe('signed-out'));
+    await vi.waitFor(() => expect(phone.session.state.getState()).toEqual({ status: 'signed-out', wasDeleted: true }));
     expect(phone.storage.values.size).toBe(0);
     expect(onWipe).toHaveBeenCalledOnce();
+  });
+
+  test.each([
+    [410, '<h1>Gone</h1>'],
+    [410, '{"code":"account-deleted","message":"Gone"}'],
+    [401, '{"message":"Proxy login"}'],
+    [200, '{}'],
+    [204, null],
+  ])("a proxy's %i with %s changes nothing, and sync goes on after it", async (status, body) => {
+    const patient = await server.signIn();
+    let isBlocked = true;
+    const send = (...call) => (isBlocked ? Promise.resolve(new Response(body, { status })) : fetch(...call));
+    const phone = testDevice({ serverUrl: server.url, send });
+    devices.push(phone);
+    await phone.session.signIn(patient.grant);
+    await phone.replica.save('readings', reading());
+    expect(await phone.syncLoop.syncNow()).toBe(false);
+    expect([phone.status(), phone.syncLoop.activity.getState().problem]).toEqual(['signed-in', 'server']);
+    await expect(phone.api.request('DELETE', '/me')).rejects.toMatchObject({ code: 'foreign' });
+    isBlocked = false;
+    await phone.syncLoop.syncNow();
+    expect(await patient.records.all('readings')).toHaveLength(1);
+  });
+
+  test('a keychain entry that cannot be decrypted is an expired session, which keeps the queue', async () => {
+    const { phone, patient } = await signedInPhone();
+    await phone.syncLoop.stop();
+    await phone.replica.save('readings', reading());
+    vi.spyOn(phone.secureStore, 'readSecret').mockRejectedValue(new Error('Decryption failed'));
+    await phone.restart();
+    expect(phone.status()).toBe('expired');
+    await phone.session.signIn((await server.signIn(patient.email)).grant);
+    await phone.syncLoop.syncNow();
+    expect(await patient.records.all('readings')).toHaveLength(1);
   });
 
   test('signing out offline leaves nothing on the device', async () => {

@@ -8,6 +8,7 @@ test('confirm resolves with the button that was chosen, and with no when dismiss
   const ask = () => confirm({ title: 'Delete?', message: 'It goes.', confirmLabel: 'Delete', destructive: true });
   const choose = (text: string) => alert.mock.lastCall?.[2]?.find((button) => button.text === text)?.onPress?.();
 
+  await settle();
   const agreed = ask();
   choose('Delete');
   const declined = ask();

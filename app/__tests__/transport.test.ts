@@ -1,7 +1,11 @@
+import { SERVER_HEADER } from '@protocol/core/sync';
 import { createTransport } from '../src/api/transport';
 
 const download = (bytes: number[], headers: Record<string, string>) =>
-  createTransport('', async () => new Response(new Uint8Array(bytes), { headers }))('GET', '/report.pdf', {
+  createTransport(
+    '',
+    async () => new Response(new Uint8Array(bytes), { headers: { ...headers, [SERVER_HEADER]: '2' } }),
+  )('GET', '/report.pdf', {
     reply: 'bytes',
   });
 

@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { BannerHost, ConfirmHost, hideBanner } from './components';
+import { BannerHost, ConfirmHost, dropQuestion, hideBanner } from './components';
 import { colors } from './constants/theme';
 import { useOpenStore } from './hooks/useSession';
 import './locales';
@@ -12,8 +12,8 @@ import { session } from './store';
 
 const App = (): ReactElement => {
   useOpenStore();
-  // A banner can name a task or a reading, and its Undo belongs to the account that is leaving.
-  useEffect(() => session.onWipe(async () => hideBanner()), []);
+  // A banner or a question can name a task or a reading, and its button belongs to the account that is leaving.
+  useEffect(() => session.onWipe(async () => [hideBanner, dropQuestion].forEach((close) => close())), []);
   return (
     <GestureHandlerRootView style={styles.app}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

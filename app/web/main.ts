@@ -15,11 +15,9 @@ if (root) createRoot(root, rootOptions).render(createElement(App));
 
 // Browsers offer service workers on HTTPS and localhost only. Without one, the app needs the server to open.
 if ('serviceWorker' in navigator) {
-  // The lock tells a new worker which build this tab runs. It is held for as long as the page lives.
-  void navigator.locks.request(new URL(import.meta.url).pathname, { mode: 'shared' }, () => {
-    navigator.serviceWorker
-      .register('/service-worker.js')
-      .catch((error: unknown) => console.warn('The app will not open offline.', error));
-    return new Promise(() => undefined);
-  });
+  // A new worker asks each tab which build it runs.
+  navigator.serviceWorker.addEventListener('message', ({ ports }) => ports[0]?.postMessage(new URL(import.meta.url).pathname));
+  navigator.serviceWorker
+    .register('/service-worker.js')
+    .catch((error: unknown) => console.warn('The app will not open offline.', error));
 }

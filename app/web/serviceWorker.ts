@@ -9,11 +9,10 @@ interface WorkerEvent {
 }
 
 interface Tab {
-  id: string;
   url: string;
   focus(): Promise<unknown>;
   navigate(url: string): Promise<unknown>;
-  postMessage(message: unknown): void;
+  postMessage(message: unknown, ports?: MessagePort[]): void;
 }
 
 declare const SHELL: { version: string; files: string[] };
@@ -34,6 +33,7 @@ declare const self: {
 const CACHE_PREFIX = 'shell-';
 const CACHE_NAME = CACHE_PREFIX + SHELL.version;
 const PAGE_TIMEOUT_MS = 3000;
+const ANSWER_TIMEOUT_MS = 3000;
 
 const storeShell = async (): Promise<void> => {
   const cache = await caches.open(CACHE_NAME);
@@ -45,18 +45,16 @@ const dropOlderShells = async (): Promise<void> => {
   const older = (await caches.keys()).filter((name) => name.startsWith(CACHE_PREFIX) && name !== CACHE_NAME);
   await Promise.all(older.map((name) => caches.delete(name)));
   await self.clients.claim();
-  if (older.length > 0) await reloadOlderTabs();
+  const tabs = older.length > 0 ? await self.clients.matchAll() : [];
+  tabs.filter(({ url }) => new URL(url).pathname === '/').forEach(reloadIfOlder);
 };
 
-/** A tab of an older build has lost its files, and may no longer sync. Each tab of this one holds a lock on its script. */
-const reloadOlderTabs = async (): Promise<void> => {
-  const { held = [] } = await navigator.locks.query();
-  const current = held.filter(({ name = '' }) => SHELL.files.includes(name)).map(({ clientId }) => clientId);
-  const older = (await self.clients.matchAll()).filter(
-    ({ id, url }) => !current.includes(id) && new URL(url).pathname === '/',
-  );
-  // Not awaited: the reload itself waits for this worker to be active. A form with unsaved input asks first.
-  older.forEach((tab) => void tab.navigate(tab.url).catch(() => undefined));
+/** A tab of an older build has lost its files, and may no longer sync. A form with unsaved input asks before it goes. */
+const reloadIfOlder = (tab: Tab): void => {
+  const reload = setTimeout(() => void tab.navigate(tab.url).catch(() => undefined), ANSWER_TIMEOUT_MS);
+  const { port1, port2 } = new MessageChannel();
+  port1.onmessage = ({ data: script }): unknown => SHELL.files.includes(script) && clearTimeout(reload);
+  tab.postMessage('Which build?', [port2]);
 };
 
 const storedFile = async (path: string): Promise<Response> =>

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { fileURLToPath } from 'node:url';
 import { test as base, expect } from '@playwright/test';
 import { startTestServer } from '../../server/test/support/testServer';
+import { steadyTheHand } from './hands';
 
 export const webRoot = fileURLToPath(new URL('../../dist/web/', import.meta.url));
 
@@ -15,6 +16,10 @@ export const test = base.extend({
     const server = await startTestServer({ environment, webRoot, onDisk });
     await provide(server);
     await server.stop();
+  },
+  context: async ({ context }, provide) => {
+    context.once('page', steadyTheHand);
+    await provide(context);
   },
   baseURL: ({ server }, provide) => provide(server.url),
 });

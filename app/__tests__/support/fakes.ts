@@ -1,3 +1,4 @@
+import { SERVER_HEADER } from '@protocol/core/sync';
 import * as netInfo from '@react-native-community/netinfo';
 import * as imagePicker from 'react-native-image-picker';
 import * as keychain from 'react-native-keychain';
@@ -9,6 +10,6 @@ export const imagePickerFake = imagePicker as unknown as typeof import('../../__
 
 /** An answer of our own server. Without a body it is a 204. */
 export const serverReply = (body?: object, status = body ? 200 : 204): Response =>
-  new Response(body ? JSON.stringify(body) : null, { status, headers: { 'content-type': 'application/json' } });
+  new Response(body ? JSON.stringify(body) : null, { status, headers: { [SERVER_HEADER]: '2' } });
 
 export const serverRefusal = (status: number, code: string): Response => serverReply({ code, message: code }, status);

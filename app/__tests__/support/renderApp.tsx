@@ -5,13 +5,15 @@ import App from '../../src/App';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import type { ScreenParams } from '../../src/navigation/types';
 import { tabs } from '../../src/navigation/routes';
-import { replica, session, type Change } from '../../src/store';
+import { replica, session, syncLoop, type Change } from '../../src/store';
+import { serverReply } from './fakes';
 import { NOW, patient } from './records';
 
 interface Scene {
   /** Saved through the store, so they wait in its queue. */
   records?: Change[];
   user?: Partial<User>;
+  hasDownloaded?: boolean;
 }
 
 beforeEach(() => {
@@ -37,9 +39,12 @@ export async function launchApp(): Promise<void> {
   await settle();
 }
 
-/** The whole app, signed in and on Today, with no server in reach. */
-export async function renderApp({ records = [], user }: Scene = {}): Promise<void> {
+/** The whole app, signed in and on Today, with no server in reach since its first download. */
+export async function renderApp({ records = [], user, hasDownloaded = true }: Scene = {}): Promise<void> {
+  const nothingNew = { now: Date.now(), cursor: 'a.0.b.0', more: false, restarted: false, refused: [], changes: [] };
+  if (hasDownloaded) jest.mocked(fetch).mockResolvedValueOnce(serverReply(nothingNew));
   await session.signIn({ token: 'token', refreshToken: 'refresh-token', user: { ...patient, ...user } });
+  await syncLoop.syncNow();
   await replica.commit(records);
   await launchApp();
 }

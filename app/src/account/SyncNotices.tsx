@@ -1,11 +1,15 @@
+import { keyOfRow } from '@protocol/core/sync';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../components';
 import { reloadApp } from '../device/appUpdate';
+import { useQuery } from '../hooks/useRecords';
 import { useSession } from '../hooks/useSession';
 import { useHasStorageProblem, useNeedsUpdate, useRefusals } from '../hooks/useSyncStatus';
+import { useFromClock } from '../hooks/useToday';
 import { useAppNavigation } from '../navigation/useAppNavigation';
-import { syncLoop } from '../store';
+import { clock, queries, syncLoop } from '../store';
+import OverruledNotice from './OverruledNotice';
 
 /** Whatever stops a sync and needs the patient. Usually nothing. */
 const SyncNotices = (): ReactElement => {
@@ -14,6 +18,8 @@ const SyncNotices = (): ReactElement => {
   const isExpired = useSession().status === 'expired';
   const hasStorageProblem = useHasStorageProblem();
   const needsUpdate = useNeedsUpdate();
+  const overruled = useQuery(queries.overruled);
+  const isClockWrong = useFromClock(() => clock.shift() !== 0);
   const count = useRefusals().length;
   return (
     <>
@@ -39,6 +45,10 @@ const SyncNotices = (): ReactElement => {
           action={{ label: t('common.tryAgain'), onPress: () => void syncLoop.syncNow() }}
         />
       )}
+      {isClockWrong && <Notice tone="fair" icon="clock-alert-outline" message={t('sync.wrongClock')} />}
+      {overruled?.map((edit) => (
+        <OverruledNotice key={keyOfRow(edit)} edit={edit} />
+      ))}
       {count > 0 && (
         <Notice
           tone="fair"

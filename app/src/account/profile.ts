@@ -12,11 +12,9 @@ const readProfile = async (replica: Replica): Promise<Profile> => {
 
 /** This moment in the account's zone. */
 export const readLivedNow = async (replica: Replica): Promise<LivedTime> =>
-  livedTimeAt(Date.now(), (await readProfile(replica)).timezone);
+  livedTimeAt(replica.clock.now(), (await readProfile(replica)).timezone);
 
 export const readToday = async (replica: Replica): Promise<LocalDate> => dateOf(await readLivedNow(replica));
 
-export const changeProfile = async (
-  replica: Replica,
-  changes: Partial<Omit<Profile, 'id' | 'updatedAt'>>,
-): Promise<void> => replica.save('profile', { ...(await readProfile(replica)), ...changes });
+export const changeProfile = async (replica: Replica, changes: Partial<Profile>): Promise<void> =>
+  replica.edit('profile', await readProfile(replica), changes);

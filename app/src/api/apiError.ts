@@ -19,13 +19,15 @@ export class ApiError extends Error {
 export const hasCode = (error: unknown, ...codes: Cause[]): error is ApiError =>
   error instanceof ApiError && codes.includes(error.code);
 
-export const isUnreachable = (error: unknown): boolean => hasCode(error, 'unreachable', 'timeout');
+export const isUnreachable = (error: unknown): boolean => hasCode(error, 'unreachable', 'timeout', 'foreign');
 
-export const errorOfReply = (status: number, body: string): ApiError => {
+/** For a reply that failed, or that lacks `SERVER_HEADER`. */
+export const errorOfReply = (status: number, isOurs: boolean, body: string): ApiError => {
+  const foreign = new ApiError('foreign', `Something other than the server answered ${status}`, status);
   try {
-    const { code = 'foreign', message } = JSON.parse(body) as Partial<ErrorReply>;
-    return new ApiError(code, message ?? '', status);
+    const { code, message } = JSON.parse(body) as ErrorReply;
+    return isOurs && code ? new ApiError(code, message, status) : foreign;
   } catch {
-    return new ApiError('foreign', `The server answered ${status}`, status);
+    return foreign;
   }
 };

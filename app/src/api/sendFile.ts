@@ -1,4 +1,5 @@
-import { Upload, type DetailedError } from 'tus-js-client';
+import { SERVER_HEADER } from '@protocol/core/sync';
+import { Upload, type DetailedError, type HttpResponse } from 'tus-js-client';
 import { serverUrl } from '../device/buildSettings';
 import type { OpenFile } from '../device/media.types';
 import { ApiError, errorOfReply } from './apiError';
@@ -22,6 +23,9 @@ interface VideoSending extends Sending {
 }
 
 const unreachable = (): ApiError => new ApiError('unreachable', 'The upload was interrupted');
+
+const errorOfTus = (response: HttpResponse): ApiError =>
+  errorOfReply(response.getStatus(), Boolean(response.getHeader(SERVER_HEADER)), response.getBody());
 
 export const sendVideo = ({
   recordId,
@@ -66,10 +70,14 @@ export const sendVideo = ({
         expectProgress();
         onProgress(sent / total);
       },
+      // tus would take a proxy's 404 to mean that the upload is gone, and its 204 to mean that a chunk has arrived.
+      onAfterResponse: (_request, response) => {
+        if (!response.getHeader(SERVER_HEADER)) stop();
+      },
       onSuccess: () => resolve(),
       onError: (error) => {
         const response = (error as DetailedError).originalResponse;
-        reject(response ? errorOfReply(response.getStatus(), response.getBody()) : unreachable());
+        reject(response ? errorOfTus(response) : unreachable());
       },
     });
     signal.addEventListener('abort', stop);
@@ -85,10 +93,11 @@ export const sendPhoto = ({ recordId, file, token, signal }: Sending): Promise<v
     request.setRequestHeader('authorization', `Bearer ${token}`);
     request.setRequestHeader('content-type', 'image/jpeg');
     request.timeout = PHOTO_MS;
-    request.onloadend = (): void =>
-      request.status === 200
-        ? resolve()
-        : reject(request.status ? errorOfReply(request.status, request.responseText) : unreachable());
+    request.onloadend = (): void => {
+      const isOurs = Boolean(request.getResponseHeader(SERVER_HEADER));
+      if (isOurs && request.status === 200) resolve();
+      else reject(errorOfReply(request.status, isOurs, request.responseText));
+    };
     signal.addEventListener('abort', () => request.abort());
     request.send(file.read(0, file.size));
   });

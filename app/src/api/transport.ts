@@ -1,3 +1,4 @@
+import { SERVER_HEADER } from '@protocol/core/sync';
 import { ApiError, errorOfReply } from './apiError';
 
 export type Method = 'GET' | 'POST' | 'PUT' | 'DELETE';
@@ -25,8 +26,9 @@ const readBytes = async (response: Response): Promise<Uint8Array> => {
 };
 
 const readReply = async (response: Response, kind: CallOptions['reply']): Promise<unknown> => {
-  if (!response.ok) {
-    throw errorOfReply(response.status, await response.text());
+  const isOurs = response.headers.has(SERVER_HEADER);
+  if (!response.ok || !isOurs) {
+    throw errorOfReply(response.status, isOurs, await response.text());
   }
   if (kind === 'bytes') {
     return readBytes(response);

@@ -1,6 +1,6 @@
 import { useLayoutEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { NotifierRoot } from 'react-native-notifier';
 import { colors, radii, sizes, space, tones } from '../constants/theme';
 import { useKeyboardHeight } from '../device/keyboard';
@@ -9,6 +9,7 @@ import { hideBanner, useBanner, useFootHeight, type BannerContent } from './bann
 import Button from './Button';
 import Icon from './Icon';
 import { TONE_ICONS } from './Notice';
+import { isNewTap, tapOf, type Tap } from './taps';
 import Text from './Text';
 
 const UNTIL_DISMISSED = 0;
@@ -29,6 +30,7 @@ const Message = ({ message, tone = 'info', action }: BannerContent): ReactElemen
 /** The notifier makes its whole content one button that dismisses it, so the action stands beside it. */
 const Banner = ({ content }: { content: BannerContent }): ReactElement => {
   const notifier = useRef<NotifierRoot>(null);
+  const touch = useRef<Tap>(undefined);
   useAnnouncement(content.message);
   useLayoutEffect(() => {
     notifier.current?.showNotification({
@@ -37,14 +39,21 @@ const Banner = ({ content }: { content: BannerContent }): ReactElement => {
       containerStyle: styles.inPlace,
       duration: displayMs(content),
       swipeEnabled: false,
+      hideOnPress: false,
+      onPress: () => isNewTap(touch.current ?? tapOf()) && hideBanner(),
       onStartHiding: hideBanner,
     });
   }, [content]);
 
+  const noteTouch = (event: GestureResponderEvent): boolean => {
+    touch.current = tapOf(event);
+    return false;
+  };
   const { action, tone = 'info' } = content;
   return (
     <View style={[styles.banner, { borderColor: tones[tone].accent }]}>
-      <View style={styles.grow}>
+      {/* The notifier does not say where it was tapped. */}
+      <View style={styles.grow} onStartShouldSetResponderCapture={noteTouch}>
         <NotifierRoot ref={notifier} omitGlobalMethodsHookup />
       </View>
       {action && (

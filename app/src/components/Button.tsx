@@ -5,6 +5,7 @@ import { InButtonRowContext } from './ButtonRow';
 import Icon, { type IconName } from './Icon';
 import Tappable from './Tappable';
 import Text from './Text';
+import { InFooterContext, useHasUnfinishedField } from './unfinishedFields';
 
 const LABEL_COLORS = {
   primary: 'text',
@@ -41,12 +42,14 @@ const Button = ({
   style,
 }: ButtonProps): ReactElement => {
   const isInRow = useContext(InButtonRowContext);
+  const isInFooter = useContext(InFooterContext);
+  const isHeldUp = useHasUnfinishedField() && isInFooter;
   const color = LABEL_COLORS[variant];
   return (
     <Tappable
       aria-label={spokenLabel ?? label}
       aria-busy={busy}
-      disabled={disabled || busy}
+      disabled={disabled || busy || isHeldUp}
       onPress={onPress}
       style={[styles.button, styles[variant], isInRow && styles.inRow, style]}
     >

@@ -11,10 +11,11 @@ interface IconButtonProps {
   color?: ColorName;
   filled?: boolean;
   disabled?: boolean;
+  repeats?: boolean;
 }
 
-const IconButton = ({ icon, label, onPress, color = 'action', filled, disabled }: IconButtonProps): ReactElement => (
-  <Tappable aria-label={label} onPress={onPress} disabled={disabled} style={[styles.button, filled && styles.filled]}>
+const IconButton = ({ icon, label, color = 'action', filled, ...press }: IconButtonProps): ReactElement => (
+  <Tappable aria-label={label} {...press} style={[styles.button, filled && styles.filled]}>
     <Icon name={icon} size={26} color={colors[color]} />
   </Tappable>
 );

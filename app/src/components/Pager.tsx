@@ -31,9 +31,9 @@ const Pager = ({ title, short, labels, hasEarlier, hasLater, onStep }: PagerProp
   return (
     <View style={styles.pager}>
       {isAbove && words}
-      <IconButton icon="chevron-left" label={labels[0]} disabled={!hasEarlier} onPress={() => onStep(-1)} />
+      <IconButton repeats icon="chevron-left" label={labels[0]} disabled={!hasEarlier} onPress={() => onStep(-1)} />
       {!isAbove && words}
-      <IconButton icon="chevron-right" label={labels[1]} disabled={!hasLater} onPress={() => onStep(1)} />
+      <IconButton repeats icon="chevron-right" label={labels[1]} disabled={!hasLater} onPress={() => onStep(1)} />
     </View>
   );
 };

@@ -8,6 +8,7 @@ import { useKeyboardHeight } from '../device/keyboard';
 import { useFootHeight } from './banner';
 import ScreenHeader, { type ScreenHeaderProps } from './ScreenHeader';
 import ScrollBody from './ScrollBody';
+import { FieldScope, InFooterContext } from './unfinishedFields';
 
 export interface ScreenProps extends ScreenHeaderProps {
   /** Stays in view above the keyboard: a form's Save button. */
@@ -42,30 +43,33 @@ const Screen = ({ footer, scroll = true, scrollRef, children, ...header }: Scree
   const footHeight = footer ? footerHeight : clearance;
   useFocusEffect(useCallback(() => useFootHeight.setState(footHeight), [footHeight]));
   return (
-    <View testID={`screen-${useRoute().name}`} style={[styles.screen, { paddingBottom: useKeyboardHeight() }]}>
-      <View
-        role="main"
-        style={[styles.fill, { paddingTop: top + sizes.badgeStrip, paddingLeft: left, paddingRight: right }]}
-      >
-        <ScreenHeader {...header} />
-        {scroll ? (
-          <ScrollBody ref={scrollRef} contentContainerStyle={[styles.body, padding]}>
-            {children}
-          </ScrollBody>
-        ) : (
-          <View style={styles.fill}>{children}</View>
-        )}
-        {footer && (
-          <View
-            testID="footer"
-            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-            style={[styles.footer, { paddingBottom: clearance + space.md }]}
-          >
-            {footer}
-          </View>
-        )}
+    <FieldScope>
+      {' '}
+      <View testID={`screen-${useRoute().name}`} style={[styles.screen, { paddingBottom: useKeyboardHeight() }]}>
+        <View
+          role="main"
+          style={[styles.fill, { paddingTop: top + sizes.badgeStrip, paddingLeft: left, paddingRight: right }]}
+        >
+          <ScreenHeader {...header} />
+          {scroll ? (
+            <ScrollBody ref={scrollRef} contentContainerStyle={[styles.body, padding]}>
+              {children}
+            </ScrollBody>
+          ) : (
+            <View style={styles.fill}>{children}</View>
+          )}
+          {footer && (
+            <View
+              testID="footer"
+              onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+              style={[styles.footer, { paddingBottom: clearance + space.md }]}
+            >
+              <InFooterContext value>{footer}</InFooterContext>
+            </View>
+          )}
+        </View>
       </View>
-    </View>
+    </FieldScope>
   );
 };
 

@@ -1,13 +1,15 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { Modal, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, space } from '../constants/theme';
 import { useKeyboardHeight } from '../device/keyboard';
 import IconButton from './IconButton';
 import ScrollBody from './ScrollBody';
+import { isNewTap, lastTapHeight, tapOf } from './taps';
 import Text from './Text';
+import { FieldScope, InFooterContext } from './unfinishedFields';
 
 interface SheetProps {
   visible: boolean;
@@ -15,16 +17,29 @@ interface SheetProps {
   onClose: () => void;
   /** Buttons that stay in view while the body scrolls. */
   footer?: ReactNode;
+  /** Only its own buttons close it, and they never lie where the last tap fell. */
+  isGrave?: boolean;
   children?: ReactNode;
 }
 
-const Sheet = ({ visible, title, onClose, footer, children }: SheetProps): ReactElement | null => {
+const CLEAR_OF_TAP = 32;
+// Until it is measured: two buttons.
+const LIKELY_FOOTER_HEIGHT = 160;
+
+const OpenSheet = ({ title, onClose, footer, isGrave, children }: Omit<SheetProps, 'visible'>): ReactElement => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const bottom = Math.max(insets.bottom, useKeyboardHeight());
   // A browser gives the sheet its dialog role and focus only once the fade has ended.
   const still = useReducedMotion() || Platform.OS === 'web';
-  if (!visible) return null;
+  const { height } = useWindowDimensions();
+  const [tapHeight] = useState(lastTapHeight);
+  const [footerHeight, setFooterHeight] = useState(LIKELY_FOOTER_HEIGHT);
+  const belowTap = height - (tapHeight ?? 0);
+  const isLifted = isGrave && belowTap > 0 && belowTap < bottom + space.lg + footerHeight + CLEAR_OF_TAP;
+  const place = isLifted
+    ? [styles.lifted, { marginBottom: Math.max(bottom, belowTap + CLEAR_OF_TAP - space.lg) }]
+    : { paddingBottom: bottom + space.lg };
   return (
     <Modal
       transparent
@@ -38,23 +53,23 @@ const Sheet = ({ visible, title, onClose, footer, children }: SheetProps): React
         <View
           style={[styles.outside, { minHeight: insets.top + space.xl }]}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={(event) => !isGrave && isNewTap(tapOf(event)) && onClose()}
         />
-        <View
-          testID="sheet"
-          onAccessibilityEscape={onClose}
-          style={[styles.sheet, { paddingBottom: bottom + space.lg }]}
-        >
+        <View testID="sheet" onAccessibilityEscape={onClose} style={[styles.sheet, place]}>
           <View style={styles.header}>
             <Text variant="heading" heading={2} maxScale={1.5} style={styles.title}>
               {title}
             </Text>
-            <IconButton icon="close" color="secondary" label={t('common.close')} onPress={onClose} />
+            {!isGrave && <IconButton icon="close" color="secondary" label={t('common.close')} onPress={onClose} />}
           </View>
           <ScrollBody contentContainerStyle={styles.body}>{children}</ScrollBody>
           {footer && (
-            <View testID="footer" style={styles.footer}>
-              {footer}
+            <View
+              testID="footer"
+              style={styles.footer}
+              onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            >
+              <InFooterContext value>{footer}</InFooterContext>
             </View>
           )}
         </View>
@@ -62,6 +77,13 @@ const Sheet = ({ visible, title, onClose, footer, children }: SheetProps): React
     </Modal>
   );
 };
+
+const Sheet = ({ visible, ...sheet }: SheetProps): ReactElement | null =>
+  visible ? (
+    <FieldScope>
+      <OpenSheet {...sheet} />
+    </FieldScope>
+  ) : null;
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: colors.scrim },
@@ -75,7 +97,9 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },
+  lifted: { paddingBottom: space.lg, borderRadius: radii.sheet },
   header: {
+    minHeight: sizes.target + 2 * space.sm,
     flexDirection: 'row',
     alignItems: 'center',
     padding: space.sm,

@@ -1,9 +1,20 @@
-import { createContext, useContext, type ReactElement } from 'react';
-import { Platform, Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { createContext, useContext, useRef, type ReactElement } from 'react';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { opacities, sizes } from '../constants/theme';
+import { isNewTap, tapOf } from './taps';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
+  /** Made for repeating, like an arrow, so that quick taps all count. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -19,16 +30,19 @@ const spaceBarProps = (onPress: () => void): object => ({
   },
 });
 
-/** The base of everything that can be pressed: thumb-sized, and dimmed under the finger. */
-const Tappable = ({ role = 'button', style, disabled, onPress, ...rest }: TappableProps): ReactElement => {
+/** The base of everything that can be pressed: thumb-sized, dimmed under the finger, and deaf to a second tap. */
+const Tappable = ({ role = 'button', style, disabled, onPress, repeats, ...rest }: TappableProps): ReactElement => {
   const isSwipedAside = useContext(SwipedAsideContext);
+  const control = useRef(null);
+  const press = (event?: GestureResponderEvent): unknown =>
+    isSwipedAside || (isNewTap({ ...tapOf(event), control, repeats }) && onPress());
   return (
     <Pressable
       role={role}
       disabled={disabled}
-      onPress={() => isSwipedAside || onPress()}
+      onPress={press}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
-      {...(Platform.OS === 'web' && role !== 'button' && !disabled && spaceBarProps(onPress))}
+      {...(Platform.OS === 'web' && role !== 'button' && !disabled && spaceBarProps(press))}
       {...rest}
     />
   );

@@ -5,6 +5,7 @@ import Field, { frameStyles, type FieldProps } from './Field';
 import Icon, { type IconName } from './Icon';
 import { RevealContext } from './ScrollBody';
 import Text, { variantStyle } from './Text';
+import { useHasUnfinishedField } from './unfinishedFields';
 
 const MULTILINE_HEIGHT = 120;
 /** Any larger, and a reading no longer fits beside its unit. */
@@ -28,9 +29,11 @@ const TextField = ({
   suffix,
   onFocus,
   onBlur,
+  onSubmitEditing,
   ...input
 }: TextFieldProps): ReactElement => {
   const [focused, setFocused] = useState(false);
+  const isHeldUp = useHasUnfinishedField();
   const notesId = useId();
   const room = useContext(RevealContext)?.room;
   // Long writing scrolls inside the field, where the system keeps the cursor in view.
@@ -57,6 +60,7 @@ const TextField = ({
             setFocused(false);
             onBlur?.(event);
           }}
+          onSubmitEditing={isHeldUp ? undefined : onSubmitEditing}
           {...input}
         />
         {!!suffix && (

@@ -6,7 +6,7 @@ export { default as ButtonRow } from './ButtonRow';
 export { default as Card, cardSurface } from './Card';
 export type { Choice } from './Chip';
 export { MultiChoice, SingleChoice } from './Choices';
-export { default as ConfirmHost, confirm } from './ConfirmHost';
+export { default as ConfirmHost, confirm, dropQuestion } from './ConfirmHost';
 export { default as DateSheet } from './DateSheet';
 export { default as EmptyState } from './EmptyState';
 export { default as Field } from './Field';

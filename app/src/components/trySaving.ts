@@ -1,4 +1,5 @@
 import { i18n } from '../locales';
+import { RecordGoneError } from '../store';
 import { showBanner } from './banner';
 
 /** Runs a change, and says so if it could not be stored. Resolves to whether it was. */
@@ -6,8 +7,11 @@ export const trySaving = async (change: () => Promise<unknown>): Promise<boolean
   try {
     await change();
     return true;
-  } catch {
-    showBanner({ tone: 'danger', message: i18n.t('common.saveFailed') });
+  } catch (error) {
+    showBanner({
+      tone: 'danger',
+      message: i18n.t(error instanceof RecordGoneError ? 'common.deletedElsewhere' : 'common.saveFailed'),
+    });
     return false;
   }
 };

@@ -1,30 +1,24 @@
-import { useState, type CSSProperties, type ReactElement } from 'react';
+import type { CSSProperties, ReactElement } from 'react';
 import { colors, sizes, typeScale } from '../constants/theme';
 import type { DateTimePickerProps, PickerPresentation } from './dateTimePicker.types';
 import { textLength } from './textSize';
 
 export const pickerPresentation: PickerPresentation = 'inline';
 
-export const DateTimePicker = ({ mode, label, value, min, max, onChange }: DateTimePickerProps): ReactElement => {
-  // Half-typed input stays here, so that the form only ever holds a whole value within its bounds.
-  const [unfinished, setUnfinished] = useState<string | null>(null);
-  return (
-    <input
-      type={mode}
-      aria-label={label}
-      required
-      value={unfinished ?? value}
-      min={min}
-      max={max}
-      style={inputStyle}
-      onBlur={() => setUnfinished(null)}
-      onChange={({ target }) => {
-        setUnfinished(target.validity.valid ? null : target.value);
-        if (target.validity.valid) onChange(target.value);
-      }}
-    />
-  );
-};
+/** It reports whatever is typed, which is empty while a part is missing and may be out of bounds. */
+export const DateTimePicker = ({ mode, label, value, min, max, onChange }: DateTimePickerProps): ReactElement => (
+  <input
+    type={mode}
+    aria-label={label}
+    required
+    value={value}
+    min={min}
+    max={max}
+    style={inputStyle}
+    onKeyDown={({ key, currentTarget }) => key === 'Enter' && currentTarget.blur()}
+    onChange={({ target }) => onChange(target.value)}
+  />
+);
 
 const inputStyle: CSSProperties = {
   flex: 1,

@@ -25,6 +25,7 @@ const JournalRow = ({ entry }: { entry: JournalEntry }): ReactElement => {
   const mood = MOODS.find((each) => each === entry.mood);
   const facts = [
     formatLivedMoment(entry.createdAt),
+    entry.isCopy && t('journal.copy'),
     mood && t('journal.moodIs', { mood: t(`journal.moods.level${mood}`), level: mood }),
     isVideo && t('journal.videoOf', { length: formatDuration(entry.durationSec ?? 0) }),
   ];

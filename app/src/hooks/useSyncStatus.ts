@@ -26,5 +26,5 @@ export const useRefusals = (): Refusal[] => useQuery(queries.refusals) ?? NO_REF
 /** The changes that exist only on this device, refused ones and files included. */
 export const useUnsentCount = (): number =>
   (useQuery(queries.queued) ?? 0) +
-  useRefusals().length +
+  useRefusals().filter(({ isRetrying }) => !isRetrying).length +
   Object.keys(useLocalValue<PendingUploads>(PENDING_UPLOADS) ?? {}).length;

@@ -36,6 +36,7 @@ const MiniPlayer = (): ReactElement | null => {
           )}
         </View>
         <IconButton
+          repeats
           icon="rewind-15"
           label={t('learn.player.back')}
           onPress={() => void audioPlayer.seekBy(-JUMP_SECONDS)}
@@ -48,6 +49,7 @@ const MiniPlayer = (): ReactElement | null => {
           onPress={() => void (isPlaying ? audioPlayer.pause() : resume())}
         />
         <IconButton
+          repeats
           icon="fast-forward-15"
           label={t('learn.player.forward')}
           onPress={() => void audioPlayer.seekBy(JUMP_SECONDS)}

@@ -1,6 +1,8 @@
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
 import type { ComponentType, ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { OnceDownloaded } from '../account/Download';
+import { HISTORY_SCREENS } from './historyScreens';
 import ScreenBoundary from './ScreenBoundary';
 import type { RootParams, ScreenName, ScreenTable } from './types';
 
@@ -11,9 +13,18 @@ export const stackScreens = (table: ScreenTable): ReactElement[] =>
     <Stack.Screen key={name} name={name as ScreenName} component={component as ComponentType} />
   ));
 
-export const guardedScreen = ({ children }: { children: ReactElement }): ReactElement => (
-  <ScreenBoundary>{children}</ScreenBoundary>
-);
+export const guardedScreen = ({
+  route,
+  children,
+}: {
+  route: { name: string };
+  children: ReactElement;
+}): ReactElement => {
+  const title = HISTORY_SCREENS[route.name as ScreenName];
+  return (
+    <ScreenBoundary>{title ? <OnceDownloaded title={title}>{children}</OnceDownloaded> : children}</ScreenBoundary>
+  );
+};
 
 export const useStackOptions = (): StackNavigationOptions => ({
   headerShown: false,

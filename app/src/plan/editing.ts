@@ -1,38 +1,48 @@
-import { createTask, editTask, setTaskState, type Revision } from '@protocol/core/adherence';
-import { laterDate, type LocalDate } from '@protocol/core/calendar';
-import { datedId, type Task, type TaskDetails } from '@protocol/core/records';
+import {
+  createTask,
+  editTask,
+  MOST_DAYS_LIVED_AHEAD,
+  openDaysOf,
+  setTaskState,
+  type Marks,
+  type OpenDays,
+  type TaskChoices,
+  type TaskEdit,
+  type TaskState,
+} from '@protocol/core/adherence';
+import { laterDate, shiftDate, type LocalDate } from '@protocol/core/calendar';
+import type { Task } from '@protocol/core/records';
 import { readToday } from '../account/profile';
-import type { Change, Replica } from '../store';
-import { queries } from '../store/queries';
+import type { Replica } from '../store';
+import { queries, type Query } from '../store/queries';
 
-const commitRevision = (replica: Replica, { save, remove }: Revision): Promise<void> =>
-  replica.commit([
-    ...save.map((version): Change => ({ collection: 'tasks', save: version })),
-    ...remove.map((id): Change => ({ collection: 'tasks', remove: id })),
-  ]);
+/** Today's, and those of the days that a flight west or a phone further east may have ticked already. */
+export const marksFrom = (today: LocalDate): Query<Marks> =>
+  queries.marks({ from: today, to: shiftDate(today, MOST_DAYS_LIVED_AHEAD) });
 
-const readVersions = async (replica: Replica, taskId: string): Promise<readonly Task[]> =>
-  (await replica.read(queries.plan)).get(taskId) ?? [];
-
-/** Adds the task, or changes it if it exists. */
-export const saveTask = async (
-  replica: Replica,
-  taskId: string,
-  details: TaskDetails,
-  firstDay: LocalDate,
-): Promise<void> => {
-  const [today, versions] = [await readToday(replica), await readVersions(replica, taskId)];
-  if (versions.length === 0) {
-    // A form left open over midnight still holds yesterday, which must not gain a missed task.
-    return commitRevision(replica, createTask(taskId, details, laterDate(today, firstDay)));
-  }
-  const isDoneToday = (await replica.find('completions', datedId(taskId, today)))?.status === 'done';
-  return commitRevision(replica, editTask(versions, details, { today, firstDay, isDoneToday }));
+export const addTask = async (replica: Replica, taskId: string, choices: TaskChoices): Promise<void> => {
+  const today = await readToday(replica);
+  // A form left open over midnight still holds yesterday, which must not gain a missed task.
+  await replica.save('tasks', createTask(taskId, choices, laterDate(today, choices.firstDay ?? today)));
 };
 
-export const switchTask = async (
+const revise = async (
   replica: Replica,
   taskId: string,
-  state: Parameters<typeof setTaskState>[1],
-): Promise<void> =>
-  commitRevision(replica, setTaskState(await readVersions(replica, taskId), state, await readToday(replica)));
+  edits: (first: Task, days: OpenDays) => TaskEdit[],
+): Promise<void> => {
+  const today = await readToday(replica);
+  const first = (await replica.read(queries.plan)).get(taskId)?.[0];
+  if (!first) {
+    throw new Error('There is no such task');
+  }
+  const days = openDaysOf(taskId, await replica.read(marksFrom(today)), today);
+  await replica.commit(edits(first, days).map(({ id, fields }) => ({ collection: 'tasks', edit: id, fields })));
+};
+
+/** `before` is what the form opened with. */
+export const changeTask = (replica: Replica, taskId: string, before: TaskChoices, after: TaskChoices): Promise<void> =>
+  revise(replica, taskId, (first, days) => editTask(first, before, after, days));
+
+export const switchTask = (replica: Replica, taskId: string, state: TaskState): Promise<void> =>
+  revise(replica, taskId, (first, days) => [setTaskState(first, state, days)]);

@@ -13,7 +13,10 @@ export const readSurroundings = async (at: LivedTime): Promise<{ nearby: Reading
   return { nearby: [...fingerSticks, ...sensor], targets: targets ?? DEFAULT_TARGETS };
 };
 
-export const saveReadings = (readings: readonly Reading[]): Promise<void> =>
+export const addReadings = (readings: readonly Reading[]): Promise<void> =>
   replica.commit(readings.map((save) => ({ collection: 'readings', save })));
+
+export const changeReading = (opened: Reading, reading: Reading): Promise<void> =>
+  replica.edit('readings', opened, reading);
 
 export const deleteReading = ({ id }: Reading): Promise<void> => replica.remove('readings', id);

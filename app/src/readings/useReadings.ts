@@ -1,5 +1,14 @@
-import { clockTimeOf, dateOf, instantAt, instantOf, livedTimeAt, shiftDate } from '@protocol/core/calendar';
-import { likelyContext, newestFirst, type WallTime } from '@protocol/core/readings';
+import { MOST_DAYS_LIVED_AHEAD } from '@protocol/core/adherence';
+import {
+  clockTimeOf,
+  dateOf,
+  instantAt,
+  instantOf,
+  livedTimeAt,
+  shiftDate,
+  type WallTime,
+} from '@protocol/core/calendar';
+import { likelyContext, newestFirst } from '@protocol/core/readings';
 import { DEFAULT_TARGETS, TARGETS_ID, type Reading, type ReadingContext, type Targets } from '@protocol/core/records';
 import { useMemo } from 'react';
 import { useRecentRecords, useRecord, useRecordsBetween } from '../hooks/useRecords';
@@ -21,7 +30,8 @@ export const useWallTime = (): WallTime => {
 
 export const useLikelyContext = ({ date, time }: WallTime): ReadingContext => {
   const at = instantAt(date, time, useUser().timezone);
-  const meals = useRecordsBetween('meals', { from: shiftDate(date, -1), to: date }) ?? [];
+  const meals =
+    useRecordsBetween('meals', { from: shiftDate(date, -1), to: shiftDate(date, MOST_DAYS_LIVED_AHEAD) }) ?? [];
   const gaps = meals.map(({ eatenAt }) => at - instantOf(eatenAt)).filter((gap) => gap >= 0);
   return likelyContext(time, Math.min(...gaps));
 };

@@ -1,5 +1,4 @@
-import type { Marks } from '@protocol/core/adherence';
-import { dateAt, shiftDate, type LocalDate } from '@protocol/core/calendar';
+import { dateAt } from '@protocol/core/calendar';
 import { PROFILE_ID } from '@protocol/core/records';
 import { pendingReminders, remindingPlan, standingReminders, type Reminder } from '@protocol/core/reminders';
 import { createStore } from 'zustand/vanilla';
@@ -7,7 +6,8 @@ import { notifications } from '../device/notifications';
 import type { NotificationAccess, PendingNotification } from '../device/notifications.types';
 import { i18n } from '../locales';
 import { formatTime } from '../locales/format';
-import { queries, replica, session, type Query } from '../store';
+import { marksFrom } from '../plan/editing';
+import { clock, queries, replica, session } from '../store';
 import { takeTurns } from '../utils/takeTurns';
 
 const REMINDERS_OFF = 'reminders-off';
@@ -24,12 +24,10 @@ export const reminderStatus = createStore<{ access?: NotificationAccess; hasFail
 
 export const reportReminderFailure = (): void => reminderStatus.setState({ hasFailed: true });
 
-/** Today's and tomorrow's, which a phone in a zone further east may already have ticked. */
-export const marksFrom = (today: LocalDate): Query<Marks> => queries.marks({ from: today, to: shiftDate(today, 1) });
-
 const toNotification = ({ date, time, instant, tasks, isLastThatFits }: Reminder): PendingNotification => ({
   id: `${date}T${time}`,
-  instant,
+  // The device fires it by its own clock.
+  instant: instant - clock.shift(),
   date,
   title: i18n.t('reminders.title', { time: formatTime(time) }),
   body: [
@@ -50,7 +48,7 @@ const schedule = async (): Promise<void> => {
   const access = reminderStatus.getState().access ?? (await notifications.readAccess());
   const profile = await replica.find('profile', PROFILE_ID);
   if (!profile || (await replica.read(remindersOff))) return notifications.cancelAll();
-  const [now, zone] = [Date.now(), profile.timezone];
+  const [now, zone] = [clock.now(), profile.timezone];
   const today = dateAt(now, zone);
   const [plan, marks] = [await replica.read(queries.plan), await replica.read(marksFrom(today))];
   // A sign-out may have cancelled everything while these were read.

@@ -8,16 +8,10 @@ import type { NotificationAccess } from '../device/notifications.types';
 import { useQuery } from '../hooks/useRecords';
 import { useToday } from '../hooks/useToday';
 import { navigationRef } from '../navigation/navigationRef';
+import { marksFrom } from '../plan/editing';
 import { usePlan } from '../plan/usePlan';
-import { onWakeUp, queries, replica, type Query } from '../store';
-import {
-  checkReminders,
-  marksFrom,
-  remindersOff,
-  reminderStatus,
-  reportReminderFailure,
-  rescheduleReminders,
-} from './schedule';
+import { clock, onWakeUp, queries, replica, type Query } from '../store';
+import { checkReminders, remindersOff, reminderStatus, reportReminderFailure, rescheduleReminders } from './schedule';
 
 /** Lets a tick be drawn first, and makes one job of a run of ticks. */
 const SETTLE_MS = 200;
@@ -35,7 +29,11 @@ const rescheduleOnChange = (today: LocalDate): (() => void) => {
     timer = setTimeout(rescheduleReminders, SETTLE_MS);
   };
   const inputs: Query<unknown>[] = [queries.plan, queries.find('profile', PROFILE_ID), marksFrom(today), remindersOff];
-  const stops = [...inputs.map((query) => replica.watch(query).subscribe(soon)), onWakeUp(checkReminders)];
+  const stops = [
+    ...inputs.map((query) => replica.watch(query).subscribe(soon)),
+    clock.subscribe(soon),
+    onWakeUp(checkReminders),
+  ];
   void checkReminders();
   return () => {
     clearTimeout(timer);

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateField, SingleChoice, Text } from '../components';
-import { useToday } from '../hooks/useToday';
+import { useLatestDay } from '../hooks/useToday';
 import { formatRange } from '../locales/formatRange';
 import type { Period, PeriodChoice } from './usePeriod';
 
 const PeriodChooser = ({ period, choices }: { period: Period; choices: readonly PeriodChoice[] }): ReactElement => {
   const { t } = useTranslation();
-  const today = useToday();
+  const lastDay = useLatestDay();
   const { choice, range, problem, choose, setDates } = period;
   return (
     <>
@@ -22,14 +22,14 @@ const PeriodChooser = ({ period, choices }: { period: Period; choices: readonly 
           <DateField
             label={t('readingFiles.period.from')}
             value={range.from}
-            max={today}
+            max={lastDay}
             error={problem && t(`readingFiles.period.${problem}`)}
             onChange={(from) => setDates({ ...range, from })}
           />
           <DateField
             label={t('readingFiles.period.to')}
             value={range.to}
-            max={today}
+            max={lastDay}
             onChange={(to) => setDates({ ...range, to })}
           />
         </>

@@ -1,7 +1,7 @@
 import { shiftDate, type DateRange, type LocalDate } from '@protocol/core/calendar';
 import { dateRangeSchema } from '@protocol/core/records';
 import { useState } from 'react';
-import { useToday } from '../hooks/useToday';
+import { useLatestDay } from '../hooks/useToday';
 
 const DAYS = { month: 28, quarter: 84, year: 365 };
 
@@ -17,12 +17,12 @@ export interface Period {
 
 /** A stretch of days that the patient picks. `everything` is what the choice "all" covers. */
 export const usePeriod = (initial: PeriodChoice, everything?: DateRange): Period => {
-  const today = useToday();
+  const lastDay = useLatestDay();
   const [choice, setChoice] = useState(initial);
-  const [dates, setDates] = useState<DateRange>({ from: today, to: today });
-  const since = (days: number): LocalDate => shiftDate(today, 1 - days);
+  const [dates, setDates] = useState<DateRange>({ from: lastDay, to: lastDay });
+  const since = (days: number): LocalDate => shiftDate(lastDay, 1 - days);
   const chosenDates = choice === 'all' ? (everything ?? dates) : dates;
-  const range = choice === 'all' || choice === 'custom' ? chosenDates : { from: since(DAYS[choice]), to: today };
+  const range = choice === 'all' || choice === 'custom' ? chosenDates : { from: since(DAYS[choice]), to: lastDay };
   const isRefused = choice === 'custom' && !dateRangeSchema.safeParse(range).success;
   const problem = range.from > range.to ? 'backwards' : 'tooLong';
   const choose = (next: PeriodChoice): void => {

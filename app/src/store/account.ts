@@ -17,7 +17,7 @@ export const writeAccount = async (tx: Transaction, user: User): Promise<Account
   // A device that already has the profile may hold an unsent change to it.
   if (!(await readAccount(tx))) {
     const fields = fieldsOf('profile', user);
-    await placeRows(tx, [{ collection: 'profile', id: PROFILE_ID, stamp: Date.parse(updatedAt), fields }], 'server');
+    await placeRows(tx, [{ collection: 'profile', id: PROFILE_ID, stamp: Date.parse(updatedAt), fields }], 'keep');
   }
   const account: Account = { id, email, createdAt, format: STORE_FORMAT };
   await tx.writeCell(PAGE_KEYS.account, account);

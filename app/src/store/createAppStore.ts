@@ -1,5 +1,6 @@
 import { ApiClient } from '../api/client';
 import { createTransport } from '../api/transport';
+import { Clock } from './clock';
 import { Database } from './database';
 import { Replica } from './replica';
 import { Session, type SessionParts } from './session';
@@ -25,7 +26,8 @@ export interface AppStore {
 }
 
 export const createAppStore = (device: DeviceParts): AppStore => {
-  const { storage, secureStore, serverUrl, send, clock, claimStorage } = device;
+  const { storage, secureStore, serverUrl, send, claimStorage } = device;
+  const clock = new Clock(device.clock);
   const database = new Database(storage);
   const vault = new TokenVault(secureStore);
   const transport = createTransport(serverUrl, send);
@@ -35,7 +37,7 @@ export const createAppStore = (device: DeviceParts): AppStore => {
     end: (pair, cause) => void session.end(pair, cause),
   });
   const syncLoop = new SyncLoop(database, api, clock);
-  const session: Session = new Session({ database, vault, syncLoop, transport, claimStorage });
+  const session: Session = new Session({ database, vault, clock, syncLoop, transport, claimStorage });
   const replica = new Replica(database, clock, () => syncLoop.soon());
   return { database, replica, session, syncLoop, api };
 };

@@ -30,5 +30,8 @@ export const heldRows = async (tx: Transaction): Promise<{ own: Row[]; published
       });
     }
   }
-  return { own: rows.filter(isPatients), published: rows.filter((row) => !isPatients(row)) };
+  return {
+    own: rows.filter((row) => row.stamp > 0 && isPatients(row)),
+    published: rows.filter((row) => !isPatients(row)),
+  };
 };

@@ -5,10 +5,12 @@ import { claimStorage } from '../device/storageClaim';
 import { clearSecret, readSecret, writeSecret } from '../device/secureStore';
 import { createAppStore } from './createAppStore';
 
+export { RecordGoneError, type Change } from './changes';
 export type { CountedSeries, DayCounts } from './digests';
 export { queries, type Query } from './queries';
 export type { Refusal } from './refusals';
-export type { Change, Replica } from './replica';
+export type { OwnEdit } from './ownEdits';
+export type { Replica, Undo } from './replica';
 export type { DatedSeries, RecordIn, UndatedSeries } from './series';
 export type { SessionState } from './session';
 export { connection, onWakeUp, trackConnection } from './wakeUps';
@@ -22,3 +24,6 @@ export const { replica, session, syncLoop, api } = createAppStore({
   clock: () => Date.now(),
   claimStorage,
 });
+
+/** Every time that the app shows or records comes from here, never from `Date.now()`. */
+export const { clock } = replica;

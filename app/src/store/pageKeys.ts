@@ -4,6 +4,9 @@ export const LOCATIONS_PREFIX = 'locations/';
 export const PAGE_KEYS = {
   account: 'account',
   syncState: 'sync',
+  clock: 'clock',
+  signIn: 'sign-in',
+  ownEdits: 'own-edits',
   queueEnds: 'queue',
   refusals: 'refusals',
   queueSegment: (segment: number): string => `queue/${segment}`,

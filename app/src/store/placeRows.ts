@@ -1,4 +1,6 @@
-import { dayOfRow, stampAfter, type Row } from '@protocol/core/sync';
+import { compareText } from '@protocol/core/order';
+import { splitDatedId } from '@protocol/core/records';
+import { dayOfRow, stampAfter, type Row, type RowKey } from '@protocol/core/sync';
 import { digestPageOf, updateDigest } from './digests';
 import { firstPageOf, pageFromIndex, type Location } from './locations';
 import type { Entry } from './pageFiles';
@@ -47,9 +49,9 @@ const putIndexed = (tx: Transaction, index: string, row: Row): void => {
 
 /**
  * Stores rows in their pages, with the index and digests that follow from them, and returns them as stored.
- * The server's rows keep their stamps. This device's are moved past the stamp of the copy that they replace.
+ * A new write of this device's has its stamp raised past that of the copy that it replaces.
  */
-export const placeRows = async (tx: Transaction, rows: readonly Row[], from: 'device' | 'server'): Promise<Row[]> => {
+export const placeRows = async (tx: Transaction, rows: readonly Row[], stamps: 'raise' | 'keep'): Promise<Row[]> => {
   const placements = rows.map((row): Placement => {
     const { page, isIndex } = firstPageOf(row);
     return { row, page, isIndex, digest: digestPageOf(row) };
@@ -62,7 +64,7 @@ export const placeRows = async (tx: Transaction, rows: readonly Row[], from: 'de
   return placements.map((placement) => {
     const { row, page, isIndex, digest } = placement;
     const old = isIndex ? takeIndexed(tx, placement) : (tx.page<Entry>(page).get(row.id) ?? NEVER_STORED);
-    const placed = from === 'device' ? { ...row, stamp: stampAfter(old.stamp, row.stamp) } : row;
+    const placed = stamps === 'raise' ? { ...row, stamp: stampAfter(old.stamp, row.stamp) } : row;
     if (isIndex) {
       putIndexed(tx, page, placed);
     } else {
@@ -73,4 +75,30 @@ export const placeRows = async (tx: Transaction, rows: readonly Row[], from: 'de
     }
     return placed;
   });
+};
+
+/** The record or its delete marker as this device holds it. The stamp is 0 if it has neither. */
+export const readRow = async (tx: Transaction, { collection, id }: RowKey): Promise<Row> => {
+  const first = firstPageOf({ collection, id });
+  await tx.load([first.page]);
+  const page = first.isIndex ? pageFromIndex({ collection, id }, tx.page(first.page)) : first.page;
+  if (!page) {
+    return { collection, id, stamp: tx.page<number>(first.page).get(id) ?? 0, fields: null };
+  }
+  await tx.load([page]);
+  return { ...(tx.page<Entry>(page).get(id) ?? NEVER_STORED), collection, id };
+};
+
+/** The live record, or for a task's version all the live versions of that task, in order. */
+export const readCopies = async (tx: Transaction, key: RowKey): Promise<Row[]> => {
+  const { collection } = key;
+  const own = await readRow(tx, key);
+  if (collection !== 'tasks') {
+    return own.fields ? [own] : [];
+  }
+  const { taskId } = splitDatedId(key.id);
+  return [...tx.page<Entry>(firstPageOf(key).page).values()]
+    .filter(({ id, fields }) => fields && splitDatedId(id).taskId === taskId)
+    .sort((a, b) => compareText(a.id, b.id))
+    .map((entry) => ({ ...entry, collection }));
 };

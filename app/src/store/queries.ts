@@ -3,6 +3,7 @@ import { yearOf, yearsIn, type DateRange } from '@protocol/core/calendar';
 import type { Collection, RecordOf } from '@protocol/core/records';
 import { dayCountsIn, type CountedSeries, type DayCounts } from './digests';
 import { firstPageOf, pageFromIndex } from './locations';
+import type { OwnEdit } from './ownEdits';
 import type { Page } from './pageFiles';
 import { PAGE_KEYS } from './pageKeys';
 import { recordInPage, recordsInPages } from './pageRecords';
@@ -99,4 +100,24 @@ const hasDownloaded = overOne(
   (page) => cellValue<SyncState>(page)?.hasDownloaded ?? false,
 );
 
-export const queries = { find, range, counts, marks, plan, local, queued, refusals, hasDownloaded };
+/** This device's edits whose place another device's change has taken. */
+const overruled = overOne('overruled', PAGE_KEYS.ownEdits, (page) =>
+  ([...page.values()] as OwnEdit[]).filter((edit) => edit.overruled),
+);
+
+/** When a sign-in code was last sent to each address, the latest last. It is kept while nobody is signed in. */
+const codesSent = overOne('codesSent', PAGE_KEYS.signIn, (page) => [...page] as [email: string, at: number][]);
+
+export const queries = {
+  find,
+  range,
+  counts,
+  marks,
+  plan,
+  local,
+  queued,
+  refusals,
+  overruled,
+  hasDownloaded,
+  codesSent,
+};

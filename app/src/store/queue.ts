@@ -1,4 +1,4 @@
-import { keyOfRow, type Row } from '@protocol/core/sync';
+import { keyOfRow, type Write } from '@protocol/core/sync';
 import { PAGE_KEYS } from './pageKeys';
 import type { Transaction } from './transaction';
 
@@ -26,18 +26,27 @@ const loadPositions = async (tx: Transaction, first: number, count: number): Pro
   return positions;
 };
 
-export const enqueue = async (tx: Transaction, rows: readonly Row[]): Promise<void> => {
+/** At the end of the queue, or ahead of all that is in it. */
+export const enqueue = async (
+  tx: Transaction,
+  writes: readonly Write[],
+  at: 'end' | 'front' = 'end',
+): Promise<void> => {
   const { first, next } = await readEnds(tx);
-  await loadPositions(tx, next, rows.length);
-  rows.forEach((row, index) => tx.edit<Row>(segmentOf(next + index)).set(String(next + index), row));
-  await tx.writeCell<QueueEnds>(PAGE_KEYS.queueEnds, { first, next: next + rows.length });
+  const start = at === 'end' ? next : first - writes.length;
+  await loadPositions(tx, start, writes.length);
+  writes.forEach((write, index) => tx.edit<Write>(segmentOf(start + index)).set(String(start + index), write));
+  await tx.writeCell<QueueEnds>(PAGE_KEYS.queueEnds, {
+    first: Math.min(first, start),
+    next: Math.max(next, start + writes.length),
+  });
 };
 
 /** Oldest first. */
-export const peekQueue = async (tx: Transaction, most = Infinity): Promise<Row[]> => {
+export const peekQueue = async (tx: Transaction, most = Infinity): Promise<Write[]> => {
   const ends = await readEnds(tx);
   const positions = await loadPositions(tx, ends.first, Math.min(most, queueLength(ends)));
-  return positions.map((position) => tx.page(segmentOf(position)).get(String(position)) as Row);
+  return positions.map((position) => tx.page(segmentOf(position)).get(String(position)) as Write);
 };
 
 export const queuedKeys = async (tx: Transaction): Promise<Set<string>> => new Set((await peekQueue(tx)).map(keyOfRow));

@@ -1,32 +1,25 @@
-import { COLLECTIONS, type Collection, type DraftOf, type RecordOf } from '@protocol/core/records';
-import { fieldsOf, type Row } from '@protocol/core/sync';
+import type { Collection, DraftOf, RecordOf } from '@protocol/core/records';
+import { changedFields, type Row, type RowKey } from '@protocol/core/sync';
+import { storeChanges, withdraw, type Change } from './changes';
+import type { Clock } from './clock';
 import type { Database } from './database';
+import { forgetEdits } from './ownEdits';
 import { PAGE_KEYS } from './pageKeys';
-import { placeRows } from './placeRows';
+import { placeRows, readRow } from './placeRows';
 import { queries, type Query, type RangeOf } from './queries';
 import { enqueue } from './queue';
-import { forgetRefusals, type Refusal } from './refusals';
+import { putRefusal, takeRefusals, type Refusal } from './refusals';
 import type { RecordIn } from './series';
-import { readSyncState } from './syncState';
+import type { Transaction } from './transaction';
 import { answerIn, Watch } from './watch';
 
-export type Change =
-  { [C in Collection]: { collection: C; save: DraftOf<C> } }[Collection] | { collection: Collection; remove: string };
-
-const toRow = (change: Change, stamp: number): Row => {
-  const { collection } = change;
-  if ('remove' in change) {
-    return { collection, id: change.remove, stamp, fields: null };
-  }
-  const record = COLLECTIONS[collection].schema.parse({ ...change.save, updatedAt: new Date(stamp).toISOString() });
-  return { collection, id: change.save.id, stamp, fields: fieldsOf(collection, record) };
-};
+export type Undo = () => Promise<void>;
 
 /** This device's copy of the patient's records, and the only way to read or change it. */
 export class Replica {
   constructor(
     private readonly database: Database,
-    private readonly clock: () => number,
+    readonly clock: Clock,
     private readonly onQueued: () => void,
   ) {}
 
@@ -49,20 +42,34 @@ export class Replica {
 
   /** Stores the changes and their places in the queue, all or nothing. Rejects if a record is invalid or the write fails. */
   async commit(changes: readonly Change[]): Promise<void> {
-    await this.database.transact(async (tx) => {
-      if (!(await tx.readCell(PAGE_KEYS.account))) {
-        throw new Error('Nobody is signed in');
-      }
-      const now = this.clock() + (await readSyncState(tx)).clockOffset;
-      const rows = changes.map((change) => toRow(change, now));
-      await enqueue(tx, await placeRows(tx, rows, 'device'));
-      await forgetRefusals(tx, rows);
-    });
-    this.onQueued();
+    await this.queueing((tx) => storeChanges(tx, changes, this.clock.stamp()));
   }
 
+  /** As `commit`, for ticks and skips. The undo withdraws only these writes, so what another device recorded stays. */
+  commitTicks(completions: readonly DraftOf<'completions'>[]): Promise<Undo> {
+    return this.queueing(async (tx) => {
+      const replaced: Row[] = [];
+      for (const { id } of completions) {
+        replaced.push(await readRow(tx, { collection: 'completions', id }));
+      }
+      const changes = completions.map((save): Change => ({ collection: 'completions', save }));
+      const writes = await storeChanges(tx, changes, this.clock.stamp());
+      return () => this.queueing((later) => withdraw(later, writes, replaced));
+    });
+  }
+
+  /** For a new record. */
   save<C extends Collection>(collection: C, record: DraftOf<C>): Promise<void> {
     return this.commit([{ collection, save: record } as Change]);
+  }
+
+  /** Applies what differs between the two to the record as it now stands. Rejects with `RecordGoneError` if there is none. */
+  edit<C extends Collection>(
+    collection: C,
+    before: Partial<RecordOf<C>> & { id: string },
+    after: Partial<RecordOf<C>>,
+  ): Promise<void> {
+    return this.commit([{ collection, edit: before.id, fields: changedFields(collection, before, after), before }]);
   }
 
   remove(collection: Collection, id: string): Promise<void> {
@@ -82,20 +89,41 @@ export class Replica {
     return this.read(queries.local<V>(name));
   }
 
+  /** The refusal stays listed until the server has answered. */
   retryRefused({ write }: Refusal): Promise<void> {
-    return this.requeue(write);
+    return this.queueing(async (tx) => {
+      for (const refusal of (await takeRefusals(tx, [write])).values()) {
+        putRefusal(tx, { ...refusal, isRetrying: true });
+        await enqueue(tx, refusal.isRetrying ? [] : [refusal.write]);
+      }
+    });
   }
 
   /** A delete with the earliest stamp always loses, so the server answers with the record that stands. */
   discardRefused({ write: { collection, id } }: Refusal): Promise<void> {
-    return this.requeue({ collection, id, stamp: 0, fields: null });
+    const rows = [{ collection, id, stamp: 0, fields: null }];
+    return this.queueing(async (tx) => {
+      await enqueue(tx, await placeRows(tx, rows, 'keep'));
+      await takeRefusals(tx, rows);
+      await forgetEdits(tx, rows);
+    });
   }
 
-  private async requeue(row: Row): Promise<void> {
-    await this.database.transact(async (tx) => {
-      await enqueue(tx, await placeRows(tx, [row], 'server'));
-      await forgetRefusals(tx, [row]);
+  /** The patient has read that another device's change stands. */
+  dismissOverruled(key: RowKey): Promise<void> {
+    return this.database.transact((tx) => forgetEdits(tx, [key]));
+  }
+
+  private async queueing<T>(work: (tx: Transaction) => Promise<T>): Promise<T> {
+    const result = await this.database.transact(async (tx) => {
+      if (!(await tx.readCell(PAGE_KEYS.account))) {
+        throw new Error('Nobody is signed in');
+      }
+      const outcome = await work(tx);
+      await this.clock.save(tx);
+      return outcome;
     });
     this.onQueued();
+    return result;
   }
 }

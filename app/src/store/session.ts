@@ -5,19 +5,25 @@ import type { TokenPair } from '../api/client';
 import type { Transport } from '../api/transport';
 import { PAGE_KEYS } from './pageKeys';
 import { readAccount, writeAccount, type Account } from './account';
+import type { Clock } from './clock';
 import type { Database } from './database';
 import { pagesOfSeries } from './series';
 import type { SyncLoop } from './syncLoop';
 import type { TokenVault } from './tokenVault';
 
 export type SessionState =
-  | { status: 'opening' | 'open-elsewhere' | 'unreadable' | 'newer-format' | 'signed-out'; account?: undefined }
+  | {
+      status: 'opening' | 'open-elsewhere' | 'unreadable' | 'newer-format' | 'signed-out';
+      account?: undefined;
+      wasDeleted?: boolean;
+    }
   /** An expired session keeps the data and the queue for when the same address signs in again. */
-  | { status: 'signed-in' | 'expired'; account: Account };
+  | { status: 'signed-in' | 'expired'; account: Account; wasDeleted?: undefined };
 
 export interface SessionParts {
   database: Database;
   vault: TokenVault;
+  clock: Clock;
   syncLoop: SyncLoop;
   transport: Transport;
   /** Resolves once no other window uses the storage, and calls `onBusy` if one does. */
@@ -30,6 +36,9 @@ const FIRST_PAGES = [
   PAGE_KEYS.syncState,
   PAGE_KEYS.queueEnds,
   PAGE_KEYS.refusals,
+  PAGE_KEYS.ownEdits,
+  PAGE_KEYS.signIn,
+  PAGE_KEYS.clock,
   ...pagesOfSeries('profile'),
   ...pagesOfSeries('tasks'),
 ];
@@ -45,17 +54,24 @@ export class Session {
 
   /** Call it again to retry after `unreadable`. */
   async open(): Promise<void> {
-    const { database, vault, claimStorage } = this.parts;
+    const { database, vault, clock, claimStorage } = this.parts;
     this.show({ status: 'opening' });
     try {
       await claimStorage(() => this.show({ status: 'open-elsewhere' }));
-      const isReadable = await database.upgrade();
-      const account = isReadable && (await database.transact(readAccount));
-      if (!account) {
-        this.show({ status: isReadable ? 'signed-out' : 'newer-format' });
+      if (!(await database.upgrade())) {
+        this.show({ status: 'newer-format' });
         return;
       }
-      await Promise.all([vault.open(account.id), database.transact((tx) => tx.load(FIRST_PAGES))]);
+      const account = await database.transact(async (tx) => {
+        await tx.load(FIRST_PAGES);
+        await clock.load(tx);
+        return readAccount(tx);
+      });
+      if (!account) {
+        this.show({ status: 'signed-out' });
+        return;
+      }
+      await vault.open(account.id);
       this.enter(account);
     } catch {
       this.show({ status: 'unreadable' });
@@ -70,9 +86,12 @@ export class Session {
     if (held && (held.email !== user.email || (held.id !== user.id && (await this.wasDeleted())))) {
       await this.wipe();
     }
-    const account = await database.transact((tx) => writeAccount(tx, user));
+    const account = await database.transact(async (tx) => {
+      await tx.load(FIRST_PAGES);
+      tx.edit(PAGE_KEYS.signIn).clear();
+      return writeAccount(tx, user);
+    });
     await vault.keep(user.id, pair);
-    await database.transact((tx) => tx.load(FIRST_PAGES));
     this.enter(account);
   }
 
@@ -83,6 +102,15 @@ export class Session {
     if (token) {
       this.parts.transport('POST', '/auth/sign-out', {}, token).catch(() => undefined);
     }
+  }
+
+  /** So that the code can still be typed after the app was closed to read the mail. */
+  noteCodeSent(email: string, at: number): Promise<void> {
+    return this.parts.database.transact(async (tx) => {
+      await tx.load([PAGE_KEYS.signIn]);
+      tx.edit(PAGE_KEYS.signIn).delete(email);
+      tx.edit(PAGE_KEYS.signIn).set(email, at);
+    });
   }
 
   /** For whatever else holds the patient's data: files, reminders, playback. */
@@ -97,7 +125,10 @@ export class Session {
       return;
     }
     if (cause === 'deleted') {
-      await this.wipe().catch(() => this.show({ status: 'unreadable' }));
+      await this.wipe().then(
+        () => this.state.setState((state) => (state.account ? state : { ...state, wasDeleted: true })),
+        () => this.show({ status: 'unreadable' }),
+      );
     } else {
       this.show({ status: 'expired', account });
       await this.parts.syncLoop.stop();

@@ -1,10 +1,11 @@
 import { LIMITS } from '@protocol/core/records';
-import { ROWS_PER_PULL, SYNC_PROTOCOL, type Row, type SyncReply, type SyncRequest } from '@protocol/core/sync';
+import { ROWS_PER_PULL, SYNC_PROTOCOL, type SyncReply, type SyncRequest, type Write } from '@protocol/core/sync';
 import { createStore } from 'zustand/vanilla';
 import { ApiError } from '../api/apiError';
 import type { ApiClient } from '../api/client';
 import { PAGE_KEYS } from './pageKeys';
 import { applyReply } from './applyReply';
+import type { Clock } from './clock';
 import type { Database } from './database';
 import { heldRows } from './heldRows';
 import { enqueue, peekQueue, queueLength } from './queue';
@@ -18,9 +19,8 @@ interface SyncActivity {
 }
 
 interface Answer {
-  sent: Row[];
+  sent: Write[];
   reply: SyncReply;
-  clockOffset: number;
 }
 
 const AFTER_CHANGE_MS = 300;
@@ -32,7 +32,7 @@ const LONGEST_RETRY_MS = 30_000;
 const CHARACTERS_PER_BATCH = 1_000_000;
 const SMALLEST_SHARE = 1 / 256;
 
-const takeByLength = (writes: Row[], longest: number): Row[] => {
+const takeByLength = (writes: Write[], longest: number): Write[] => {
   if (JSON.stringify(writes).length <= longest) {
     return writes;
   }
@@ -62,7 +62,7 @@ export class SyncLoop {
   constructor(
     private readonly database: Database,
     private readonly api: ApiClient,
-    private readonly clock: () => number,
+    private readonly clock: Clock,
   ) {}
 
   start(): void {
@@ -139,27 +139,31 @@ export class SyncLoop {
     return queueLength(cellValue(this.database.state.getState().pages.get(PAGE_KEYS.queueEnds)));
   }
 
-  private async exchange(cursor: string | null, writes: Row[], signal: AbortSignal): Promise<Answer> {
+  private async exchange(cursor: string | null, writes: Write[], signal: AbortSignal): Promise<Answer> {
     const body: SyncRequest = { protocol: SYNC_PROTOCOL, cursor, writes, limit: Math.ceil(ROWS_PER_PULL * this.share) };
     const reply = await this.api.request<SyncReply>('POST', '/sync', { body, signal });
     // It grows slowly, or every other batch on a weak connection would time out again.
     this.share = Math.min(1, this.share * 1.2);
-    return { sent: writes, reply, clockOffset: reply.now - this.clock() };
+    this.clock.setByServer(reply.now);
+    return { sent: writes, reply };
   }
 
-  /** If this stops part way, the old cursor is still stored, so the server asks again. */
+  /** Ahead of the edits that change them. If this stops part way, the old cursor is still stored, so the server asks again. */
   private async queueEverything(): Promise<void> {
     const { own } = await this.database.transact(heldRows);
     for (let start = 0; start < own.length; start += ROWS_PER_PULL) {
-      await this.database.transact((tx) => enqueue(tx, own.slice(start, start + ROWS_PER_PULL)));
+      await this.database.transact((tx) => enqueue(tx, own.slice(start, start + ROWS_PER_PULL), 'front'));
     }
   }
 
-  private async store({ sent, reply, clockOffset }: Answer): Promise<boolean> {
+  private async store({ sent, reply }: Answer): Promise<boolean> {
     if (reply.restarted) {
       await this.queueEverything();
     }
-    return this.database.transact((tx) => applyReply(tx, sent, reply, clockOffset));
+    return this.database.transact(async (tx) => {
+      await this.clock.save(tx);
+      return applyReply(tx, sent, reply);
+    });
   }
 
   private runAfter(delay: number): void {

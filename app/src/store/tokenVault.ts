@@ -20,14 +20,25 @@ export class TokenVault {
     return this.tokens;
   }
 
-  /** The iOS keychain outlives the app's data, so it may hold the tokens of an earlier account. */
+  /**
+   * The iOS keychain outlives the app's data, so it may hold the tokens of an earlier account. Android can lose the
+   * key to an entry for good, so one that cannot be read counts as none, and the patient signs in again.
+   */
   async open(userId: string): Promise<void> {
-    const stored = JSON.parse((await this.secureStore.readSecret()) ?? 'null') as StoredTokens | null;
-    this.tokens = stored?.userId === userId ? stored : null;
+    try {
+      const stored = JSON.parse((await this.secureStore.readSecret()) ?? 'null') as StoredTokens | null;
+      this.tokens = stored?.userId === userId ? stored : null;
+    } catch {
+      this.tokens = null;
+    }
   }
 
   async keep(userId: string, { token, refreshToken }: TokenPair): Promise<void> {
     const tokens = { userId, token, refreshToken };
+    // Clearing also replaces a key that no longer works.
+    if (!this.tokens) {
+      await this.secureStore.clearSecret();
+    }
     await this.secureStore.writeSecret(JSON.stringify(tokens));
     this.tokens = tokens;
   }

@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { dateAt, datesIn, livedTimeAt, shiftDate, weekOf } from '../calendar';
+import { splitDatedId } from '../records';
+import { reachOfEdit } from '../sync';
 import {
   adherenceIn,
   buildMarks,
@@ -12,6 +14,7 @@ import {
   gradeOf,
   lastNightAt,
   leftFromEvening,
+  openDaysOf,
   percentOf,
   setTaskState,
   standingsOn,
@@ -28,11 +31,26 @@ const details = (changes = {}) => ({
   reminderTimes: [],
   ...changes,
 });
-const revised = (tasks, { save, remove }) => [
-  ...tasks.filter(({ id }) => !remove.includes(id) && !save.some((saved) => saved.id === id)),
-  ...save,
-];
-const created = (taskId, from, changes) => createTask(taskId, details(changes), from).save;
+const revised = (tasks, edits) =>
+  edits.reduce((before, edit) => {
+    const { taskId } = splitDatedId(edit.id);
+    const copies = buildPlan(before)
+      .get(taskId)
+      .map((fields) => ({ id: fields.id, fields }));
+    const { targets, removed } = reachOfEdit(edit, copies, '2000-01-01');
+    const replaced = [...targets, ...removed].map(({ id }) => id);
+    const edited = targets.map(({ id, source }) => ({
+      ...source.fields,
+      ...edit.fields,
+      id,
+      from: splitDatedId(id).date,
+    }));
+    return [...before.filter(({ id }) => !replaced.includes(id)), ...edited];
+  }, tasks);
+const openOn = (today, ticks = [], taskId = 'a') => openDaysOf(taskId, buildMarks(ticks), today);
+const edited = (tasks, changes, days) =>
+  revised(tasks, editTask(tasks[0], tasks.at(-1), { ...tasks.at(-1), ...changes }, days));
+const created = (taskId, from, changes) => [createTask(taskId, details(changes), from)];
 const several = (count, from, changes) =>
   Array.from({ length: count }, (_, index) => created(`t${index}`, from, changes)).flat();
 const tick = (taskId, date, changes = {}) => ({
@@ -110,7 +128,7 @@ describe('changes to the plan', () => {
 
   test('going daily leaves a full Mon/Wed/Fri week at 100 %', () => {
     const before = created('a', jan(4), { repeatDays: [1, 3, 5] });
-    const after = revised(before, editTask(before, details(), { today: jan(11), isDoneToday: false }));
+    const after = edited(before, { repeatDays: DAILY }, openOn(jan(11)));
     expect(
       figures(
         after,
@@ -122,7 +140,7 @@ describe('changes to the plan', () => {
   });
 
   test('a delete keeps earlier days, with their title and dose', () => {
-    const after = revised(tasks, setTaskState(tasks, 'deleted', jan(7)));
+    const after = revised(tasks, [setTaskState(tasks[0], 'deleted', openOn(jan(7)))]);
     expect(figures(after, firstThreeDays, jan(4), jan(7)).days.map(({ percent }) => percent)).toEqual([
       100,
       100,
@@ -134,10 +152,7 @@ describe('changes to the plan', () => {
   });
 
   test('moving a ticked task to the evening keeps its ticks and lists it once', () => {
-    const after = revised(
-      tasks,
-      editTask(tasks, details({ ...supplement, slot: 'evening' }), { today: jan(6), isDoneToday: true }),
-    );
+    const after = edited(tasks, { slot: 'evening' }, openOn(jan(6), firstThreeDays));
     expect(figures(after, firstThreeDays, jan(4), jan(6)).weeks[0].done).toBe(3);
     expect(listed(after, firstThreeDays, jan(6))).toMatchObject([{ status: 'done', task: { slot: 'evening' } }]);
   });
@@ -146,15 +161,22 @@ describe('changes to the plan', () => {
     [true, '1000 IU'],
     [false, '2000 IU'],
   ])('a new dose, with today ticked %s, leaves today at %s', (isDoneToday, dose) => {
-    const after = revised(
-      tasks,
-      editTask(tasks, details({ ...supplement, dose: '2000 IU' }), { today: jan(6), isDoneToday }),
-    );
+    const after = edited(tasks, { dose: '2000 IU' }, openOn(jan(6), isDoneToday ? firstThreeDays : []));
     expect([6, 7].map((day) => listed(after, [], jan(day))[0].task.dose)).toEqual([dose, '2000 IU']);
   });
 });
 
 describe('days and zones', () => {
+  test('after a flight west, a change leaves the next day alone if it was ticked already', () => {
+    const tasks = created('a', jan(4), { kind: 'supplement', dose: '1' });
+    const after = edited(tasks, { dose: '2', title: 'New' }, openOn(jan(5), firstThreeDays));
+    expect([5, 6, 7].map((day) => listed(after, [], jan(day))[0].task)).toMatchObject([
+      { dose: '1', title: 'Walk' },
+      { dose: '1', title: 'Walk' },
+      { dose: '2', title: 'New' },
+    ]);
+  });
+
   test('21:00 in Los Angeles is still 10 January', () => {
     expect(dateAt(Date.parse('2027-01-10T21:00:00-08:00'), 'America/Los_Angeles')).toBe(jan(10));
   });
@@ -212,10 +234,14 @@ describe('any life', () => {
         ticks.set(`${taskId}:${today}`, tick(taskId, today, { status: action, completedAt: livedTimeAt(now, zone) }));
         continue;
       }
-      const isDoneToday = ticks.get(`${taskId}:${today}`)?.status === 'done';
+      const days = openOn(today, [...ticks.values()], taskId);
       const change = () =>
-        action === 'edit' ? editTask(versions, wanted, { today, isDoneToday }) : setTaskState(versions, action, today);
-      const after = revised(tasks, versions ? change() : createTask(taskId, wanted, shiftDate(today, startsIn)));
+        action === 'edit'
+          ? editTask(versions[0], versions.at(-1), wanted, days)
+          : [setTaskState(versions[0], action, days)];
+      const after = versions
+        ? revised(tasks, change())
+        : [...tasks, createTask(taskId, wanted, shiftDate(today, startsIn))];
       onRevision(tasks, after, [...ticks.values()], today);
       tasks = after;
     }

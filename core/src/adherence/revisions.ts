@@ -1,108 +1,104 @@
-import { dateAt, instantOf, laterDate, shiftDate, type LocalDate } from '../calendar';
-import { datedId, type Task, type TaskDetails } from '../records';
-import { versionOn } from './plan';
+import { dateAt, datesIn, instantOf, laterDate, shiftDate, type LocalDate } from '../calendar';
+import { COLLECTIONS, datedId, type Task, type TaskDetails } from '../records';
+import { changedFields, type Fields } from '../sync';
+import { outcomeOn, type Marks } from './marks';
 
 export type TaskVersion = Omit<Task, 'updatedAt'>;
 
-/** The versions to write and the ids of those to delete, in one step. */
-export interface Revision {
-  save: TaskVersion[];
-  remove: string[];
+/** The fields that change from the date in `id` on. */
+export interface TaskEdit {
+  id: string;
+  fields: Fields;
 }
 
-type TaskState = Pick<Task, 'active' | 'deleted'>;
+/** As they are stored, whatever a form still holds for a field that it hides. */
+const tidy = ({ kind, title, slot, repeatDays, reminderTimes, dose }: TaskDetails): TaskDetails => ({
+  kind,
+  title,
+  slot,
+  repeatDays: [...new Set(repeatDays)].sort(),
+  reminderTimes: [...new Set(reminderTimes)].sort(),
+  dose: (kind === 'supplement' && dose?.trim()) || undefined,
+});
 
-type Dosing = Pick<TaskDetails, 'kind' | 'dose'>;
-
-const doseOf = ({ kind, dose }: Dosing): string | undefined => (kind === 'supplement' && dose?.trim()) || undefined;
-
-export const changesDose = (before: Dosing, after: Dosing): boolean => doseOf(before) !== doseOf(after);
-
-const customVersion = (taskId: string, from: LocalDate, details: TaskDetails, state: TaskState): TaskVersion => ({
+export const createTask = (taskId: string, details: TaskDetails, from: LocalDate): TaskVersion => ({
   id: datedId(taskId, from),
   taskId,
   from,
   source: 'custom',
-  kind: details.kind,
-  title: details.title,
-  slot: details.slot,
-  repeatDays: [...new Set(details.repeatDays)].sort(),
-  reminderTimes: [...new Set(details.reminderTimes)].sort(),
-  dose: doseOf(details),
-  active: state.active,
-  deleted: state.deleted,
+  active: true,
+  ...tidy(details),
 });
 
-const replacingFrom = (versions: readonly Task[], today: LocalDate, save: TaskVersion[]): Revision => ({
-  save,
-  remove: versions.filter(({ id, from }) => from >= today && !save.some((kept) => kept.id === id)).map(({ id }) => id),
-});
-
-export const createTask = (taskId: string, details: TaskDetails, firstDay: LocalDate): Revision => ({
-  save: [customVersion(taskId, firstDay, details, { active: true })],
-  remove: [],
-});
-
-const endsOf = (versions: readonly Task[]): [first: Task, latest: Task] => {
-  const [first, latest] = [versions[0], versions.at(-1)];
-  if (!first || !latest) {
-    throw new Error('A task has at least one version');
-  }
-  return [first, latest];
-};
-
-interface EditOptions {
-  today: LocalDate;
-  isDoneToday: boolean;
-  /** Moves the start of a task that has not begun. */
-  firstDay?: LocalDate;
+/** The first days that a change to a task may touch. */
+export interface OpenDays {
+  from: LocalDate;
+  /** A dose that was taken stays on record as it was. */
+  doseFrom: LocalDate;
 }
 
-/** An edit holds from today, except that a dose which was already taken today stays on record as it was. */
-export const editTask = (versions: readonly Task[], details: TaskDetails, options: EditOptions): Revision => {
-  const { today, isDoneToday, firstDay } = options;
-  const [first, latest] = endsOf(versions);
-  const current = versionOn(versions, today);
-  const from = current ? today : laterDate(today, firstDay ?? first.from);
-  const edited = customVersion(first.taskId, from, details, current ?? latest);
-  if (!current || !isDoneToday || !changesDose(current, details)) {
-    return replacingFrom(versions, today, [edited]);
+/** After a flight west, days up to this far past today may have been lived already. */
+export const MOST_DAYS_LIVED_AHEAD = 2;
+
+/** Today, unless later days have ticks already: those are as safe as any past day. `marks` must cover them. */
+export const openDaysOf = (taskId: string, marks: Marks, today: LocalDate): OpenDays => {
+  const taskIds = [...marks.values()].flatMap((year) => [...year.keys()]);
+  const lived = datesIn({ from: shiftDate(today, 1), to: shiftDate(today, MOST_DAYS_LIVED_AHEAD) })
+    .filter((date) => taskIds.some((id) => outcomeOn(marks, id, date) !== 'open'))
+    .at(-1);
+  if (!lived) {
+    return { from: today, doseFrom: shiftDate(today, Number(outcomeOn(marks, taskId, today) === 'done')) };
   }
-  return replacingFrom(versions, today, [
-    { ...edited, kind: current.kind, dose: current.dose },
-    customVersion(first.taskId, shiftDate(today, 1), details, current),
-  ]);
+  const from = shiftDate(lived, Number(outcomeOn(marks, taskId, lived) !== 'open'));
+  return { from, doseFrom: from };
+};
+
+/** What a form held when it opened, or holds now. `firstDay` counts only for a task that has not begun. */
+export type TaskChoices = TaskDetails & { firstDay?: LocalDate };
+
+/** Only what the person changed between `before` and `after`. `first` is the task's first version. */
+export const editTask = (first: TaskVersion, before: TaskChoices, after: TaskChoices, days: OpenDays): TaskEdit[] => {
+  const changed = Object.entries(changedFields('tasks', tidy(before), tidy(after)));
+  const edit = (date: LocalDate, entries: typeof changed): TaskEdit[] =>
+    entries.length > 0 ? [{ id: datedId(first.taskId, date), fields: Object.fromEntries(entries) }] : [];
+  if (first.from > days.from) {
+    const start = after.firstDay && after.firstDay !== before.firstDay && laterDate(days.from, after.firstDay);
+    return start ? edit(start, [...changed, ['from', start]]) : edit(first.from, changed);
+  }
+  const isLater = ([name]: [string, unknown]): boolean =>
+    days.doseFrom > days.from && Boolean(COLLECTIONS.tasks.linkedFields?.includes(name));
+  const atOnce = changed.filter((entry) => !isLater(entry));
+  return [...edit(days.from, atOnce), ...edit(days.doseFrom, changed.filter(isLater))];
 };
 
 const STATES = {
   paused: { active: false },
   active: { active: true },
   deleted: { active: false, deleted: true },
-} satisfies Record<string, TaskState>;
+} satisfies Record<string, Pick<Task, 'active' | 'deleted'>>;
 
-/** Pauses, resumes or deletes from today. Today keeps its dose, and one that was to start tomorrow still does. */
-export const setTaskState = (versions: readonly Task[], state: keyof typeof STATES, today: LocalDate): Revision => {
-  const [first, latest] = endsOf(versions);
-  const from = laterDate(today, first.from);
-  const current = versionOn(versions, today) ?? latest;
-  const changed = [customVersion(first.taskId, from, current, STATES[state])];
-  if (state !== 'deleted' && latest.from > from) {
-    changed.push(customVersion(first.taskId, latest.from, latest, STATES[state]));
-  }
-  return replacingFrom(versions, today, changed);
-};
+export type TaskState = keyof typeof STATES;
+
+/** Pauses, resumes or deletes. A dose that was to start tomorrow still does. */
+export const setTaskState = (first: TaskVersion, state: TaskState, days: OpenDays): TaskEdit => ({
+  id: datedId(first.taskId, laterDate(days.from, first.from)),
+  fields: STATES[state],
+});
 
 /**
- * A patient's edit, and any stop, removes the versions that were still to come when it was made.
- * The server applies this too, since the phone that made the change may not have known them all.
+ * A stop that is written as a whole version removes those that were still to come when it was made.
+ * The server applies this, since whoever made the stop may not have known them all. `versions` are in order.
  */
-export const supersededVersions = (versions: readonly Task[], zone: string): Task[] =>
-  versions.filter((later) =>
-    versions.some(
-      (change) =>
-        change.from < later.from &&
-        (change.source === 'custom' || !change.active) &&
-        instantOf(change.updatedAt) > instantOf(later.updatedAt) &&
-        dateAt(instantOf(change.updatedAt), zone) < later.from,
-    ),
-  );
+export const supersededVersions = (versions: readonly Task[], zone: string): Task[] => {
+  let lastStop: { at: number; on: LocalDate; isFinal: boolean } | undefined;
+  return versions.filter(({ from, active, deleted, source, updatedAt }) => {
+    const at = instantOf(updatedAt);
+    if (lastStop && lastStop.at > at && lastStop.on < from && (active || lastStop.isFinal)) {
+      return true;
+    }
+    if (!active && at > (lastStop?.at ?? 0)) {
+      lastStop = { at, on: dateAt(at, zone), isFinal: Boolean(deleted) || source === 'assigned' };
+    }
+    return false;
+  });
+};

@@ -53,3 +53,22 @@ export const instantAt = (date: LocalDate, time: ClockTime, zone: string): numbe
     before !== after && offsetMs(zone, wall - before) !== before && offsetMs(zone, wall - after) === after;
   return wall - (isAfterChange ? after : before);
 };
+
+export interface WallTime {
+  date: LocalDate;
+  time: ClockTime;
+}
+
+/** A typed date and time. If unchanged it stays exactly as stored, and one lived in another zone keeps that offset. */
+export const livedTimeOf = ({ date, time }: WallTime, zone: string, stored?: LivedTime): LivedTime => {
+  if (stored && dateOf(stored) === date && clockTimeOf(stored) === time) {
+    return stored;
+  }
+  const offset = stored && /(Z|[+-]\d\d:\d\d)$/.exec(stored)?.[0];
+  return offset && !livedTimeAt(instantOf(stored), zone).endsWith(offset)
+    ? `${date}T${time}:00${offset}`
+    : livedTimeAt(instantAt(date, time, zone), zone);
+};
+
+/** Whatever the zones are called. */
+export const clocksAgree = (a: string, b: string, now: number): boolean => offsetMs(a, now) === offsetMs(b, now);

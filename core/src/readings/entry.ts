@@ -1,17 +1,4 @@
-import {
-  clockTimeOf,
-  dateOf,
-  HOUR_MS,
-  instantAt,
-  instantOf,
-  livedTimeAt,
-  MINUTE_MS,
-  minutesOfDay,
-  NIGHT_ENDS,
-  type ClockTime,
-  type LivedTime,
-  type LocalDate,
-} from '../calendar';
+import { HOUR_MS, instantOf, MINUTE_MS, minutesOfDay, NIGHT_ENDS, type ClockTime } from '../calendar';
 import { allowedRange, isInRange, type Reading, type ReadingContext, type ReadingType, type Unit } from '../records';
 import { classedLevel, type Measurement } from './units';
 
@@ -45,19 +32,3 @@ export const likelyContext = (time: ClockTime, sinceMeal: number): ReadingContex
 
 export const isFromWearable = ({ source }: Pick<Reading, 'source'>): boolean =>
   source !== 'manual' && source !== 'import';
-
-export interface WallTime {
-  date: LocalDate;
-  time: ClockTime;
-}
-
-/** An unchanged time stays exactly as stored, and a reading made in another zone keeps that zone's offset. */
-export const measuredAtFor = ({ date, time }: WallTime, zone: string, stored?: LivedTime): LivedTime => {
-  if (stored && dateOf(stored) === date && clockTimeOf(stored) === time) {
-    return stored;
-  }
-  const offset = stored && /(Z|[+-]\d\d:\d\d)$/.exec(stored)?.[0];
-  return offset && !livedTimeAt(instantOf(stored), zone).endsWith(offset)
-    ? `${date}T${time}:00${offset}`
-    : livedTimeAt(instantAt(date, time, zone), zone);
-};

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { clockTimeOf, HOUR_MS, instantOf, MINUTE_MS } from '../calendar';
+import { livedTimeOf } from '../calendar';
 import { DEFAULT_TARGETS, OUT_OF_RANGE, readingSchema } from '../records';
 import {
   adviceAfterSaving,
@@ -9,7 +10,6 @@ import {
   glucoseKetoneIndexes,
   isRepeatOf,
   likelyContext,
-  measuredAtFor,
   parseTypedNumber,
   levelIn,
   roundIn,
@@ -107,7 +107,7 @@ describe('entry', () => {
 
   test('a reading measured in London keeps its time and offset in New York', () => {
     const london = '2027-01-06T07:00:31+00:00';
-    const at = (time) => measuredAtFor({ date: '2027-01-06', time }, 'America/New_York', london);
+    const at = (time) => livedTimeOf({ date: '2027-01-06', time }, 'America/New_York', london);
     expect([clockTimeOf(london), at('07:00'), at('07:10')]).toEqual(['07:00', london, '2027-01-06T07:10:00+00:00']);
   });
 

@@ -18,6 +18,10 @@ export interface CollectionRules {
   dayField?: string;
   /** The field that holds a time that the patient lived. */
   livedField?: string;
+  /** Fields that mean something only together, so that a change to one is a change to all. */
+  linkedFields?: readonly string[];
+  /** Writing that is never thrown away: when it loses to another device's, it is kept as a marked copy. */
+  keptFields?: readonly string[];
   /** Fields that the id spells out, which are therefore not stored. */
   fieldsOfId?: (id: string) => Record<string, string>;
 }
@@ -33,15 +37,16 @@ const table = {
   tasks: {
     schema: taskSchema,
     writers: ['patient', 'clinic'],
+    linkedFields: ['kind', 'dose'],
     fieldsOfId: (id: string): Record<string, string> => {
       const { taskId, date } = splitDatedId(id);
       return { taskId, from: date };
     },
   },
   completions: { schema: completionSchema, ...byPatient('completedAt'), dayField: 'date', fieldsOfId: splitDatedId },
-  readings: { schema: readingSchema, ...byPatient('measuredAt') },
+  readings: { schema: readingSchema, ...byPatient('measuredAt'), linkedFields: ['type', 'value', 'unit', 'qualifier'] },
   meals: { schema: mealSchema, ...byPatient('eatenAt') },
-  'journal-entries': { schema: journalEntrySchema, ...byPatient('createdAt') },
+  'journal-entries': { schema: journalEntrySchema, ...byPatient('createdAt'), keptFields: ['title', 'body'] },
   attachments: { schema: attachmentSchema, writers: [] },
   reports: { schema: reportSchema, writers: ['clinic'] },
   assessments: { schema: assessmentSchema, writers: ['clinic'] },

@@ -23,6 +23,7 @@ export const journalEntrySchema = z.object({
   body: z.string().max(10_000, 'Use at most 10,000 characters').nullish(),
   mood: z.int().min(1).max(5).nullish(),
   durationSec: z.int().min(0).max(LIMITS.videoSeconds, 'A video lasts at most 3 minutes').nullish(),
+  isCopy: z.boolean().nullish().describe('It holds writing that a change on another device replaced or deleted'),
 });
 
 /**

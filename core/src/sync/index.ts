@@ -1,5 +1,6 @@
 export * from './changes';
 export * from './columns';
+export * from './edits';
 export * from './errors';
 export * from './rows';
 export * from './stamps';

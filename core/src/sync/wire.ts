@@ -5,6 +5,9 @@ import { tableSchema } from './columns';
 /** Raise this when an app of the last release would misread what the server sends. That app is then told to update. */
 export const SYNC_PROTOCOL = 2;
 
+/** On every reply, so that the app can tell the server's answer from a proxy's or a hotel's sign-in page. */
+export const SERVER_HEADER = 'patient-protocol';
+
 export const ROWS_PER_PULL = 5000;
 
 /** The last instant that a `Date` can hold. */
@@ -16,6 +19,11 @@ const writeSchema = z.object({
   id: z.string(),
   stamp: z.int().min(0).max(LAST_STAMP).describe('In milliseconds'),
   fields: z.record(z.string(), z.unknown()).nullable().describe('By name, or null for a delete'),
+  kind: z
+    .enum(['edit', 'withdraw'])
+    .optional()
+    .describe('An edit has only the changed fields, null where emptied. A withdraw repeats a tick to take it back'),
+  saw: z.record(z.string(), z.number()).optional().describe("Checksums of a journal entry's text before the change"),
 });
 
 export const syncRequestSchema = z.object({
@@ -37,7 +45,11 @@ export const syncReplySchema = z.object({
   now: z.int().describe("The server's clock, in milliseconds"),
   cursor: z.string(),
   more: z.boolean(),
-  restarted: z.boolean().describe('The cursor was from before a restore: send every record that you hold'),
+  restarted: z
+    .boolean()
+    .describe(
+      'The cursor was from before a restore, and no write was applied. Send every record that you hold, then the writes',
+    ),
   refused: z.array(z.object({ index: z.int(), message: z.string() })),
   changes: z.array(changesSchema),
 });

@@ -17,6 +17,8 @@ export interface RecordsTable {
   task_source: Task['source'] | null;
   /** JSON: the stamps, as sent, of writes that the server lowered. */
   lowered_stamps: string | null;
+  /** JSON: what the conflict rule remembers of a row that was edited or written twice. See `MergeNotes`. */
+  merge_notes: string | null;
 }
 
 export interface Tables {

@@ -1,3 +1,4 @@
+import { SERVER_HEADER, SYNC_PROTOCOL } from '@protocol/core/sync';
 import helmet from 'helmet';
 import type { Settings } from '../settings';
 import { sentryDsnOf } from './crashReports';
@@ -20,7 +21,10 @@ export const installSecurityHeaders = (api: Api, { hasTls, isLocal }: Settings):
     xPermittedCrossDomainPolicies: false,
     xXssProtection: false,
   });
-  api.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
+  api.addHook('onRequest', (request, reply, done) => {
+    reply.raw.setHeader(SERVER_HEADER, SYNC_PROTOCOL);
+    setHeaders(request.raw, reply.raw, () => done());
+  });
 };
 
 /** `scriptHashes` are those of the report viewer's scripts: its frame has no address, so it inherits this policy. */

@@ -3,6 +3,7 @@ import { keyOfRow, type RowKey } from '@protocol/core/sync';
 import type { Db } from '../db/database';
 import { HttpError } from '../http/httpError';
 import { checkWrite, type CheckedWrite, type Write } from './checkWrite';
+import { applyEdit, keepUnseenWriting, type Batch } from './edits';
 import { reservePlaces } from './feeds';
 import { repeatedImports } from './repeatedImports';
 import { fieldsIn, hasSameRecord, loadRows, saveRows, type SentRow } from './storedRows';
@@ -50,19 +51,19 @@ const keepOneCurrentReport = (rows: WorkingSet, write: CheckedWrite, now: number
   }
 };
 
-const correctionsOf = (rows: WorkingSet, accepted: readonly CheckedWrite[], refused: readonly RowKey[]): SentRow[] => {
+const correctionsOf = (rows: WorkingSet, accepted: readonly CheckedWrite[], doubtful: readonly RowKey[]): SentRow[] => {
   const lastSent = new Map(accepted.map((write) => [write.key, write]));
   const corrections = new Map<string, SentRow>();
   const compare = ({ collection, id }: RowKey, key: string): void => {
     const standing = rows.get(key) ?? { collection, id, stamp: 0, data: null };
     const sent = lastSent.get(key);
-    if (sent?.stamp !== standing.stamp || sent.data !== standing.data) {
+    if (sent?.kind || sent?.stamp !== standing.stamp || sent.data !== standing.data) {
       corrections.set(key, standing);
     }
   };
   rows.changed.forEach(compare);
   lastSent.forEach(compare);
-  refused.forEach((row) => compare(row, keyOfRow(row)));
+  doubtful.forEach((row) => compare(row, keyOfRow(row)));
   return [...corrections.values()];
 };
 
@@ -79,18 +80,34 @@ export const applyWrites = async (context: Context, writes: readonly Write[]): P
   const { seq: seqBefore } = await reservePlaces(db, owner, writes.length);
   const rows = new WorkingSet(await loadRows(db, owner, keys, LOADED_WHOLE), now);
   const hasTasks = keys.some(({ collection }) => collection === 'tasks');
-  const taskRules = hasTasks ? new TaskRules(rows, await context.timeZone(), now) : undefined;
+  const zone = hasTasks || accepted.some(({ kind, saw }) => kind === 'edit' || saw) ? await context.timeZone() : 'UTC';
+  const taskRules = hasTasks ? new TaskRules(rows, zone, now) : undefined;
+  const batch: Batch = { rows, writer, zone, taskRules };
+  const doubtful: RowKey[] = [...refused];
   const isRepeatedImport = await repeatedImports(db, owner, rows, accepted);
 
   const apply = (write: CheckedWrite): void => {
     if (write.collection === 'tasks') {
       taskRules?.requireOwner(writer, write);
     }
-    // Publishing the same thing again changes nothing, so it gives phones nothing to download.
-    const isRepeat = writer !== 'patient' && write.stamp === null && hasSameRecord(rows.get(write.key), write);
-    if (isRepeat || isRepeatedImport(write) || !rows.wins(write)) {
+    if (write.kind === 'edit') {
+      applyEdit(batch, write).forEach((row) => doubtful.push(row));
       return;
     }
+    if (write.kind === 'withdraw') {
+      rows.withdraw(write);
+      return;
+    }
+    // Publishing the same thing again changes nothing, so it gives phones nothing to download.
+    const isRepeat = writer !== 'patient' && write.stamp === null && hasSameRecord(rows.get(write.key), write);
+    if (isRepeat || isRepeatedImport(write)) {
+      return;
+    }
+    if (!rows.wins(write)) {
+      rows.keepAsRival(write);
+      return;
+    }
+    keepUnseenWriting(batch, write);
     if (write.collection === 'tasks') {
       taskRules?.put(writer, write);
       return;
@@ -113,7 +130,7 @@ export const applyWrites = async (context: Context, writes: readonly Write[]): P
   await saveRows(db, owner, changed, seqBefore);
   return {
     refusals,
-    corrections: correctionsOf(rows, accepted, refused),
+    corrections: correctionsOf(rows, accepted, doubtful),
     removed: changed.filter(({ data }) => data === null),
     seqBefore,
     seqAfter: seqBefore + Math.max(writes.length, changed.length),

@@ -8,19 +8,22 @@ import {
   type Task,
   type Writer,
 } from '@protocol/core/records';
-import { dayOfRow, fieldsOf, keyOfRow, type RowKey } from '@protocol/core/sync';
+import { dayOfRow, fieldsOf, keyOfRow, type Fields, type RowKey, type Write as SentWrite } from '@protocol/core/sync';
 import { z } from 'zod';
 import { HttpError, parseOrRefuse } from '../http/httpError';
 import type { StoredRow } from './storedRows';
 
-export interface Write extends RowKey {
+export interface Write extends RowKey, Pick<SentWrite, 'kind' | 'saw'> {
   /** Null leaves the stamp to the server, so the write always stands. */
   stamp: number | null;
-  /** Null deletes. The id and `updatedAt` in it are ignored. */
+  /** Null deletes, and an edit has only what changed. The id and `updatedAt` in it are ignored. */
   record: object | null;
 }
 
-export interface CheckedWrite extends Omit<StoredRow, 'stamp' | 'lowered_stamps'>, Pick<Write, 'stamp'> {
+export interface CheckedWrite
+  extends Omit<StoredRow, 'stamp' | 'lowered_stamps' | 'merge_notes'>, Pick<Write, 'stamp' | 'kind' | 'saw'> {
+  /** An edit's fields. They are checked once they are joined to the record. */
+  changes?: Fields;
   /** Its `keyOfRow`, made once because a batch looks each write up several times. */
   key: string;
 }
@@ -33,9 +36,12 @@ const compiledSchemas: Partial<Record<Collection, z.ZodType<Record<string, unkno
 const schemaOf = (collection: Collection): z.ZodType<Record<string, unknown>> =>
   (compiledSchemas[collection] ??= z.compile(COLLECTIONS[collection].schema));
 
-const checkWriter = (writer: Writer, { collection, id, record }: Write): void => {
+const checkWriter = (writer: Writer, { collection, id, record, kind }: Write): void => {
   if (writer !== 'server' && !COLLECTIONS[collection].writers.includes(writer)) {
     throw new HttpError(403, `The ${writer} cannot write ${collection}`);
+  }
+  if (kind && (!record || (kind === 'withdraw' && collection !== 'completions'))) {
+    throw new HttpError(400, 'kind: An edit needs fields, and only a tick or a skip can be withdrawn');
   }
   if (collection === 'profile' && !record) {
     throw new HttpError(403, 'The profile is deleted only with the account');
@@ -61,10 +67,12 @@ const checkTimes = (collection: Collection, record: Record<string, unknown>, now
 /** The checks that need no stored row. Throws the refusal. */
 export const checkWrite = (writer: Writer, write: Write, now: number): CheckedWrite => {
   checkWriter(writer, write);
-  const { collection, id, stamp } = write;
+  const { collection, id, stamp, kind, saw } = write;
   const key = keyOfRow(write);
-  if (!write.record) {
-    return { key, collection, id: parseOrRefuse(idField, id), stamp, day: null, data: null, task_source: null };
+  if (!write.record || kind === 'edit') {
+    parseOrRefuse(idField, id);
+    const changes = (write.record ?? undefined) as Fields | undefined;
+    return { key, collection, id, stamp, kind, saw, changes, day: null, data: null, task_source: null };
   }
   const draft = Object.assign({}, write.record, { id, updatedAt: ANY_STAMP });
   const record = parseOrRefuse(schemaOf(collection), draft);
@@ -75,6 +83,7 @@ export const checkWrite = (writer: Writer, write: Write, now: number): CheckedWr
     collection,
     id,
     stamp,
+    kind,
     day: dayOfRow(collection, id, fields) ?? '',
     data: JSON.stringify(fields),
     task_source: collection === 'tasks' ? (record.source as Task['source']) : null,

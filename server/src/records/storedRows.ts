@@ -43,7 +43,7 @@ export const loadRows = async (
   for (const collection of new Set(keys.map((key) => key.collection))) {
     const query = db
       .selectFrom('records')
-      .select(['collection', 'id', 'stamp', 'day', 'data', 'task_source', 'lowered_stamps'])
+      .select(['collection', 'id', 'stamp', 'day', 'data', 'task_source', 'lowered_stamps', 'merge_notes'])
       .where('owner', '=', owner)
       .where('collection', '=', collection);
     const ids = keys.filter((key) => key.collection === collection).map(({ id }) => id);
@@ -55,7 +55,18 @@ export const loadRows = async (
   return rows;
 };
 
-const COLUMNS = ['owner', 'collection', 'id', 'seq', 'stamp', 'day', 'data', 'task_source', 'lowered_stamps'] as const;
+const COLUMNS = [
+  'owner',
+  'collection',
+  'id',
+  'seq',
+  'stamp',
+  'day',
+  'data',
+  'task_source',
+  'lowered_stamps',
+  'merge_notes',
+] as const;
 const BLANK_ROW = Object.fromEntries(COLUMNS.map((column) => [column, '']));
 
 // Building an upsert takes as long as running it, so its text is kept for each database's dialect and row count.
@@ -81,8 +92,8 @@ export const saveRows = async (db: Db, owner: string, rows: readonly StoredRow[]
   let seq = lastSeq;
   for (const chunk of inChunks(rows)) {
     const values: RecordsTable[keyof RecordsTable][] = [];
-    for (const { collection, id, stamp, day, data, task_source, lowered_stamps } of chunk) {
-      values.push(owner, collection, id, ++seq, stamp, day, data, task_source, lowered_stamps);
+    for (const { collection, id, stamp, day, data, task_source, lowered_stamps, merge_notes } of chunk) {
+      values.push(owner, collection, id, ++seq, stamp, day, data, task_source, lowered_stamps, merge_notes);
     }
     await db.executeQuery(CompiledQuery.raw(upsertText(db, chunk.length), values));
   }

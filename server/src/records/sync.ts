@@ -41,9 +41,10 @@ const pull = async (
 
 const sortWrites = (sent: WireWrite[]): { writes: Write[]; indexes: number[]; refused: SyncReply['refused'] } => {
   const sorted: ReturnType<typeof sortWrites> = { writes: [], indexes: [], refused: [] };
-  sent.forEach(({ collection, id, stamp, fields }, index) => {
+  sent.forEach(({ collection, id, stamp, fields, kind, saw }, index) => {
     if (isCollection(collection)) {
-      sorted.writes.push({ collection, id, stamp, record: fields && draftOf(collection, id, fields) });
+      const record = fields && kind !== 'edit' ? draftOf(collection, id, fields) : fields;
+      sorted.writes.push({ collection, id, stamp, record, kind, saw });
       sorted.indexes.push(index);
     } else {
       sorted.refused.push({ index, message: 'collection: There is no such collection' });
@@ -67,7 +68,9 @@ export const sync = async (records: RecordStore, request: SyncRequest, now: () =
   }
   const feeds = await records.feeds();
   const ownPlace = placeIn(feeds.own, cursor[1], cursor[2]);
-  const { writes, indexes, refused } = sortWrites(request.writes);
+  const restarted = Boolean(request.cursor) && ownPlace === undefined;
+  // An edit must wait for the record that it changes, which the restore may have lost.
+  const { writes, indexes, refused } = sortWrites(restarted ? [] : request.writes);
   const written = writes.length > 0 ? await records.write('patient', writes) : undefined;
   written?.refusals.forEach(({ index, error }) =>
     refused.push({ index: indexes[index] ?? index, message: error.message }),
@@ -85,7 +88,7 @@ export const sync = async (records: RecordStore, request: SyncRequest, now: () =
     now: now(),
     cursor: `${feeds.own.epoch}.${ownSeq}.${feeds.library.epoch}.${library.seq}`,
     more: library.more,
-    restarted: Boolean(request.cursor) && ownPlace === undefined,
+    restarted,
     refused,
     changes: toChanges([...own.rows, ...(written?.corrections ?? []), ...library.rows].map(rowOf)),
   };

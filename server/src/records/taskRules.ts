@@ -1,10 +1,12 @@
 import { buildPlan, countActiveTasks, supersededVersions } from '@protocol/core/adherence';
 import { dateAt, type LocalDate } from '@protocol/core/calendar';
+import { compareText } from '@protocol/core/order';
 import { LIMITS, splitDatedId, type Task, type Writer } from '@protocol/core/records';
+import { keyOfRow } from '@protocol/core/sync';
 import { HttpError } from '../http/httpError';
 import { checkWrite, type CheckedWrite } from './checkWrite';
-import { recordOfRow } from './storedRows';
-import type { WorkingSet } from './workingSet';
+import { recordOfRow, type StoredRow } from './storedRows';
+import type { MergeNotes, WorkingSet } from './workingSet';
 
 export const TASK_SOURCES: Partial<Record<Writer, Task['source']>> = { patient: 'custom', clinic: 'assigned' };
 
@@ -13,6 +15,8 @@ export class TaskRules {
   private readonly today: LocalDate;
   private readonly sources = new Map<string, Task['source']>();
   private readonly versions = new Map<string, Map<string, Task>>();
+  /** The ids of each task's rows, delete markers included. */
+  private readonly ids = new Map<string, Set<string>>();
   private readonly active = new Set<string>();
   private readonly touched = new Set<string>();
 
@@ -23,6 +27,7 @@ export class TaskRules {
   ) {
     this.today = dateAt(now, zone);
     for (const { id, task_source } of rows.rowsOf('tasks')) {
+      this.noteId(id);
       if (task_source) {
         this.sources.set(splitDatedId(id).taskId, task_source);
       }
@@ -41,8 +46,15 @@ export class TaskRules {
     }
   }
 
+  /** Every row, in order, of the task that this version's id names. */
+  rowsOfTask(versionId: string): StoredRow[] {
+    const ids = [...(this.ids.get(splitDatedId(versionId).taskId) ?? [])].sort(compareText);
+    return ids.flatMap((id) => this.rows.get(keyOfRow({ collection: 'tasks', id })) ?? []);
+  }
+
   /** Throws the refusal, or stores the write. */
-  put(writer: Writer, write: CheckedWrite): void {
+  put(writer: Writer, write: CheckedWrite, edited?: Pick<MergeNotes, 'whole' | 'stamps'>): void {
+    this.requireOwner(writer, write);
     const { taskId, date } = splitDatedId(write.id);
     if (writer === 'clinic' && date < this.today) {
       throw new HttpError(400, `from: The clinic's changes start today (${this.today}) or later`);
@@ -56,21 +68,30 @@ export class TaskRules {
       throw new HttpError(400, `active: A patient has at most ${LIMITS.activeTasks} active tasks`);
     }
 
-    const row = this.rows.put(write);
+    const row = this.rows.put(write, edited);
+    this.noteId(row.id);
     if (row.data !== null && row.task_source) {
       versions.set(row.id, recordOfRow('tasks', row));
       this.sources.set(taskId, row.task_source);
     }
     this.setVersions(taskId, versions);
-    this.touched.add(taskId);
+    if (!edited && row.data !== null) {
+      this.touched.add(taskId);
+    }
   }
 
   removeSuperseded(): void {
     for (const taskId of this.touched) {
-      for (const { id } of supersededVersions([...(this.versions.get(taskId)?.values() ?? [])], this.zone)) {
+      const versions = buildPlan([...(this.versions.get(taskId)?.values() ?? [])]).get(taskId) ?? [];
+      for (const { id } of supersededVersions(versions, this.zone)) {
         this.rows.put(checkWrite('server', { collection: 'tasks', id, stamp: null, record: null }, this.now));
       }
     }
+  }
+
+  private noteId(id: string): void {
+    const { taskId } = splitDatedId(id);
+    this.ids.set(taskId, (this.ids.get(taskId) ?? new Set<string>()).add(id));
   }
 
   private isActive(versions: ReadonlyMap<string, Task>): boolean {

@@ -3,16 +3,44 @@ import { isTooFarAhead, stampAfter } from '@protocol/core/sync';
 import type { CheckedWrite } from './checkWrite';
 import { recordOfRow, type StoredRow } from './storedRows';
 
+type Rival = Pick<StoredRow, 'stamp' | 'data' | 'day'>;
+
+export interface MergeNotes {
+  /** When the record was last written whole, if it was edited since. */
+  whole?: number;
+  /** When each edited field was last changed. */
+  stamps?: Record<string, number>;
+  /** Checksums of the latest edits, so that one that is sent again does nothing. */
+  seen?: number[];
+  /** The other writes of a tick, latest first. One stands again if those after it are withdrawn. */
+  rivals?: Rival[];
+}
+
+const MOST_RIVALS = 8;
+
+export const notesOf = (row: StoredRow | undefined): MergeNotes =>
+  row?.merge_notes ? (JSON.parse(row.merge_notes) as MergeNotes) : {};
+
+const asText = (notes: MergeNotes): string | null => {
+  const text = JSON.stringify(notes);
+  return text === '{}' ? null : text;
+};
+
 const loweredStampsOf = (row: StoredRow | undefined): number[] =>
   row?.lowered_stamps ? (JSON.parse(row.lowered_stamps) as number[]) : [];
 
-/** The rows that a batch of writes touches, as they stand after the writes so far. The conflict rule lives here. */
+const withRival = (rivals: readonly Rival[] = [], { stamp, data, day }: Rival): Rival[] =>
+  [...rivals.filter((rival) => rival.stamp !== stamp || rival.data !== data), { stamp, data, day }]
+    .sort((a, b) => b.stamp - a.stamp)
+    .slice(0, MOST_RIVALS);
+
+/** The rows that a batch of writes touches, as they stand after the writes so far. The rule for whole writes lives here. */
 export class WorkingSet {
   readonly changed = new Map<string, StoredRow>();
 
   constructor(
     private readonly rows: Map<string, StoredRow>,
-    private readonly now: number,
+    readonly now: number,
   ) {}
 
   /** By `keyOfRow`. */
@@ -28,19 +56,25 @@ export class WorkingSet {
     return this.rowsOf(collection).flatMap((row) => (row.data === null ? [] : [recordOfRow(collection, row)]));
   }
 
-  /** The later stamp wins, and a tie loses. So does a write that was lowered before and is now sent again. */
-  wins(write: CheckedWrite): boolean {
-    const stored = this.get(write.key);
-    return (
-      write.stamp === null || (write.stamp > (stored?.stamp ?? 0) && !loweredStampsOf(stored).includes(write.stamp))
-    );
+  /**
+   * The later stamp wins, and a tie loses. So does a write that was lowered before and is now sent again.
+   * Edits do not count against a delete, since it would stand had it arrived first.
+   */
+  wins({ key, stamp, data }: CheckedWrite): boolean {
+    const stored = this.get(key);
+    const standing = (data === null ? notesOf(stored).whole : undefined) ?? stored?.stamp ?? 0;
+    return stamp === null || (stamp > standing && !loweredStampsOf(stored).includes(stamp));
   }
 
-  put(write: CheckedWrite): StoredRow {
+  /** `edited` is given when the write is the outcome of an edit. */
+  put(write: CheckedWrite, edited?: Pick<MergeNotes, 'whole' | 'stamps'>): StoredRow {
     const stored = this.get(write.key);
     const { stamp } = write;
-    const isLowered = stamp !== null && isTooFarAhead(stamp, this.now);
-    const row: StoredRow = {
+    const isLowered = stamp !== null && !edited && isTooFarAhead(stamp, this.now);
+    const { seen, rivals } = notesOf(stored);
+    // A delete leaves no health data, so the rivals go with it.
+    const hasRival = stored && write.collection === 'completions' && write.data !== null;
+    return this.set(write.key, {
       collection: write.collection,
       id: write.id,
       day: write.day,
@@ -50,9 +84,55 @@ export class WorkingSet {
       lowered_stamps: isLowered
         ? JSON.stringify([...loweredStampsOf(stored), stamp].slice(-LIMITS.writesPerSync))
         : (stored?.lowered_stamps ?? null),
-    };
-    this.rows.set(write.key, row);
-    this.changed.set(write.key, row);
+      merge_notes:
+        stored || edited
+          ? asText({ ...edited, seen, rivals: hasRival && !edited ? withRival(rivals, stored) : undefined })
+          : null,
+    });
+  }
+
+  /** Remembers a tick or an untick that lost, in case the one that beat it is withdrawn. */
+  keepAsRival({ key, collection, stamp, data, day }: CheckedWrite): void {
+    const stored = this.get(key);
+    if (collection === 'completions' && stored?.data && stamp && !loweredStampsOf(stored).includes(stamp)) {
+      if (stamp !== stored.stamp || data !== stored.data) {
+        this.note(key, { rivals: withRival(notesOf(stored).rivals, { stamp, data, day }) });
+      }
+    }
+  }
+
+  /** Takes back this very write, and no other device's. */
+  withdraw({ key, stamp, data }: CheckedWrite): void {
+    const stored = this.get(key);
+    if (!stored) {
+      return;
+    }
+    const notes = notesOf(stored);
+    const wasLowered = loweredStampsOf(stored).includes(stamp as number);
+    const all = [stored, ...(notes.rivals ?? [])];
+    const [first = { stamp: 0, data: null, day: null }, ...rest] = all.filter(
+      (rival) => rival.data !== data || (rival.stamp !== stamp && !wasLowered),
+    );
+    const rivals = first.data !== null && rest.length > 0 ? rest : undefined;
+    this.set(key, {
+      ...stored,
+      stamp: first.stamp,
+      data: first.data,
+      day: first.day,
+      merge_notes: asText({ ...notes, rivals }),
+    });
+  }
+
+  note(key: string, changes: MergeNotes): void {
+    const stored = this.get(key);
+    if (stored) {
+      this.set(key, { ...stored, merge_notes: asText({ ...notesOf(stored), ...changes }) });
+    }
+  }
+
+  private set(key: string, row: StoredRow): StoredRow {
+    this.rows.set(key, row);
+    this.changed.set(key, row);
     return row;
   }
 }

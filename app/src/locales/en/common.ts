@@ -13,6 +13,13 @@ export const common = {
   loadFailed: 'This could not be opened',
   loadFailedHint: 'Nothing was changed. Please try again.',
   saveFailed: 'That could not be saved on this device. Free some space, then try again.',
+  deletedElsewhere: 'This was deleted on another device, so the change was not saved.',
+  picker: {
+    date: 'Enter a whole date',
+    time: 'Enter a whole time',
+    tooEarly: 'Choose {{date}} or later',
+    tooLate: 'Choose {{date}} or earlier',
+  },
   notAvailableOffline: 'Not available offline',
   checkConnection: 'Check your connection, then try again.',
   goneHint: 'Go back to see what is there now.',

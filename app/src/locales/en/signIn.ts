@@ -2,6 +2,7 @@ export const signIn = {
   title: 'Sign in',
   welcome: 'Your daily plan, readings and progress.',
   expired: 'Everything you recorded is still on this device, and will sync once you sign in.',
+  accountDeleted: 'This account was deleted, so its records and reminders have been removed from this device.',
   email: 'E-mail',
   emailHint: 'We will send you a six-digit code. There is no password to remember.',
   sendCode: 'Send code',

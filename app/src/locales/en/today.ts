@@ -10,7 +10,6 @@ export const today = {
   futureDay: 'You are looking at {{date}}. Its tasks can be ticked when it comes.',
   empty: 'No tasks yet — add your first task.',
   nothingDue: 'Nothing is due on this day.',
-  partlyDownloaded: 'Your records have not all reached this device yet. Tasks and ticks may be missing for now.',
   doneOfDue: '{{done}} of {{due}}',
   summary: '{{done}} of {{due}} done',
   planned: '{{due}} planned',
@@ -38,6 +37,8 @@ export const today = {
   markedAll_one: '{{count}} task marked done.',
   markedAll_other: '{{count}} tasks marked done.',
   unticked: '“{{title}}” is no longer ticked.',
+  noLongerSkipped: '“{{title}}” is now done, not skipped.',
+  reopened: '“{{title}}” is no longer skipped.',
   options: 'Options for {{title}}',
   about: 'About this task',
   reason: 'Reason for skipping',
@@ -57,7 +58,7 @@ export const today = {
   zone: {
     title: 'Are you in a new time zone?',
     message:
-      'This device is on {{device}} time, but your days follow {{account}} time. Your earlier days stay as they are.',
+      'This device is on {{device}} time, but your days follow {{account}} time. Switching changes the account, on every device. If this is a helper’s phone, keep {{account}} time.',
     accept: 'Use {{device}} time',
     decline: 'Keep {{account}} time',
   },

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, Loading, MenuRow, Section, Text } from '../../components';
 import JournalRow from '../../diary/JournalRow';
 import LoggedMeal from '../../diary/LoggedMeal';
-import { useMealsUpTo } from '../../diary/useMeals';
+import { useMealsAround } from '../../diary/useMeals';
 import { useRecordsBetween } from '../../hooks/useRecords';
 import DayReadings from '../../readings/DayReadings';
 import WearableTiles from '../../wearables/WearableTiles';
@@ -12,7 +12,7 @@ import WearableTiles from '../../wearables/WearableTiles';
 const DayLogs = ({ date }: { date: LocalDate }): ReactElement => {
   const { t } = useTranslation();
   const range = { from: date, to: date };
-  const meals = useMealsUpTo(date)?.filter(({ eatenAt }) => dateOf(eatenAt) === date);
+  const meals = useMealsAround(date)?.filter(({ eatenAt }) => dateOf(eatenAt) === date);
   const entries = useRecordsBetween('journal-entries', range);
   const wearables = useRecordsBetween('wearable-days', range);
   const sensorCount = useRecordsBetween('sensor-readings', range)?.length;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, DateSheet, EmptyState, ListScreen, Loading, Notice, Section, TextTabs } from '../../components';
 import { space } from '../../constants/theme';
-import { useToday } from '../../hooks/useToday';
+import { useLatestDay } from '../../hooks/useToday';
 import { formatFullDate, formatMonth } from '../../locales/format';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import DayRow from '../../progress/DayRow';
@@ -13,12 +13,12 @@ import { HISTORY_FILTERS, useHistoryDays, type HistoryFilter } from './useHistor
 const History = (): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const today = useToday();
+  const lastDay = useLatestDay();
   const [filter, setFilter] = useState<HistoryFilter>('all');
   // A jump starts the list at that date, so nothing in between is ever laid out.
   const [jumpedTo, setJumpedTo] = useState<LocalDate>();
   const [isJumping, setIsJumping] = useState(false);
-  const until = jumpedTo ?? today;
+  const until = jumpedTo ?? lastDay;
   const { days, firstDay, logs } = useHistoryDays(filter, until);
 
   const renderDay = ({ item, index }: { item: number; index: number }): ReactElement => {
@@ -71,8 +71,8 @@ const History = (): ReactElement => {
           title={t('history.jump')}
           confirmLabel={t('history.go')}
           date={until}
-          within={{ from: firstDay, to: today }}
-          onChoose={(date) => setJumpedTo(date === today ? undefined : date)}
+          within={{ from: firstDay, to: lastDay }}
+          onChoose={(date) => setJumpedTo(date === lastDay ? undefined : date)}
           onClose={() => setIsJumping(false)}
         />
       )}

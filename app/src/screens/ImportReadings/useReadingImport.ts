@@ -13,7 +13,7 @@ import {
   type ImportPreview,
   type StoredImport,
 } from '../../readings/importReadings';
-import { replica } from '../../store';
+import { clock, replica } from '../../store';
 
 export interface ImportWork {
   status: 'working';
@@ -52,7 +52,7 @@ export const useReadingImport = (): ReadingImport => {
 
   const answer = (added: MeterFileAnswers): Promise<void> => {
     const { text, answers } = file.current;
-    const options = { ...Object.assign(answers, added), timezone, now: Date.now() };
+    const options = { ...Object.assign(answers, added), timezone, now: clock.now() };
     return previewImport(replica, text, options, begin('reading')).then(setStage, showUnreadable);
   };
 

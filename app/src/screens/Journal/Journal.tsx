@@ -1,8 +1,10 @@
 import type { JournalEntry } from '@protocol/core/records';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PartlyDownloaded } from '../../account/Download';
 import { Button, ButtonRow, EmptyState, ListScreen, Loading, SwipeRow, TextTabs } from '../../components';
 import JournalRow from '../../diary/JournalRow';
+import { useHasDownloaded } from '../../hooks/useSyncStatus';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { askToDelete } from '../JournalEditor/askToDelete';
 import { useJournal, type JournalFilter } from './useJournal';
@@ -20,6 +22,7 @@ const Journal = (): ReactElement => {
   const navigation = useAppNavigation();
   const [filter, setFilter] = useState<JournalFilter>('all');
   const { entries, showOlder } = useJournal(filter);
+  const hasDownloaded = useHasDownloaded();
   return (
     <ListScreen
       title={t('journal.title')}
@@ -28,13 +31,14 @@ const Journal = (): ReactElement => {
       renderItem={renderEntry}
       onEndReached={showOlder}
       ListEmptyComponent={
-        entries ? (
+        entries && hasDownloaded ? (
           <EmptyState icon="notebook-outline" message={t(`journal.empty.${filter}`)} hint={t('journal.emptyHint')} />
-        ) : (
+        ) : entries ? null : (
           <Loading />
         )
       }
     >
+      <PartlyDownloaded />
       <ButtonRow>
         <Button icon="pencil-outline" label={t('journal.write')} onPress={() => navigation.navigate('JournalEditor')} />
         <Button

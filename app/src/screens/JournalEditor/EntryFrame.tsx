@@ -1,7 +1,7 @@
 import type { JournalEntry } from '@protocol/core/records';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Screen, showBanner, Text, trySaving, useLeaveGuard } from '../../components';
+import { Button, Notice, Screen, showBanner, Text, trySaving, useLeaveGuard } from '../../components';
 import { formatLivedMoment } from '../../locales/format';
 import { askToDelete } from './askToDelete';
 
@@ -11,7 +11,7 @@ interface EntryFrameProps {
   isDirty: boolean;
   /** Shows any errors, and says whether there were none. */
   check: () => boolean;
-  save: () => Promise<void>;
+  save: () => Promise<'saved' | 'copied' | void>;
   children: ReactNode;
 }
 
@@ -23,12 +23,12 @@ const EntryFrame = ({ kind, entry, isDirty, check, save, children }: EntryFrameP
 
   const submit = async (): Promise<void> => {
     setIsSaving(true);
-    if (check() && (await trySaving(save))) {
-      showBanner({ tone: 'good', message: t('journal.saved') });
+    const saveAndLeave = async (): Promise<void> => {
+      const outcome = (await save()) ?? 'saved';
+      showBanner({ tone: outcome === 'saved' ? 'good' : 'fair', message: t(`journal.${outcome}`) });
       leave();
-    } else {
-      setIsSaving(false);
-    }
+    };
+    if (!check() || !(await trySaving(saveAndLeave))) setIsSaving(false);
   };
 
   return (
@@ -37,6 +37,7 @@ const EntryFrame = ({ kind, entry, isDirty, check, save, children }: EntryFrameP
       footer={<Button label={t('common.save')} busy={isSaving} onPress={() => void submit()} />}
     >
       {entry && <Text color="secondary">{formatLivedMoment(entry.createdAt)}</Text>}
+      {entry?.isCopy && <Notice icon="content-copy" message={t('journal.copyNotice')} />}
       {children}
       {entry && (
         <Button

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Loading, Screen } from '../../components';
-import { draftName, type Writing } from '../../diary/entries';
+import { draftName, type Draft } from '../../diary/entries';
 import { useLocalValue, useRecord } from '../../hooks/useRecords';
 import type { RouteProps } from '../../navigation/types';
 import TextEntryForm from './TextEntryForm';
@@ -11,7 +11,7 @@ const JournalEditor = ({ route }: RouteProps<'JournalEditor'>): ReactElement => 
   const { t } = useTranslation();
   const id = route.params?.id;
   const stored = useRecord('journal-entries', id);
-  const draft = useLocalValue<Writing>(draftName(id));
+  const draft = useLocalValue<Draft>(draftName(id));
   // The form keeps the entry as it was opened, so a delete on another device takes no writing away.
   const [entry, setEntry] = useState(stored);
   if (entry === undefined && stored !== undefined) {

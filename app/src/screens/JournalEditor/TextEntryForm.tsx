@@ -1,24 +1,35 @@
 import type { JournalEntry } from '@protocol/core/records';
+import { changedFields } from '@protocol/core/sync';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, SingleChoice, TextField } from '../../components';
 import { MOOD_ICONS, MOODS } from '../../constants/symbols';
 import { newId } from '../../device/ids';
-import { keepDraft, saveEntry, type Writing } from '../../diary/entries';
+import { addEntry, changeEntry, keepDraft, type Draft, type Writing } from '../../diary/entries';
 import { formatNumber } from '../../locales/format';
 import { session } from '../../store';
 import EntryFrame from './EntryFrame';
 import { errorIn } from './fieldErrors';
 
-const TextEntryForm = ({ entry, draft }: { entry: JournalEntry | null; draft: Writing | null }): ReactElement => {
+/** A field that the draft did not change shows the entry as it is now. */
+const startOf = (entry: JournalEntry | null, draft: Draft | null): { opened: Writing; writing: Writing } => {
+  const now: Writing = { title: entry?.title ?? '', body: entry?.body ?? '', mood: entry?.mood ?? null };
+  const then = draft?.opened ?? now;
+  const typed = draft ? changedFields('journal-entries', then, draft) : {};
+  const before = Object.fromEntries(Object.entries(then).filter(([name]) => name in typed));
+  return { opened: { ...now, ...before }, writing: { ...now, ...typed } };
+};
+
+const TextEntryForm = ({ entry, draft }: { entry: JournalEntry | null; draft: Draft | null }): ReactElement => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   // Saving again after a failure makes no second entry.
-  const [id] = useState(() => entry?.id ?? newId());
-  const saved: Writing = { title: entry?.title ?? '', body: entry?.body ?? '', mood: entry?.mood ?? null };
+  const [id] = useState(newId);
   const [restored] = useState(draft);
-  const [writing, setWriting] = useState(draft ?? saved);
+  const [first] = useState(() => startOf(entry, draft));
+  const { opened } = first;
+  const [writing, setWriting] = useState(first.writing);
   const [wasEmpty, setWasEmpty] = useState(false);
   const entryId = entry?.id;
 
@@ -40,7 +51,7 @@ const TextEntryForm = ({ entry, draft }: { entry: JournalEntry | null; draft: Wr
   const change = (changes: Partial<Writing>): void => {
     setWriting({ ...writing, ...changes });
     setWasEmpty(false);
-    void keepDraft(entryId, { ...writing, ...changes });
+    void keepDraft(entryId, { ...writing, ...changes, opened });
   };
   const [titleError, bodyError] = [errorIn('title', writing.title), errorIn('body', writing.body)];
   const check = (): boolean => {
@@ -48,16 +59,17 @@ const TextEntryForm = ({ entry, draft }: { entry: JournalEntry | null; draft: Wr
     setWasEmpty(isEmpty);
     return !isEmpty && !titleError && !bodyError;
   };
-  const save = async (): Promise<void> => {
-    await saveEntry({ ...entry, id, kind: 'text', ...writing });
+  const save = async (): Promise<'saved' | 'copied' | void> => {
+    const outcome = await (entry ? changeEntry(entry, opened, writing) : addEntry({ id, kind: 'text', ...writing }));
     await keepDraft(entryId, undefined);
+    return outcome;
   };
 
   return (
     <EntryFrame
       kind="text"
       entry={entry}
-      isDirty={JSON.stringify(writing) !== JSON.stringify(saved)}
+      isDirty={JSON.stringify(writing) !== JSON.stringify(opened)}
       check={check}
       save={save}
     >

@@ -8,7 +8,7 @@ import { ClipPlayer } from '../../device/clipPlayer';
 import { newId } from '../../device/ids';
 import { discardFile } from '../../device/keptFiles';
 import type { Captured } from '../../diary/CameraCapture';
-import { saveEntry } from '../../diary/entries';
+import { addEntry, changeEntry } from '../../diary/entries';
 import MediaChooser from '../../diary/MediaChooser';
 import { mediaStyles } from '../../diary/mediaStyles';
 import SavedMedia from '../../diary/SavedMedia';
@@ -20,7 +20,7 @@ import { errorIn } from './fieldErrors';
 const VideoEntryForm = ({ entry }: { entry: JournalEntry | null }): ReactElement => {
   const { t } = useTranslation();
   // Saving again after a failure makes no second entry.
-  const [id] = useState(() => entry?.id ?? newId());
+  const [id] = useState(newId);
   const saved = useAttachment('journal-entries', entry?.id);
   const [caption, setCaption] = useState(entry?.title ?? '');
   const [clip, setClip] = useState<{ uri: string; durationSec: number }>();
@@ -43,11 +43,10 @@ const VideoEntryForm = ({ entry }: { entry: JournalEntry | null }): ReactElement
     setVideoError(hasVideo ? undefined : t('journal.needsVideo'));
     return hasVideo && !captionError;
   };
-  const save = (): Promise<void> =>
-    saveEntry(
-      { ...entry, id, kind: 'video', title: caption, durationSec: clip?.durationSec ?? entry?.durationSec },
-      clip?.uri,
-    );
+  const save = (): Promise<'saved' | 'copied' | void> =>
+    entry
+      ? changeEntry(entry, { title: entry.title }, { title: caption })
+      : addEntry({ id, kind: 'video', title: caption, durationSec: clip?.durationSec }, clip?.uri);
   const play = (uri: string, onError: () => void): ReactElement => (
     <ClipPlayer uri={uri} label={t('journal.kind.video')} onError={onError} />
   );

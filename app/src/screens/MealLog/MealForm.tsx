@@ -1,6 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { clockTimeOf, dateOf, earlierDate, instantOf, livedTimeAt, type LocalDate } from '@protocol/core/calendar';
-import { eatenAtOf, usualMealType } from '@protocol/core/meals';
+import {
+  clockTimeOf,
+  dateOf,
+  earlierDate,
+  instantOf,
+  laterDate,
+  livedTimeAt,
+  livedTimeOf,
+  type LocalDate,
+} from '@protocol/core/calendar';
+import { usualMealType } from '@protocol/core/meals';
 import { clockTimeField, dateField, MEAL_TAGS, MEAL_TYPES, mealSchema, type Meal } from '@protocol/core/records';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -24,7 +33,7 @@ import { confirmMealDeletion } from '../../diary/confirmMealDeletion';
 import { saveMeal } from '../../diary/meals';
 import { useToday } from '../../hooks/useToday';
 import { useUser } from '../../hooks/useUser';
-import { replica } from '../../store';
+import { clock, replica } from '../../store';
 import MealPhotoField from './MealPhotoField';
 import SavedResult from './SavedResult';
 import { useMealPhoto } from './useMealPhoto';
@@ -39,13 +48,13 @@ const mealForm = z.object({
 });
 
 const firstValues = (meal: Meal | undefined, day: LocalDate, zone: string): z.input<typeof mealForm> => {
-  const time = clockTimeOf(meal?.eatenAt ?? livedTimeAt(Date.now(), zone));
+  const time = clockTimeOf(meal?.eatenAt ?? livedTimeAt(clock.now(), zone));
   return meal
     ? { type: meal.type, description: meal.description, tags: meal.tags, date: dateOf(meal.eatenAt), time }
     : { type: usualMealType(time), description: '', tags: [], date: day, time };
 };
 
-const isStillToCome = (eatenAt: string): boolean => instantOf(eatenAt) > Date.now();
+const isStillToCome = (eatenAt: string): boolean => instantOf(eatenAt) > clock.now();
 
 const MealForm = ({ meal, day }: { meal?: Meal; day?: LocalDate }): ReactElement => {
   const { t } = useTranslation();
@@ -62,13 +71,13 @@ const MealForm = ({ meal, day }: { meal?: Meal; day?: LocalDate }): ReactElement
   const leave = useLeaveGuard(formState.isDirty || photo.isDirty);
 
   const submit = handleSubmit(async ({ date: eatenOn, time: clockTime, ...details }) => {
-    const eatenAt = eatenAtOf(eatenOn, clockTime, timezone, meal?.eatenAt);
+    const eatenAt = livedTimeOf({ date: eatenOn, time: clockTime }, timezone, meal?.eatenAt);
     if (eatenAt !== meal?.eatenAt && isStillToCome(eatenAt)) {
       setError(eatenOn > today ? 'date' : 'time', { message: t('meals.inFuture') });
       return;
     }
     await trySaving(async () => {
-      const warnings = await saveMeal(replica, { ...details, id, eatenAt, bedtime: meal?.bedtime ?? bedtime });
+      const warnings = await saveMeal(replica, { ...details, id, eatenAt, bedtime: meal?.bedtime ?? bedtime }, meal);
       await photo.save(id);
       const result = warnings.map((warning) => t(`meals.warnings.${warning}`)).join('. ') || t('meals.ok');
       showBanner({
@@ -101,7 +110,7 @@ const MealForm = ({ meal, day }: { meal?: Meal; day?: LocalDate }): ReactElement
       />
       <DateField
         label={t('meals.date')}
-        max={today}
+        max={laterDate(today, defaultValues.date)}
         value={date.value}
         error={formState.errors.date?.message}
         onChange={date.onChange}

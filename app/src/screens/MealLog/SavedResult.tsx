@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Text } from '../../components';
 import MealResult from '../../diary/MealResult';
-import { useMealsUpTo } from '../../diary/useMeals';
+import { useMealsAround } from '../../diary/useMeals';
 
 const SavedResult = ({ meal }: { meal: Meal }): ReactElement | null => {
   const { t } = useTranslation();
-  const checked = useMealsUpTo(dateOf(meal.eatenAt))?.find(({ id }) => id === meal.id);
+  const checked = useMealsAround(dateOf(meal.eatenAt))?.find(({ id }) => id === meal.id);
   if (!checked) return null;
   return (
     <Card tone={checked.warnings.length > 0 ? 'fair' : 'good'}>

@@ -3,7 +3,6 @@ import { weeksEndingAt } from '@protocol/core/progress';
 import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, HeaderLink, Loading, Screen } from '../../components';
-import { useHasDownloaded, useIsOffline } from '../../hooks/useSyncStatus';
 import { useToday } from '../../hooks/useToday';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { usePlan } from '../../plan/usePlan';
@@ -17,7 +16,6 @@ const Progress = (): ReactElement => {
   const navigation = useAppNavigation();
   const today = useToday();
   const hasPlan = usePlan().size > 0;
-  const [hasDownloaded, isOffline] = [useHasDownloaded(), useIsOffline()];
   const adherence = useAdherenceIn(weeksEndingAt(today, 2));
   const [lastWeek, week] = adherence?.weeks ?? [];
   const days = adherence?.days.slice(7);
@@ -26,7 +24,7 @@ const Progress = (): ReactElement => {
   const showsDetails = useDeferredValue(!!adherence, false);
 
   const renderGlance = (): ReactElement => {
-    if (!day || !week || !days || (!hasPlan && !hasDownloaded && !isOffline)) return <Loading />;
+    if (!day || !week || !days) return <Loading />;
     if (!hasPlan) {
       const action = { label: t('tasks.add'), onPress: () => navigation.navigate('TaskEditor') };
       return (

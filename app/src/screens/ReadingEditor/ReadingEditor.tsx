@@ -2,7 +2,7 @@ import { isFromWearable } from '@protocol/core/readings';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Loading, MenuRow, Notice, Screen, showBanner, trySaving } from '../../components';
-import { deleteReading, saveReadings } from '../../readings/recording';
+import { addReadings, deleteReading } from '../../readings/recording';
 import { useRecord } from '../../hooks/useRecords';
 import { useUser } from '../../hooks/useUser';
 import { formatMeasuredAt, formatReading } from '../../locales/formatReading';
@@ -37,7 +37,7 @@ const ReadingEditor = ({ route }: RouteProps<'ReadingEditor'>): ReactElement => 
   const remove = (): Promise<boolean> =>
     trySaving(async () => {
       await deleteReading(reading);
-      const undo = (): unknown => trySaving(() => saveReadings([stored ?? reading]));
+      const undo = (): unknown => trySaving(() => addReadings([stored ?? reading]));
       showBanner({ message: t('readings.editor.deleted'), action: { label: t('common.undo'), onPress: undo } });
     });
 

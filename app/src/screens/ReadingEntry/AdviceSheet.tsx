@@ -27,7 +27,7 @@ const AdviceSheet = ({ saved, advice, onClose }: Outcome & { onClose: () => void
   );
 
   return (
-    <Sheet visible title={t(`readings.advice.${level}`)} onClose={onClose} footer={buttons}>
+    <Sheet visible isGrave title={t(`readings.advice.${level}`)} onClose={onClose} footer={buttons}>
       <Notice
         tone={level === 'urgent' ? 'danger' : 'fair'}
         title={advice.map(({ cause }) => t(`readings.advice.causes.${cause}`)).join(' ')}

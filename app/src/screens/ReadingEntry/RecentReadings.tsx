@@ -1,6 +1,7 @@
 import type { ReadingType } from '@protocol/core/records';
 import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PartlyDownloaded } from '../../account/Download';
 import { Button, Loading, Section, Text } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import ReadingChart from '../../readings/ReadingChart';
@@ -28,6 +29,7 @@ const RecentReadings = ({ firstType }: { firstType: ReadingType }): ReactElement
       title={t('readings.recent')}
       trailing={<Button variant="link" label={t('readings.card.open')} onPress={openHistory} />}
     >
+      <PartlyDownloaded />
       {readings?.length === 0 && <Text color="secondary">{t('readings.none')}</Text>}
       {renderRows(0, ABOVE_CHARTS)}
       {showsAll ? (

@@ -1,4 +1,4 @@
-import type { WallTime } from '@protocol/core/readings';
+import type { WallTime } from '@protocol/core/calendar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,5 +1,5 @@
-import { clockTimeOf, dateOf, instantOf, livedTimeAt } from '@protocol/core/calendar';
-import { measuredAtFor, parseTypedNumber, shownUnit, type WallTime } from '@protocol/core/readings';
+import { clockTimeOf, dateOf, instantOf, livedTimeAt, livedTimeOf, type WallTime } from '@protocol/core/calendar';
+import { parseTypedNumber, shownUnit } from '@protocol/core/readings';
 import {
   allowedRange,
   isInRange,
@@ -13,6 +13,7 @@ import type { FieldErrors, ResolverResult } from 'react-hook-form';
 import { newId } from '../../device/ids';
 import { i18n } from '../../locales';
 import { formatNumber } from '../../locales/format';
+import { clock } from '../../store';
 
 export type ValueName = 'value' | 'otherValue';
 export type MeterShows = 'number' | 'high' | 'low';
@@ -63,9 +64,9 @@ export const resolveDraft = (
   draft: Draft,
   { zone, likelyContext, stored }: DraftSetting,
 ): ResolverResult<Draft, Reading[]> => {
-  const now = Date.now();
+  const now = clock.now();
   const errors: FieldErrors<Draft> = {};
-  const measuredAt = draft.when ? measuredAtFor(draft.when, zone, stored?.measuredAt) : livedTimeAt(now, zone);
+  const measuredAt = draft.when ? livedTimeOf(draft.when, zone, stored?.measuredAt) : livedTimeAt(now, zone);
   if (measuredAt !== stored?.measuredAt && instantOf(measuredAt) > now) {
     errors.when = { type: 'future', message: i18n.t('readings.problems.future') };
   }

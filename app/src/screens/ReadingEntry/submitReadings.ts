@@ -1,6 +1,7 @@
 import { adviceAfterSaving, type Advice } from '@protocol/core/readings';
 import type { Reading } from '@protocol/core/records';
-import { readSurroundings, saveReadings } from '../../readings/recording';
+import { addReadings, changeReading, readSurroundings } from '../../readings/recording';
+import { clock } from '../../store';
 import { askBeforeSaving } from './askBeforeSaving';
 
 export interface Outcome {
@@ -20,8 +21,8 @@ export const submitReadings = async (readings: Reading[], stored?: Reading): Pro
     const { nearby, targets } = await readSurroundings(measured[0].measuredAt);
     const others = nearby.filter(({ id }) => id !== stored?.id);
     if (!(await askBeforeSaving(measured, others))) return null;
-    advice = adviceAfterSaving(measured, others, targets, Date.now());
+    advice = adviceAfterSaving(measured, others, targets, clock.now());
   }
-  await saveReadings(readings);
+  await (stored && readings[0] ? changeReading(stored, readings[0]) : addReadings(readings));
   return { saved: readings, advice };
 };

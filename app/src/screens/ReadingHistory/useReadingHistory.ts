@@ -3,7 +3,7 @@ import { newestFirst } from '@protocol/core/readings';
 import type { Reading, ReadingContext, ReadingType } from '@protocol/core/records';
 import { useMemo } from 'react';
 import { useDayCounts, useRecordsBetween } from '../../hooks/useRecords';
-import { useToday } from '../../hooks/useToday';
+import { useLatestDay } from '../../hooks/useToday';
 
 export const PERIOD_DAYS = { day: 1, week: 7, month: 30, quarter: 90, year: 365, all: Infinity };
 export type Period = keyof typeof PERIOD_DAYS;
@@ -25,14 +25,14 @@ export const useReadingHistory = ({
   period,
   periodsBack,
 }: HistoryFilter): { range: DateRange; firstDate: LocalDate; readings: Reading[] | undefined } => {
-  const today = useToday();
+  const lastDay = useLatestDay();
   const series = source === 'wearable' ? 'sensor-readings' : 'readings';
-  const firstDate = useDayCounts(series)?.keys().next().value ?? today;
+  const firstDate = useDayCounts(series)?.keys().next().value ?? lastDay;
   const days = PERIOD_DAYS[period];
   const range =
     period === 'all'
-      ? { from: firstDate, to: laterDate(firstDate, today) }
-      : { from: shiftDate(today, 1 - days * (periodsBack + 1)), to: shiftDate(today, -days * periodsBack) };
+      ? { from: firstDate, to: laterDate(firstDate, lastDay) }
+      : { from: shiftDate(lastDay, 1 - days * (periodsBack + 1)), to: shiftDate(lastDay, -days * periodsBack) };
   const stored = useRecordsBetween(series, range);
   const readings = useMemo(() => {
     const isWanted = (reading: Reading): boolean =>

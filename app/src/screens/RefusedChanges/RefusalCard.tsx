@@ -28,15 +28,23 @@ const RefusalCard = ({ refusal }: { refusal: Refusal }): ReactElement => {
       <View style={styles.words}>
         <Text variant="strong">{title}</Text>
         {!!detail && <Text color="secondary">{detail}</Text>}
-        <Text color="fair">{t('sync.refused.reason', { reason })}</Text>
+        <Text color="fair" aria-live="polite">
+          {refusal.isRetrying ? t('sync.refused.retrying') : t('sync.refused.reason', { reason })}
+        </Text>
       </View>
       <ButtonRow>
         <Button
           variant="secondary"
           label={t('common.tryAgain')}
+          disabled={refusal.isRetrying}
           onPress={() => trySaving(() => replica.retryRefused(refusal))}
         />
-        <Button variant="dangerLink" label={t('sync.refused.discard')} onPress={discard} />
+        <Button
+          variant="dangerLink"
+          label={t('sync.refused.discard')}
+          disabled={refusal.isRetrying}
+          onPress={discard}
+        />
       </ButtonRow>
     </Card>
   );

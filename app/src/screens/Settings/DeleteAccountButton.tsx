@@ -14,6 +14,7 @@ const DeleteAccountButton = (): ReactElement => {
       confirmLabel: t('settings.deletion.confirm'),
       cancelLabel: t('settings.deletion.cancel'),
       destructive: true,
+      isGrave: true,
     });
     if (!agreed) return;
     setIsDeleting(true);

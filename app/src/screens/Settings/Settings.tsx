@@ -2,6 +2,7 @@ import { UNITS } from '@protocol/core/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { changeProfile } from '../../account/profile';
+import { cityOf } from '../../account/zone';
 import { Card, MenuRow, Screen, Section, SingleChoice, SwitchRow, Text, TimeField, trySaving } from '../../components';
 import { useSession } from '../../hooks/useSession';
 import { useUser } from '../../hooks/useUser';
@@ -12,7 +13,6 @@ import { useRemindersOn } from '../../reminders/useReminders';
 import { replica } from '../../store';
 import DeleteAccountButton from './DeleteAccountButton';
 import SignOutButton from './SignOutButton';
-import { cityOf } from './zoneNames';
 
 const UNIT_OPTIONS = UNITS.map((unit) => ({ value: unit, label: unit }));
 
@@ -35,6 +35,7 @@ const Settings = (): ReactElement => {
       </Card>
       <Card>
         <TimeField
+          savesOnLeaving
           label={t('settings.bedtime')}
           hint={t('settings.bedtimeHint')}
           value={user.bedtime}

@@ -2,13 +2,12 @@ import { supportedValuesOf } from '@formatjs/intl-supportedvaluesof';
 import { compareText } from '@protocol/core/order';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { changeProfile } from '../../account/profile';
+import { chooseZone, cityOf } from '../../account/zone';
 import { EmptyState, ListScreen, Loading, MenuRow, Pill, showBanner, TextField, trySaving } from '../../components';
 import { deviceTimeZone } from '../../device/timeZone';
 import { useUser } from '../../hooks/useUser';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { replica } from '../../store';
-import { cityOf, matchingZones } from './zoneNames';
+import { matchingZones } from './zoneNames';
 
 /** Hermes cannot list its zones. FormatJS tries each in turn, so that is done once, after the screen is drawn. */
 let knownZones: string[] | undefined;
@@ -41,7 +40,7 @@ const TimeZone = (): ReactElement => {
   );
 
   const choose = async (zone: string): Promise<void> => {
-    if (!(await trySaving(() => changeProfile(replica, { timezone: zone })))) return;
+    if (!(await trySaving(() => chooseZone(zone)))) return;
     showBanner({ tone: 'good', message: t('settings.zone.changed', { zone: cityOf(zone) }) });
     navigation.goBack();
   };

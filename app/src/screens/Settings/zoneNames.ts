@@ -1,6 +1,3 @@
-/** "New York" for America/New_York. */
-export const cityOf = (zone: string): string => zone.slice(zone.lastIndexOf('/') + 1).replaceAll('_', ' ');
-
 const searchable = (text: string): string =>
   text
     .normalize('NFD')

@@ -5,29 +5,32 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform } from 'react-native';
 import { z } from 'zod';
 import { serverFailure } from '../../account/serverFailure';
-import { requestCode, verifyCode } from '../../api/signIn';
+import { verifyCode } from '../../api/signIn';
 import { Button, FormTextField, Notice, Screen, Text, useHasLargeText } from '../../components';
 import { deviceTimeZone } from '../../device/timeZone';
 import { i18n } from '../../locales';
 import { api } from '../../store';
+import { sendCode, type SentCode } from './codeRequests';
 import ResendButton from './ResendButton';
 import { sendFailure } from './sendFailure';
 import { useSigningIn } from './useSigningIn';
 
-// A pasted code often brings spaces, a dash or the mail's words with it.
+// A pasted code often brings spaces, a dash or the mail's words with it, and those have other numbers.
+const codeIn = (text: string): string => (/(?:^|\D)(\d{6})(?!\d)/.exec(text)?.[1] ?? text).replace(/\D/g, '');
+
 const codeForm = z.object({
   code: z
     .string()
-    .overwrite((code) => code.normalize('NFKC').replace(/\D/g, ''))
+    .overwrite((code) => codeIn(code.normalize('NFKC')))
     .regex(/^\d{6}$/, i18n.t('signIn.codeFormat')),
 });
 
-interface CodeStepProps {
-  email: string;
+interface CodeStepProps extends SentCode {
+  onResent: (sent: SentCode) => void;
   onBack: () => void;
 }
 
-const CodeStep = ({ email, onBack }: CodeStepProps): ReactElement => {
+const CodeStep = ({ email, sentAt, onResent, onBack }: CodeStepProps): ReactElement => {
   const { t } = useTranslation();
   const { enter } = useSigningIn();
   // Six large digits would not fit a narrow phone.
@@ -57,16 +60,14 @@ const CodeStep = ({ email, onBack }: CodeStepProps): ReactElement => {
     }
   });
 
-  const resend = async (): Promise<boolean> => {
+  const resend = async (): Promise<void> => {
     try {
-      await requestCode(api, email);
+      onResent(await sendCode(email));
       reset();
       setWasResent(true);
-      return true;
     } catch (error) {
       setWasResent(false);
       setError('code', { message: sendFailure(error) });
-      return false;
     }
   };
 
@@ -92,7 +93,7 @@ const CodeStep = ({ email, onBack }: CodeStepProps): ReactElement => {
       <Text variant="detail" color="secondary">
         {t('signIn.noMail')}
       </Text>
-      <ResendButton onResend={resend} />
+      <ResendButton key={sentAt} sentAt={sentAt} onResend={resend} />
       <Button variant="link" label={t('signIn.otherAddress')} onPress={onBack} />
     </Screen>
   );

@@ -5,13 +5,12 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { z } from 'zod';
-import { requestCode } from '../../api/signIn';
 import { Button, FormTextField, Icon, Notice, Screen, Text, useHasLargeText } from '../../components';
 import { colors } from '../../constants/theme';
 import { useKeyboardHeight } from '../../device/keyboard';
 import { passkeyDevice } from '../../device/passkey';
 import { useSession } from '../../hooks/useSession';
-import { api } from '../../store';
+import { sendCode, type SentCode } from './codeRequests';
 import PasskeyButton from './PasskeyButton';
 import { sendFailure } from './sendFailure';
 import { styles } from './styles';
@@ -25,12 +24,12 @@ const emailForm = z.object({ email: emailField });
 
 interface EmailStepProps {
   email: string;
-  onSent: (email: string) => void;
+  onSent: (sent: SentCode) => void;
 }
 
 const EmailStep = ({ email: firstEmail, onSent }: EmailStepProps): ReactElement => {
   const { t } = useTranslation();
-  const { account } = useSession();
+  const { account, wasDeleted } = useSession();
   // The field comes first: with large text or little height, the rest makes way.
   const hasLargeText = useHasLargeText();
   const height = useWindowDimensions().height - useKeyboardHeight();
@@ -46,8 +45,7 @@ const EmailStep = ({ email: firstEmail, onSent }: EmailStepProps): ReactElement 
   const submit = handleSubmit(async ({ email }) => {
     if (!(await mayUse(email))) return;
     try {
-      await requestCode(api, email);
-      onSent(email);
+      onSent(await sendCode(email));
     } catch (error) {
       setError('email', { message: sendFailure(error) });
     }
@@ -64,7 +62,8 @@ const EmailStep = ({ email: firstEmail, onSent }: EmailStepProps): ReactElement 
       }
     >
       {account && <Notice message={t('signIn.expired')} />}
-      {!account && isRoomy && (
+      {wasDeleted && <Notice tone="fair" message={t('signIn.accountDeleted')} />}
+      {!account && !wasDeleted && isRoomy && (
         <View style={styles.brand}>
           {height >= ROOM_FOR_MARK && (
             <View style={styles.mark}>

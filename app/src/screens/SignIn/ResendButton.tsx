@@ -1,14 +1,13 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components';
+import { RESEND_AFTER_MS } from './codeRequests';
 
-const WAIT_SECONDS = 30;
+const WAIT_SECONDS = RESEND_AFTER_MS / 1000;
 
-/** `onResend` resolves to whether a code was sent, which starts the wait again. */
-const ResendButton = ({ onResend }: { onResend: () => Promise<boolean> }): ReactElement => {
+const ResendButton = ({ sentAt, onResend }: { sentAt: number; onResend: () => Promise<void> }): ReactElement => {
   const { t } = useTranslation();
-  const [sentAt, setSentAt] = useState(Date.now);
-  const [now, setNow] = useState(sentAt);
+  const [now, setNow] = useState(Date.now);
   const [busy, setBusy] = useState(false);
   // Counted from the clock, because timers stop while the patient is in the mail app.
   const seconds = Math.min(WAIT_SECONDS, WAIT_SECONDS - Math.floor((now - sentAt) / 1000));
@@ -22,7 +21,7 @@ const ResendButton = ({ onResend }: { onResend: () => Promise<boolean> }): React
 
   const resend = async (): Promise<void> => {
     setBusy(true);
-    if (await onResend()) setSentAt(Date.now());
+    await onResend();
     setBusy(false);
   };
 

@@ -1,16 +1,24 @@
 import { useState, type ReactElement } from 'react';
+import { useQuery } from '../../hooks/useRecords';
 import { useSession } from '../../hooks/useSession';
+import { queries } from '../../store';
+import { liveCodeOf } from './codeRequests';
 import CodeStep from './CodeStep';
 import EmailStep from './EmailStep';
 
 /** The first screen of a signed-out app, and a form over the tabs when a session has expired. */
 const SignIn = (): ReactElement => {
   const { account } = useSession();
-  const [{ email, isCodeSent }, setStep] = useState({ email: account?.email ?? '', isCodeSent: false });
-  return isCodeSent ? (
-    <CodeStep email={email} onBack={() => setStep({ email, isCodeSent: false })} />
+  const [sent, setSent] = useState(liveCodeOf(useQuery(queries.codesSent)));
+  const [firstEmail, setFirstEmail] = useState(account?.email ?? '');
+  const goBack = (): void => {
+    setFirstEmail(sent?.email ?? '');
+    setSent(undefined);
+  };
+  return sent ? (
+    <CodeStep {...sent} onResent={setSent} onBack={goBack} />
   ) : (
-    <EmailStep email={email} onSent={(sentTo) => setStep({ email: sentTo, isCodeSent: true })} />
+    <EmailStep email={firstEmail} onSent={setSent} />
   );
 };
 

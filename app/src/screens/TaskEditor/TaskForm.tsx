@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { weekdayOf } from '@protocol/core/calendar';
+import { shiftDate, weekdayOf } from '@protocol/core/calendar';
 import { dateField, EVERY_DAY, LIMITS, SLOTS, TASK_KINDS, taskDetailsFields } from '@protocol/core/records';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
@@ -21,7 +21,7 @@ import { SLOT_ICONS, TASK_KIND_ICONS } from '../../constants/symbols';
 import { newId } from '../../device/ids';
 import { useToday } from '../../hooks/useToday';
 import { formatLongDate } from '../../locales/format';
-import { saveTask, switchTask } from '../../plan/editing';
+import { addTask, changeTask, switchTask } from '../../plan/editing';
 import { replica } from '../../store';
 import ReminderTimes from './ReminderTimes';
 import RepeatField from './RepeatField';
@@ -39,19 +39,17 @@ const TaskForm = ({ taskId }: { taskId?: string }): ReactElement => {
   const { t } = useTranslation();
   const today = useToday();
   const [id] = useState(() => taskId ?? newId());
-  const { task, openFirstDay, isAtLimit, startsTomorrow } = useTaskEditing(taskId);
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(taskForm),
-    defaultValues: {
-      title: task?.title ?? '',
-      kind: task?.kind ?? 'routine',
-      dose: task?.dose ?? '',
-      slot: task?.slot ?? 'morning',
-      repeatDays: task?.repeatDays ?? [...EVERY_DAY],
-      reminderTimes: task?.reminderTimes ?? [],
-      firstDay: openFirstDay ?? today,
-    },
-  });
+  const { task, openFirstDay, isAtLimit, doseFrom } = useTaskEditing(taskId);
+  const [opened] = useState(() => ({
+    title: task?.title ?? '',
+    kind: task?.kind ?? 'routine',
+    dose: task?.dose ?? '',
+    slot: task?.slot ?? 'morning',
+    repeatDays: task?.repeatDays ?? [...EVERY_DAY],
+    reminderTimes: task?.reminderTimes ?? [],
+    firstDay: openFirstDay ?? today,
+  }));
+  const { control, handleSubmit, formState } = useForm({ resolver: zodResolver(taskForm), defaultValues: opened });
   const kind = useController({ control, name: 'kind' }).field;
   const slot = useController({ control, name: 'slot' }).field;
   const days = useController({ control, name: 'repeatDays' }).field;
@@ -59,22 +57,30 @@ const TaskForm = ({ taskId }: { taskId?: string }): ReactElement => {
   const firstDay = useController({ control, name: 'firstDay' }).field;
   const leave = useLeaveGuard(formState.isDirty);
   const dose = useWatch({ control, name: 'dose' });
-  const isPaused = task?.active === false;
+  const isNewDose = kind.value !== opened.kind || (kind.value === 'supplement' && dose?.trim() !== opened.dose);
+  const doseStart =
+    isNewDose &&
+    doseFrom > today &&
+    (doseFrom === shiftDate(today, 1) ? t('tasks.tomorrow') : t('tasks.onDay', { date: formatLongDate(doseFrom) }));
+  const isPaused = task?.active === false && !task.deleted;
   const isRefused = isAtLimit && (!task || isPaused);
 
   // A save that is not in view on Today would look lost, so it says where the change went.
   const explainSave = (values: z.output<typeof taskForm>): string | undefined => {
     const { title } = values;
     if (isPaused) return t('tasks.savedPaused', { title });
-    if (startsTomorrow(values)) return t('tasks.savedDose');
+    if (doseStart) return t('tasks.savedDose', { when: doseStart });
     if (values.firstDay > today) return t('tasks.savedForLater', { title, date: formatLongDate(values.firstDay) });
     if (!values.repeatDays.includes(weekdayOf(today))) return t('tasks.savedNotToday', { title });
-    return values.slot === task?.slot ? undefined : t('tasks.savedUnder', { routine: t(`tasks.slots.${values.slot}`) });
+    return task && values.slot === opened.slot
+      ? undefined
+      : t('tasks.savedUnder', { routine: t(`tasks.slots.${values.slot}`) });
   };
 
   const submit = handleSubmit(async (values) => {
     const message = explainSave(values);
-    if (!(await trySaving(() => saveTask(replica, id, values, values.firstDay)))) return;
+    if (!(await trySaving(() => (taskId ? changeTask(replica, id, opened, values) : addTask(replica, id, values)))))
+      return;
     leave();
     if (message) showBanner({ message });
   });
@@ -100,9 +106,15 @@ const TaskForm = ({ taskId }: { taskId?: string }): ReactElement => {
     <Screen
       title={t(task ? 'tasks.editTitle' : 'tasks.newTitle')}
       footer={
-        <Button label={t('common.save')} busy={formState.isSubmitting} disabled={isAtLimit && !task} onPress={submit} />
+        <Button
+          label={t('common.save')}
+          busy={formState.isSubmitting}
+          disabled={task ? !!task.deleted : isAtLimit}
+          onPress={submit}
+        />
       }
     >
+      {task?.deleted && <Notice tone="fair" icon="trash-can-outline" message={t('tasks.deletedNotice')} />}
       {isRefused && <Notice tone="fair" message={t('tasks.tooMany', { most: LIMITS.activeTasks })} />}
       {isPaused && (
         <Notice
@@ -122,7 +134,7 @@ const TaskForm = ({ taskId }: { taskId?: string }): ReactElement => {
       {kind.value === 'supplement' && (
         <FormTextField control={control} name="dose" label={t('tasks.dose')} hint={t('tasks.doseHint')} />
       )}
-      {startsTomorrow({ kind: kind.value, dose }) && <Notice message={t('tasks.doseTomorrow')} />}
+      {!!doseStart && <Notice message={t('tasks.doseLater', { when: doseStart })} />}
       <SingleChoice
         tiles
         label={t('tasks.slot')}
@@ -138,7 +150,9 @@ const TaskForm = ({ taskId }: { taskId?: string }): ReactElement => {
       {task?.active && (
         <Button variant="secondary" icon="pause" label={t('tasks.pause')} onPress={() => switchTo('paused')} />
       )}
-      {task && <Button variant="dangerLink" icon="trash-can-outline" label={t('tasks.delete')} onPress={deleteTask} />}
+      {task && !task.deleted && (
+        <Button variant="dangerLink" icon="trash-can-outline" label={t('tasks.delete')} onPress={deleteTask} />
+      )}
     </Screen>
   );
 };

@@ -1,8 +1,9 @@
-import { changesDose, countActiveTasks, versionOn } from '@protocol/core/adherence';
+import { countActiveTasks, openDaysOf } from '@protocol/core/adherence';
 import type { LocalDate } from '@protocol/core/calendar';
-import { datedId, LIMITS, type Task, type TaskDetails } from '@protocol/core/records';
-import { useRecord } from '../../hooks/useRecords';
+import { LIMITS, type Task } from '@protocol/core/records';
+import { useQuery } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
+import { marksFrom } from '../../plan/editing';
 import { usePlan } from '../../plan/usePlan';
 
 interface TaskEditing {
@@ -12,8 +13,8 @@ interface TaskEditing {
   openFirstDay?: LocalDate;
   /** True when no further task can be added or resumed. */
   isAtLimit: boolean;
-  /** Whether saving this dose would leave today's as it was taken, and start tomorrow. */
-  startsTomorrow: (dosing: Pick<TaskDetails, 'kind' | 'dose'>) => boolean;
+  /** The first day of a new dose. It is later than today if today's was taken. */
+  doseFrom: LocalDate;
 }
 
 export const useTaskEditing = (taskId: string | undefined): TaskEditing => {
@@ -21,13 +22,12 @@ export const useTaskEditing = (taskId: string | undefined): TaskEditing => {
   const today = useToday();
   const versions = (taskId ? plan.get(taskId) : undefined) ?? [];
   const [first] = versions;
-  const current = versionOn(versions, today);
-  const isTicked = useRecord('completions', first && datedId(first.taskId, today))?.status === 'done';
+  const marks = useQuery(marksFrom(today));
 
   return {
     task: versions.at(-1),
     openFirstDay: !first ? today : first.from > today ? first.from : undefined,
     isAtLimit: countActiveTasks(plan, today) >= LIMITS.activeTasks,
-    startsTomorrow: (dosing) => isTicked && !!current && changesDose(current, dosing),
+    doseFrom: first && marks ? openDaysOf(first.taskId, marks, today).doseFrom : today,
   };
 };

@@ -2,6 +2,7 @@ import { compareTasks, standingsOn, type TaskStanding } from '@protocol/core/adh
 import { SLOTS } from '@protocol/core/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PartlyDownloaded } from '../../account/Download';
 import { Button, EmptyState, MenuRow, Screen, Section, type IconName } from '../../components';
 import { SLOT_ICONS, TASK_KIND_ICONS } from '../../constants/symbols';
 import { useToday } from '../../hooks/useToday';
@@ -40,6 +41,7 @@ const TaskList = (): ReactElement => {
       title={t('tasks.all')}
       footer={<Button icon="plus" label={t('tasks.add')} onPress={() => navigation.navigate('TaskEditor')} />}
     >
+      <PartlyDownloaded />
       {entries.length === 0 && <EmptyState icon="clipboard-check-outline" message={t('today.empty')} />}
       {groups
         .filter(({ members }) => members.length > 0)

@@ -3,7 +3,9 @@ import { livedTimeAt } from '@protocol/core/calendar';
 import { SLOTS } from '@protocol/core/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, Loading, Notice } from '../../components';
+import { PartlyDownloaded } from '../../account/Download';
+import { useIsDownloading } from '../../account/useIsDownloading';
+import { Button, EmptyState, Loading } from '../../components';
 import { SLOT_ICONS } from '../../constants/symbols';
 import { useHasDownloaded } from '../../hooks/useSyncStatus';
 import { useFromClock } from '../../hooks/useToday';
@@ -13,7 +15,6 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useDayTasks, usePlan } from '../../plan/usePlan';
 import Routine from './Routine';
 import type { ShownDay } from './shownDay';
-import { useIsDownloading } from './useIsDownloading';
 
 const LastNight = (day: ShownDay): ReactElement => {
   const { t } = useTranslation();
@@ -38,7 +39,7 @@ const DayPlan = (day: ShownDay): ReactElement => {
   const due = items.filter(({ status }) => status !== 'notScheduled');
   return (
     <>
-      {!hasDownloaded && <Notice message={t('today.partlyDownloaded')} />}
+      <PartlyDownloaded />
       {lastNight && day.date === day.today && <LastNight date={lastNight} today={day.today} />}
       {SLOTS.map((slot) => (
         <Routine
@@ -49,7 +50,7 @@ const DayPlan = (day: ShownDay): ReactElement => {
           items={due.filter(({ task }) => task.slot === slot)}
         />
       ))}
-      {due.length === 0 && (
+      {due.length === 0 && hasDownloaded && (
         <EmptyState
           icon="clipboard-check-outline"
           message={t(hasTasks ? 'today.nothingDue' : 'today.empty')}
@@ -62,7 +63,7 @@ const DayPlan = (day: ShownDay): ReactElement => {
         icon="calendar-blank-outline"
         items={items.filter(({ status }) => status === 'notScheduled')}
       />
-      {due.length > 0 && <Button variant="secondary" icon="plus" {...addTask} />}
+      {(due.length > 0 || !hasDownloaded) && <Button variant="secondary" icon="plus" {...addTask} />}
     </>
   );
 };

@@ -5,22 +5,22 @@ import { View } from 'react-native';
 import { Card, Pill, Ring, Text, useHasLargeText } from '../../components';
 import { GRADES } from '../../constants/grades';
 import { colors } from '../../constants/theme';
+import { useHasDownloaded } from '../../hooks/useSyncStatus';
 import { formatLongDate, formatPercent } from '../../locales/format';
 import { useDayTasks } from '../../plan/usePlan';
 import LookPill from '../../progress/LookPill';
 import { lookOfShare } from '../../progress/tally';
 import type { ShownDay } from './shownDay';
 import { styles } from './styles';
-import { useIsDownloading } from './useIsDownloading';
 
 const DaySummary = ({ date, today }: ShownDay): ReactElement | null => {
   const { t } = useTranslation();
   const counts = countDayTasks(useDayTasks(date) ?? []);
-  const isDownloading = useIsDownloading();
+  const hasDownloaded = useHasDownloaded();
   const hasLargeText = useHasLargeText();
   const { due, done, skipped } = counts;
 
-  if (due === 0 || isDownloading) {
+  if (due === 0 || !hasDownloaded) {
     // Any other day is already named by its banner.
     return date === today ? (
       <Text variant="heading" centered>

@@ -12,7 +12,7 @@ import { formatLivedTime, formatTime } from '../../locales/format';
 
 interface FastingCardProps {
   date: LocalDate;
-  /** Of that day and the day before, in time order. */
+  /** Of that day and those around it, in time order. */
   meals: readonly Meal[];
 }
 

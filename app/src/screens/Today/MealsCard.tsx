@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Section, SwipeRow } from '../../components';
 import { confirmMealDeletion } from '../../diary/confirmMealDeletion';
 import LoggedMeal from '../../diary/LoggedMeal';
-import { useMealsUpTo } from '../../diary/useMeals';
+import { useMealsAround } from '../../diary/useMeals';
+import { useHasDownloaded } from '../../hooks/useSyncStatus';
 import { useToday } from '../../hooks/useToday';
 import FastingCard from './FastingCard';
 
@@ -12,12 +13,13 @@ import FastingCard from './FastingCard';
 const MealsCard = ({ date }: { date: LocalDate }): ReactElement | null => {
   const { t } = useTranslation();
   const today = useToday();
-  const meals = useMealsUpTo(date);
+  const meals = useMealsAround(date);
+  const hasDownloaded = useHasDownloaded();
   const ofDay = meals?.filter(({ eatenAt }) => dateOf(eatenAt) === date) ?? [];
-  if (!meals || (date > today && ofDay.length === 0)) return null;
+  if (!meals || ((date > today || !hasDownloaded) && ofDay.length === 0)) return null;
   return (
     <Section title={t('meals.title')} icon="silverware-fork-knife">
-      <FastingCard date={date} meals={meals} />
+      {hasDownloaded && <FastingCard date={date} meals={meals} />}
       {ofDay.map((meal) => (
         <SwipeRow key={meal.id} onDelete={() => confirmMealDeletion(meal)}>
           <LoggedMeal meal={meal} />

@@ -2,7 +2,8 @@ import { countDayTasks, type DayTask } from '@protocol/core/adherence';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Section, showBanner, Text, trySaving, useHasLargeText, type IconName } from '../../components';
-import { reopen, tick } from '../../plan/ticking';
+import { useHasDownloaded } from '../../hooks/useSyncStatus';
+import { tick } from '../../plan/ticking';
 import { replica } from '../../store';
 import type { ShownDay } from './shownDay';
 import { styles } from './styles';
@@ -18,6 +19,7 @@ interface RoutineProps extends ShownDay {
 const Routine = ({ title, icon, hint, items, date, today }: RoutineProps): ReactElement | null => {
   const { t } = useTranslation();
   const hasLargeText = useHasLargeText();
+  const hasDownloaded = useHasDownloaded();
   if (items.length === 0) return null;
   const counts = countDayTasks(items);
   const isCounted = counts.due > 0 && date <= today;
@@ -25,10 +27,10 @@ const Routine = ({ title, icon, hint, items, date, today }: RoutineProps): React
   // A skip was a decision, so it is left as it is.
   const markAll = async (): Promise<void> => {
     const open = items.filter(({ status }) => status === 'open').map(({ task }) => task);
-    if (!(await trySaving(() => tick(replica, date, open)))) return;
+    const undo = await tick(replica, date, open);
     showBanner({
       message: t('today.markedAll', { count: open.length }),
-      action: { label: t('common.undo'), onPress: () => trySaving(() => reopen(replica, date, open)) },
+      action: { label: t('common.undo'), onPress: () => trySaving(undo) },
     });
   };
 
@@ -37,7 +39,8 @@ const Routine = ({ title, icon, hint, items, date, today }: RoutineProps): React
       title={title}
       icon={icon}
       trailing={
-        isCounted && (
+        isCounted &&
+        hasDownloaded && (
           <Text
             variant="label"
             color={counts.done === counts.due ? 'good' : 'secondary'}
@@ -64,7 +67,7 @@ const Routine = ({ title, icon, hint, items, date, today }: RoutineProps): React
           label={t('today.markAll')}
           spokenLabel={t('today.markAllIn', { routine: title })}
           disabled={counts.open === 0}
-          onPress={markAll}
+          onPress={() => trySaving(markAll)}
         />
       )}
     </Section>

@@ -5,10 +5,10 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Button, confirm, FormTextField, Notice, Sheet, Text } from '../../components';
+import { Button, confirm, FormTextField, Notice, Sheet, showBanner, Text, trySaving } from '../../components';
 import { formatLongDate } from '../../locales/format';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { reopen, skip } from '../../plan/ticking';
+import { reopen, restore, skip } from '../../plan/ticking';
 import { usePlan } from '../../plan/usePlan';
 import { replica } from '../../store';
 import { describeStatus } from './describeStatus';
@@ -21,7 +21,7 @@ type TaskOptionsProps = DayTask & ShownDay & { onClose: () => void };
 const TaskOptions = ({ onClose, ...row }: TaskOptionsProps): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { task, status, date, today } = row;
+  const { task, status, completion, date, today } = row;
   const isDeleted = usePlan().get(task.taskId)?.at(-1)?.deleted;
   const { control, handleSubmit, getValues, setError, formState } = useForm({
     resolver: zodResolver(skipForm),
@@ -29,7 +29,7 @@ const TaskOptions = ({ onClose, ...row }: TaskOptionsProps): ReactElement => {
   });
 
   // A sheet covers the banner, so a failed write is told here.
-  const apply = (change: Promise<void>): Promise<void> =>
+  const apply = (change: Promise<unknown>): Promise<void> =>
     change.then(onClose, () => setError('root', { message: t('common.saveFailed') }));
   const submit = handleSubmit(({ reason }) => apply(skip(replica, date, task, reason)));
   const close = async (): Promise<boolean> => {
@@ -47,6 +47,12 @@ const TaskOptions = ({ onClose, ...row }: TaskOptionsProps): ReactElement => {
   const open = async (screen: 'TaskEditor' | 'TaskProgress'): Promise<void> => {
     if (await close()) navigation.navigate(screen, { taskId: task.taskId });
   };
+  const offerToSkipAgain = (): void =>
+    completion &&
+    showBanner({
+      message: t('today.reopened', { title: task.title }),
+      action: { label: t('common.undo'), onPress: () => trySaving(() => restore(replica, completion)) },
+    });
   const failure = formState.errors.root?.message;
 
   return (
@@ -66,7 +72,7 @@ const TaskOptions = ({ onClose, ...row }: TaskOptionsProps): ReactElement => {
         </>
       )}
       {status === 'skipped' && (
-        <Button label={t('today.unskip')} onPress={() => apply(reopen(replica, date, [task]))} />
+        <Button label={t('today.unskip')} onPress={() => apply(reopen(replica, date, [task]).then(offerToSkipAgain))} />
       )}
       {!isDeleted && (
         <Button

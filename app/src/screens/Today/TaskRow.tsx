@@ -6,7 +6,7 @@ import { IconButton, showBanner, Tappable, trySaving, useHasLargeText } from '..
 import { OUTCOMES } from '../../constants/grades';
 import { colors } from '../../constants/theme';
 import { reopen, restore, tick } from '../../plan/ticking';
-import { replica } from '../../store';
+import { replica, type Undo } from '../../store';
 import { describeStatus } from './describeStatus';
 import type { ShownDay } from './shownDay';
 import { styles } from './styles';
@@ -22,14 +22,15 @@ const TaskRow = (row: DayTask & ShownDay): ReactElement => {
   const assigned = task.source === 'assigned' && t('tasks.assigned');
   const statusLine = describeStatus(row);
 
+  const offerUndo = (message: string, undo: Undo): void =>
+    showBanner({ message, action: { label: t('common.undo'), onPress: () => trySaving(undo) } });
   const toggle = async (): Promise<void> => {
-    if (!isTicked) {
-      await trySaving(() => tick(replica, date, [task]));
-    } else if (await trySaving(() => reopen(replica, date, [task]))) {
-      showBanner({
-        message: t('today.unticked', { title: task.title }),
-        action: { label: t('common.undo'), onPress: () => trySaving(() => restore(replica, completion)) },
-      });
+    if (isTicked) {
+      await reopen(replica, date, [task]);
+      offerUndo(t('today.unticked', { title: task.title }), () => restore(replica, completion));
+    } else {
+      const undo = await tick(replica, date, [task]);
+      if (completion) offerUndo(t('today.noLongerSkipped', { title: task.title }), undo);
     }
   };
 
@@ -46,7 +47,11 @@ const TaskRow = (row: DayTask & ShownDay): ReactElement => {
     <View style={styles.row}>
       <View style={[styles.stripe, { backgroundColor: colors[OUTCOMES[status].color] }]} />
       {/* A day to come is there to be read, so its rows are not dimmed. */}
-      {date > row.today ? <View accessible aria-disabled {...checkbox} /> : <Tappable onPress={toggle} {...checkbox} />}
+      {date > row.today ? (
+        <View accessible aria-disabled {...checkbox} />
+      ) : (
+        <Tappable onPress={() => trySaving(toggle)} {...checkbox} />
+      )}
       <View style={hasLargeText && styles.largeOptions}>
         <IconButton
           icon="dots-vertical"

@@ -66,7 +66,7 @@ const Today = ({ route }: RouteProps<'Today'>): ReactElement => {
       </Slider>
       <ReminderNotice />
       <DayReadings date={date} icon="water" />
-      {date <= today && <MealsCard date={date} />}
+      <MealsCard date={date} />
       {isJumping && (
         <DateSheet
           title={t('today.goToDate')}

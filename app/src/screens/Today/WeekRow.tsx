@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Tappable, Text } from '../../components';
 import { colors } from '../../constants/theme';
+import { useHasDownloaded } from '../../hooks/useSyncStatus';
 import { formatLongDate, formatNumber, formatWeekday } from '../../locales/format';
 import { lookOfShare } from '../../progress/tally';
 import { useAdherenceIn } from '../../progress/useProgress';
 import type { ShownDay } from './shownDay';
 import { styles } from './styles';
-import { useIsDownloading } from './useIsDownloading';
 
 type Choose = (date: LocalDate) => void;
 type DayCellProps = ShownDay & Partial<DayAdherence> & { isChosen: boolean; onChoose: Choose };
@@ -53,13 +53,13 @@ const WeekRow = ({ date, today, onChoose }: ShownDay & { onChoose: Choose }): Re
   const { t } = useTranslation();
   const week = weekOf(date);
   const days = useAdherenceIn(week)?.days;
-  const isDownloading = useIsDownloading();
+  const hasDownloaded = useHasDownloaded();
   return (
     <View role="radiogroup" aria-label={t('today.week')} style={styles.line}>
       {datesIn(week).map((day, index) => (
         <MemoDayCell
           key={day}
-          {...(!isDownloading && days?.[index])}
+          {...(hasDownloaded && days?.[index])}
           date={day}
           today={today}
           isChosen={day === date}

@@ -44,7 +44,10 @@ const migrateQueue = async ({ keys, read, write }: StoreToMigrate): Promise<void
   }
 };
 
-/** Records, queued writes and refusals name their fields. Drafts and waiting uploads always did, and stay as they are. */
+/**
+ * Records, queued writes and refusals name their fields. Drafts and waiting uploads always did, and stay as they are.
+ * The clock's correction gets a page of its own.
+ */
 export const namedFields: Migration = async (store) => {
   const { keys, read, write } = store;
   for (const key of keys.filter((each) => each.startsWith('records/'))) {
@@ -52,6 +55,10 @@ export const namedFields: Migration = async (store) => {
     await write(key, asTable(series === 'sensor-readings' ? 'readings' : series, await read(key)));
   }
   await migrateQueue(store);
+  for (const [cell, { clockOffset, ...sync }] of await read<Entries<{ clockOffset: number }>>('sync')) {
+    await write('sync', [[cell, sync]]);
+    await write('clock', [[cell, { offset: clockOffset, syncedAt: 0 }]]);
+  }
   const refusals = await read<Entries<{ reason: string; write: OldWrite }>>('refusals');
   await write(
     'refusals',

@@ -2,6 +2,7 @@ import type { Migration } from 'kysely';
 import { accounts } from './accounts';
 import { clinic } from './clinic';
 import { leases } from './leases';
+import { mergeNotes } from './mergeNotes';
 import { namedFields } from './namedFields';
 import { operations } from './operations';
 import { passkeys } from './passkeys';
@@ -24,4 +25,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '009-upload-locks': uploadLocks,
   '010-named-fields': namedFields,
   '011-leases': leases,
+  '012-merge-notes': mergeNotes,
 };

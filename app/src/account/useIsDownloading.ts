@@ -1,5 +1,5 @@
-import { useSession } from '../../hooks/useSession';
-import { useHasDownloaded, useHasStorageProblem, useIsOffline, useNeedsUpdate } from '../../hooks/useSyncStatus';
+import { useSession } from '../hooks/useSession';
+import { useHasDownloaded, useHasStorageProblem, useIsOffline, useNeedsUpdate } from '../hooks/useSyncStatus';
 
 /**
  * While the first download runs, a dose that was taken could still look open, so no task or figure is shown.

@@ -1,0 +1,16 @@
+import type { ParseKeys } from 'i18next';
+import type { ScreenName } from './types';
+
+/** The screens, with their titles, that count or compare records, and so wait until the device has them all. */
+export const HISTORY_SCREENS: Partial<Record<ScreenName, ParseKeys>> = {
+  Progress: 'progress.title',
+  Week: 'progress.title',
+  WhatSlips: 'progress.title',
+  TaskProgress: 'progress.title',
+  History: 'history.title',
+  Day: 'history.title',
+  ExportTasks: 'readingFiles.tasks.title',
+  ReadingHistory: 'readings.history.title',
+  ImportReadings: 'readingFiles.import.title',
+  ExportReadings: 'readingFiles.export.title',
+};
