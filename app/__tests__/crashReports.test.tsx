@@ -40,11 +40,11 @@ beforeEach(() => {
   sent.length = 0;
   Object.assign(globalThis, {
     ErrorUtils: { getGlobalHandler: () => nativeHandler, setGlobalHandler: (handler) => (globalHandler = handler) },
-    fetch: async (url: string, { body }) => {
+    fetch: jest.fn(async (url: string, { body }) => {
       if (!url.startsWith('https://sentry.example.org/api/7/envelope/')) throw new TypeError('Network request failed');
       sent.push(body);
       return { status: 200, headers: { get: () => null } };
-    },
+    }),
   });
   jest.spyOn(console, 'error').mockImplementation(() => undefined);
 });

@@ -16,7 +16,9 @@ if (root) createRoot(root, rootOptions).render(createElement(App));
 // Browsers offer service workers on HTTPS and localhost only. Without one, the app needs the server to open.
 if ('serviceWorker' in navigator) {
   // A new worker asks each tab which build it runs.
-  navigator.serviceWorker.addEventListener('message', ({ ports }) => ports[0]?.postMessage(new URL(import.meta.url).pathname));
+  navigator.serviceWorker.addEventListener('message', ({ ports }) =>
+    ports[0]?.postMessage(new URL(import.meta.url).pathname),
+  );
   navigator.serviceWorker
     .register('/service-worker.js')
     .catch((error: unknown) => console.warn('The app will not open offline.', error));

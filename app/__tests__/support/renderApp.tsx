@@ -16,8 +16,14 @@ interface Scene {
   hasDownloaded?: boolean;
 }
 
+let sinceFirstTest = 0;
+
 beforeEach(() => {
   jest.useFakeTimers({ now: Date.parse(NOW) });
+  // On a phone this never runs backwards, and the app remembers its last tap by it.
+  const { now } = performance;
+  const start = (sinceFirstTest += 1e12);
+  performance.now = () => start + now();
 });
 
 afterEach(async () => {
