@@ -185,8 +185,8 @@ test.describe('clocks and zones', () => {
       await button(page, 'Keep New York time').click();
       await expect(offer).toBeHidden();
       await openSettings(page);
-      await moveAccountTo('America/Vancouver');
-      await page.getByRole('button', { name: /Vancouver/ }).waitFor();
+      await moveAccountTo('America/Los_Angeles');
+      await page.getByRole('button', { name: /Los Angeles/ }).waitFor();
       await moveAccountTo('America/Denver');
       await page.getByRole('button', { name: /Denver/ }).waitFor();
       await openTab(page, 'Today');

@@ -68,9 +68,11 @@ test('a refused change shows its reason, and can be sent again or discarded', as
   await addTask(page, 'Walk');
   await addTask(page, 'Read');
   // To a server whose clock is behind, today's ticks lie in the future.
-  server.advanceClock(-3 * DAY_MS);
+  await page.context().setOffline(true);
   await tick(page, 'Walk');
   await tick(page, 'Read');
+  server.advanceClock(-3 * DAY_MS);
+  await page.context().setOffline(false);
   await expect(page.getByText('2 changes could not be synced')).toBeVisible();
   await button(page, 'Review').click();
   const walk = page.getByRole('group', { name: /Ticked task Walk/ });
