@@ -32,8 +32,8 @@ export type ScreenParams = {
   /** Without an id it logs a new meal, on `date` or else today. */
   MealLog: { id?: string; date?: LocalDate } | undefined;
   Journal: undefined;
-  /** Without an id it starts a new text entry. With one it opens that entry, of either kind. */
-  JournalEditor: { id: string } | undefined;
+  /** Without an id it starts a text entry, on `date` or else today. With one it opens that entry, of either kind. */
+  JournalEditor: { id?: string; date?: LocalDate } | undefined;
   NewVideoEntry: undefined;
 
   Learn: undefined;
