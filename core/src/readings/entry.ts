@@ -1,8 +1,8 @@
-import { HOUR_MS, instantOf, MINUTE_MS, minutesOfDay, NIGHT_ENDS, type ClockTime } from '../calendar';
+import { HOUR_MS, instantOf, MINUTE_MS, minutesOfDay, NIGHT_ENDS, type ClockTime, type LivedTime } from '../calendar';
 import { allowedRange, isInRange, type Reading, type ReadingContext, type ReadingType, type Unit } from '../records';
-import { classedLevel, type Measurement } from './units';
+import { shownLevel, type Measurement } from './units';
 
-const REPEAT_WINDOW_MS = 2 * MINUTE_MS;
+export const REPEAT_WINDOW_MS = 2 * MINUTE_MS;
 const POST_MEAL_MS = 3 * HOUR_MS;
 const FASTING_MS = 8 * HOUR_MS;
 const MORNING = { from: minutesOfDay(NIGHT_ENDS), until: minutesOfDay('11:00') };
@@ -15,11 +15,21 @@ export const fitsOtherUnit = (type: ReadingType, value: number, unit: Unit): boo
 
 type TimedMeasurement = Measurement & Pick<Reading, 'measuredAt'>;
 
-/** Whether the two have the same value within two minutes, in either unit. */
-export const isRepeatOf = (a: TimedMeasurement, b: TimedMeasurement): boolean =>
-  a.type === b.type &&
-  classedLevel(a) === classedLevel(b) &&
-  Math.abs(instantOf(a.measuredAt) - instantOf(b.measuredAt)) <= REPEAT_WINDOW_MS;
+/** What the clock on the wall said, as if it were in UTC. */
+export const wallInstantOf = (lived: LivedTime): number => Date.parse(lived.replace(/[+-]\d\d:\d\d$/, 'Z'));
+
+/**
+ * Whether the two are one measurement. The wall clock counts too, because a file without offsets gets those of the
+ * zone that it is imported in. A tenth of a mmol/L is coarser than a whole mg/dL, so mixed units compare in mmol/L.
+ */
+export const isRepeatOf = (a: TimedMeasurement, b: TimedMeasurement): boolean => {
+  const unit = a.unit === b.unit ? a.unit : 'mmol/L';
+  return (
+    a.type === b.type &&
+    shownLevel(a, unit) === shownLevel(b, unit) &&
+    [instantOf, wallInstantOf].some((at) => Math.abs(at(a.measuredAt) - at(b.measuredAt)) <= REPEAT_WINDOW_MS)
+  );
+};
 
 /** Meals go unlogged, so a long gap means fasting only in the morning. `sinceMeal` is Infinity if none is known. */
 export const likelyContext = (time: ClockTime, sinceMeal: number): ReadingContext => {

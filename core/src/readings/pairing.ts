@@ -2,7 +2,7 @@ import { instantOf, MINUTE_MS } from '../calendar';
 import { compareText } from '../order';
 import type { Reading } from '../records';
 import { isFromWearable } from './entry';
-import { levelIn } from './units';
+import { levelIn, roundHalfUp } from './units';
 
 const PAIR_WINDOW_MS = 15 * MINUTE_MS;
 // Keeps the work linear if a file gives thousands of readings the same time.
@@ -49,6 +49,6 @@ export const glucoseKetoneIndexes = (readings: readonly Reading[]): IndexPair[] 
       if (glucose.value === null || !ketone.value) {
         return [];
       }
-      return [{ glucose, ketone, index: Math.round((levelIn(glucose, 'mmol/L') / ketone.value) * 10) / 10 }];
+      return [{ glucose, ketone, index: roundHalfUp(levelIn(glucose, 'mmol/L') / ketone.value, 1) }];
     });
 };

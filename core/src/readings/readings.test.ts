@@ -10,10 +10,10 @@ import {
   glucoseKetoneIndexes,
   isRepeatOf,
   likelyContext,
+  parseMeterNumber,
   parseTypedNumber,
-  levelIn,
   roundIn,
-  shownUnit,
+  shownLevel as shownValue,
   statisticsOf,
   targetClassOf,
   thinPoints,
@@ -36,8 +36,6 @@ const make = (type, level, unit, minute, fields = {}) => ({
 const mg = (level, minute = 0, fields = {}) => make('glucose', level, 'mg/dL', minute, fields);
 const mmol = (level, minute = 0) => make('glucose', level, 'mmol/L', minute);
 const ketone = (level, minute = 0) => make('ketone', level, 'mmol/L', minute);
-
-const shownValue = (reading, unit) => roundIn(levelIn(reading, unit), shownUnit(reading.type, unit));
 
 describe('units and limits', () => {
   test('the worked examples convert as stated, and ketones never do', () => {
@@ -77,6 +75,34 @@ describe('units and limits', () => {
     ]);
   });
 
+  test('a typed value has at most two decimals', () => {
+    expect(['0.45', '1.2345', '1,500'].map((text) => parseMeterNumber(text).value)).toEqual([
+      0.45,
+      undefined,
+      undefined,
+    ]);
+  });
+
+  test('ketones are classed as they are shown', () => {
+    const seen = (reading) => [shownValue(reading, 'mg/dL'), targetClassOf(reading, DEFAULT_TARGETS)];
+    expect([ketone(0.45), ketone(3.04)].map(seen)).toEqual([
+      [0.5, 'in'],
+      [3, 'in'],
+    ]);
+    expect(adviceFor(ketone(5.96), [], DEFAULT_TARGETS).level).toBe('urgent');
+  });
+
+  test('exact halves round up, in every median and index of two meter values', () => {
+    for (let a = 1; a <= 100; a++) {
+      for (let b = 11; b <= 100; b++) {
+        const { median } = statisticsOf([ketone(a / 10), ketone(b / 10)], DEFAULT_TARGETS, 'mmol/L');
+        expect(roundIn(median, 'mmol/L')).toBe(Math.ceil((a + b) / 2) / 10);
+        const [{ index }] = glucoseKetoneIndexes([mmol(b / 10), ketone(a / 10)]);
+        expect(index).toBe(Math.floor((20 * b + a) / (2 * a)) / 10);
+      }
+    }
+  });
+
   test('a number that fits the other glucose unit is noticed', () => {
     expect([5.5, 20, 33.3, 34, 700].map((value) => fitsOtherUnit('glucose', value, 'mg/dL'))).toEqual([
       true,
@@ -97,6 +123,20 @@ describe('entry', () => {
       false,
       false,
     ]);
+  });
+
+  test('mixed units agree at the coarser one, and the wall clock counts as well as the instant', () => {
+    expect([99, 100, 101, 102].map((value) => isRepeatOf(mmol(5.6), mg(value, 1 / 3)))).toEqual([
+      false,
+      true,
+      true,
+      false,
+    ]);
+    expect(isRepeatOf(mg(100), mg(101))).toBe(false);
+    const at = (measuredAt) => mg(100, 0, { measuredAt });
+    const newYork = at('2027-01-06T07:00:00-05:00');
+    expect(isRepeatOf(newYork, at('2027-01-06T07:01:00-06:00'))).toBe(true);
+    expect(isRepeatOf(newYork, at('2027-01-06T08:00:00-05:00'))).toBe(false);
   });
 
   test('the context follows the last meal and the hour', () => {

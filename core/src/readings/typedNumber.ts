@@ -13,3 +13,9 @@ export const parseTypedNumber = (typed: string): TypedNumber => {
   }
   return /\.\d{3}$/.test(text) ? { problem: 'maybe-thousands' } : { value: Number(text) + 0 };
 };
+
+/** No meter shows more than two decimals, so more are a slip of the finger. A file's converted values may have them. */
+export const parseMeterNumber = (typed: string): TypedNumber => {
+  const parsed = parseTypedNumber(typed);
+  return !parsed.problem && /[.,]\d{3}/.test(typed) ? { problem: 'maybe-thousands' } : parsed;
+};

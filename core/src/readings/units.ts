@@ -12,10 +12,14 @@ export const convertGlucose = (value: number, from: Unit, to: Unit): number => {
 
 export const decimalsOf = (unit: Unit): number => (unit === 'mmol/L' ? 1 : 0);
 
-export const roundIn = (value: number, unit: Unit): number => {
-  const scale = 10 ** decimalsOf(unit);
-  return Math.round(value * scale) / scale;
-};
+// In binary, a half such as 3.8 / 0.8 can come out a hair under 4.75. No measurement is this fine.
+const HAIR = 1e-9;
+
+/** Exact halves round up. */
+export const roundHalfUp = (value: number, decimals: number): number =>
+  Math.round(value * 10 ** decimals + HAIR) / 10 ** decimals;
+
+export const roundIn = (value: number, unit: Unit): number => roundHalfUp(value, decimalsOf(unit));
 
 export const shownUnit = (type: ReadingType, glucoseUnit: Unit): Unit => (type === 'ketone' ? 'mmol/L' : glucoseUnit);
 
@@ -29,6 +33,9 @@ export const levelIn = ({ type, value, unit, qualifier }: Measurement, glucoseUn
   return convertGlucose(value, unit, shownUnit(type, glucoseUnit));
 };
 
-/** What targets and advice compare: glucose in whole mg/dL, so that no unit changes a flag, and ketones as entered. */
-export const classedLevel = (reading: Measurement): number =>
-  reading.type === 'glucose' ? Math.round(levelIn(reading, 'mg/dL')) : levelIn(reading, 'mmol/L');
+/** The number on the screen. */
+export const shownLevel = (reading: Measurement, glucoseUnit: Unit): number =>
+  roundIn(levelIn(reading, glucoseUnit), shownUnit(reading.type, glucoseUnit));
+
+/** What targets and advice compare: glucose in whole mg/dL, so that no unit changes a flag, and ketones as shown. */
+export const classedLevel = (reading: Measurement): number => shownLevel(reading, 'mg/dL');
