@@ -2,13 +2,12 @@ import { spawn } from 'node:child_process';
 import { createHash, X509Certificate } from 'node:crypto';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
-import { test as base, expect } from '@playwright/test';
 import { newCertificate } from '../server/test/support/certificates';
 import { freePort } from '../server/test/support/freePort';
 import { startMailServer } from '../server/test/support/mailServer';
 import { button, field } from './steps/controls';
 import { addPasskey, attachAuthenticator, signOutFromPasskeys } from './steps/passkeys';
-import { signIn, VISIBLE_REQUESTS } from './support/fixtures';
+import { test as base, expect, signIn, VISIBLE_REQUESTS } from './support/fixtures';
 
 const BUNDLE = fileURLToPath(new URL('../dist/patient-protocol.mjs', import.meta.url));
 

@@ -9,7 +9,7 @@ const isWhereLastClickFell = (node) => {
   if (!window.followsClicks) {
     window.followsClicks = true;
     addEventListener(
-      'click',
+      'pointerup',
       (click) => click.isTrusted && Object.assign(window, { lastClick: click, lastClickTime: click.timeStamp }),
       true,
     );
