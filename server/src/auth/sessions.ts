@@ -55,6 +55,7 @@ export const startSession = async (services: Services, userId: string): Promise<
     .insertInto('sessions')
     .values({ ...session, ...hashesOf(pair), refreshed_at: services.now() })
     .execute();
+  await services.db.updateTable('users').set({ has_signed_in: 1 }).where('id', '=', userId).execute();
   await keepSession(services, session.id);
   return pair;
 };

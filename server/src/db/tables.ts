@@ -1,4 +1,5 @@
 import type { Collection, Task } from '@protocol/core/records';
+import type { Generated } from 'kysely';
 
 // Times are milliseconds since 1970. A part with tables of its own adds them to `Tables` by declaration merging.
 
@@ -22,7 +23,7 @@ export interface RecordsTable {
 }
 
 export interface Tables {
-  users: { id: string; email: string; created_at: number };
+  users: { id: string; email: string; created_at: number; has_signed_in: Generated<0 | 1> };
   deleted_accounts: { id_hash: string; deleted_at: number };
   sessions: {
     id: string;

@@ -12,7 +12,7 @@ import { hasEnded, ledgerFolder, noteNameOf } from './ledger';
 /** A session, and enough to make its account again under the same id. */
 export interface KeptSession {
   session: Tables['sessions'];
-  user: Tables['users'] & Pick<Profile, 'displayName' | 'timezone'>;
+  user: Omit<Tables['users'], 'has_signed_in'> & Pick<Profile, 'displayName' | 'timezone'>;
 }
 
 const keptFolder = (settings: Settings): string => join(ledgerFolder(settings), 'sessions');

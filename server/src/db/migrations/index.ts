@@ -7,6 +7,7 @@ import { namedFields } from './namedFields';
 import { operations } from './operations';
 import { passkeys } from './passkeys';
 import { records } from './records';
+import { signedIn } from './signedIn';
 import { uploadLocks } from './uploadLocks';
 import { wearables } from './wearables';
 
@@ -26,4 +27,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '010-named-fields': namedFields,
   '011-leases': leases,
   '012-merge-notes': mergeNotes,
+  '015-signed-in': signedIn,
 };
