@@ -4,7 +4,16 @@ import { commonFields, dateField, emailField, livedTimeField, requiredText } fro
 export const ASSESSMENT_TESTS = ['cns_vital_signs', 'aq21', 'moca'] as const;
 export type AssessmentTest = (typeof ASSESSMENT_TESTS)[number];
 
-const HIGHEST_SCORES: Record<AssessmentTest, number> = { cns_vital_signs: 200, aq21: 27, moca: 30 };
+export const HIGHEST_SCORES: Record<AssessmentTest, number> = { cns_vital_signs: 200, aq21: 27, moca: 30 };
+
+const PHONE = /^(\+?[\d(][\d ()./-]{2,30}?)(?:[ ,;]*(?:ext(?:ension)?[.:=]?|x|#|,) ?(\d{1,8}))?$/i;
+
+/** For a `tel:` address. A comma makes the dialer wait before the extension, and "(0)" is for calls within a country. */
+export const dialledNumber = (phone: string): string => {
+  const [, number = phone, extension] = PHONE.exec(phone) ?? [];
+  const digits = number.replace(/^((?:\+|00)[\d .-]+)\(0\)/, '$1').replace(/[^\d+]/g, '');
+  return extension ? `${digits},${extension}` : digits;
+};
 
 export const reportSchema = z.object({
   ...commonFields,
@@ -36,7 +45,8 @@ export const careTeamMemberSchema = z.object({
   phone: z
     .string()
     .trim()
-    .regex(/^\+?[\d(][\d ().-]{2,30}$/, 'Use digits, with an optional + and spaces, dots, dashes or brackets')
+    .max(60)
+    .regex(PHONE, 'Write a number such as +1 202 555 0100, with any extension as "ext. 12"')
     .nullish(),
   email: emailField.nullish(),
 });
