@@ -51,7 +51,14 @@ export interface Tables {
   /** `user_id` is set for adding a passkey, and null for signing in. */
   passkey_challenges: { challenge_hash: string; user_id: string | null; expires_at: number };
   staff_keys: { name: string; key_hash: string; created_at: number; revoked_at: number | null };
-  staff_changes: { at: number; key_name: string; patient_id: string | null; action: string; subject: string };
+  staff_changes: {
+    at: number;
+    key_name: string;
+    patient_id: string | null;
+    action: string;
+    subject: string;
+    summary: string | null;
+  };
   /** Accounts that were made without a time zone, until one is given. */
   unknown_zones: { user_id: string };
   /** Facts about this installation as a whole. */

@@ -1,6 +1,9 @@
 import { describeIssues } from '@protocol/core/records';
 import type { ErrorCode, ErrorReply } from '@protocol/core/sync';
-import type { z } from 'zod';
+import { z } from 'zod';
+import { plainMessage } from './plainMessages';
+
+z.config({ customError: plainMessage });
 
 const USUAL_CODES: Record<number, ErrorCode> = {
   401: 'not-accepted',

@@ -2,6 +2,7 @@ import type { Migration } from 'kysely';
 import { accounts } from './accounts';
 import { clinic } from './clinic';
 import { leases } from './leases';
+import { logSummaries } from './logSummaries';
 import { mergeNotes } from './mergeNotes';
 import { namedFields } from './namedFields';
 import { operations } from './operations';
@@ -28,4 +29,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '011-leases': leases,
   '012-merge-notes': mergeNotes,
   '015-signed-in': signedIn,
+  '016-log-summaries': logSummaries,
 };
