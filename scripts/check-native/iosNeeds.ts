@@ -60,6 +60,12 @@ export const iosNeeds: NeedsTable<IosProject> = {
   ],
   byLibrary: {
     '@bam.tech/react-native-image-resizer': [podAlias('React-Codegen'), podAlias('RCT-Folly')],
+    '@notifee/react-native': [
+      {
+        description: 'time-sensitive notifications in the entitlements, so that Focus lets reminders through',
+        isMet: ({ entitlements }) => entitlements['com.apple.developer.usernotifications.time-sensitive'] === true,
+      },
+    ],
     '@react-native-vector-icons/material-design-icons': [listed('UIAppFonts', 'MaterialDesignIcons.ttf')],
     'expo-web-browser': [
       {

@@ -12,6 +12,7 @@ const RECORDS = {
   readings: reading({ note: SECRET }),
   meals: meal({ description: SECRET }),
   'journal-entries': journalEntry({ body: SECRET }),
+  acknowledgements: { id: 'yesterday', date: '2026-01-05' },
   attachments: { id: 'meals:m', fileId: SECRET, contentType: 'image/jpeg', bytes: 1 },
   reports: { id: 'r', type: 'treatment', title: SECRET, publishedAt: TIME, isCurrent: true, filePath: 'f' },
   assessments: { id: 'a', test: 'moca', score: 26, takenAt: '2026-01-05', subscores: { [SECRET]: 1 } },

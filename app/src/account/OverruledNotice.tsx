@@ -18,6 +18,8 @@ const LONGEST_VALUE = 80;
 
 const listOf = (items: string[]): string => items.join(', ');
 
+const timeOrOff = (time?: string): string => (time ? formatTime(time) : i18n.t('common.off'));
+
 /** How a field's value is put in words, where that is more than its text. */
 const WORDS: Record<string, (value: never, record: never) => string> = {
   value: (_value, reading: Reading) => formatAsEntered(reading),
@@ -27,6 +29,10 @@ const WORDS: Record<string, (value: never, record: never) => string> = {
   reminderTimes: (times: string[]) => listOf(times.map(formatTime)),
   tags: (tags: Meal['tags']) => listOf(tags.map((tag) => i18n.t(`meals.tagNames.${tag}`))),
   bedtime: formatTime,
+  morningReminder: timeOrOff,
+  middayReminder: timeOrOff,
+  eveningReminder: timeOrOff,
+  remindOnce: (isOnce?: boolean) => i18n.t(isOnce ? 'common.off' : 'common.on'),
   timezone: cityOf,
   measuredAt: formatLivedMoment,
   eatenAt: formatLivedMoment,

@@ -13,6 +13,8 @@ import { FieldScope, InFooterContext } from './unfinishedFields';
 export interface ScreenProps extends ScreenHeaderProps {
   /** Stays in view above the keyboard: a form's Save button. */
   footer?: ReactNode;
+  /** Stays in view under the title. */
+  pinned?: ReactNode;
   /** With false the children fill the screen unpadded, and scroll by themselves. */
   scroll?: boolean;
   scrollRef?: Ref<ScrollView>;
@@ -35,7 +37,7 @@ export const useBodyPadding = (hasFooter: boolean): ViewStyle => {
   };
 };
 
-const Screen = ({ footer, scroll = true, scrollRef, children, ...header }: ScreenProps): ReactElement => {
+const Screen = ({ footer, pinned, scroll = true, scrollRef, children, ...header }: ScreenProps): ReactElement => {
   const { top, left, right } = useSafeAreaInsets();
   const clearance = useBottomClearance();
   const padding = useBodyPadding(!!footer);
@@ -51,6 +53,7 @@ const Screen = ({ footer, scroll = true, scrollRef, children, ...header }: Scree
           style={[styles.fill, { paddingTop: top + sizes.badgeStrip, paddingLeft: left, paddingRight: right }]}
         >
           <ScreenHeader {...header} />
+          {pinned}
           {scroll ? (
             <ScrollBody ref={scrollRef} contentContainerStyle={[styles.body, padding]}>
               {children}

@@ -43,6 +43,8 @@ export const isNewTap = (tap: Tap): boolean => {
   return !first;
 };
 
+export const msSinceLastTap = (): number => performance.now() - lastHandledAt;
+
 /** How far down the window the last tap was. */
 export const lastTapHeight = (): number | undefined => last?.spot?.y;
 

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { acknowledgementSchema } from './acknowledgements';
 import { assessmentSchema, careTeamMemberSchema, reportSchema } from './clinic';
 import { contentSchema } from './content';
 import { attachmentSchema, journalEntrySchema, mealSchema } from './diary';
@@ -47,6 +48,7 @@ const table = {
   readings: { schema: readingSchema, ...byPatient('measuredAt'), linkedFields: ['type', 'value', 'unit', 'qualifier'] },
   meals: { schema: mealSchema, ...byPatient('eatenAt') },
   'journal-entries': { schema: journalEntrySchema, ...byPatient('createdAt'), keptFields: ['title', 'body'] },
+  acknowledgements: { schema: acknowledgementSchema, writers: ['patient'] },
   attachments: { schema: attachmentSchema, writers: [] },
   reports: { schema: reportSchema, writers: ['clinic'] },
   assessments: { schema: assessmentSchema, writers: ['clinic'] },

@@ -1,3 +1,4 @@
+export * from './acknowledgements';
 export * from './clinic';
 export * from './collections';
 export * from './content';

@@ -10,6 +10,12 @@ export const profileFields = {
   glucoseUnit: z.enum(UNITS),
   timezone: timeZoneField,
   bedtime: clockTimeField,
+  /** A routine's time reminds of its open tasks that have no reminder of their own. */
+  morningReminder: clockTimeField.nullish(),
+  middayReminder: clockTimeField.nullish(),
+  eveningReminder: clockTimeField.nullish(),
+  /** Turns off the second reminder, which sounds if a dose is still open after 30 minutes. */
+  remindOnce: z.boolean().nullish(),
 };
 
 /** The part of the user that the patient edits, and that syncs like any record. */
