@@ -10,8 +10,11 @@ export type ScreenParams = {
   /** Without a date it shows today, and moves on at midnight. */
   Today: { date?: LocalDate } | undefined;
   TaskList: undefined;
-  /** Without an id it adds a task. */
-  TaskEditor: { taskId: string } | undefined;
+  /** Without an id it adds a task. `date` is the day in view, and `split` makes a dose of each reminder. */
+  TaskEditor: { taskId?: string; date?: LocalDate; split?: boolean } | undefined;
+  DaysAway: undefined;
+  /** Without an id it adds days away, from `date` or else today. */
+  DaysAwayEditor: { id?: string; date?: LocalDate } | undefined;
 
   Progress: undefined;
   Week: { monday: LocalDate };

@@ -1,8 +1,7 @@
+import { MONDAY_FIRST } from '@protocol/core/adherence';
 import { EVERY_DAY } from '@protocol/core/records';
 import { i18n } from '../locales';
 import { formatWeekdayNumber } from '../locales/format';
-
-export const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
 
 /** "Daily", or the chosen weekdays in the order of the week row. */
 export const describeRepeat = (repeatDays: readonly number[]): string => {

@@ -1,5 +1,5 @@
-import type { LocalDate } from '@protocol/core/calendar';
-import { datedId, type Completion, type Task } from '@protocol/core/records';
+import type { LivedTime, LocalDate } from '@protocol/core/calendar';
+import { datedId, type Completion, type Taking, type Task } from '@protocol/core/records';
 import { readLivedNow } from '../account/profile';
 import type { Replica, Undo } from '../store';
 
@@ -11,7 +11,15 @@ const record = async (
 ): Promise<Undo> => {
   const completedAt = await readLivedNow(replica);
   return replica.commitTicks(
-    tasks.map(({ taskId }) => ({ id: datedId(taskId, date), taskId, date, completedAt, ...outcome })),
+    tasks.map(({ taskId, title, dose }) => ({
+      id: datedId(taskId, date),
+      taskId,
+      date,
+      completedAt,
+      title,
+      dose,
+      ...outcome,
+    })),
   );
 };
 
@@ -28,3 +36,15 @@ export const reopen = (replica: Replica, date: LocalDate, tasks: readonly Task[]
 /** Puts back a tick or a skip with its first time. */
 export const restore = (replica: Replica, completion: Completion): Promise<void> =>
   replica.save('completions', completion);
+
+/** Records one taking of an as-needed task, now unless a time is given. `id` is a new one. */
+export const takeAsNeeded = async (replica: Replica, id: string, task: Task, at?: LivedTime): Promise<Undo> => {
+  const { taskId, title, dose } = task;
+  await replica.save('takings', { id, taskId, title, dose, takenAt: at ?? (await readLivedNow(replica)) });
+  return () => replica.remove('takings', id);
+};
+
+export const removeTaking = async (replica: Replica, taking: Taking): Promise<Undo> => {
+  await replica.remove('takings', taking.id);
+  return () => replica.save('takings', taking);
+};

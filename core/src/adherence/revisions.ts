@@ -1,6 +1,7 @@
 import { dateAt, datesIn, instantOf, laterDate, shiftDate, type LocalDate } from '../calendar';
-import { COLLECTIONS, datedId, type Task, type TaskDetails } from '../records';
+import { datedId, EVERY_DAY, type Task, type TaskDetails } from '../records';
 import { changedFields, type Fields } from '../sync';
+import { hasFarApartReminders } from './items';
 import { outcomeOn, type Marks } from './marks';
 
 export type TaskVersion = Omit<Task, 'updatedAt'>;
@@ -12,14 +13,22 @@ export interface TaskEdit {
 }
 
 /** As they are stored, whatever a form still holds for a field that it hides. */
-const tidy = ({ kind, title, slot, repeatDays, reminderTimes, dose }: TaskDetails): TaskDetails => ({
-  kind,
-  title,
-  slot,
-  repeatDays: [...new Set(repeatDays)].sort(),
-  reminderTimes: [...new Set(reminderTimes)].sort(),
-  dose: (kind === 'supplement' && dose?.trim()) || undefined,
-});
+const tidy = (details: TaskDetails): TaskDetails => {
+  const { kind, title, slot, schedule } = details;
+  const reminderTimes = schedule?.type === 'as-needed' ? [] : [...new Set(details.reminderTimes)].sort();
+  return {
+    kind,
+    title,
+    slot,
+    repeatDays: schedule ? [...EVERY_DAY] : [...new Set(details.repeatDays)].sort(),
+    reminderTimes,
+    dose: (kind === 'supplement' && details.dose?.trim()) || undefined,
+    instructions: details.instructions?.trim() || undefined,
+    until: details.until ?? undefined,
+    schedule: schedule ?? undefined,
+    isOneDose: (details.isOneDose && hasFarApartReminders(reminderTimes)) || undefined,
+  };
+};
 
 export const createTask = (taskId: string, details: TaskDetails, from: LocalDate): TaskVersion => ({
   id: datedId(taskId, from),
@@ -66,7 +75,7 @@ export const editTask = (first: TaskVersion, before: TaskChoices, after: TaskCho
     return start ? edit(start, [...changed, ['from', start]]) : edit(first.from, changed);
   }
   const isLater = ([name]: [string, unknown]): boolean =>
-    days.doseFrom > days.from && Boolean(COLLECTIONS.tasks.linkedFields?.includes(name));
+    days.doseFrom > days.from && (name === 'kind' || name === 'dose');
   const atOnce = changed.filter((entry) => !isLater(entry));
   return [...edit(days.from, atOnce), ...edit(days.doseFrom, changed.filter(isLater))];
 };

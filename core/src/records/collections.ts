@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { absenceSchema } from './absences';
 import { acknowledgementSchema } from './acknowledgements';
 import { assessmentSchema, careTeamMemberSchema, reportSchema } from './clinic';
 import { contentSchema } from './content';
@@ -6,7 +7,7 @@ import { attachmentSchema, journalEntrySchema, mealSchema } from './diary';
 import { profileSchema } from './profile';
 import { readingSchema } from './readings';
 import { targetsSchema } from './targets';
-import { completionSchema, splitDatedId, taskSchema } from './tasks';
+import { completionSchema, splitDatedId, takingSchema, taskSchema } from './tasks';
 import { deviceSchema, wearableDaySchema } from './wearables';
 
 export type Writer = 'patient' | 'clinic' | 'server';
@@ -19,8 +20,8 @@ export interface CollectionRules {
   dayField?: string;
   /** The field that holds a time that the patient lived. */
   livedField?: string;
-  /** Fields that mean something only together, so that a change to one is a change to all. */
-  linkedFields?: readonly string[];
+  /** Groups of fields that mean something only together, so that a change to one is a change to its group. */
+  linkedFields?: readonly (readonly string[])[];
   /** Writing that is never thrown away: when it loses to another device's, it is kept as a marked copy. */
   keptFields?: readonly string[];
   /** Fields that the id spells out, which are therefore not stored. */
@@ -38,14 +39,23 @@ const table = {
   tasks: {
     schema: taskSchema,
     writers: ['patient', 'clinic'],
-    linkedFields: ['kind', 'dose'],
+    linkedFields: [
+      ['kind', 'dose'],
+      ['repeatDays', 'schedule'],
+    ],
     fieldsOfId: (id: string): Record<string, string> => {
       const { taskId, date } = splitDatedId(id);
       return { taskId, from: date };
     },
   },
   completions: { schema: completionSchema, ...byPatient('completedAt'), dayField: 'date', fieldsOfId: splitDatedId },
-  readings: { schema: readingSchema, ...byPatient('measuredAt'), linkedFields: ['type', 'value', 'unit', 'qualifier'] },
+  takings: { schema: takingSchema, ...byPatient('takenAt') },
+  absences: { schema: absenceSchema, writers: ['patient'], linkedFields: [['from', 'to', 'silenceReminders']] },
+  readings: {
+    schema: readingSchema,
+    ...byPatient('measuredAt'),
+    linkedFields: [['type', 'value', 'unit', 'qualifier']],
+  },
   meals: { schema: mealSchema, ...byPatient('eatenAt') },
   'journal-entries': { schema: journalEntrySchema, ...byPatient('createdAt'), keptFields: ['title', 'body'] },
   acknowledgements: { schema: acknowledgementSchema, writers: ['patient'] },

@@ -1,3 +1,4 @@
+export * from './absences';
 export * from './acknowledgements';
 export * from './clinic';
 export * from './collections';

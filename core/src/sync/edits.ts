@@ -24,7 +24,7 @@ export const changedFields = (collection: Collection, before: object, after: obj
   const changed = Object.keys({ ...fieldsOf(collection, old), ...fieldsOf(collection, wanted) }).filter(
     (name) => !isSameValue(old[name], wanted[name]),
   );
-  const names = changed.some((name) => linkedFields.includes(name)) ? [...changed, ...linkedFields] : changed;
+  const names = [...changed, ...linkedFields.filter((group) => group.some((name) => changed.includes(name))).flat()];
   return Object.fromEntries(names.map((name) => [name, wanted[name] ?? null]));
 };
 

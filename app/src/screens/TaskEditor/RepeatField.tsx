@@ -1,9 +1,9 @@
+import { MONDAY_FIRST } from '@protocol/core/adherence';
 import { EVERY_DAY } from '@protocol/core/records';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MultiChoice, SingleChoice } from '../../components';
 import { formatWeekdayNumber } from '../../locales/format';
-import { MONDAY_FIRST } from '../../plan/describeRepeat';
 
 const REPEATS = ['daily', 'chosen'] as const;
 

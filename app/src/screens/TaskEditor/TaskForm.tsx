@@ -28,12 +28,14 @@ import RepeatField from './RepeatField';
 import { useTaskEditing } from './useTaskEditing';
 
 // The form always holds these two, so it drops their defaults.
-const taskForm = z.object({
-  ...taskDetailsFields,
-  slot: taskDetailsFields.slot.unwrap(),
-  reminderTimes: taskDetailsFields.reminderTimes.unwrap(),
-  firstDay: dateField,
-});
+const taskForm = z
+  .object({
+    ...taskDetailsFields,
+    slot: taskDetailsFields.slot.unwrap(),
+    reminderTimes: taskDetailsFields.reminderTimes.unwrap(),
+    firstDay: dateField,
+  })
+  .omit({ instructions: true, until: true, schedule: true, isOneDose: true });
 
 const TaskForm = ({ taskId }: { taskId?: string }): ReactElement => {
   const { t } = useTranslation();
@@ -49,7 +51,10 @@ const TaskForm = ({ taskId }: { taskId?: string }): ReactElement => {
     reminderTimes: task?.reminderTimes ?? [],
     firstDay: openFirstDay ?? today,
   }));
-  const { control, handleSubmit, formState } = useForm({ resolver: zodResolver(taskForm), defaultValues: opened });
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(taskForm),
+    defaultValues: opened as z.input<typeof taskForm>,
+  });
   const kind = useController({ control, name: 'kind' }).field;
   const slot = useController({ control, name: 'slot' }).field;
   const days = useController({ control, name: 'repeatDays' }).field;
