@@ -40,6 +40,7 @@ const test = base.extend({
     const env = {
       ...certificate.environment,
       PORT,
+      SIGN_UP: 'open',
       PUBLIC_URL: `https://localhost:${PORT}`,
       DATA_DIR: test.info().outputPath('data'),
       SMTP_URL: smtp.url,

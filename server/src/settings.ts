@@ -36,6 +36,7 @@ const environmentSchema = z.object({
   TLS_CERT: z.string().optional(),
   TLS_KEY: z.string().optional(),
   TRUST_PROXY: listSetting(proxyField).default([]),
+  SIGN_UP: z.enum(['invited', 'open'], 'Use invited or open').optional(),
   FORUM_URL: z.url({ protocol: /^https$/, error: 'Use an https address' }).optional(),
 });
 
@@ -54,6 +55,8 @@ export interface Settings {
   proxies: string[];
   /** Only this machine can reach the server. */
   isLocal: boolean;
+  /** With `invited`, only an address that has an account can sign in. */
+  signUp: 'invited' | 'open';
   /** From its own certificate, or from a proxy. */
   hasTls: boolean;
   /** For the parts that read settings of their own with `parseEnvironment`. */
@@ -76,6 +79,7 @@ export const readSettings = (environment: Environment, defaultDataDir = 'data'):
     throw new Error('Set both TLS_CERT and TLS_KEY, or neither');
   }
   const publicHost = env.PUBLIC_URL ? new URL(env.PUBLIC_URL).hostname : env.HOST;
+  const isLocal = LOOPBACK_HOSTS.includes(env.HOST) && LOOPBACK_HOSTS.includes(publicHost) && proxies.length === 0;
   return {
     port: env.PORT,
     host: env.HOST,
@@ -85,7 +89,8 @@ export const readSettings = (environment: Environment, defaultDataDir = 'data'):
     forumUrl: env.FORUM_URL,
     certificate: cert && key ? { cert, key } : undefined,
     proxies,
-    isLocal: LOOPBACK_HOSTS.includes(env.HOST) && LOOPBACK_HOSTS.includes(publicHost) && proxies.length === 0,
+    isLocal,
+    signUp: env.SIGN_UP ?? (isLocal ? 'open' : 'invited'),
     hasTls: Boolean(cert) || proxies.length > 0,
     environment,
   };

@@ -10,7 +10,12 @@ const ORIGIN = 'https://protocol.clinic.test';
 // The same 32 bytes, as keytool prints them and as Android puts them in an origin.
 const FINGERPRINT = `FB:EF:BE:${'00:'.repeat(28)}FF`;
 const ANDROID_ORIGIN = `android:apk-key-hash:----${'A'.repeat(37)}P8`;
-const environment = { PUBLIC_URL: ORIGIN, APPLE_TEAM_ID: 'ABCDE12345', ANDROID_CERT_SHA256: FINGERPRINT.toLowerCase() };
+const environment = {
+  SIGN_UP: 'open',
+  PUBLIC_URL: ORIGIN,
+  APPLE_TEAM_ID: 'ABCDE12345',
+  ANDROID_CERT_SHA256: FINGERPRINT.toLowerCase(),
+};
 
 const server = serverForFile({ environment, onDisk: true });
 

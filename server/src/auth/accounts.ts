@@ -51,6 +51,9 @@ export const findOrCreateAccount = (
     return id;
   });
 
+export const accountIdOf = async ({ db }: Services, email: string): Promise<string | undefined> =>
+  (await db.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst())?.id;
+
 export const readUser = async (services: Services, id: string): Promise<User> => {
   const account = await services.db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst();
   if (!account) {

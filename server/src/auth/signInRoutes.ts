@@ -33,7 +33,7 @@ export const signInRoutes: Routes = (api, services) => {
     '/auth/verify',
     {
       schema: {
-        summary: 'Sign in with a code. The first time makes the account',
+        summary: 'Sign in with a code. With open sign-up, the first time makes the account',
         body: z.object({ email: emailField, code: z.string().max(40), timezone: timeZoneField.optional() }),
         response: { 200: grantSchema },
       },

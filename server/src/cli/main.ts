@@ -2,6 +2,7 @@
 // A command's module holds only its words and options, and imports its work when it runs.
 import { Command } from 'commander';
 import { version } from '../../../package.json';
+import { accountsCommand } from './accounts';
 import { backupCommands } from './backups';
 import { clinicCommand } from './clinic';
 import { readMeterFileCommand } from './readMeterFile';
@@ -14,6 +15,7 @@ const program = new Command('patient-protocol')
 for (const command of [
   serveCommand(),
   staffKeyCommand(),
+  accountsCommand(),
   clinicCommand(),
   ...backupCommands(),
   readMeterFileCommand(),

@@ -4,7 +4,8 @@ export const signIn = {
   expired: 'Everything you recorded is still on this device, and will sync once you sign in.',
   accountDeleted: 'This account was deleted, so its records and reminders have been removed from this device.',
   email: 'E-mail',
-  emailHint: 'We will send you a six-digit code. There is no password to remember.',
+  emailHint:
+    'Use the address that your clinic has. We will send you a six-digit code. There is no password to remember.',
   sendCode: 'Send code',
   codeSent: 'We sent a six-digit code to {{email}}. It works for 10 minutes.',
   code: 'Code',
