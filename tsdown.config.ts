@@ -1,7 +1,7 @@
 import { defineConfig } from 'tsdown';
 
 export default defineConfig({
-  entry: { 'patient-protocol': 'server/src/cli/main.ts' },
+  entry: { 'patient-protocol': 'server/src/cli/main.ts', worker: 'server/src/jobs/worker.ts' },
   platform: 'node',
   target: 'node20',
   tsconfig: 'server/tsconfig.json',

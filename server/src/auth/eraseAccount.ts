@@ -1,12 +1,18 @@
 import { readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { setImmediate, setTimeout as wait } from 'node:timers/promises';
 import { sql } from 'kysely';
-import { isSqlite } from '../db/sqlite';
+import type { Db } from '../db/database';
+import { isSqlite, truncateLog } from '../db/sqlite';
 import { FileStore, namesIn } from '../media/fileStore';
 import { forgetSessions } from '../operations/keptSessions';
 import { noteEnded } from '../operations/ledger';
 import { hashToken } from '../secret';
 import type { Services } from '../services';
+
+const ROWS_AT_ONCE = 250;
+const LOG_TRIES = 50;
+const LOG_RETRY_MS = 100;
 
 /** A local server saves the mail that it would have sent. */
 const removeSavedMail = async (folder: string, email: string): Promise<void> => {
@@ -18,7 +24,46 @@ const removeSavedMail = async (folder: string, email: string): Promise<void> => 
   }
 };
 
-/** Erases every record and file at once and ends every session. Only an opaque note of the deletion remains. */
+/** A few at a time, so that other patients' requests get their turns in between. */
+const eraseRecords = async (db: Db, owner: string): Promise<void> => {
+  for (let isLast = false; !isLast; await setImmediate()) {
+    const end = await db
+      .selectFrom('records')
+      .select(['collection', 'id'])
+      .where('owner', '=', owner)
+      .orderBy(sql`collection, id`)
+      .limit(1)
+      .offset(ROWS_AT_ONCE)
+      .executeTakeFirst();
+    const owned = db.deleteFrom('records').where('owner', '=', owner);
+    await (end ? owned.where(sql<boolean>`(collection, id) < (${end.collection}, ${end.id})`) : owned).execute();
+    isLast = !end;
+  }
+};
+
+/** SQLite's log still holds the old pages. PostgreSQL's dead rows are left to autovacuum. */
+const clearLog = async (db: Db): Promise<void> => {
+  for (let tries = isSqlite(db) ? LOG_TRIES : 0; tries > 0 && !(await truncateLog(db)); tries--) {
+    await wait(LOG_RETRY_MS);
+  }
+};
+
+/** Finishes the erasures that a crash, or a backup, caught half-way. */
+export const eraseOwnerlessRecords = async ({ db }: Services): Promise<void> => {
+  const ownerAfter = async (last: string): Promise<string | undefined> =>
+    (await db.selectFrom('records').select('owner').where('owner', '>', last).orderBy('owner').limit(1).execute())[0]
+      ?.owner;
+  for (let owner = await ownerAfter(''); owner; owner = await ownerAfter(owner)) {
+    if (
+      await db.selectFrom('deleted_accounts').selectAll().where('id_hash', '=', hashToken(owner)).executeTakeFirst()
+    ) {
+      await eraseRecords(db, owner);
+      await clearLog(db);
+    }
+  }
+};
+
+/** Ends every session at once, then erases every record and file. Only an opaque note of the deletion remains. */
 export const eraseAccount = async (services: Services, userId: string): Promise<void> => {
   const { settings, secret } = services;
   await noteEnded(settings, 'account', userId);
@@ -28,7 +73,6 @@ export const eraseAccount = async (services: Services, userId: string): Promise<
   const email = await services.db.transaction().execute(async (db) => {
     // The feed goes first: that waits for a write in progress, and stops any that follow.
     await db.deleteFrom('feeds').where('owner', '=', userId).execute();
-    await db.deleteFrom('records').where('owner', '=', userId).execute();
     const user = await db.deleteFrom('users').where('id', '=', userId).returning('email').executeTakeFirst();
     if (user) {
       await db.deleteFrom('sign_in_codes').where('address_hash', '=', secret.sign('address', user.email)).execute();
@@ -45,8 +89,6 @@ export const eraseAccount = async (services: Services, userId: string): Promise<
   if (email) {
     await removeSavedMail(join(settings.dataDir, 'mail'), email);
   }
-  // SQLite's log still holds the old pages. PostgreSQL's dead rows are left to autovacuum.
-  if (isSqlite(services.db)) {
-    await sql`pragma wal_checkpoint(truncate)`.execute(services.db);
-  }
+  await eraseRecords(services.db, userId);
+  await clearLog(services.db);
 };

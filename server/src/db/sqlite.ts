@@ -1,16 +1,18 @@
 import SQLite from 'better-sqlite3';
-import { Kysely, SqliteDialect, SqliteIntrospector, type Dialect } from 'kysely';
+import { Kysely, sql, SqliteDialect, SqliteIntrospector, type Dialect } from 'kysely';
 import type { FolderLock } from './folderLock';
 import { withStatementCache } from './statementCache';
 import type { Tables } from './tables';
 
 export const DATABASE_FILE = 'patient-protocol.sqlite';
 
+const BUSY_MS = 5000;
+
 export const isSqlite = <T>(db: Kysely<T>): boolean => db.introspection instanceof SqliteIntrospector;
 
 /** The lock ends when the database closes. */
 export const sqliteDialect = (file: string, lock?: FolderLock): Dialect => {
-  const database = new SQLite(file);
+  const database = new SQLite(file, { timeout: BUSY_MS });
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
@@ -25,8 +27,21 @@ export const sqliteDialect = (file: string, lock?: FolderLock): Dialect => {
   return new SqliteDialect({ database: withStatementCache(database, close) });
 };
 
-/** Reads a database as it is, without upgrading it. */
+/** False if another connection is reading. It does not wait for that, since the whole thread would wait too. */
+export const truncateLog = (db: Kysely<Tables>): Promise<boolean> =>
+  db.connection().execute(async (connection) => {
+    await sql`pragma busy_timeout = 0`.execute(connection);
+    const { rows } = await sql<{ busy: number }>`pragma wal_checkpoint(truncate)`
+      .execute(connection)
+      .finally(() => sql`pragma busy_timeout = ${sql.lit(BUSY_MS)}`.execute(connection));
+    return rows[0]?.busy === 0;
+  });
+
+/** Opens a database as it is, without upgrading it. */
+export const readOnlySqlite = (file: string): Kysely<Tables> =>
+  new Kysely({ dialect: new SqliteDialect({ database: async () => new SQLite(file, { readonly: true }) }) });
+
 export const withSqliteFile = async <T>(file: string, read: (db: Kysely<Tables>) => Promise<T>): Promise<T> => {
-  const database = new SQLite(file, { readonly: true });
-  return read(new Kysely({ dialect: new SqliteDialect({ database }) })).finally(() => database.close());
+  const db = readOnlySqlite(file);
+  return read(db).finally(() => db.destroy());
 };

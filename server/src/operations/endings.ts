@@ -1,4 +1,4 @@
-import { eraseAccount } from '../auth/eraseAccount';
+import { eraseAccount, eraseOwnerlessRecords } from '../auth/eraseAccount';
 import { RecordStore } from '../records/recordStore';
 import type { Services } from '../services';
 import { removeLink } from '../wearables/linking';
@@ -60,6 +60,7 @@ export const repeatEndings = async (services: Services): Promise<EndedAgain> => 
   await noteEarlierEndings(services);
   const account = await repeat('account', db.selectFrom('users').select('id'), ({ id }) => eraseAccount(services, id));
   await markDeletedAccounts(services);
+  await eraseOwnerlessRecords(services);
   return {
     account,
     session: await repeat('session', db.selectFrom('sessions').select('id'), ({ id }) =>

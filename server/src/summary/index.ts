@@ -1,20 +1,19 @@
 import { dateRangeSchema } from '@protocol/core/records';
 import type { Routes } from '../http/routes';
-import { gatherSummary } from './gatherSummary';
+import { runHeavyJob } from '../jobs/heavyJobs';
 
-export const summaryRoutes: Routes = (api, { now }) => {
+export const summaryRoutes: Routes = (api, services) => {
   api.get(
     '/summary.pdf',
     { schema: { summary: 'The visit summary, as a PDF of one or two pages', querystring: dateRangeSchema } },
-    async ({ patient, query: range }, reply) => {
-      const summary = await gatherSummary(patient.records, range, now());
-      // pdfkit is large, and most processes never need it.
-      const { renderSummary } = await import('./renderSummary');
+    async (request, reply) => {
+      const range = request.query;
+      const pdf = await runHeavyJob(services, request, 'summary', range);
       return reply
         .type('application/pdf')
         .header('Cache-Control', 'no-store')
         .header('Content-Disposition', `attachment; filename="visit-summary-${range.from}-to-${range.to}.pdf"`)
-        .send(await renderSummary(summary));
+        .send(Buffer.from(pdf));
     },
   );
 };

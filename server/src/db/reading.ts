@@ -1,0 +1,32 @@
+// How another thread reaches the server's database.
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { Kysely, sql } from 'kysely';
+import { randomToken } from '../secret';
+import type { Services } from '../services';
+import type { Db } from './database';
+import { readOnlySqlite } from './sqlite';
+
+export type DatabaseAddress = { url: string } | { file: string };
+
+export const withDatabaseAddress = async <T>(
+  { db, settings }: Pick<Services, 'db' | 'settings'>,
+  use: (address: DatabaseAddress) => Promise<T>,
+): Promise<T> => {
+  if (settings.databaseUrl) {
+    return use({ url: settings.databaseUrl });
+  }
+  const { rows } = await sql<{ file: string }>`pragma database_list`.execute(db);
+  if (rows[0]?.file) {
+    return use({ file: rows[0].file });
+  }
+  // Threads cannot share a database that is in memory.
+  const file = join(settings.dataDir, `copy-${randomToken(6)}.sqlite`);
+  await sql`vacuum into ${file}`.execute(db);
+  return use({ file }).finally(() => rm(file, { force: true }));
+};
+
+export const connectForReading = async (address: DatabaseAddress): Promise<Db> =>
+  'url' in address
+    ? new Kysely({ dialect: (await import('./postgres')).postgresDialect(address.url) })
+    : readOnlySqlite(address.file);

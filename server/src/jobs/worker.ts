@@ -1,0 +1,46 @@
+// Runs in a worker thread, with a connection of its own that only reads.
+import type { DateRange } from '@protocol/core/calendar';
+import { connectForReading, type DatabaseAddress } from '../db/reading';
+import { HttpError } from '../http/httpError';
+import { RecordStore } from '../records/recordStore';
+
+const JOBS = {
+  summary: async (records: RecordStore, range: DateRange, now: number): Promise<Uint8Array> => {
+    const [{ gatherSummary }, { renderSummary }] = await Promise.all([
+      import('../summary/gatherSummary'),
+      import('../summary/renderSummary'),
+    ]);
+    return renderSummary(await gatherSummary(records, range, now));
+  },
+};
+
+export type JobName = keyof typeof JOBS;
+export type JobResult<Name extends JobName> = Awaited<ReturnType<(typeof JOBS)[Name]>>;
+
+export interface Job {
+  name: JobName;
+  database: DatabaseAddress;
+  owner: string;
+  range: DateRange;
+  now: number;
+}
+
+/** An error loses its class between threads, so a refusal travels as a value. */
+export type Outcome = { result: unknown } | { refusal: Pick<HttpError, 'statusCode' | 'body'> };
+
+const runJob = async ({ name, database, owner, range, now }: Job): Promise<Outcome> => {
+  const db = await connectForReading(database);
+  try {
+    const records = new RecordStore({ db, now: () => now, removalListeners: [] }, owner);
+    return { result: await JOBS[name](records, range, now) };
+  } catch (error) {
+    if (error instanceof HttpError) {
+      return { refusal: { statusCode: error.statusCode, body: error.body } };
+    }
+    throw error;
+  } finally {
+    await db.destroy();
+  }
+};
+
+export default runJob;
