@@ -10,6 +10,8 @@ export const LIMITS = {
   mediaBytesPerPatient: 50 * 1024 * MB,
   rangeYears: 25,
   activeTasks: 200,
+  /** A change on every day for 27 years. */
+  versionsPerTask: 10_000,
   videoSeconds: 180,
   firstDate: '2000-01-01',
   lastDate: '2100-12-31',

@@ -124,7 +124,7 @@ export const applyEdit = (batch: Batch, edit: CheckedWrite): StoredRow[] => {
   const { rows, writer, zone, taskRules } = batch;
   const { collection } = edit;
   const own = rows.get(edit.key);
-  const held = collection === 'tasks' && taskRules ? taskRules.rowsOfTask(edit.id) : own ? [own] : [];
+  const held = collection === 'tasks' && taskRules ? taskRules.rowsReachedBy(edit) : own ? [own] : [];
   if (held.length === 0) {
     throw new HttpError(404, 'id: The server does not have the record that this changes');
   }

@@ -1,11 +1,12 @@
-import { buildPlan, countActiveTasks, supersededVersions } from '@protocol/core/adherence';
+import { supersededVersions } from '@protocol/core/adherence';
 import { dateAt, type LocalDate } from '@protocol/core/calendar';
 import { compareText } from '@protocol/core/order';
 import { LIMITS, splitDatedId, type Task, type Writer } from '@protocol/core/records';
 import { keyOfRow } from '@protocol/core/sync';
 import { HttpError } from '../http/httpError';
 import { checkWrite, type CheckedWrite } from './checkWrite';
-import { recordOfRow, type StoredRow } from './storedRows';
+import type { StoredRow } from './storedRows';
+import { TaskVersions } from './taskVersions';
 import type { MergeNotes, WorkingSet } from './workingSet';
 
 export const TASK_SOURCES: Partial<Record<Writer, Task['source']>> = { patient: 'custom', clinic: 'assigned' };
@@ -13,12 +14,10 @@ export const TASK_SOURCES: Partial<Record<Writer, Task['source']>> = { patient: 
 /** The rules that hold between a patient's task versions. It needs all of them in the working set. */
 export class TaskRules {
   private readonly today: LocalDate;
-  private readonly sources = new Map<string, Task['source']>();
-  private readonly versions = new Map<string, Map<string, Task>>();
-  /** The ids of each task's rows, delete markers included. */
-  private readonly ids = new Map<string, Set<string>>();
-  private readonly active = new Set<string>();
-  private readonly touched = new Set<string>();
+  private readonly tasks = new Map<string, TaskVersions>();
+  private readonly touched = new Set<TaskVersions>();
+  private readonly active = new Set<TaskVersions>();
+  private versionsReached = 0;
 
   constructor(
     private readonly rows: WorkingSet,
@@ -26,83 +25,70 @@ export class TaskRules {
     private readonly now: number,
   ) {
     this.today = dateAt(now, zone);
-    for (const { id, task_source } of rows.rowsOf('tasks')) {
-      this.noteId(id);
-      if (task_source) {
-        this.sources.set(splitDatedId(id).taskId, task_source);
-      }
+    for (const row of rows.rowsOf('tasks').sort((a, b) => compareText(a.id, b.id))) {
+      this.taskOf(row.id).set(row);
     }
-    for (const [taskId, versions] of buildPlan(rows.recordsOf('tasks'))) {
-      this.setVersions(taskId, new Map(versions.map((version) => [version.id, version])));
-    }
+    this.tasks.forEach((task) => this.noteActivity(task));
   }
 
   /** A task belongs to the side that first wrote it. Ask before the write is compared, or its outcome shows what the task holds. */
   requireOwner(writer: Writer, write: CheckedWrite): void {
     const side = TASK_SOURCES[writer];
-    const sources = [this.sources.get(splitDatedId(write.id).taskId), write.task_source];
-    if (side && sources.some((source) => source && source !== side)) {
+    if (side && [this.taskOf(write.id).source, write.task_source].some((source) => source && source !== side)) {
       throw new HttpError(403, `source: The ${writer} can write only ${side} tasks`);
     }
   }
 
-  /** Every row, in order, of the task that this version's id names. */
-  rowsOfTask(versionId: string): StoredRow[] {
-    const ids = [...(this.ids.get(splitDatedId(versionId).taskId) ?? [])].sort(compareText);
-    return ids.flatMap((id) => this.rows.get(keyOfRow({ collection: 'tasks', id })) ?? []);
+  /** The rows, in order, that an edit of a task can change or be made from. */
+  rowsReachedBy({ id, changes }: CheckedWrite): StoredRow[] {
+    if (this.versionsReached >= LIMITS.versionsPerTask) {
+      throw new HttpError(413, 'id: Too many versions of tasks were changed at once. Send this change again');
+    }
+    const ids = this.taskOf(id).idsFrom(changes?.from ? '' : id);
+    this.versionsReached += ids.length;
+    return ids.flatMap((each) => this.rows.get(keyOfRow({ collection: 'tasks', id: each })) ?? []);
   }
 
   /** Throws the refusal, or stores the write. */
   put(writer: Writer, write: CheckedWrite, edited?: Pick<MergeNotes, 'whole' | 'stamps'>): void {
     this.requireOwner(writer, write);
-    const { taskId, date } = splitDatedId(write.id);
-    if (writer === 'clinic' && date < this.today) {
+    const task = this.taskOf(write.id);
+    if (writer === 'clinic' && splitDatedId(write.id).date < this.today) {
       throw new HttpError(400, `from: The clinic's changes start today (${this.today}) or later`);
     }
-    const versions = new Map(this.versions.get(taskId));
-    versions.delete(write.id);
-    if (write.data !== null) {
-      versions.set(write.id, recordOfRow('tasks', { ...write, stamp: 0 }));
+    if (!task.has(write.id) && task.size >= LIMITS.versionsPerTask) {
+      throw new HttpError(400, `id: A task has at most ${LIMITS.versionsPerTask.toLocaleString('en')} versions`);
     }
-    if (!this.active.has(taskId) && this.active.size >= LIMITS.activeTasks && this.isActive(versions)) {
+    if (!task.isActive() && task.isActivatedBy(write) && this.active.size >= LIMITS.activeTasks) {
       throw new HttpError(400, `active: A patient has at most ${LIMITS.activeTasks} active tasks`);
     }
-
-    const row = this.rows.put(write, edited);
-    this.noteId(row.id);
-    if (row.data !== null && row.task_source) {
-      versions.set(row.id, recordOfRow('tasks', row));
-      this.sources.set(taskId, row.task_source);
-    }
-    this.setVersions(taskId, versions);
-    if (!edited && row.data !== null) {
-      this.touched.add(taskId);
+    task.set(this.rows.put(write, edited));
+    this.noteActivity(task);
+    if (!edited && write.data !== null) {
+      this.touched.add(task);
     }
   }
 
   removeSuperseded(): void {
-    for (const taskId of this.touched) {
-      const versions = buildPlan([...(this.versions.get(taskId)?.values() ?? [])]).get(taskId) ?? [];
-      for (const { id } of supersededVersions(versions, this.zone)) {
+    for (const task of this.touched) {
+      for (const { id } of supersededVersions(task.live(), this.zone)) {
         this.rows.put(checkWrite('server', { collection: 'tasks', id, stamp: null, record: null }, this.now));
       }
     }
   }
 
-  private noteId(id: string): void {
-    const { taskId } = splitDatedId(id);
-    this.ids.set(taskId, (this.ids.get(taskId) ?? new Set<string>()).add(id));
+  private taskOf(versionId: string): TaskVersions {
+    const { taskId } = splitDatedId(versionId);
+    const task = this.tasks.get(taskId) ?? new TaskVersions(taskId, this.today);
+    this.tasks.set(taskId, task);
+    return task;
   }
 
-  private isActive(versions: ReadonlyMap<string, Task>): boolean {
-    return countActiveTasks(buildPlan([...versions.values()]), this.today) > 0;
-  }
-
-  private setVersions(taskId: string, versions: Map<string, Task>): void {
-    this.versions.set(taskId, versions);
-    this.active.delete(taskId);
-    if (this.isActive(versions)) {
-      this.active.add(taskId);
+  private noteActivity(task: TaskVersions): void {
+    if (task.isActive()) {
+      this.active.add(task);
+    } else {
+      this.active.delete(task);
     }
   }
 }
