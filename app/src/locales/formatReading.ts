@@ -4,6 +4,8 @@ import type { Reading, Unit, ValueRange } from '@protocol/core/records';
 import { i18n } from '.';
 import { formatLivedTime, formatMediumDate, formatNumber, formatShortDate } from './format';
 
+type Measured = Pick<Reading, 'measuredAt'>;
+
 const YEARS_FROM_DAYS = 3 * 365;
 
 /** "5.0", "90", "HI" or "LO"; a dash for no level. */
@@ -26,11 +28,11 @@ export const formatAsEntered = (reading: Measurement): string =>
 export const formatLevelRange = ({ min, max }: ValueRange, unit: Unit): string =>
   i18n.t('readings.range', { min: formatLevel(min, unit), max: formatLevel(max, unit), unit });
 
-export const formatMeasuredAt = ({ measuredAt }: Pick<Reading, 'measuredAt'>): string =>
+export const formatMeasuredAt = ({ measuredAt }: Measured): string =>
   `${formatMediumDate(measuredAt)}, ${formatLivedTime(measuredAt)}`;
 
 /** The shortest form that tells apart the moments on a time axis from `first` to `last`. */
-export const tickFormatFor = (first?: Reading, last?: Reading): ((reading: Reading) => string) => {
+export const tickFormatFor = (first?: Measured, last?: Measured): ((reading: Measured) => string) => {
   const days = first && last ? daysBetween(dateOf(first.measuredAt), dateOf(last.measuredAt)) : 0;
   if (days > YEARS_FROM_DAYS) return ({ measuredAt }) => String(yearOf(measuredAt));
   const format = days > 365 ? formatMediumDate : days === 0 && first !== last ? formatLivedTime : formatShortDate;

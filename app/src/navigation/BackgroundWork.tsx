@@ -1,3 +1,4 @@
+import { useClinicConfig } from '../clinic/useClinicConfig';
 import { useUploadQueue } from '../diary/useUploadQueue';
 import { useReminderSchedule } from '../reminders/useReminders';
 import { useWearableSync } from '../wearables/useWearableSync';
@@ -7,6 +8,8 @@ const BackgroundWork = (): null => {
   useReminderSchedule();
   useUploadQueue();
   useWearableSync();
+  // Urgent advice needs the emergency number when there may be no connection.
+  useClinicConfig();
   return null;
 };
 

@@ -1,13 +1,12 @@
-import { instantOf } from '@protocol/core/calendar';
 import { levelIn, shownUnit, targetRangeIn } from '@protocol/core/readings';
 import type { Reading, ReadingType } from '@protocol/core/records';
 import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../components';
-import TimeChart from '../components/charts/TimeChart';
 import { READING_SYMBOLS } from '../constants/symbols';
 import { useUser } from '../hooks/useUser';
-import { formatLevelRange, formatLevelWithUnit, formatMeasuredAt, tickFormatFor } from '../locales/formatReading';
+import { formatLevelRange, formatLevelWithUnit } from '../locales/formatReading';
+import LevelChart from './LevelChart';
 import { useTargets } from './useReadings';
 
 interface ReadingChartProps {
@@ -22,37 +21,34 @@ const ReadingChart = ({ type, readings }: ReadingChartProps): ReactElement => {
   const targets = useTargets();
   const unit = shownUnit(type, glucoseUnit);
   const band = targets && targetRangeIn(type, targets, glucoseUnit);
-  const points = useMemo(
+  const levels = useMemo(
     () =>
       readings
-        .filter((reading) => reading.type === type && reading.value !== null)
-        .map((reading) => ({ reading, time: instantOf(reading.measuredAt), value: levelIn(reading, unit) }))
+        .filter((reading) => reading.type === type)
+        .map((reading) => ({ measuredAt: reading.measuredAt, value: levelIn(reading, unit) }))
         .reverse(),
     [readings, type, unit],
   );
-  const formatTick = tickFormatFor(points[0]?.reading, points.at(-1)?.reading);
 
   return (
-    <TimeChart
+    <LevelChart
       title={t(`readings.chart.titles.${type}`, { unit })}
-      points={points}
+      levels={levels}
       color={READING_SYMBOLS[type].color}
       band={band}
       formatValue={(value) => formatLevelWithUnit(value, unit)}
-      formatWhen={({ reading }) => formatMeasuredAt(reading)}
-      formatTick={({ reading }) => formatTick(reading)}
     >
-      {band && points.length > 0 && (
+      {band && levels.length > 0 && (
         <Text variant="caption" color="secondary">
           {t(`readings.chart.bands.${type}`, { range: formatLevelRange(band, unit) })}
         </Text>
       )}
-      {readings.some((reading) => reading.type === type && reading.value === null) && (
+      {levels.some(({ value }) => !Number.isFinite(value)) && (
         <Text variant="caption" color="secondary">
           {t('readings.chart.offScale')}
         </Text>
       )}
-    </TimeChart>
+    </LevelChart>
   );
 };
 

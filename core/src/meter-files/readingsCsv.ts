@@ -1,7 +1,7 @@
 import { dateOf } from '../calendar';
 import { toCsv, type CsvCell } from '../csv';
-import { newestFirst } from '../readings';
-import type { Reading } from '../records';
+import { newestFirst, shownLevel } from '../readings';
+import type { Reading, Unit } from '../records';
 
 const HEADER = ['Date', 'Time', 'UTC offset', 'Type', 'Value', 'Unit', 'Context', 'Note', 'Source'];
 
@@ -18,6 +18,11 @@ const rowOf = ({ measuredAt, type, value, qualifier, unit, context, note, source
   source,
 ];
 
-/** Oldest first, each value in the unit that it was entered in. */
-export const readingsToCsv = (readings: readonly Reading[]): string =>
-  toCsv([HEADER, ...newestFirst(readings).reverse().map(rowOf)]);
+const inUnit = (reading: Reading, unit?: Unit): Reading =>
+  unit && reading.type === 'glucose' && reading.unit !== unit
+    ? { ...reading, unit, value: reading.value && shownLevel(reading, unit) }
+    : reading;
+
+/** Oldest first. Without `glucoseUnit`, each value is in the unit that it was entered in. */
+export const readingsToCsv = (readings: readonly Reading[], glucoseUnit?: Unit): string =>
+  toCsv([HEADER, ...newestFirst(readings).reverse().map((reading) => rowOf(inUnit(reading, glucoseUnit)))]);

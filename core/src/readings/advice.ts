@@ -1,5 +1,6 @@
 import { HOUR_MS, instantOf } from '../calendar';
 import type { Reading, Targets } from '../records';
+import { isFromWearable } from './entry';
 import { classedLevel } from './units';
 
 // The whole advice table. No clinician has reviewed it: a clinic approves it before launch.
@@ -48,6 +49,27 @@ const urgentFirst = (advice: readonly (Advice | null)[]): Advice[] => {
   return [...found.filter(({ level }) => level === 'urgent'), ...found.filter(({ level }) => level === 'retest')];
 };
 
+/** Whether a reading of the other type could raise this one's level. */
+export const dependsOnOthers = (reading: Reading): boolean =>
+  reading.type === 'ketone' ? classedLevel(reading) >= KETONES.retestAtRiskFrom : isHighGlucose(reading);
+
+/** Finds the readings that could raise one's level, without a pass over all of them each time. */
+export const neighboursAmong = (readings: readonly Reading[]): ((reading: Reading) => Reading[]) => {
+  const slotOf = ({ measuredAt }: Reading): number => Math.floor(instantOf(measuredAt) / ADVICE_WINDOW_MS);
+  const slots = new Map<number, Reading[]>();
+  for (const reading of readings.filter(dependsOnOthers)) {
+    const slot = slots.get(slotOf(reading)) ?? [];
+    slots.set(slotOf(reading), slot);
+    slot.push(reading);
+  }
+  return (reading) =>
+    dependsOnOthers(reading) ? [-1, 0, 1].flatMap((shift) => slots.get(slotOf(reading) + shift) ?? []) : [];
+};
+
+/** An older reading keeps its level, but no longer tells how the patient is now. */
+export const isFresh = ({ measuredAt }: Reading, now: number): boolean =>
+  now - instantOf(measuredAt) <= ADVICE_WINDOW_MS;
+
 /** The level of one reading at any age. `others` may hold any readings; those within two hours of it count. */
 export const adviceFor = (reading: Reading, others: readonly Reading[], { higherRisk }: Risk): Advice | null => {
   const level = classedLevel(reading);
@@ -63,7 +85,7 @@ export const adviceFor = (reading: Reading, others: readonly Reading[], { higher
   return urgentFirst([...combined, glucoseAdvice(level)])[0] ?? null;
 };
 
-/** What to tell a patient who has just saved these: each cause once, the most serious first. */
+/** What to tell a patient who has just typed or corrected these: each cause once, the most serious first. */
 export const adviceAfterSaving = (
   saved: readonly Reading[],
   others: readonly Reading[],
@@ -72,6 +94,6 @@ export const adviceAfterSaving = (
 ): Advice[] =>
   urgentFirst(
     saved
-      .filter(({ source, measuredAt }) => source === 'manual' && now - instantOf(measuredAt) <= ADVICE_WINDOW_MS)
+      .filter((reading) => !isFromWearable(reading) && isFresh(reading, now))
       .map((reading) => adviceFor(reading, [...saved, ...others], risk)),
   ).filter(({ cause }, index, all) => all.findIndex((other) => other.cause === cause) === index);

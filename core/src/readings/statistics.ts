@@ -1,6 +1,8 @@
 import { percentOf } from '../adherence';
 import { instantOf } from '../calendar';
 import type { Reading, Targets, Unit } from '../records';
+import { adviceFor, neighboursAmong } from './advice';
+import { medianOf } from './spread';
 import { targetClassOf } from './targetClass';
 import { levelIn } from './units';
 
@@ -27,28 +29,31 @@ export const newestFirst = (readings: readonly Reading[]): Reading[] =>
     .sort((a, b) => b.at - a.at)
     .map(({ reading }) => reading);
 
-/** For readings of one type. Null if there are none. */
+/** For readings of one type. Null if there are none. One that reaches an advice level beside `others` is out of target. */
 export const statisticsOf = (
   readings: readonly Reading[],
   targets: Targets,
   glucoseUnit: Unit,
+  others: readonly Reading[] = [],
 ): ReadingStatistics | null => {
   const count = readings.length;
   if (count === 0) {
     return null;
   }
-  const levels = new Float64Array(readings.map((reading) => levelIn(reading, glucoseUnit))).sort();
-  const at = (index: number): number => levels[index] as number;
-  const median = (at(Math.floor((count - 1) / 2)) + at(Math.floor(count / 2))) / 2;
-  const classes = readings.map((reading) => targetClassOf(reading, targets)).filter((found) => found !== null);
-  const inTarget = classes.filter((found) => found === 'in').length;
+  const levels = readings.map((reading) => levelIn(reading, glucoseUnit));
+  const neighboursOf = neighboursAmong(others);
+  const classes = readings.map((reading) => targetClassOf(reading, targets));
+  const withTarget = classes.filter((found) => found !== null).length;
+  const inTarget = readings.filter(
+    (reading, index) => classes[index] === 'in' && !adviceFor(reading, neighboursOf(reading), targets),
+  ).length;
   return {
     count,
-    median: Number.isNaN(median) ? null : median,
-    lowest: at(0),
-    highest: at(count - 1),
-    withTarget: classes.length,
+    median: medianOf(levels),
+    lowest: levels.reduce((a, b) => Math.min(a, b)),
+    highest: levels.reduce((a, b) => Math.max(a, b)),
+    withTarget,
     inTarget,
-    percentInTarget: percentOf(inTarget, classes.length),
+    percentInTarget: percentOf(inTarget, withTarget),
   };
 };

@@ -30,6 +30,7 @@ export const deviceSchema = z.object({
 export const clinicConfigSchema = z.object({
   forumUrl: z.string().nullable(),
   wearables: z.array(z.enum(PROVIDERS)),
+  emergencyNumber: z.string().optional(),
   sentryDsn: z.string().optional(),
 });
 

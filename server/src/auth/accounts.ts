@@ -5,6 +5,7 @@ import { accountDeleted } from '../http/httpError';
 import { newFeed } from '../records/feeds';
 import { RecordStore, saving } from '../records/recordStore';
 import type { Services } from '../services';
+import { usualGlucoseUnit } from './usualUnit';
 
 export interface NewAccount {
   email: string;
@@ -12,7 +13,7 @@ export interface NewAccount {
   timezone?: string;
 }
 
-/** Returns the id of the account with this address, which is made if there is none. It takes the first zone given. */
+/** Returns the id of the account with this address, which is made if there is none. It takes the first zone given, and that country's glucose unit. */
 export const findOrCreateAccount = (
   services: Services,
   account: NewAccount,
@@ -28,7 +29,8 @@ export const findOrCreateAccount = (
       .executeTakeFirstOrThrow();
     if (id === freshId) {
       await db.insertInto('feeds').values(newFeed(id)).execute();
-      const record = { id: PROFILE_ID, displayName, timezone, glucoseUnit: 'mg/dL', bedtime: DEFAULT_BEDTIME };
+      const glucoseUnit = usualGlucoseUnit(timezone);
+      const record = { id: PROFILE_ID, displayName, timezone, glucoseUnit, bedtime: DEFAULT_BEDTIME };
       // The earliest stamp lets the settings on a phone win, should a restore have lost the account.
       await new RecordStore({ ...services, db }, id).writeAll('server', [
         { collection: 'profile', id: PROFILE_ID, stamp: 1, record },
@@ -43,7 +45,8 @@ export const findOrCreateAccount = (
           const profile = await records.profile();
           // The patient may have chosen a zone in the meantime.
           if (profile.timezone === 'UTC') {
-            await records.writeAll('server', [saving('profile', { ...profile, timezone })]);
+            const glucoseUnit = profile.glucoseUnit === 'mg/dL' ? usualGlucoseUnit(timezone) : profile.glucoseUnit;
+            await records.writeAll('server', [saving('profile', { ...profile, timezone, glucoseUnit })]);
           }
         });
       }

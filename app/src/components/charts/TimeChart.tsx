@@ -1,15 +1,17 @@
-import { thinPoints, type TimePoint } from '@protocol/core/readings';
+import { thinPoints } from '@protocol/core/readings';
 import type { ValueRange } from '@protocol/core/records';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
+import { Line } from 'react-native-svg';
 import { colors, opacities } from '../../constants/theme';
 import { formatNumber } from '../../locales/format';
 import Card from '../Card';
 import Pager from '../Pager';
 import Text from '../Text';
 import { CHART_THEME } from './chartTheme';
+import SpreadShade, { type SpreadPoint } from './SpreadShade';
 
 const HEIGHT = 200;
 const MOST_POINTS = 240;
@@ -34,8 +36,16 @@ interface TimeChartProps<Point> {
   children?: ReactNode;
 }
 
+/** Widens a range to round numbers. The library can do so too, but does not say to which, and the spread needs them. */
+const roundedOut = (min: number, max: number): ValueRange => {
+  const rough = (max - min || 1) / 5;
+  const power = 10 ** Math.floor(Math.log10(rough));
+  const step = power * ([1, 2, 5].find((factor) => factor * power >= rough) ?? 10);
+  return { min: Math.floor(min / step) * step, max: Math.ceil(max / step) * step };
+};
+
 /** A line over a true time axis. A tap or the arrows choose a point, which is then given in words. */
-const TimeChart = <Point extends TimePoint>({
+const TimeChart = <Point extends SpreadPoint>({
   title,
   header,
   points,
@@ -70,8 +80,11 @@ const TimeChart = <Point extends TimePoint>({
   const values = drawn.map(({ value }) => value);
   const [lowest, highest] = [Math.min(...values), Math.max(...values)];
   const { min = lowest, max = highest } = axis ?? band ?? {};
-  const [bottom, top] = [Math.min(lowest, min), Math.max(highest, max)];
+  const spreads = drawn.flatMap(({ spread }) => (spread ? [spread.low, spread.high] : []));
+  const [bottom, top] = [Math.min(lowest, min, ...spreads), Math.max(highest, max, ...spreads)];
   const margin = axis ? 0 : (top - bottom) / 20 || 1;
+  const needed = { min: Math.max(Math.min(0, bottom), bottom - margin), max: top + margin };
+  const domain = spreads.length > 0 ? roundedOut(needed.min, needed.max) : needed;
   const summary = t('readings.chart.summary', {
     title,
     total: formatNumber(points.length),
@@ -105,12 +118,18 @@ const TimeChart = <Point extends TimePoint>({
               legend={false}
               tooltip={false}
               crosshair
+              renderCrosshair={({ plot, x, config }) => (
+                <>
+                  <SpreadShade points={drawn} plot={plot} domain={domain} color={color} />
+                  <Line x1={x} x2={x} y1={plot.y} y2={plot.y + plot.height} stroke={config.color} />
+                </>
+              )}
               showHorizontalGridLines
               showVerticalGridLines
               labelStrategy="skip"
               labelMinGap={LABEL_GAP}
               formatXLabel={(_time, index) => formatTick(drawn[index] ?? last)}
-              yDomain={{ min: Math.max(Math.min(0, bottom), bottom - margin), max: top + margin, nice: true }}
+              yDomain={{ ...domain, nice: domain === needed }}
               formatYLabel={(value) => formatNumber(value)}
               referenceBands={band && [{ y1: band.min, y2: band.max, color: colors.good, opacity: opacities.glow }]}
               selectedIndex={position}

@@ -79,7 +79,9 @@ export const readings = {
   },
   chart: {
     titles: { ketone: 'Ketones, {{unit}}', glucose: 'Glucose, {{unit}}' },
-    bands: { ketone: 'Shaded: target {{range}}', glucose: 'Shaded: fasting target {{range}}' },
+    bands: { ketone: 'Green band: target {{range}}', glucose: 'Green band: fasting target {{range}}' },
+    weekly: '{{title}}, by week',
+    spread: 'The line is each week’s median. Half of that week’s values lie in the shade around it.',
     empty: 'Nothing to chart yet.',
     summary: '{{title}}. Values: {{total}}, from {{from}} to {{to}}. Lowest {{lowest}}, highest {{highest}}.',
     earlier: 'Earlier point',
