@@ -32,5 +32,7 @@ test('an invited patient gets the unit of the first phone’s country, and keeps
 test('the app is told the emergency number, and one that cannot be dialled stops the start', async () => {
   const patient = await server.signIn();
   expect((await patient.call('GET', '/config')).body.emergencyNumber).toBe('112');
-  await expect(startTestServer({ environment: { EMERGENCY_NUMBER: '999 or 112' } })).rejects.toThrow(/EMERGENCY_NUMBER/);
+  await expect(startTestServer({ environment: { EMERGENCY_NUMBER: '999 or 112' } })).rejects.toThrow(
+    /EMERGENCY_NUMBER/,
+  );
 });

@@ -11,6 +11,7 @@ export const HISTORY_SCREENS: Partial<Record<ScreenName, ParseKeys>> = {
   Day: 'history.title',
   ExportTasks: 'readingFiles.tasks.title',
   ReadingHistory: 'readings.history.title',
+  ReadingHabits: 'readings.habits.title',
   ImportReadings: 'readingFiles.import.title',
   ExportReadings: 'readingFiles.export.title',
 };

@@ -21,6 +21,7 @@ import Passkeys from '../screens/Passkeys';
 import Progress from '../screens/Progress';
 import ReadingEditor from '../screens/ReadingEditor';
 import ReadingEntry from '../screens/ReadingEntry';
+import ReadingHabits from '../screens/ReadingHabits';
 import ReadingHistory from '../screens/ReadingHistory';
 import Recipe from '../screens/Recipe';
 import RefusedChanges from '../screens/RefusedChanges';
@@ -82,6 +83,7 @@ export const forms: ScreenTable = {
   ReadingEntry,
   ReadingEditor,
   ReadingHistory,
+  ReadingHabits,
   ImportReadings,
   ExportReadings,
   VisitSummary,

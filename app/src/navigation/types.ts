@@ -28,6 +28,7 @@ export type ScreenParams = {
   ReadingEntry: { type: ReadingType; date?: LocalDate };
   ReadingEditor: { id: string };
   ReadingHistory: { type?: ReadingType } | undefined;
+  ReadingHabits: undefined;
   ImportReadings: undefined;
   ExportReadings: undefined;
   VisitSummary: undefined;

@@ -1,21 +1,15 @@
-import { targetClassOf } from '@protocol/core/readings';
 import type { Reading } from '@protocol/core/records';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, Icon, Pill, Text } from '../components';
+import { Card, Icon, Text } from '../components';
 import { READING_SYMBOLS } from '../constants/symbols';
 import { colors, space } from '../constants/theme';
 import { i18n } from '../locales';
 import { formatLivedTime } from '../locales/format';
 import { formatNearDate } from '../locales/formatRange';
 import { formatReading } from '../locales/formatReading';
+import MarkPill from './MarkPill';
 import type { ReadingList } from './useReadingList';
-
-const TARGET_LOOKS = {
-  below: { tone: 'fair', icon: 'arrow-down' },
-  in: { tone: 'good', icon: 'check' },
-  above: { tone: 'fair', icon: 'arrow-up' },
-} as const;
 
 interface ReadingRowProps {
   reading: Reading;
@@ -30,7 +24,6 @@ const ReadingRow = ({ reading, list, timeOnly }: ReadingRowProps): ReactElement 
   const { id, type, context, measuredAt, note } = reading;
   const when = [!timeOnly && formatNearDate(measuredAt, today), formatLivedTime(measuredAt)].filter(Boolean).join(', ');
   const facts = [i18n.t(`readings.types.${type}`), i18n.t(`readings.contexts.${context}`), when].join(' · ');
-  const targetClass = targets && targetClassOf(reading, targets);
 
   return (
     <Card onPress={() => open(id)} style={styles.row}>
@@ -39,7 +32,7 @@ const ReadingRow = ({ reading, list, timeOnly }: ReadingRowProps): ReactElement 
         <Text variant="strong" style={styles.value}>
           {formatReading(reading, glucoseUnit)}
         </Text>
-        {targetClass && <Pill label={i18n.t(`readings.classes.${targetClass}`)} {...TARGET_LOOKS[targetClass]} />}
+        <MarkPill reading={reading} targets={targets} />
       </View>
       <Text variant="detail" color="secondary">
         {note ? `${facts}\n${note}` : facts}

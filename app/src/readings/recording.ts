@@ -1,16 +1,22 @@
-import { dateOf, shiftDate, type LivedTime } from '@protocol/core/calendar';
+import { dateOf, shiftDate, type DateRange, type LivedTime } from '@protocol/core/calendar';
 import { DEFAULT_TARGETS, TARGETS_ID, type Reading, type Targets } from '@protocol/core/records';
 import { replica } from '../store';
 
-/** What the repeat question and the advice look at: every reading near that time, a wearable's too. */
+/** The local value that is true while this device's form opens with both ketones and glucose. */
+export const MEASURES_BOTH = 'measures-both';
+
+export const daysAround = (at: LivedTime): DateRange => ({
+  from: shiftDate(dateOf(at), -1),
+  to: shiftDate(dateOf(at), 1),
+});
+
+/** What the repeat question and the advice look at. */
 export const readSurroundings = async (at: LivedTime): Promise<{ nearby: Reading[]; targets: Targets }> => {
-  const range = { from: shiftDate(dateOf(at), -1), to: shiftDate(dateOf(at), 1) };
-  const [fingerSticks, sensor, targets] = await Promise.all([
-    replica.range('readings', range),
-    replica.range('sensor-readings', range),
+  const [nearby, targets] = await Promise.all([
+    replica.range('readings', daysAround(at)),
     replica.find('targets', TARGETS_ID),
   ]);
-  return { nearby: [...fingerSticks, ...sensor], targets: targets ?? DEFAULT_TARGETS };
+  return { nearby, targets: targets ?? DEFAULT_TARGETS };
 };
 
 export const addReadings = (readings: readonly Reading[]): Promise<void> =>
@@ -19,4 +25,12 @@ export const addReadings = (readings: readonly Reading[]): Promise<void> =>
 export const changeReading = (opened: Reading, reading: Reading): Promise<void> =>
   replica.edit('readings', opened, reading);
 
-export const deleteReading = ({ id }: Reading): Promise<void> => replica.remove('readings', id);
+/** Resolves to the readings as they stood, for an undo. */
+export const deleteReadings = async (readings: readonly Reading[]): Promise<Reading[]> => {
+  const standing = await Promise.all(readings.map(({ id }) => replica.find('readings', id)));
+  for (const { id } of readings) await replica.remove('readings', id);
+  return standing.filter((reading) => !!reading);
+};
+
+export const rememberMeasuresBoth = (measuresBoth: boolean): Promise<void> =>
+  replica.setLocal(MEASURES_BOTH, measuresBoth);

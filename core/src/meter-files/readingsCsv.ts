@@ -25,4 +25,9 @@ const inUnit = (reading: Reading, unit?: Unit): Reading =>
 
 /** Oldest first. Without `glucoseUnit`, each value is in the unit that it was entered in. */
 export const readingsToCsv = (readings: readonly Reading[], glucoseUnit?: Unit): string =>
-  toCsv([HEADER, ...newestFirst(readings).reverse().map((reading) => rowOf(inUnit(reading, glucoseUnit)))]);
+  toCsv([
+    HEADER,
+    ...newestFirst(readings)
+      .reverse()
+      .map((reading) => rowOf(inUnit(reading, glucoseUnit))),
+  ]);

@@ -1,6 +1,5 @@
 import { HOUR_MS, instantOf } from '../calendar';
 import type { Reading, Targets } from '../records';
-import { isFromWearable } from './entry';
 import { classedLevel } from './units';
 
 // The whole advice table. No clinician has reviewed it: a clinic approves it before launch.
@@ -93,7 +92,5 @@ export const adviceAfterSaving = (
   now: number,
 ): Advice[] =>
   urgentFirst(
-    saved
-      .filter((reading) => !isFromWearable(reading) && isFresh(reading, now))
-      .map((reading) => adviceFor(reading, [...saved, ...others], risk)),
+    saved.filter((reading) => isFresh(reading, now)).map((reading) => adviceFor(reading, [...saved, ...others], risk)),
   ).filter(({ cause }, index, all) => all.findIndex((other) => other.cause === cause) === index);

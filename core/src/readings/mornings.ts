@@ -1,7 +1,6 @@
 import { clockTimeOf, dateOf, HOUR_MS, instantOf, NIGHT_ENDS, shiftDate, type LocalDate } from '../calendar';
 import { checkMeals, FAST_HOURS, type CheckedMeal } from '../meals';
 import { READING_TYPES, type Meal, type Reading, type ReadingType, type Unit, type WearableDay } from '../records';
-import { isFromWearable } from './entry';
 import { medianOf } from './spread';
 import { newestFirst } from './statistics';
 import { levelIn } from './units';
@@ -39,7 +38,7 @@ export interface MorningRecords {
 const morningReadings = (readings: readonly Reading[], type: ReadingType): Reading[] => {
   const inMorning = readings.filter((reading) => {
     const time = clockTimeOf(reading.measuredAt);
-    const isFasting = reading.type === type && reading.context === 'fasting' && !isFromWearable(reading);
+    const isFasting = reading.type === type && reading.context === 'fasting';
     return isFasting && time >= NIGHT_ENDS && time < MORNING_ENDS;
   });
   return [...new Map(newestFirst(inMorning).map((reading) => [dateOf(reading.measuredAt), reading])).values()];

@@ -30,18 +30,21 @@ describe('what goes with a reading', () => {
   const readings = [...days(1, 5).map((n) => ketone(n, 1 + n / 10)), ...days(6, 5).map((n) => ketone(n, 0.4))];
   const meals = [...days(0, 5).map((n) => meal(n, '19:00')), ...days(5, 5).map((n) => meal(n, '19:01', ['grains']))];
 
-  test.each(['fast', 'bedtime', 'food'])('%s: exactly 12 h and 3 h pass, and five mornings a side are enough', (habit) => {
-    expect(compare(habit, { readings, meals })).toMatchObject({
-      hasEnough: true,
-      kept: { mornings: 5, median: 1.3 },
-      other: { mornings: 5, median: 0.4 },
-    });
-    expect(compare(habit, { readings: readings.slice(1), meals })).toMatchObject({
-      hasEnough: false,
-      kept: { mornings: 4, median: null },
-      other: { mornings: 5, median: null },
-    });
-  });
+  test.each(['fast', 'bedtime', 'food'])(
+    '%s: exactly 12 h and 3 h pass, and five mornings a side are enough',
+    (habit) => {
+      expect(compare(habit, { readings, meals })).toMatchObject({
+        hasEnough: true,
+        kept: { mornings: 5, median: 1.3 },
+        other: { mornings: 5, median: 0.4 },
+      });
+      expect(compare(habit, { readings: readings.slice(1), meals })).toMatchObject({
+        hasEnough: false,
+        kept: { mornings: 4, median: null },
+        other: { mornings: 5, median: null },
+      });
+    },
+  );
 
   test('a morning counts once, by its first fasting finger-stick', () => {
     const extra = days(1, 5).flatMap((n) => [
@@ -61,7 +64,9 @@ describe('what goes with a reading', () => {
     const evening = [meal(0, '18:00'), meal(1, '07:00', ['sugar'])];
     for (const habit of ['fast', 'bedtime', 'food']) {
       expect(counts(habit, { readings: [ketone(1, 1)], meals: evening })).toEqual([1, 0]);
-      expect(counts(habit, { readings: [ketone(1, 1)], meals: [...evening, meal(1, '00:30', ['sugar'])] })).toEqual([0, 1]);
+      expect(counts(habit, { readings: [ketone(1, 1)], meals: [...evening, meal(1, '00:30', ['sugar'])] })).toEqual([
+        0, 1,
+      ]);
     }
   });
 
@@ -108,7 +113,9 @@ describe('weeks on a chart', () => {
     const level = fc.oneof(fc.integer({ min: 20, max: 600 }), fc.constantFrom(Infinity, -Infinity));
     fc.assert(
       fc.property(fc.array(level, { maxLength: 30 }), (values) =>
-        weeklySpreads(week(values)).every(({ low, median, high }) => 20 <= low && low <= median && median <= high && high <= 600),
+        weeklySpreads(week(values)).every(
+          ({ low, median, high }) => 20 <= low && low <= median && median <= high && high <= 600,
+        ),
       ),
       { seed: 1 },
     );

@@ -1,9 +1,8 @@
-import type { LocalDate } from '@protocol/core/calendar';
-import { READING_CONTEXTS, READING_TYPES, type Reading, type ReadingType, type Unit } from '@protocol/core/records';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { READING_CONTEXTS, READING_TYPES, type Reading, type Unit } from '@protocol/core/records';
+import type { ReactElement, ReactNode } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, type ScrollView } from 'react-native';
+import { Keyboard } from 'react-native';
 import {
   Button,
   FormTextField,
@@ -19,36 +18,29 @@ import {
 import { CONTEXT_ICONS } from '../../constants/symbols';
 import { useUser } from '../../hooks/useUser';
 import { formatLongDate } from '../../locales/format';
+import AdviceLink from '../../readings/AdviceLink';
+import { addReadings, deleteReadings, rememberMeasuresBoth } from '../../readings/recording';
 import { useLikelyContext, useWallTime } from '../../readings/useReadings';
-import AdviceSheet from './AdviceSheet';
-import { draftOf, otherType, resolveDraft, type Draft } from './draft';
-import SavedNotice from './SavedNotice';
+import { draftOf, isBlank, otherType, resolveDraft, type Draft, type Opening } from './draft';
 import { submitReadings, type Outcome } from './submitReadings';
 import ValueField from './ValueField';
 import WhenField from './WhenField';
 
 interface ReadingFormProps {
-  initialType: ReadingType;
-  /** An earlier day to add readings to. */
-  initialDate?: LocalDate;
-  /** The reading to change. Without it the form adds readings, and stays open for the next. */
-  stored?: Reading;
-  /** Resolves to whether the reading is gone. */
-  onDelete?: () => Promise<boolean>;
+  /** Read once. */
+  opening: Opening;
+  /** `leave` closes the screen without asking about the input. */
+  onSaved: (outcome: Outcome, leave: () => void) => void;
   children?: ReactNode;
 }
 
-const ReadingForm = ({ initialType, initialDate, stored, onDelete, children }: ReadingFormProps): ReactElement => {
+const ReadingForm = ({ opening, onSaved, children }: ReadingFormProps): ReactElement => {
   const { t } = useTranslation();
   const { glucoseUnit, timezone } = useUser();
   const now = useWallTime();
-  const [advised, setAdvised] = useState<Outcome>();
-  const [added, setAdded] = useState<string[]>();
-  const scroll = useRef<ScrollView>(null);
-  const [pastDay, setPastDay] = useState(initialDate);
-  const firstWhen = pastDay ? { when: { ...now, date: pastDay } } : {};
+  const { stored } = opening;
   const form: UseFormReturn<Draft, unknown, Reading[]> = useForm<Draft, unknown, Reading[]>({
-    defaultValues: { ...draftOf(initialType, glucoseUnit, stored), ...firstWhen },
+    defaultValues: draftOf(opening, glucoseUnit),
     resolver: (typed) => resolveDraft(typed, { zone: timezone, likelyContext, stored }),
   });
   const { control } = form;
@@ -69,71 +61,49 @@ const ReadingForm = ({ initialType, initialDate, stored, onDelete, children }: R
     if (isSubmitted) void form.trigger();
   };
 
-  const finish = ({ saved, advice }: Outcome): void => {
-    Keyboard.dismiss();
-    if (!stored) {
-      form.reset({ ...draftOf(type, unit), ...firstWhen });
-      setAdded(saved.map(({ id }) => id));
-      scroll.current?.scrollTo({ y: 0, animated: false });
-    }
-    if (advice.length > 0) {
-      hideBanner();
-      setAdvised({ saved, advice });
-    } else if (stored) {
-      showBanner({ tone: 'good', message: t('readings.editor.saved') });
-      leave();
-    }
-  };
-
-  const submit = (): Promise<unknown> => {
-    setAdded(undefined);
-    return form.handleSubmit((readings) =>
+  const submit = (): Promise<unknown> =>
+    form.handleSubmit((readings) =>
       trySaving(async () => {
-        const outcome = await submitReadings(readings, stored);
-        if (outcome) finish(outcome);
+        const advice = await submitReadings(readings, stored);
+        if (!advice) return;
+        Keyboard.dismiss();
+        hideBanner();
+        onSaved({ saved: readings, advice, when }, leave);
       }),
     )();
+
+  const toggleOther = (): void => {
+    form.resetField('otherValue');
+    form.resetField('otherShows');
+    change('withOther', !withOther);
+    void trySaving(() => rememberMeasuresBoth(!withOther));
   };
 
-  const closeAdvice = (): void => {
-    setAdvised(undefined);
-    if (stored) leave();
-  };
+  const remove = (readings: readonly Reading[]): unknown =>
+    trySaving(async () => {
+      const deleted = await deleteReadings(readings);
+      const undo = (): unknown => trySaving(() => addReadings(deleted));
+      const message = t('readings.editor.deleted', { count: readings.length });
+      showBanner({ message, action: { label: t('common.undo'), onPress: undo } });
+      leave();
+    });
 
-  const moveToToday = (): void => {
-    setPastDay(undefined);
-    change('when', null);
-  };
-
-  const isFinished = !!added && !hasInput;
   const other = otherType(type);
-  const measurement = {
-    control,
-    glucoseUnit: unit,
-    autoFocus: !stored,
-    onUnit: (chosen: Unit): void => change('unit', chosen),
-    onSubmit: (): unknown => isSubmitting || isFinished || submit(),
-  };
+  const measurement = { control, glucoseUnit: unit, onUnit: (chosen: Unit): void => change('unit', chosen) };
+  const onReturn = (): unknown => isSubmitting || submit();
 
   return (
     <Screen
-      title={t(stored ? 'readings.editor.title' : 'readings.title')}
-      scrollRef={scroll}
-      footer={
-        isFinished ? (
-          <Button label={t('common.done')} onPress={leave} />
-        ) : (
-          <Button label={t('common.save')} busy={isSubmitting} onPress={submit} />
-        )
-      }
+      title={stored ? t('readings.editor.title', { count: stored.length }) : t('readings.title')}
+      footer={<Button label={t('common.save')} busy={isSubmitting} onPress={submit} />}
     >
-      {added && <SavedNotice ids={added} />}
+      {!opening.isMistyped && stored?.map((reading) => <AdviceLink key={reading.id} reading={reading} />)}
       {/* The date field lies below the screen's edge, and a reading on the wrong day gets no safety advice. */}
-      {pastDay && when && when.date < now.date && !isFinished && (
+      {opening.when && when && when.date < now.date && (
         <Notice
           icon="calendar-month-outline"
           message={t('readings.otherDay', { date: formatLongDate(when.date) })}
-          action={{ label: t('readings.forToday'), onPress: moveToToday }}
+          action={{ label: t('readings.forToday'), onPress: () => change('when', null) }}
         />
       )}
       {/* With two numbers typed, a change of type would swap their meanings. */}
@@ -149,21 +119,26 @@ const ReadingForm = ({ initialType, initialDate, stored, onDelete, children }: R
         {...measurement}
         name="value"
         type={type}
-        label={t(withOther ? `readings.valueOf.${type}` : 'readings.value')}
+        autoFocus={!stored || !!opening.isMistyped}
+        onSubmit={() =>
+          withOther && isBlank(form.getValues(), 'otherValue') ? form.setFocus('otherValue') : onReturn()
+        }
       />
       {withOther && (
-        <ValueField {...measurement} name="otherValue" type={other} label={t(`readings.valueOf.${other}`)} />
+        <ValueField
+          {...measurement}
+          name="otherValue"
+          type={other}
+          autoFocus={!!dirtyFields.withOther}
+          onSubmit={onReturn}
+        />
       )}
       {!stored && (
         <Button
           variant="secondary"
           icon={withOther ? 'minus' : 'plus'}
           label={t(withOther ? `readings.leaveOut.${other}` : `readings.addToo.${other}`)}
-          onPress={() => {
-            form.resetField('otherValue');
-            form.resetField('otherShows');
-            change('withOther', !withOther);
-          }}
+          onPress={toggleOther}
         />
       )}
       <SingleChoice
@@ -179,15 +154,14 @@ const ReadingForm = ({ initialType, initialDate, stored, onDelete, children }: R
       />
       <WhenField value={when} now={now} error={errors.when?.message} onChange={(chosen) => change('when', chosen)} />
       <FormTextField control={control} name="note" label={t('readings.note')} />
-      {onDelete && (
+      {stored && (
         <Button
           variant="dangerLink"
-          label={t('readings.editor.delete')}
-          onPress={async () => (await onDelete()) && leave()}
+          label={t('readings.editor.delete', { count: stored.length })}
+          onPress={() => remove(stored)}
         />
       )}
       {children}
-      {advised && <AdviceSheet {...advised} onClose={closeAdvice} />}
     </Screen>
   );
 };

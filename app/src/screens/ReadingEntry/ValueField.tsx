@@ -1,4 +1,4 @@
-import { convertGlucose, fitsOtherUnit, otherGlucoseUnit, parseTypedNumber, shownUnit } from '@protocol/core/readings';
+import { convertGlucose, fitsOtherUnit, otherGlucoseUnit, parseMeterNumber, shownUnit } from '@protocol/core/readings';
 import { allowedRange, isInRange, UNITS, type Reading, type ReadingType, type Unit } from '@protocol/core/records';
 import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
@@ -14,7 +14,6 @@ interface ValueFieldProps {
   control: Control<Draft, unknown, Reading[]>;
   name: ValueName;
   type: ReadingType;
-  label: string;
   glucoseUnit: Unit;
   autoFocus: boolean;
   onUnit: (unit: Unit) => void;
@@ -26,7 +25,6 @@ const ValueField = ({
   control,
   name,
   type,
-  label,
   glucoseUnit,
   autoFocus,
   onUnit,
@@ -39,13 +37,13 @@ const ValueField = ({
   const unit = shownUnit(type, glucoseUnit);
   const otherUnit = otherGlucoseUnit(unit);
   const range = allowedRange(type, unit);
-  const { value } = parseTypedNumber(field.value);
+  const { value } = parseMeterNumber(field.value);
   const isNumber = shows.value === 'number';
   const isRefusedGlucose = type === 'glucose' && isNumber && fieldState.error?.type === 'out-of-range';
   const hint =
     type === 'glucose' && value !== undefined && isInRange(value, range)
       ? t('readings.sameAs', { value: formatLevelWithUnit(convertGlucose(value, unit, otherUnit), otherUnit) })
-      : t('readings.allowed', { min: formatLevel(range.min, unit), max: formatLevel(range.max, unit), unit });
+      : t(`readings.allowed.${type}`, { min: formatLevel(range.min, unit), max: formatLevel(range.max, unit), unit });
   const unitOffer =
     value !== undefined && fitsOtherUnit(type, value, unit)
       ? {
@@ -60,16 +58,24 @@ const ValueField = ({
         <FormTextField
           control={control}
           name={name}
-          label={label}
+          label={t(`readings.valueOf.${type}`)}
           hint={hint}
           suffix={unit}
           large
           autoFocus={autoFocus}
           inputMode="decimal"
+          selectTextOnFocus={autoFocus}
           onSubmitEditing={onSubmit}
         />
       )}
-      {isRefusedGlucose && <Notice tone="fair" message={t('readings.reallyShown', { unit })} action={unitOffer} />}
+      {isRefusedGlucose && (
+        <Notice
+          tone="fair"
+          title={unitOffer && t('readings.looksLike', { unit: otherUnit })}
+          message={t('readings.reallyShown', { unit })}
+          action={unitOffer}
+        />
+      )}
       {type === 'glucose' && isNumber && (
         <SingleChoice
           label={t('readings.unit')}

@@ -1,4 +1,4 @@
-import { fitsOtherUnit, isFromWearable, isRepeatOf } from '@protocol/core/readings';
+import { fitsOtherUnit, isRepeatOf } from '@protocol/core/readings';
 import type { Reading } from '@protocol/core/records';
 import { confirm } from '../../components';
 import { i18n } from '../../locales';
@@ -17,7 +17,7 @@ const confirmUnit = async ({ type, value, unit }: Reading): Promise<boolean> => 
 };
 
 const confirmRepeat = async (reading: Reading, nearby: readonly Reading[]): Promise<boolean> => {
-  const earlier = nearby.find((other) => !isFromWearable(other) && isRepeatOf(other, reading));
+  const earlier = nearby.find((other) => isRepeatOf(other, reading));
   if (!earlier) return true;
   return confirm({
     title: i18n.t('readings.repeat.title'),

@@ -1,3 +1,4 @@
+import type { WallTime } from '@protocol/core/calendar';
 import { adviceAfterSaving, type Advice } from '@protocol/core/readings';
 import type { Reading } from '@protocol/core/records';
 import { addReadings, changeReading, readSurroundings } from '../../readings/recording';
@@ -7,22 +8,28 @@ import { askBeforeSaving } from './askBeforeSaving';
 export interface Outcome {
   saved: Reading[];
   advice: Advice[];
+  /** The time that the patient gave; null for "just now". */
+  when: WallTime | null;
 }
 
 const MEASURED_FIELDS = ['type', 'value', 'unit', 'qualifier', 'measuredAt'] as const;
 
-/** Null if the patient thought better of it. A change to the note or context alone asks and advises nothing. */
-export const submitReadings = async (readings: Reading[], stored?: Reading): Promise<Outcome | null> => {
-  const measured = readings.filter(
-    (reading) => !stored || MEASURED_FIELDS.some((field) => (reading[field] ?? null) !== (stored[field] ?? null)),
+/**
+ * Resolves to the advice, or to null if the patient thought better of it. `stored` are the same readings as they were
+ * opened. A change to the note or context alone asks and advises nothing.
+ */
+export const submitReadings = async (readings: Reading[], stored?: readonly Reading[]): Promise<Advice[] | null> => {
+  const measured = readings.filter((reading, index) =>
+    MEASURED_FIELDS.some((field) => (reading[field] ?? null) !== (stored?.[index]?.[field] ?? null)),
   );
   let advice: Advice[] = [];
   if (measured[0]) {
     const { nearby, targets } = await readSurroundings(measured[0].measuredAt);
-    const others = nearby.filter(({ id }) => id !== stored?.id);
+    const others = nearby.filter((other) => !readings.some(({ id }) => id === other.id));
     if (!(await askBeforeSaving(measured, others))) return null;
-    advice = adviceAfterSaving(measured, others, targets, clock.now());
+    advice = adviceAfterSaving(readings, others, targets, clock.now());
   }
-  await (stored && readings[0] ? changeReading(stored, readings[0]) : addReadings(readings));
-  return { saved: readings, advice };
+  if (!stored) await addReadings(readings);
+  for (const [index, opened] of stored?.entries() ?? []) await changeReading(opened, readings[index] ?? opened);
+  return advice;
 };

@@ -1,39 +1,24 @@
-import type { DateRange } from '@protocol/core/calendar';
 import { READING_CONTEXTS, UNITS } from '@protocol/core/records';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { changeProfile } from '../../account/profile';
-import { Button, MenuRow, Sheet, SingleChoice, SwitchRow, trySaving } from '../../components';
-import Pager from '../../components/Pager';
-import { useDayCounts } from '../../hooks/useRecords';
+import { Button, MenuRow, Sheet, SingleChoice, trySaving } from '../../components';
 import { useUser } from '../../hooks/useUser';
-import { formatRange } from '../../locales/formatRange';
 import { replica } from '../../store';
 import { PERIOD_DAYS, type HistoryFilter, type Period } from './useReadingHistory';
 
 const SOURCES = ['fingerStick', 'manual', 'import'] as const;
 const PERIODS = Object.keys(PERIOD_DAYS) as Period[];
-// A wearable gives 288 values a day, so its history is paged through in shorter periods.
-const WEARABLE_PERIODS = PERIODS.filter((period) => PERIOD_DAYS[period] <= PERIOD_DAYS.quarter);
 
 interface FiltersProps {
   filter: HistoryFilter;
-  range: DateRange;
-  hasEarlier: boolean;
   onChange: (changes: Partial<HistoryFilter>) => void;
 }
 
-const Filters = ({
-  filter: { type, context, source, period, periodsBack },
-  range,
-  hasEarlier,
-  onChange,
-}: FiltersProps): ReactElement => {
+const Filters = ({ filter: { type, context, source, period }, onChange }: FiltersProps): ReactElement => {
   const { t } = useTranslation();
   const { glucoseUnit } = useUser();
   const [isOpen, setIsOpen] = useState(false);
-  const hasWearable = Boolean(useDayCounts('sensor-readings')?.size);
-  const isWearable = source === 'wearable';
   const close = (): void => setIsOpen(false);
   const chosen = [
     t(`readings.history.periods.${period}`),
@@ -49,27 +34,6 @@ const Filters = ({
         detail={chosen.filter(Boolean).join(' · ')}
         onPress={() => setIsOpen(true)}
       />
-      {type === 'glucose' && hasWearable && (
-        <SwitchRow
-          label={t('readings.history.showWearable')}
-          value={isWearable}
-          onChange={(on) =>
-            onChange({
-              source: on ? 'wearable' : 'fingerStick',
-              period: on ? 'day' : 'month',
-              context: 'any',
-              periodsBack: 0,
-            })
-          }
-        />
-      )}
-      <Pager
-        title={formatRange(range)}
-        labels={[t('readings.history.earlier'), t('readings.history.later')]}
-        hasEarlier={period !== 'all' && hasEarlier}
-        hasLater={periodsBack > 0}
-        onStep={(step) => onChange({ periodsBack: periodsBack - step })}
-      />
       <Sheet
         visible={isOpen}
         title={t('readings.history.filters')}
@@ -78,14 +42,14 @@ const Filters = ({
       >
         <SingleChoice
           label={t('readings.history.period')}
-          options={(isWearable ? WEARABLE_PERIODS : PERIODS).map((value) => ({
+          options={PERIODS.map((value) => ({
             value,
             label: t(`readings.history.periods.${value}`),
           }))}
           value={period}
           onChange={(value) => onChange({ period: value, periodsBack: 0 })}
         />
-        {type && !isWearable && (
+        {type && (
           <>
             <SingleChoice<HistoryFilter['context']>
               label={t('readings.context')}

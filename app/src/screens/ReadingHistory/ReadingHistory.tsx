@@ -3,19 +3,23 @@ import { glucoseKetoneIndexes, type IndexPair } from '@protocol/core/readings';
 import { READING_TYPES, type Reading, type ReadingType } from '@protocol/core/records';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, ListScreen, Loading, Notice, TextTabs } from '../../components';
+import { Button, EmptyState, ListScreen, Loading, MenuRow, Notice, TextTabs } from '../../components';
+import Pager from '../../components/Pager';
 import { READING_SYMBOLS } from '../../constants/symbols';
+import { formatRange } from '../../locales/formatRange';
 import type { RouteProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { usePlanStart } from '../../progress/useProgress';
+import ReadingChart from '../../readings/ReadingChart';
 import ReadingRow from '../../readings/ReadingRow';
 import { useReadingList } from '../../readings/useReadingList';
 import FilesMenu from './FilesMenu';
 import Filters from './Filters';
 import IndexOverview from './IndexOverview';
 import IndexRow from './IndexRow';
-import TypeOverview from './TypeOverview';
-import { useReadingHistory, type HistoryFilter } from './useReadingHistory';
+import LatestReading from './LatestReading';
+import TypeFigures from './TypeFigures';
+import { useLatestOfType, useReadingHistory, type HistoryFilter } from './useReadingHistory';
 import WeekRow from './WeekRow';
 
 type Tab = ReadingType | 'index' | 'weeks';
@@ -38,7 +42,8 @@ const ReadingHistory = ({ route }: RouteProps<'ReadingHistory'>): ReactElement =
   const change = (changes: Partial<HistoryFilter>): void => setChoices({ ...choices, ...changes });
   const type = READING_TYPES.find((candidate) => candidate === tab);
   const filter = type ? { ...choices, type } : { ...choices, ...UNFILTERED };
-  const { range, firstDate, readings } = useReadingHistory(filter);
+  const { range, firstDate, readings, unfiltered = [] } = useReadingHistory(filter);
+  const latest = useLatestOfType(type);
   const planStart = usePlanStart();
   const since = tab === 'weeks' ? earlierDate(firstDate, planStart) : firstDate;
   const hasEarlier = since < range.from;
@@ -49,35 +54,29 @@ const ReadingHistory = ({ route }: RouteProps<'ReadingHistory'>): ReactElement =
     return tab === 'index' ? [...pairs].reverse() : (readings ?? []);
   }, [tab, from, to, pairs, readings]);
 
-  const openTab = (chosen: Tab): void => {
-    setTab(chosen);
-    if (choices.source === 'wearable') change({ ...UNFILTERED, period: 'month', periodsBack: 0 });
-  };
-
   const renderRow = ({ item }: { item: Row }): ReactElement => {
     if (typeof item === 'string') return <WeekRow monday={item} />;
     return 'index' in item ? <IndexRow {...item} /> : <ReadingRow reading={item} list={list} />;
   };
 
-  const isNarrowed =
-    hasEarlier || filter.periodsBack > 0 || filter.context !== 'any' || filter.source !== 'fingerStick';
-  const whenEmpty = isNarrowed
-    ? {
-        message: t('readings.history.empty'),
-        action: {
-          label: t('readings.history.showAll'),
-          onPress: () => change({ ...UNFILTERED, period: 'all', periodsBack: 0 }),
-        },
-      }
-    : {
-        message: t('readings.history.noneYet'),
-        action: { label: t('readings.title'), onPress: () => type && navigation.navigate('ReadingEntry', { type }) },
-      };
+  const showAll = {
+    label: t('readings.history.showAll'),
+    onPress: (): void => change({ ...UNFILTERED, period: 'all', periodsBack: 0 }),
+  };
+  const add = (
+    <Button
+      icon="plus"
+      label={t('readings.title')}
+      onPress={() => navigation.navigate('ReadingEntry', { type: type ?? 'ketone' })}
+    />
+  );
+  const hasNone = type && latest === null;
 
   return (
     <ListScreen
       title={t('readings.history.title')}
       actions={<FilesMenu />}
+      footer={add}
       data={rows}
       keyExtractor={keyOf}
       renderItem={renderRow}
@@ -90,13 +89,38 @@ const ReadingHistory = ({ route }: RouteProps<'ReadingHistory'>): ReactElement =
           { value: 'weeks', label: t('readings.history.weeksTab') },
         ]}
         value={tab}
-        onChange={openTab}
+        onChange={setTab}
       />
-      <Filters filter={filter} range={range} hasEarlier={hasEarlier} onChange={change} />
-      {!readings && <Loading />}
-      {type && readings?.length === 0 && <EmptyState icon={READING_SYMBOLS[type].icon} {...whenEmpty} />}
-      {type && !!readings?.length && <TypeOverview type={type} readings={readings} />}
-      {tab === 'index' && readings && <IndexOverview pairs={pairs} />}
+      {latest && <LatestReading reading={latest} />}
+      {hasNone ? (
+        <EmptyState icon={READING_SYMBOLS[type].icon} message={t(`readings.history.noneYet.${type}`)} />
+      ) : (
+        <>
+          <Pager
+            title={formatRange(range)}
+            labels={[t('readings.history.earlier'), t('readings.history.later')]}
+            hasEarlier={filter.period !== 'all' && hasEarlier}
+            hasLater={filter.periodsBack > 0}
+            onStep={(step) => change({ periodsBack: filter.periodsBack - step })}
+          />
+          {!readings && <Loading />}
+          {type && readings?.length === 0 && (
+            <EmptyState icon={READING_SYMBOLS[type].icon} message={t('readings.history.empty')} action={showAll} />
+          )}
+          {type && !!readings?.length && <ReadingChart type={type} readings={readings} />}
+          {tab === 'index' && readings && <IndexOverview pairs={pairs} />}
+          <Filters filter={filter} onChange={change} />
+        </>
+      )}
+      {latest && (
+        <MenuRow
+          icon="scale-balance"
+          label={t('readings.habits.title')}
+          detail={t('readings.habits.hint')}
+          onPress={() => navigation.navigate('ReadingHabits')}
+        />
+      )}
+      {type && !!readings?.length && <TypeFigures type={type} readings={readings} unfiltered={unfiltered} />}
       {tab === 'weeks' && <Notice message={t('readings.weeks.explanation')} />}
     </ListScreen>
   );

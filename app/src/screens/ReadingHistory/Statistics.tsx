@@ -13,13 +13,18 @@ interface StatisticsProps {
   /** `glucose` mixes contexts, so it has no target. */
   group: 'ketone' | 'fasting' | 'glucose';
   readings: readonly Reading[];
+  /** All of the period, since a high glucose takes ketones out of target. */
+  unfiltered: readonly Reading[];
 }
 
-const Statistics = ({ type, group, readings }: StatisticsProps): ReactElement | null => {
+const Statistics = ({ type, group, readings, unfiltered }: StatisticsProps): ReactElement | null => {
   const { t } = useTranslation();
   const unit = shownUnit(type, useUser().glucoseUnit);
   const targets = useTargets();
-  const figures = useMemo(() => targets && statisticsOf(readings, targets, unit), [readings, targets, unit]);
+  const figures = useMemo(
+    () => targets && statisticsOf(readings, targets, unit, unfiltered),
+    [readings, targets, unit, unfiltered],
+  );
   if (!figures) return null;
   const { count, inTarget, withTarget, percentInTarget } = figures;
 

@@ -3,17 +3,23 @@ import type { Reading, ReadingType } from '@protocol/core/records';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section, Text } from '../../components';
-import ReadingChart from '../../readings/ReadingChart';
 import Statistics from './Statistics';
 
-const TypeOverview = ({ type, readings }: { type: ReadingType; readings: readonly Reading[] }): ReactElement => {
+interface TypeFiguresProps {
+  type: ReadingType;
+  readings: readonly Reading[];
+  unfiltered: readonly Reading[];
+}
+
+const TypeFigures = ({ type, readings, unfiltered }: TypeFiguresProps): ReactElement => {
   const { t } = useTranslation();
   const fasting = useMemo(() => readings.filter(isFastingGlucose), [readings]);
   return (
     <>
-      <ReadingChart type={type} readings={readings} />
-      <Statistics type="glucose" group="fasting" readings={fasting} />
-      {fasting.length < readings.length && <Statistics type={type} group={type} readings={readings} />}
+      <Statistics type="glucose" group="fasting" readings={fasting} unfiltered={unfiltered} />
+      {fasting.length < readings.length && (
+        <Statistics type={type} group={type} readings={readings} unfiltered={unfiltered} />
+      )}
       <Text variant="detail" color="secondary">
         {t('readings.history.medianHint')}
       </Text>
@@ -22,4 +28,4 @@ const TypeOverview = ({ type, readings }: { type: ReadingType; readings: readonl
   );
 };
 
-export default TypeOverview;
+export default TypeFigures;
