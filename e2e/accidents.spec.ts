@@ -29,7 +29,7 @@ test.describe('a shaking hand', () => {
   test('keeps urgent advice on the screen, with its button clear of Save', async ({ page, server }) => {
     await start(page, server);
     await doubleTap(button(page, 'Glucose'));
-    await field(page, 'Value').fill('46');
+    await field(page, 'Blood glucose').fill('46');
     const save = await button(page, 'Save').boundingBox();
     await doubleTap(button(page, 'Save'), { gap: 350 });
     await expect(dialog(page)).toContainText('Get medical help now');
@@ -142,7 +142,7 @@ test.describe('clocks and zones', () => {
     await expect(page.getByText(/date or time is wrong/)).toBeVisible();
     await expect(page.getByRole('group', { name: 'Wednesday, January 6' })).toBeVisible();
     await button(page, 'Glucose').click();
-    await field(page, 'Value').fill('90');
+    await field(page, 'Blood glucose').fill('90');
     await button(page, 'Save').click();
     await expect
       .poll(() => records.all('readings'))

@@ -112,7 +112,7 @@ test('a form does not open under the “Saved” of the one before', async ({ pa
   const banner = page.getByRole('status', { name: 'Messages' });
   await expect(banner).toContainText(/saved/i);
   await button(page, 'Ketone').click();
-  await expect(field(page, 'Value')).toBeFocused();
+  await expect(field(page, 'Blood ketones')).toBeFocused();
   // Read once, since the banner would time out during a wait.
   expect(await banner.innerText()).toBe('');
 });
@@ -123,7 +123,7 @@ test('a reading for an earlier day says so above its value', async ({ page, serv
   await button(page, 'Glucose').click();
   const notice = page.getByText('This is for Wednesday, December 30, not for today.');
   await expect(notice).toBeInViewport();
-  await field(page, 'Value').fill('97');
+  await field(page, 'Blood glucose').fill('97');
   await button(page, 'It is for today').click();
   await expect(notice).toHaveCount(0);
   await button(page, 'Save').click();

@@ -52,13 +52,13 @@ const markEveryField = async (page) => {
   await field(page, 'Description').fill(MARK);
   await save();
   await button(page, 'Glucose').click();
-  await field(page, 'Value').fill(MARK);
+  await field(page, 'Blood glucose').fill(MARK);
   await field(page, 'Note (optional)').fill(MARK);
   await button(page, 'Add ketones too').click();
-  await field(page, 'Ketone value').fill(MARK);
+  await field(page, 'Blood ketones').fill(MARK);
   await save();
   await button(page, 'Leave out ketones').click();
-  await field(page, 'Value').fill('93');
+  await field(page, 'Blood glucose').fill('93');
   await save();
   await expect(listedReading(page, '93 mg/dL')).toBeVisible();
   await button(page, 'Back').click();

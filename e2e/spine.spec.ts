@@ -24,7 +24,7 @@ test('check 5: glucose 700 mg/dL is refused, and what was typed stays', async ({
   await signIn(page, server);
   await enterGlucose(page, '700');
   await expect(page.getByText('Value out of range')).toBeVisible();
-  await expect(field(page, 'Value')).toHaveValue('700');
+  await expect(field(page, 'Blood glucose')).toHaveValue('700');
   await expect(page.getByText('700 mg/dL')).toHaveCount(0);
   await expectAccessible(page);
 });

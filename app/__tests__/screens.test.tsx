@@ -108,7 +108,7 @@ test('Reading entry lists recent readings and refuses a value out of range', asy
   await openScreen('ReadingEntry', { type: 'glucose' });
   expectTexts('Add a reading', 'Last 30 readings', /\b90\b/);
 
-  fireEvent.changeText(screen.getByLabelText('Value'), '700');
+  fireEvent.changeText(screen.getByLabelText('Blood glucose'), '700');
   await press('button', 'Save');
 
   expectTexts('Value out of range');

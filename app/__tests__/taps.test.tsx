@@ -34,7 +34,7 @@ test("the system's dialog waits out a second tap, and one after its button ticks
 test('a second tap on Save does not close urgent advice', async () => {
   await renderApp();
   await openScreen('ReadingEntry', { type: 'glucose' });
-  fireEvent.changeText(screen.getByLabelText('Value'), '46');
+  fireEvent.changeText(screen.getByLabelText('Blood glucose'), '46');
   await tap('button', 'Save', 700);
   await tap('button', 'I understand', 700);
   expect(screen.getByText('Get medical help now')).toBeVisible();

@@ -37,7 +37,7 @@ export const goToDate = async (page, date) => {
 
 export const enterGlucose = async (page, value) => {
   await button(page, 'Glucose').click();
-  await field(page, 'Value').fill(value);
+  await field(page, 'Blood glucose').fill(value);
   await button(page, 'Save').click();
 };
 
