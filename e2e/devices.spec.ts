@@ -1,4 +1,5 @@
 import { dateAt, livedTimeAt, MINUTE_MS } from '@protocol/core/calendar';
+import { countSensorValues } from '@protocol/core/sensor';
 import { saving } from '../server/src/records/recordStore';
 import { connect, startStandIns } from '../server/test/support/wearables';
 import { glucosePoint } from '../server/test/support/wearables/googleStandIn';
@@ -104,7 +105,7 @@ test('a finger-stick reading is still listed among 90 days of five-minute glucos
   await openTab(page, 'More');
   await page.getByRole('button', { name: /^Devices/ }).click();
   await expect(page.getByText(/^Last sync/)).toBeVisible({ timeout: 90_000 });
-  expect((await patient.records.liveRows('readings')).length).toBeGreaterThan(25_000);
+  expect(countSensorValues(await patient.records.all('sensor-days'))).toBeGreaterThan(25_000);
   await openTab(page, 'Today');
   await button(page, 'Glucose').click();
   await expect(page.getByText('123 mg/dL').last()).toBeVisible();

@@ -11,7 +11,7 @@ const SUMMARIES = [PAGE_KEYS.marks(2025), PAGE_KEYS.marks(2026), PAGE_KEYS.dayCo
 /** Every record on a phone, with the summaries that screens read and the refused changes. */
 export const phoneContents = async ({ replica, database }) => {
   const contents = {};
-  for (const series of [...COLLECTION_NAMES, 'sensor-readings']) {
+  for (const series of COLLECTION_NAMES) {
     contents[series] = await replica.range(series, isDated(series) ? RANGE : undefined);
   }
   const summaries = await database.transact(async (tx) => {

@@ -33,7 +33,12 @@ await patient.records.writeAll('server', [
     externalId: 'a',
     steps: 4100,
   }),
-  saving('readings', reading({ id: 'fitbit:2026-01-05:a', source: 'fitbit', externalId: 'a', measuredAt })),
+  saving('sensor-days', {
+    id: 'fitbit:2026-01-05',
+    date: '2026-01-05',
+    runs: [{ from: measuredAt, gaps: [], values: [90] }],
+    labels: [['a', 'fasting']],
+  }),
 ]);
 await new RecordStore(server.services, LIBRARY).writeAll('server', [
   saving('content', {

@@ -23,14 +23,21 @@ test.each(KEPT_VERSIONS)("a server's data from %s opens whole, with its files an
 
 test.each(KEPT_VERSIONS)("a phone's data from %s opens whole, and its unsent tick is sent", async (kept) => {
   const { server, phone, expected } = await openKept(kept);
+  // Versions up to 1.1.0 kept a row for each of a wearable's values.
+  const { 'sensor-readings': values = [], ...held } = expected.phone;
+  held['sensor-days'] ??= values.map(({ id, measuredAt, value, updatedAt }) => ({
+    id: id.split(':', 2).join(':'),
+    runs: [{ from: measuredAt, gaps: [], values: [value] }],
+    updatedAt,
+  }));
   await phone.session.open();
-  expect(await phoneContents(phone)).toMatchObject(expected.phone);
+  expect(await phoneContents(phone)).toMatchObject(held);
 
   await phone.session.signIn(expected.grant);
   expect(await phone.syncLoop.syncNow()).toBe(true);
   const sent = await server.call('GET', `/completions/${expected.unsent.id}`, undefined, expected.grant.token);
   expect(sent.body).toMatchObject(expected.unsent);
-  expect(await phoneContents(phone)).toMatchObject(expected.phone);
+  expect(await phoneContents(phone)).toMatchObject(held);
 });
 
 const LOCAL_VALUES = {

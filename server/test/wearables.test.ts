@@ -137,7 +137,7 @@ describe('figures', () => {
       readinessScore: null,
     });
     expect(await dayOf('fitbit:2027-01-05')).toMatchObject({ steps: null, sleepMinutes: 300 });
-    expect(await patient.records.all('readings')).toMatchObject([
+    expect((await patient.call('GET', '/readings')).body.items).toMatchObject([
       { value: 92, source: 'fitbit', context: 'fasting', externalId: 'a', measuredAt: `${TODAY}T07:00:00-05:00` },
     ]);
   });
@@ -150,7 +150,7 @@ describe('figures', () => {
     fitbit.data['blood-glucose'] = points('2027-01-04T12:00:00Z');
     await wait(61 * MINUTE_MS);
     await sync();
-    expect((await patient.records.all('readings')).map(({ measuredAt }) => measuredAt)).toEqual(
+    expect((await patient.call('GET', '/readings')).body.items.map(({ measuredAt }) => measuredAt)).toEqual(
       Array(2).fill('2027-01-04T07:00:00-05:00'),
     );
     expect(fitbit.refreshes).toBe(1);

@@ -12,6 +12,7 @@ export const HISTORY_SCREENS: Partial<Record<ScreenName, ParseKeys>> = {
   ExportTasks: 'readingFiles.tasks.title',
   ReadingHistory: 'readings.history.title',
   ReadingHabits: 'readings.habits.title',
+  Sensor: 'sensor.title',
   ImportReadings: 'readingFiles.import.title',
   ExportReadings: 'readingFiles.export.title',
 };

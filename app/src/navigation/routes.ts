@@ -28,6 +28,7 @@ import RefusedChanges from '../screens/RefusedChanges';
 import Reports from '../screens/Reports';
 import ReportViewer from '../screens/ReportViewer';
 import Resource from '../screens/Resource';
+import Sensor from '../screens/Sensor';
 import Settings from '../screens/Settings';
 import TimeZone from '../screens/Settings/TimeZone';
 import SignIn from '../screens/SignIn';
@@ -84,6 +85,7 @@ export const forms: ScreenTable = {
   ReadingEditor,
   ReadingHistory,
   ReadingHabits,
+  Sensor,
   ImportReadings,
   ExportReadings,
   VisitSummary,

@@ -29,6 +29,8 @@ export type ScreenParams = {
   ReadingEditor: { id: string };
   ReadingHistory: { type?: ReadingType } | undefined;
   ReadingHabits: undefined;
+  /** With a date it opens on that day's curve. */
+  Sensor: { date?: LocalDate } | undefined;
   ImportReadings: undefined;
   ExportReadings: undefined;
   VisitSummary: undefined;

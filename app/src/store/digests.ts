@@ -4,7 +4,7 @@ import { splitDatedId } from '@protocol/core/records';
 import { dayOfRow, type Fields, type Row } from '@protocol/core/sync';
 import { PAGE_KEYS } from './pageKeys';
 import type { Page } from './pageFiles';
-import { isDated, seriesOf, type DatedSeries } from './series';
+import { isDated, type DatedSeries } from './series';
 import type { Transaction } from './transaction';
 
 export type CountedSeries = Exclude<DatedSeries, 'completions'>;
@@ -16,7 +16,7 @@ type MonthCounts = readonly number[];
 
 /** Digests are small summaries, stored with each change, that spare screens from reading years of records. */
 export const digestPageOf = (row: Row): string | undefined => {
-  const series = seriesOf(row);
+  const series = row.collection;
   if (series === 'completions') {
     return PAGE_KEYS.marks(yearOf(splitDatedId(row.id).date));
   }

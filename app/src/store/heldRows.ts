@@ -1,4 +1,4 @@
-import { COLLECTIONS, isCollection } from '@protocol/core/records';
+import { COLLECTIONS, isCollection, providerOfId } from '@protocol/core/records';
 import type { Row } from '@protocol/core/sync';
 import { LOCATIONS_PREFIX, RECORDS_PREFIX } from './pageKeys';
 import type { Location } from './locations';
@@ -21,7 +21,11 @@ export const heldRows = async (tx: Transaction): Promise<{ own: Row[]; published
     }
     await tx.load([key]);
     if (key.startsWith(RECORDS_PREFIX)) {
-      tx.page<Entry>(key).forEach((entry) => rows.push({ ...entry, collection }));
+      tx.page<Entry>(key).forEach((entry) => {
+        if (collection !== 'sensor-days' || !providerOfId(entry.id)) {
+          rows.push({ ...entry, collection });
+        }
+      });
     } else if (key.startsWith(LOCATIONS_PREFIX)) {
       tx.page<Location>(key).forEach((location, id) => {
         if (typeof location === 'number') {

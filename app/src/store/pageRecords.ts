@@ -2,7 +2,7 @@ import { isWithin, type DateRange } from '@protocol/core/calendar';
 import { COLLECTIONS, type Collection, type RecordOf } from '@protocol/core/records';
 import { recordOf } from '@protocol/core/sync';
 import type { Entry, Page } from './pageFiles';
-import { collectionOf, type RecordIn, type Series } from './series';
+import { type RecordIn, type Series } from './series';
 
 // A record that did not change keeps its identity, so its row on screen is not drawn again.
 const records = new WeakMap<Entry, unknown>();
@@ -24,12 +24,11 @@ export const recordsInPages = <S extends Series>(
   pages: readonly Page[],
   range?: DateRange,
 ): RecordIn<S>[] => {
-  const collection = collectionOf(series);
-  const { dayField = '' } = COLLECTIONS[collection];
+  const { dayField = '' } = COLLECTIONS[series];
   const found: Record<string, unknown>[] = [];
   for (const page of pages) {
     for (const id of page.keys()) {
-      const record: Record<string, unknown> | null = recordInPage(collection, page, id);
+      const record: Record<string, unknown> | null = recordInPage(series, page, id);
       if (record && (!range || isWithin((record[dayField] as string).slice(0, 10), range))) {
         found.push(record);
       }

@@ -4,7 +4,7 @@ import { dayOfRow, stampAfter, type Row, type RowKey } from '@protocol/core/sync
 import { digestPageOf, updateDigest } from './digests';
 import { firstPageOf, pageFromIndex, type Location } from './locations';
 import type { Entry } from './pageFiles';
-import { pageOfDate, seriesOf, type DatedSeries } from './series';
+import { pageOfDate, type DatedSeries } from './series';
 import type { Transaction } from './transaction';
 
 interface Placement {
@@ -23,7 +23,7 @@ const dayOf = ({ collection, id, fields }: Row): string | undefined =>
 
 const pagesToMove = (tx: Transaction, { row, page }: Placement): string[] => {
   const day = dayOf(row);
-  const pages = [pageFromIndex(row, tx.page(page)), day && pageOfDate(seriesOf(row) as DatedSeries, day)];
+  const pages = [pageFromIndex(row, tx.page(page)), day && pageOfDate(row.collection as DatedSeries, day)];
   return pages.filter((key) => key !== undefined);
 };
 
@@ -43,7 +43,7 @@ const putIndexed = (tx: Transaction, index: string, row: Row): void => {
     tx.edit<Location>(index).set(row.id, day ?? row.stamp);
   }
   if (day) {
-    tx.edit<Entry>(pageOfDate(seriesOf(row) as DatedSeries, day)).set(row.id, row);
+    tx.edit<Entry>(pageOfDate(row.collection as DatedSeries, day)).set(row.id, row);
   }
 };
 

@@ -1,11 +1,11 @@
 import { datesIn, mondayOf, monthOf, monthsIn, type DateRange, type LocalDate } from '@protocol/core/calendar';
-import { sensorDateOf, type Collection, type RecordOf } from '@protocol/core/records';
+import type { Collection, RecordOf } from '@protocol/core/records';
 import type { RowKey } from '@protocol/core/sync';
 import { PAGE_KEYS } from './pageKeys';
 
-/** A wearable's many glucose values are kept apart, so that they never slow or bury the finger-stick readings. */
-export type Series = Collection | 'sensor-readings';
-export type RecordIn<S extends Series> = RecordOf<S extends Collection ? S : 'readings'>;
+/** A collection, as its records are laid out in pages. */
+export type Series = Collection;
+export type RecordIn<S extends Series> = RecordOf<S>;
 
 interface Period {
   of: (date: LocalDate) => string;
@@ -20,14 +20,13 @@ const rememberedMonday = (date: LocalDate): LocalDate => {
   return monday;
 };
 
-const DAY: Period = { of: (date) => date, within: datesIn };
 const WEEK: Period = { of: rememberedMonday, within: ({ from, to }) => datesIn({ from: mondayOf(from), to }, 7) };
 const MONTH: Period = { of: monthOf, within: monthsIn };
 
 const PERIODS = {
   completions: WEEK,
   readings: MONTH,
-  'sensor-readings': DAY,
+  'sensor-days': WEEK,
   meals: MONTH,
   'journal-entries': MONTH,
   'wearable-days': MONTH,
@@ -50,11 +49,6 @@ const shardOf = (id: string): number => {
 
 export const isDated = (series: Series): series is DatedSeries => series in PERIODS;
 
-export const collectionOf = (series: Series): Collection => (series === 'sensor-readings' ? 'readings' : series);
-
-export const seriesOf = ({ collection, id }: RowKey): Series =>
-  collection === 'readings' && sensorDateOf(id) ? 'sensor-readings' : collection;
-
 export const pageOfDate = (series: DatedSeries, date: LocalDate): string =>
   PAGE_KEYS.records(series, PERIODS[series].of(date));
 
@@ -67,12 +61,8 @@ export const pagesOfSeries = (series: UndatedSeries): string[] =>
     : [PAGE_KEYS.records(series, 'all')];
 
 /** Undefined for a record whose date can be edited: the locations index knows where that one is. */
-export const dateInId = (series: DatedSeries, id: string): LocalDate | undefined => {
-  if (series === 'sensor-readings') {
-    return sensorDateOf(id);
-  }
-  return series === 'completions' || series === 'wearable-days' ? id.slice(-10) : undefined;
-};
+export const dateInId = (series: DatedSeries, id: string): LocalDate | undefined =>
+  series === 'completions' || series === 'wearable-days' || series === 'sensor-days' ? id.slice(-10) : undefined;
 
 export const pageOfUndated = (series: UndatedSeries, id: string): string =>
   PAGE_KEYS.records(series, SHARDED_SERIES.includes(series) ? String(shardOf(id)) : 'all');

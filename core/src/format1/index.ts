@@ -1,5 +1,7 @@
 // Versions 1.0 and 1.1 stored a record as a list of values. Migrations read this, so it never changes and imports nothing.
 
+export * from './sensorDays';
+
 const ORDERS: Record<string, string> = {
   profile: 'displayName glucoseUnit timezone bedtime',
   tasks: 'source active kind title slot repeatDays reminderTimes dose deleted',

@@ -6,6 +6,7 @@ import { contentSchema } from './content';
 import { attachmentSchema, journalEntrySchema, mealSchema } from './diary';
 import { profileSchema } from './profile';
 import { readingSchema } from './readings';
+import { sensorDaySchema } from './sensor';
 import { targetsSchema } from './targets';
 import { completionSchema, splitDatedId, takingSchema, taskSchema } from './tasks';
 import { deviceSchema, wearableDaySchema } from './wearables';
@@ -24,6 +25,8 @@ export interface CollectionRules {
   linkedFields?: readonly (readonly string[])[];
   /** Writing that is never thrown away: when it loses to another device's, it is kept as a marked copy. */
   keptFields?: readonly string[];
+  /** A field that only the server needs, which phones are not sent. */
+  unsentField?: string;
   /** Fields that the id spells out, which are therefore not stored. */
   fieldsOfId?: (id: string) => Record<string, string>;
 }
@@ -56,6 +59,7 @@ const table = {
     ...byPatient('measuredAt'),
     linkedFields: [['type', 'value', 'unit', 'qualifier']],
   },
+  'sensor-days': { schema: sensorDaySchema, writers: ['patient'], dayField: 'date', unsentField: 'labels' },
   meals: { schema: mealSchema, ...byPatient('eatenAt') },
   'journal-entries': { schema: journalEntrySchema, ...byPatient('createdAt'), keptFields: ['title', 'body'] },
   acknowledgements: { schema: acknowledgementSchema, writers: ['patient'] },

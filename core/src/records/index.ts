@@ -8,6 +8,7 @@ export * from './fields';
 export * from './limits';
 export * from './profile';
 export * from './readings';
+export * from './sensor';
 export * from './targets';
 export * from './tasks';
 export * from './wearables';

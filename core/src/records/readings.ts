@@ -1,7 +1,6 @@
 import { z } from 'zod';
-import type { LocalDate } from '../calendar';
 import { commonFields, livedTimeField, optionalText } from './fields';
-import { PROVIDERS, type Provider } from './wearables';
+import { PROVIDERS } from './wearables';
 
 export const READING_TYPES = ['ketone', 'glucose'] as const;
 export const UNITS = ['mg/dL', 'mmol/L'] as const;
@@ -27,17 +26,8 @@ export const allowedRange = (type: ReadingType, unit: Unit): ValueRange =>
 
 export const isInRange = (value: number, { min, max }: ValueRange): boolean => value >= min && value <= max;
 
-/** The date is in the id so that a phone finds any of a wearable's many values without an index. */
-export const sensorReadingId = (provider: Provider, date: LocalDate, externalId: string): string =>
-  `${provider}:${date}:${externalId}`;
-
 /** Begins the `externalId` of a reading that the app took from a meter's file. */
 export const FILE_ROW_PREFIX = 'file:';
-
-const SENSOR_ID = new RegExp(`^(?:${PROVIDERS.join('|')}):(\\d{4}-\\d\\d-\\d\\d):`);
-
-/** Undefined for a finger-stick reading. */
-export const sensorDateOf = (id: string): LocalDate | undefined => SENSOR_ID.exec(id)?.[1];
 
 export const readingSchema = z
   .object({

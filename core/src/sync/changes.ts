@@ -44,7 +44,11 @@ export const toChanges = (rows: readonly Row[]): Changes[] => {
       groups.set(row.collection, [row]);
     }
   }
-  return [...groups].map(([collection, group]) => withTimes({ collection, ...toTable(group) }, packTime));
+  return [...groups].map(([collection, group]) => {
+    const table = toTable(group);
+    delete table.columns[COLLECTIONS[collection].unsentField ?? ''];
+    return withTimes({ collection, ...table }, packTime);
+  });
 };
 
 export const fromChanges = (changes: readonly Changes[]): Row[] => {

@@ -2,8 +2,8 @@ import { DAY_MS, hasBegunOnEarth, instantOf } from '@protocol/core/calendar';
 import {
   COLLECTIONS,
   idField,
+  providerOfId,
   PROVIDERS,
-  sensorDateOf,
   type Collection,
   type Task,
   type Writer,
@@ -46,9 +46,9 @@ const checkWriter = (writer: Writer, { collection, id, record, kind }: Write): v
   if (collection === 'profile' && !record) {
     throw new HttpError(403, 'The profile is deleted only with the account');
   }
-  if (writer !== 'server' && collection === 'readings') {
+  if (writer !== 'server' && (collection === 'readings' || collection === 'sensor-days')) {
     const source = record && 'source' in record ? record.source : undefined;
-    if (sensorDateOf(id) || PROVIDERS.some((provider) => provider === source)) {
+    if (providerOfId(id) || PROVIDERS.some((provider) => provider === source)) {
       throw new HttpError(403, "source: A wearable's readings are read-only");
     }
   }

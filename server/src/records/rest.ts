@@ -1,4 +1,11 @@
-import { COLLECTIONS, idField, livedTimeField, type Collection, type Writer } from '@protocol/core/records';
+import {
+  COLLECTIONS,
+  idField,
+  livedTimeField,
+  providerOfId,
+  type Collection,
+  type Writer,
+} from '@protocol/core/records';
 import { z } from 'zod';
 import { HttpError, notFound, parseOrRefuse } from '../http/httpError';
 import type { Write } from './checkWrite';
@@ -6,15 +13,17 @@ import { presentRecords } from './presentRecords';
 import { removing, type ListPosition, type RecordStore } from './recordStore';
 import { recordOfRow } from './storedRows';
 import { TASK_SOURCES } from './taskRules';
+import { findWearableReading, pageOfReadings } from './wearableReadings';
 
 // What the REST routes do with a record, for the patient and for the clinic alike.
 
 const ITEMS_PER_PAGE = 1000;
+const SENSOR_DAYS_PER_PAGE = 50;
 
 export const listQuerySchema = z.object({
   cursor: z
     .string()
-    .regex(/^[\d-]{0,10}~[\w-]{1,220}$/, 'Send back the "next" of the last reply')
+    .regex(/^[\d-]{0,10}~[\w-]{0,220}$/, 'Send back the "next" of the last reply')
     .optional(),
 });
 
@@ -44,7 +53,9 @@ export const listRecords = async (
   const [day = '', encodedId = ''] = cursor.split('~');
   const id = Buffer.from(encodedId, 'base64url').toString();
   const after: ListPosition = [day, id && parseOrRefuse(z.object({ cursor: idField }), { cursor: id }).cursor];
-  const { items, next } = await records.page(collection, after, ITEMS_PER_PAGE);
+  const { items, next } = await (collection === 'readings'
+    ? pageOfReadings(records, after, ITEMS_PER_PAGE)
+    : records.page(collection, after, collection === 'sensor-days' ? SENSOR_DAYS_PER_PAGE : ITEMS_PER_PAGE));
   return {
     items: await presentRecords(records, collection, items),
     next: next && `${next[0]}~${Buffer.from(next[1]).toString('base64url')}`,
@@ -65,7 +76,8 @@ const standingRecord = async (
 };
 
 export const getRecord = async (records: RecordStore, collection: Collection, id: string): Promise<object> => {
-  const record = await records.get(collection, id);
+  const isWearables = collection === 'readings' && providerOfId(id);
+  const record = await (isWearables ? findWearableReading(records, id) : records.get(collection, id));
   const [presented] = await presentRecords(records, collection, record ? [record] : []);
   if (!presented) {
     throw notFound();
@@ -93,7 +105,8 @@ export const putRecord = async (records: RecordStore, writer: Writer, write: Wri
 
 export const deleteRecord = (store: RecordStore, writer: Writer, collection: Collection, id: string): Promise<void> =>
   store.transaction(async (records) => {
-    if (COLLECTIONS[collection].writers.includes(writer) && !(await records.row(collection, id))) {
+    const mayWrite = COLLECTIONS[collection].writers.includes(writer) && !providerOfId(id);
+    if (mayWrite && !(await records.row(collection, id))) {
       throw notFound();
     }
     await records.writeAll(writer, [removing(collection, id)]);

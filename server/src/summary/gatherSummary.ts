@@ -12,7 +12,6 @@ import { planChangesIn, slipsIn, type PlanChange, type Slip } from '@protocol/co
 import { ADVICE_WINDOW_MS, adviceFor, newestFirst, type Advice } from '@protocol/core/readings';
 import {
   DEFAULT_TARGETS,
-  sensorDateOf,
   TARGETS_ID,
   type Profile,
   type Reading,
@@ -69,7 +68,7 @@ export const gatherSummary = async (records: RecordStore, range: DateRange, now:
   const targets = (await records.get('targets', TARGETS_ID)) ?? DEFAULT_TARGETS;
   // A reading just outside the range can raise the level of one inside it.
   const rows = await records.liveRows('readings', { from: shiftDate(range.from, -1), to: shiftDate(range.to, 1) });
-  const around = newestFirst(rows.filter(({ id }) => !sensorDateOf(id)).map((row) => recordOfRow('readings', row)));
+  const around = newestFirst(rows.map((row) => recordOfRow('readings', row)));
   const isInside = ({ measuredAt }: Reading): boolean => isWithin(dateOf(measuredAt), range);
   const past = { from: range.from, to: earlierDate(range.to, today) };
   return {

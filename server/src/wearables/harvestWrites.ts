@@ -1,7 +1,9 @@
-import { dateOf, datesIn, isWithin, shiftDate, type DateRange } from '@protocol/core/calendar';
-import { allowedRange, isInRange, sensorDateOf, sensorReadingId, type Provider } from '@protocol/core/records';
+import { dateOf, datesIn, instantOf, isWithin, shiftDate, type DateRange } from '@protocol/core/calendar';
+import { allowedRange, isInRange, providerOfId, type Provider } from '@protocol/core/records';
+import { groupByDate, packRuns } from '@protocol/core/sensor';
 import type { Write } from '../records/checkWrite';
 import { removing, saving, type RecordStore } from '../records/recordStore';
+import { readingsOfDay } from '../records/wearableReadings';
 import { HISTORY_DAYS } from './links';
 import type { GlucoseSample, Harvest } from './provider';
 
@@ -27,14 +29,20 @@ const dayWrites = async (
     });
 };
 
+const sensorDayWrite = (provider: Provider, date: string, samples: GlucoseSample[]): Write => {
+  const id = `${provider}:${date}`;
+  const ordered = samples.sort((a, b) => instantOf(a.measuredAt) - instantOf(b.measuredAt));
+  const runs = packRuns(ordered.map(({ measuredAt, mgPerDl }) => ({ measuredAt, value: mgPerDl })));
+  const labels = ordered.map(({ externalId, context }): [string, typeof context] => [externalId, context]);
+  return runs.length > 0 ? saving('sensor-days', { id, date, runs, labels }) : removing('sensor-days', id);
+};
+
 const glucoseWrites = async (
   records: RecordStore,
   provider: Provider,
   range: DateRange,
   samples: GlucoseSample[],
 ): Promise<Write[]> => {
-  const idOf = ({ measuredAt, externalId }: GlucoseSample): string =>
-    sensorReadingId(provider, dateOf(measuredAt), externalId);
   const valid = samples.filter(
     ({ measuredAt, mgPerDl }) =>
       isWithin(dateOf(measuredAt), range) && isInRange(mgPerDl, allowedRange('glucose', 'mg/dL')),
@@ -43,31 +51,26 @@ const glucoseWrites = async (
   if (current.size === 0) {
     return [];
   }
-  // A corrected time can change a reading's id, so the copy under the old id must go.
+  const days = groupByDate([...current.values()]);
   const nearby = { from: shiftDate(range.from, -HISTORY_DAYS), to: shiftDate(range.to, HISTORY_DAYS) };
-  const outdated = (await records.liveRows('readings', nearby)).filter(({ id }) => {
-    const date = id.startsWith(provider) && sensorDateOf(id);
-    if (!date) {
-      return false;
+  for (const day of (await records.all('sensor-days', nearby)).filter(({ id }) => providerOfId(id) === provider)) {
+    if (isWithin(day.date, range)) {
+      days.set(day.date, days.get(day.date) ?? []);
+    } else if (day.labels?.some(([externalId]) => current.has(externalId))) {
+      // A corrected time has moved a value into the range, so it leaves its old day.
+      const held = readingsOfDay(day).map(({ externalId, measuredAt, value, context }) => ({
+        externalId: externalId as string,
+        measuredAt,
+        mgPerDl: value as number,
+        context,
+      }));
+      days.set(
+        day.date,
+        held.filter(({ externalId }) => !current.has(externalId)),
+      );
     }
-    const sample = current.get(id.slice(sensorReadingId(provider, date, '').length));
-    return sample ? idOf(sample) !== id : isWithin(date, range);
-  });
-  return [
-    ...outdated.map(({ id }) => removing('readings', id)),
-    ...[...current.values()].map((sample) =>
-      saving('readings', {
-        id: idOf(sample),
-        type: 'glucose',
-        value: sample.mgPerDl,
-        unit: 'mg/dL',
-        measuredAt: sample.measuredAt,
-        context: sample.context,
-        source: provider,
-        externalId: sample.externalId,
-      }),
-    ),
-  ];
+  }
+  return [...days].map(([date, ofDay]) => sensorDayWrite(provider, date, ofDay));
 };
 
 export const harvestWrites = async (

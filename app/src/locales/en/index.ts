@@ -12,6 +12,7 @@ import { progress } from './progress';
 import { readingFiles } from './readingFiles';
 import { readings } from './readings';
 import { reminders } from './reminders';
+import { sensor } from './sensor';
 import { settings } from './settings';
 import { signIn } from './signIn';
 import { startUp } from './startUp';
@@ -35,6 +36,7 @@ export const en = {
   readingFiles,
   readings,
   reminders,
+  sensor,
   settings,
   signIn,
   startUp,

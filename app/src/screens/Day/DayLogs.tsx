@@ -1,4 +1,5 @@
 import { dateOf, instantOf, type LocalDate } from '@protocol/core/calendar';
+import { countSensorValues } from '@protocol/core/sensor';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Loading, MenuRow, Section, Text } from '../../components';
@@ -15,7 +16,7 @@ const DayLogs = ({ date }: { date: LocalDate }): ReactElement => {
   const meals = useMealsAround(date)?.filter(({ eatenAt }) => dateOf(eatenAt) === date);
   const entries = useRecordsBetween('journal-entries', range);
   const wearables = useRecordsBetween('wearable-days', range);
-  const sensorCount = useRecordsBetween('sensor-readings', range)?.length;
+  const sensorCount = countSensorValues(useRecordsBetween('sensor-days', range) ?? []);
   if (!meals || !entries || !wearables) return <Loading />;
   return (
     <>

@@ -1,4 +1,5 @@
 import { nameValues } from '@protocol/core/format1';
+import { OLD_SENSOR_PAGES, packSensorDays } from './sensorDays';
 import type { Migration, StoreToMigrate } from './types';
 
 type Values = unknown[] | null;
@@ -50,10 +51,11 @@ const migrateQueue = async ({ keys, read, write }: StoreToMigrate): Promise<void
  */
 export const namedFields: Migration = async (store) => {
   const { keys, read, write } = store;
-  for (const key of keys.filter((each) => each.startsWith('records/'))) {
+  for (const key of keys.filter((each) => each.startsWith('records/') && !each.startsWith(OLD_SENSOR_PAGES))) {
     const series = key.split('/')[1] as string;
-    await write(key, asTable(series === 'sensor-readings' ? 'readings' : series, await read(key)));
+    await write(key, asTable(series, await read(key)));
   }
+  await packSensorDays(store);
   await migrateQueue(store);
   for (const [cell, { clockOffset, ...sync }] of await read<Entries<{ clockOffset: number }>>('sync')) {
     await write('sync', [[cell, sync]]);

@@ -9,6 +9,7 @@ import { operations } from './operations';
 import { passkeys } from './passkeys';
 import { records } from './records';
 import { signedIn } from './signedIn';
+import { sensorDays } from './sensorDays';
 import { uploadLocks } from './uploadLocks';
 import { wearables } from './wearables';
 
@@ -28,6 +29,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '010-named-fields': namedFields,
   '011-leases': leases,
   '012-merge-notes': mergeNotes,
+  '014-sensor-days': sensorDays,
   '015-signed-in': signedIn,
   '016-log-summaries': logSummaries,
 };
