@@ -1,13 +1,6 @@
-import { dateOf, isWithin, type DateRange } from '@protocol/core/calendar';
+import type { DateRange } from '@protocol/core/calendar';
 import type { Taking } from '@protocol/core/records';
 import { queries, type Query } from '../store/queries';
 
 /** The as-needed takings of these days, in no set order. */
-export const takingsIn = (range: DateRange): Query<Taking[]> => {
-  const all = queries.range<['takings']>('takings');
-  return {
-    ...all,
-    name: `takings ${range.from} ${range.to}`,
-    answer: (pages) => all.answer(pages).filter(({ takenAt }) => isWithin(dateOf(takenAt), range)),
-  };
-};
+export const takingsIn = (range: DateRange): Query<Taking[]> => queries.range('takings', range);

@@ -27,6 +27,7 @@ const PERIODS = {
   completions: WEEK,
   readings: MONTH,
   'sensor-days': WEEK,
+  takings: MONTH,
   meals: MONTH,
   'journal-entries': MONTH,
   'wearable-days': MONTH,
