@@ -3,7 +3,7 @@ import { shiftDate } from '../core/src/calendar';
 import { saving } from '../server/src/records/recordStore';
 import { meal, reading } from '../server/test/support/records';
 import { button, expectAccessible, field, openTab } from './steps/controls';
-import { enterGlucose } from './steps/day';
+import { addGlucose, enterGlucose } from './steps/day';
 import { expect, signIn, test } from './support/fixtures';
 
 const NOW = '2027-01-06T07:30:00-05:00';
@@ -142,8 +142,10 @@ test.describe('with an emergency number', () => {
   }) => {
     const fetched = page.waitForResponse('**/config');
     const stored = await start(page, server);
-    await fetched;
-    await page.evaluate(() => navigator.serviceWorker.ready);
+    await (await fetched).finished();
+    // Writes are stored in order, so the number is on the device once a later one is.
+    await addGlucose(page, '90');
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
     await context.setOffline(true);
     await page.reload();
     await enterGlucose(page, '45');
@@ -153,7 +155,7 @@ test.describe('with an emergency number', () => {
     await save(page, '95');
     await expect(result(page)).toContainText('In target');
     await context.setOffline(false);
-    await expect.poll(stored).toMatchObject([{ value: 95 }]);
+    await expect.poll(async () => (await stored()).map(({ value }) => value).sort()).toEqual([90, 95]);
   });
 });
 

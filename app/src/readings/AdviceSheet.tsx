@@ -61,6 +61,9 @@ const AdviceSheet = ({ readings, advice, onMistyped, onClose }: AdviceSheetProps
         message={t(`readings.advice.steps.${level}`)}
       />
       <Text color="secondary">{t('readings.advice.saved', { values: readings.map(formatAsEntered).join(', ') })}</Text>
+      {onMistyped && advice.some(({ cause }) => cause === 'high-ketones') && (
+        <Text color="secondary">{t('readings.advice.bloodOnly')}</Text>
+      )}
       {onMistyped && (
         <Button variant="secondary" icon="pencil-outline" label={t('readings.advice.mistyped')} onPress={onMistyped} />
       )}

@@ -74,6 +74,7 @@ export const readings = {
       title: 'Advice for an earlier reading',
       intro: 'You measured this on {{when}}. Tell your care team about it. If you see such a reading again:',
     },
+    bloodOnly: 'This is for blood ketones. A breath meter uses another scale.',
     mistyped: 'I mistyped',
     urgent: 'Get medical help now',
     retest: 'Test again and contact your care team',
@@ -173,9 +174,9 @@ export const readings = {
   habits: {
     title: 'What goes with a reading',
     hint: 'Fasts, meals and sleep',
-    intro: 'Your typical (median) fasting reading on the morning after, over the last 12 months.',
-    caution:
-      'These things went together, which does not show a cause. Talk to your care team before you change anything.',
+    intro:
+      'Your typical (median) fasting reading on the morning after, over the last 12 months. It does not show a cause.',
+    caution: 'Many other things move these numbers. Talk to your care team before you change anything.',
     types: { ketone: 'Fasting ketones, {{unit}}', glucose: 'Fasting glucose, {{unit}}' },
     fast: { title: 'The fast before the reading', kept: '12 h or more', other: 'Under 12 h' },
     bedtime: { title: 'The 3 h before bed', kept: 'No meal', other: 'A meal' },

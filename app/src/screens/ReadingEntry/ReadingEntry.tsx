@@ -48,6 +48,9 @@ const ReadingEntry = ({ route: { params } }: RouteProps<'ReadingEntry'>): ReactE
   const { saved, advice, when } = outcome;
   const type: ReadingType = saved[0]?.type ?? opening.type;
   const change = (stored: Reading[], isMistyped?: boolean): void => open({ type, stored, isMistyped });
+  // The form puts the cursor in its first field.
+  const suspect = advice[0]?.cause.includes('ketones') ? 'ketone' : 'glucose';
+  const suspectFirst = [...saved].sort((a, b) => Number(b.type === suspect) - Number(a.type === suspect));
   return (
     <ReadingResult
       ids={saved.map(({ id }) => id)}
@@ -60,7 +63,7 @@ const ReadingEntry = ({ route: { params } }: RouteProps<'ReadingEntry'>): ReactE
         <AdviceSheet
           readings={saved}
           advice={advice}
-          onMistyped={() => change(saved, true)}
+          onMistyped={() => change(suspectFirst, true)}
           onClose={() => setOutcome({ ...outcome, advice: [] })}
         />
       )}

@@ -64,7 +64,7 @@ const ValueField = ({
           large
           autoFocus={autoFocus}
           inputMode="decimal"
-          selectTextOnFocus={autoFocus}
+          selectTextOnFocus={autoFocus && !fieldState.isDirty && field.value !== ''}
           onSubmitEditing={onSubmit}
         />
       )}
