@@ -1,126 +1,132 @@
-import { readFileSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { buildPlan } from '@protocol/core/adherence';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { clinicCommand } from '../src/cli/clinic';
-import { staffKeyCommand } from '../src/cli/staffKey';
-import { assignWrites, findTask, stopWrites } from '../src/clinic/assignments';
-import { readPlanFile } from '../src/clinic/planFile';
-import { startTestServer } from './support/testServer';
+import { clinicDesk } from './support/clinicDesk';
+
+vi.setConfig({ testTimeout: 60_000 });
+const desk = clinicDesk();
 
 const page = readFileSync(new URL('../../docs/clinic.md', import.meta.url), 'utf8');
 const block = (language) => page.split('```' + language + '\n')[1].split('```')[0];
+const pdf = (text) => desk.save(`${text}.pdf`, `%PDF-1.4\n%${text}\n%%EOF\n`);
+const recording = (name) => readFileSync(new URL(`../src/sample/sample-media/${name}`, import.meta.url));
 
 test('the commands in the manual work, and change nothing when run again', async () => {
-  const server = await startTestServer({ onDisk: true });
-  const printed = vi.spyOn(console, 'log').mockImplementation(() => undefined);
-  onTestFinished(() => {
-    printed.mockRestore();
-    vi.unstubAllEnvs();
-    return server.stop();
-  });
-  vi.stubEnv('DATA_DIR', server.dataDir);
-  vi.stubEnv('DATABASE_URL', server.databaseUrl);
-  const files = { 'plan.csv': block('csv'), 'item.json': block('json'), 'report.pdf': '%PDF-1.4\n%%EOF\n' };
-  Object.entries(files).forEach(([name, text]) => writeFileSync(join(server.dataDir, name), text));
-  const run = async (line) => {
-    const [, group, ...words] = line.match(/"[^"]*"|\S+/g).map((word) => word.replaceAll('"', ''));
-    const args = words.map((word) => (word in files ? join(server.dataDir, word) : word));
-    await (group === 'clinic' ? clinicCommand() : staffKeyCommand()).parseAsync(args, { from: 'user' });
-    return printed.mock.lastCall[0];
-  };
-
+  onTestFinished(() => void vi.stubEnv('STAFF_KEY', desk.key));
+  desk.save('plan.csv', block('csv'));
+  desk.save('item.json', block('json'));
+  pdf('report');
   const [first, ...lines] = block('sh').trim().split('\n');
-  vi.stubEnv('STAFF_KEY', await run(/\((.+)\)/.exec(first)[1]));
-  lines.push('patient-protocol clinic publish-content item.json');
+  vi.stubEnv('STAFF_KEY', await desk.shell(/\((.+)\)/.exec(first)[1]));
   for (const line of lines) {
-    await run(line);
+    await desk.shell(line);
   }
   for (const line of lines.slice(1)) {
-    expect(await run(line)).toBe('Nothing to change');
+    expect(await desk.shell(line)).toBe('Nothing to change');
   }
-  const { records } = await server.signIn('pat@example.com');
+  const { records } = await desk.server.signIn('pat@example.com');
   expect(await records.all('tasks')).toHaveLength(3);
   expect(await records.all('reports')).toMatchObject([{ title: 'First report', isCurrent: true }]);
   expect(await records.all('assessments')).toMatchObject([{ score: 26, subscores: { Attention: 5 } }]);
 
-  const again = 'patient-protocol clinic record-score pat@example.com MoCA 26 --date 2025-11-03 --subscore Attention=5';
-  expect(await run(again)).toBe('Nothing to change');
-  await expect(run('patient-protocol clinic set-targets pat@example.com --glucose 3.9-5.5')).rejects.toThrow('mg/dL');
-  writeFileSync(join(server.dataDir, 'item.json'), block('json').replace('bodyBlocks', 'body'));
-  await expect(run(lines.at(-1))).rejects.toThrow('body: Unknown field');
-
-  await run('patient-protocol clinic change pat@example.com "vitamin d3" --dose "1000 IU" --from 2099-01-01');
-  await run('patient-protocol clinic assign pat@example.com Stretch --from 2099-01-01');
-  await run('patient-protocol clinic stop pat@example.com Stretch --from 2099-02-01');
-  const changeStopped = 'patient-protocol clinic change pat@example.com Stretch --slot evening --from 2099-03-01';
-  await expect(run(changeStopped)).rejects.toThrow('stopped');
-  const tasks = JSON.parse(await run('patient-protocol clinic list pat@example.com tasks'));
-  expect(tasks).toContainEqual(expect.objectContaining({ dose: '1000 IU', reminderTimes: ['08:00'] }));
-  expect(tasks).toContainEqual(expect.objectContaining({ title: 'Stretch', from: '2099-02-01', active: false }));
-  expect(await run('patient-protocol clinic log')).toContain('front-desk\tpat@example.com\tput\ttargets/current');
-  await run('patient-protocol staff-key revoke front-desk');
-  await expect(run(lines[0])).rejects.toThrow('revoked');
-}, 120_000);
-
-test('a plan is read as a spreadsheet saves it', () => {
-  const rows = readPlanFile(
-    '\uFEFFSpring plan;;\r\n\r\nTask;Days;Time\r\nWalk;Fri to Mon;8:00:00 a.m. and 6 PM\r\n---\r\n',
+  await expect(desk.run('set-targets pat@example.com --glucose 3.9-5.5')).rejects.toThrow('mg/dL');
+  await desk.run('set-targets pat@example.com --glucose 70-95');
+  expect(await desk.run('log')).toContain(
+    'front-desk\tpat@example.com\tput\ttargets/current\tTargets, fasting glucose: 70–99 mg/dL → 70–95 mg/dL',
   );
-  expect(rows).toMatchObject([{ line: 4, details: { repeatDays: [0, 1, 5, 6], reminderTimes: ['08:00', '18:00'] } }]);
+  desk.save('item.json', block('json').replace('bodyBlocks', 'body'));
+  await expect(desk.shell(lines.at(-1))).rejects.toThrow('body: Unknown field');
+  await desk.shell('patient-protocol staff-key revoke front-desk');
+  await expect(desk.shell(lines[0])).rejects.toThrow('revoked');
 });
 
-test.each([
-  ['Title,Days\nWalk,daily\nSwim,T', 'Line 3: days'],
-  ['Title,Reminders\nWalk,25:00', 'Line 2: reminders'],
-  ['Title,From\nWalk,03/04/2027', 'day or month first'],
-  ['Title,Dyas\nWalk,Mon', '"Dyas" is unknown'],
-])('a bad plan names its cause: %j', (text, message) => {
-  expect(() => readPlanFile(text)).toThrow(message);
-});
+test('a member and a score keep the fields that are not named', async () => {
+  const { run, list } = await desk.patient();
+  await run('set-member Desk --role Reception --email desk@example.com --practitioner');
+  expect(await run('set-member desk --phone "202 555 0100 x12"')).toBe(
+    'Desk, phone: none → 202 555 0100 x12\nSaved 1 change',
+  );
+  expect(await list('care-team')).toMatchObject([
+    { role: 'Reception', email: 'desk@example.com', isPractitioner: true },
+  ]);
+  await run('set-member Desk --email "" --no-practitioner');
+  expect((await list('care-team')).map(({ email, isPractitioner }) => [email, isPractitioner])).toEqual([
+    [undefined, false],
+  ]);
 
-const planAfter = (rows) => buildPlan(assignWrites(new Map(), rows, '2027-01-04', true).map(({ record }) => record));
-
-test('a taper loaded again on a later day changes nothing, and a stop removes its later steps', () => {
-  const rows = readPlanFile('Title,Dose,From\nZinc,30 mg,\nZinc,15 mg,2027-02-01');
-  const plan = planAfter(rows);
-  expect(assignWrites(plan, rows, '2027-01-20', true)).toEqual([]);
-  expect(assignWrites(plan, rows, '2027-03-01', true)).toEqual([]);
-  expect(stopWrites(plan, findTask(plan, 'zinc'), '2027-01-20')).toMatchObject([
-    { record: { active: false } },
-    { record: null },
+  await run('record-score moca 26 --date 2026-11-03 --subscore Attention=5 Naming=3 Language=2');
+  await run('record-score MoCA 27 --date 2026-11-03');
+  await run('record-score MoCA 27 --date 2026-11-03 --subscore Attention=6 language=');
+  expect((await list('assessments')).map(({ score, subscores }) => [score, subscores])).toEqual([
+    [27, { Attention: 6, Naming: 3 }],
   ]);
 });
 
-test('a task that a plan moves to another slot stays one task', () => {
-  const plan = planAfter(readPlanFile('Title,Slot\nZinc,morning'));
-  const writes = assignWrites(plan, readPlanFile('Title,Slot\nZinc,evening'), '2027-01-05', true);
-  expect(writes).toMatchObject([{ record: { taskId: [...plan.keys()][0], slot: 'evening' } }]);
+test('the newest report is current, also after a removal', async () => {
+  const { run, list } = await desk.patient();
+  const current = async () => (await list('reports')).filter(({ isCurrent }) => isCurrent);
+  await run(`publish-report ${pdf('new')} --type treatment --title New`);
+  await run(`publish-report ${pdf('old')} --type treatment --title Old --date 2024-05-01`);
+  await run(`publish-report ${pdf('mid')} --type treatment --title Mid --date 2025-05-01`);
+  expect(await current()).toMatchObject([{ title: 'New' }]);
+  expect(await run(`remove reports ${(await current())[0].id}`)).toContain('Report "Mid", current: no → yes');
+  await run('publish-report old.pdf --current');
+  expect(await current()).toMatchObject([{ title: 'Old', publishedAt: expect.stringContaining('2024-05-01') }]);
 });
 
-const reloaded = (first, second) =>
-  assignWrites(
-    planAfter(readPlanFile(`Title,Dose,From\n${first}`)),
-    readPlanFile(`Title,Dose,From\n${second}`),
-    '2027-01-20',
-    true,
-  ).map(({ id, record }) => `${id.slice(-10)} ${record?.dose ?? 'removed'}`);
+test('a dry run leaves no record, file or line in the log', async () => {
+  const { id, run, list } = await desk.patient();
+  const log = await desk.run('log');
+  expect(await run(`publish-report ${pdf('dry')} --type treatment --title Dry --dry-run`)).toContain(
+    'Dry run: 1 change',
+  );
+  expect(await run('assign Zinc --dose "15 mg" --dry-run')).toBe(
+    'Zinc, from 2027-01-04: none → 15 mg, morning, daily\nDry run: 1 change, not saved',
+  );
+  await run('correct-patient --email other@example.com --dry-run');
+  await run('remove-patient --dry-run');
+  await desk.run('add-patient dry@example.com --dry-run');
+  expect([await list('reports'), await list('tasks'), await desk.run('log')]).toEqual([[], [], log]);
+  expect(readdirSync(join(desk.server.dataDir, 'media', id))).toEqual(['incoming']);
+  expect(await desk.run('list-patients dry')).toBe('');
+});
 
 test.each([
-  ['a deleted row removes its step', 'Zinc,30,\nZinc,15,2027-02-01', 'Zinc,30,', ['2027-02-01 removed']],
-  ['a step that has come stays in history', 'Zinc,30,\nZinc,15,2027-01-10', 'Zinc,15,', []],
-  [
-    'a postponed step moves',
-    'Zinc,30,\nZinc,15,2027-02-01',
-    'Zinc,30,\nZinc,15,2027-03-01',
-    ['2027-02-01 removed', '2027-03-01 15'],
-  ],
-  [
-    'a return to the present dose is kept',
-    'Zinc,30,',
-    'Zinc,30,2027-02-01\nZinc,15,',
-    ['2027-01-20 15', '2027-02-01 30'],
-  ],
-])('in a plan that is loaded again, %s', (_name, first, second, expected) => {
-  expect(reloaded(first, second)).toEqual(expected);
+  ['record-score moca 26.5 --date 2026-11-03', 'A MoCA score is a whole number from 0 to 30'],
+  ['record-score moca 26 --date 2026-11-03 --subscore Attention=7', 'Attention in MoCA is a whole number from 0 to 6'],
+  ['record-score moca 26 --date 2027-01-05', 'in the future'],
+  ['record-score mmse 26 --date 2026-11-03', 'test: Use cns_vital_signs, aq21 or moca'],
+  ['publish-report a.pdf --type treatment --title A --date 2027-01-05', 'in the future'],
+  ['publish-report a.pdf --type treatment --title A --id nope', 'no report "nope"'],
+  ['publish-report a.pdf --type cure --title A', 'type: Use treatment or prevention'],
+  ['set-member Desk', 'role: This is missing'],
+])('%s is refused', async (line, message) => {
+  pdf('a');
+  await expect((await desk.patient()).run(line)).rejects.toThrow(message);
+});
+
+test.each([
+  ['assessments', { test: 'moca', score: 26.5, takenAt: '2026-11-03' }, 'whole number'],
+  ['assessments', { test: 'moca', score: 26, takenAt: '2026-11-03', subscores: { Naming: 4 } }, 'from 0 to 3'],
+  ['assessments', { test: 'aq21', score: 6, takenAt: '2027-01-05' }, 'in the future'],
+  ['assessments', { test: 'aq21', score: '6', takenAt: '2027-01-04' }, 'score: Use a number'],
+])('over HTTP too: %s %j', async (collection, record, message) => {
+  const { id } = await desk.patient();
+  expect(await desk.staff('PUT', `/patients/${id}/${collection}/a`, record)).toMatchObject({
+    status: 400,
+    body: { message: expect.stringContaining(message) },
+  });
+});
+
+test("a new video drops the old one's sound, unless sound comes with it", async () => {
+  const item = async () => (await desk.staff('GET', '/content/talk')).body;
+  desk.save('talk.json', JSON.stringify({ id: 'talk', category: 'townhall', title: 'Talk' }));
+  desk.save('sound.mp3', recording('sample-town-hall.mp3'));
+  const video = (extra) =>
+    desk.save('video.mp4', Buffer.concat([recording('sample-town-hall.mp4'), Buffer.from(extra)]));
+  await desk.run(`publish-content talk.json --video ${video('1')} --audio sound.mp3`);
+  await desk.run(`publish-content talk.json --video ${video('2')} --audio sound.mp3`);
+  expect((await item()).audioUrl).toMatch(/\.mp3$/);
+  expect(await desk.run(`publish-content talk.json --video ${video('3')}`)).toMatch(/sound: file \S+ → none/);
+  expect((await item()).audioUrl).toBeUndefined();
 });

@@ -20,7 +20,7 @@ export const reportSchema = z.object({
   type: z.enum(['treatment', 'prevention']),
   title: requiredText(200),
   publishedAt: livedTimeField,
-  isCurrent: z.boolean(),
+  isCurrent: z.boolean().describe('If the clinic leaves it out, a new report is current unless a later one exists'),
   filePath: requiredText(300),
 });
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DEFAULT_BEDTIME, PROFILE_ID, type User } from '@protocol/core/records';
+import { settlePlanInZone } from '../clinic/firstZone';
 import { inTransaction } from '../db/database';
 import { accountDeleted } from '../http/httpError';
 import { newFeed } from '../records/feeds';
@@ -47,6 +48,7 @@ export const findOrCreateAccount = (
           if (profile.timezone === 'UTC') {
             const glucoseUnit = profile.glucoseUnit === 'mg/dL' ? usualGlucoseUnit(timezone) : profile.glucoseUnit;
             await records.writeAll('server', [saving('profile', { ...profile, timezone, glucoseUnit })]);
+            await settlePlanInZone(records, timezone);
           }
         });
       }

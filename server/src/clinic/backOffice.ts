@@ -1,54 +1,66 @@
 import type { Readable } from 'node:stream';
-import type { Collection, RecordOf } from '@protocol/core/records';
-import { findOrCreateAccount, type NewAccount } from '../auth/accounts';
-import { inTransaction, type Db } from '../db/database';
+import { dateAt } from '@protocol/core/calendar';
+import { changeLine, type Change, type PatientDetails } from '@protocol/core/office';
+import type { RecordOf } from '@protocol/core/records';
+import { keyOfRow } from '@protocol/core/sync';
+import type { Db } from '../db/database';
 import { HttpError } from '../http/httpError';
 import { checkSize, FileStore, type StoredFile } from '../media/fileStore';
 import type { Write } from '../records/checkWrite';
 import { LIBRARY } from '../records/feeds';
 import { RecordStore, removing } from '../records/recordStore';
 import type { Services } from '../services';
+import { writeLog, type LogLine } from './changeLog';
+import { describeChanges } from './describeChanges';
+import { checkUnzonedTasks, EARLIEST_ZONE } from './firstZone';
+import { isPatientsOwn, publishedIn, snapshotFor, type Published } from './published';
 import { checkFiles, collectionWithFiles, fileIdsOf } from './publishedFiles';
+import { underClinicRules } from './recordRules';
 import { nameOfStaffKey } from './staffKeys';
 
-export const PATIENT_COLLECTIONS = ['tasks', 'reports', 'assessments', 'care-team', 'targets'] as const;
-export type Published = Extract<Collection, (typeof PATIENT_COLLECTIONS)[number] | 'content'>;
+/** Thrown to undo a dry run's transaction, once it has met every rule that a real run would. */
+class DryRun {
+  constructor(readonly changes: Change[]) {}
+}
 
-const isPatientsOwn = (record: object): boolean => 'source' in record && record.source === 'custom';
+type WritesOf = (records: RecordStore) => Promise<readonly Write[]>;
 
 /** All that the holder of a staff key can do. The routes and the command line both go through it. */
 export class BackOffice {
   private constructor(
     readonly services: Services,
-    private readonly keyName: string,
+    readonly keyName: string,
+    readonly isDryRun = false,
   ) {}
 
   static async open(services: Services, key: string): Promise<BackOffice> {
     return new BackOffice(services, await nameOfStaffKey(services, key));
   }
 
-  addPatient(account: NewAccount): Promise<string> {
-    return inTransaction(this.services.db, async (db) => {
-      const id = await findOrCreateAccount({ ...this.services, db }, account);
-      await this.log(db, id, 'add', 'patient');
-      return id;
-    });
+  /** In a dry run, everything is checked and described, and nothing is kept. */
+  withDryRun(isDryRun = false): BackOffice {
+    return new BackOffice(this.services, this.keyName, isDryRun);
   }
 
-  async patientId(by: 'id' | 'email', value: string): Promise<string> {
-    const user = await this.services.db.selectFrom('users').select('id').where(by, '=', value).executeTakeFirst();
+  async patient(by: 'id' | 'email', value: string): Promise<PatientDetails> {
+    const user = await this.services.db
+      .selectFrom('users')
+      .leftJoin('unknown_zones', 'user_id', 'id')
+      .select(['id', 'email', 'has_signed_in', 'user_id as unzoned'])
+      .where(by, '=', value)
+      .executeTakeFirst();
     if (!user) {
       throw new HttpError(404, `${by}: There is no such patient. Add the patient first`);
     }
-    return user.id;
+    const { displayName, timezone } = await new RecordStore(this.services, user.id).profile();
+    const hasSignedIn = user.has_signed_in === 1;
+    const zone = user.unzoned && !hasSignedIn ? null : timezone;
+    const today = dateAt(this.services.now(), zone ?? EARLIEST_ZONE);
+    return { id: user.id, email: user.email, displayName, hasSignedIn, timezone: zone, today };
   }
 
-  async timeZoneOf(patientId: string): Promise<string> {
-    return (await new RecordStore(this.services, patientId).profile()).timezone;
-  }
-
-  async published<C extends Published>(owner: string, collection: C): Promise<RecordOf<C>[]> {
-    return (await new RecordStore(this.services, owner).all(collection)).filter((record) => !isPatientsOwn(record));
+  published<C extends Published>(owner: string, collection: C): Promise<RecordOf<C>[]> {
+    return publishedIn(new RecordStore(this.services, owner), collection);
   }
 
   async get<C extends Published>(owner: string, collection: C, id: string): Promise<RecordOf<C> | undefined> {
@@ -56,30 +68,44 @@ export class BackOffice {
     return record && !isPatientsOwn(record) ? record : undefined;
   }
 
-  /** Stores and logs every write or none, and returns how many changed anything. */
-  async publish(owner: string, writes: readonly Write[]): Promise<number> {
+  /** Stores and logs every write or none. Writes that depend on what is stored are made by a function, under the lock. */
+  async publish(owner: string, asked: readonly Write[] | WritesOf): Promise<Change[]> {
     const files = this.filesOf(owner);
-    const withFiles = collectionWithFiles(owner);
-    const outcome = await new RecordStore(this.services, owner).transaction(async (records, db) => {
-      await checkFiles(files, writes);
-      const earlier = await Promise.all(
-        writes.filter(({ collection }) => collection === withFiles).map(({ id }) => records.get(withFiles, id)),
-      );
-      const earlierFiles = fileIdsOf(earlier.flatMap((record) => record ?? []));
-      const before = await Promise.all(writes.map(({ collection, id }) => records.row(collection, id)));
-      await records.writeAll('clinic', writes);
-      let changed = 0;
-      for (const [index, { collection, id, record }] of writes.entries()) {
-        if ((await records.row(collection, id))?.stamp !== before[index]?.stamp) {
-          await this.log(db, owner, record ? 'put' : 'delete', `${collection}/${id}`);
-          changed += 1;
-        }
+    const patient = owner === LIBRARY ? undefined : await this.patient('id', owner);
+    const store = async (records: RecordStore, db: Db): Promise<{ changes: Change[]; unused: string[] }> => {
+      const given = typeof asked === 'function' ? await asked(records) : asked;
+      await checkFiles(files, given);
+      const before = await snapshotFor(records, given);
+      const writes = underClinicRules(given, before, patient?.timezone ?? null, this.services.now());
+      if (patient?.timezone === null) {
+        checkUnzonedTasks(writes, patient.today);
       }
-      const inUse = new Set(earlierFiles.length > 0 ? fileIdsOf(await records.all(withFiles)) : []);
-      return { changed, unused: earlierFiles.filter((fileId) => !inUse.has(fileId)) };
-    });
-    await Promise.all(outcome.unused.map((fileId) => files.remove(fileId)));
-    return outcome.changed;
+      await records.writeAll(patient?.timezone === null ? 'server' : 'clinic', writes);
+      const described = describeChanges(before, await snapshotFor(records, given));
+      const changes = described.flatMap((each) => each.changes);
+      if (this.isDryRun) {
+        throw new DryRun(changes);
+      }
+      const lines = described.map((each) => ({
+        action: each.isRemoved ? 'delete' : 'put',
+        subject: keyOfRow(each),
+        summary: each.changes.map(changeLine).join('\n'),
+      }));
+      await this.log(db, owner, lines);
+      const earlierFiles = fileIdsOf([...before.values()].map(({ record }) => record));
+      const inUse = new Set(earlierFiles.length > 0 ? fileIdsOf(await records.all(collectionWithFiles(owner))) : []);
+      return { changes, unused: earlierFiles.filter((fileId) => !inUse.has(fileId)) };
+    };
+    try {
+      const { changes, unused } = await new RecordStore(this.services, owner).transaction(store);
+      await Promise.all(unused.map((fileId) => files.remove(fileId)));
+      return changes;
+    } catch (error) {
+      if (error instanceof DryRun) {
+        return error.changes;
+      }
+      throw error;
+    }
   }
 
   filesOf(owner: string): FileStore {
@@ -91,11 +117,12 @@ export class BackOffice {
     const kind = owner === LIBRARY ? 'recording' : 'pdf';
     checkSize(kind, declaredBytes);
     const file = await this.filesOf(owner).save(kind, source);
-    await this.log(this.services.db, owner, 'upload', file.fileId);
+    const summary = `Uploaded a ${kind === 'pdf' ? 'PDF' : kind}`;
+    await this.log(this.services.db, owner, [{ action: 'upload', subject: file.fileId, summary }]);
     return file;
   }
 
-  async withdraw(owner: string, collection: Published, id: string): Promise<number> {
+  async withdraw(owner: string, collection: Published, id: string): Promise<Change[]> {
     const row = await new RecordStore(this.services, owner).row(collection, id);
     if (!row || (row.data && !(await this.get(owner, collection, id)))) {
       throw new HttpError(404, 'id: The clinic has published nothing with this id');
@@ -103,11 +130,10 @@ export class BackOffice {
     return this.publish(owner, [removing(collection, id)]);
   }
 
-  private async log(db: Db, owner: string, action: string, subject: string): Promise<void> {
-    const change = { at: this.services.now(), key_name: this.keyName, action, subject };
-    await db
-      .insertInto('staff_changes')
-      .values({ ...change, patient_id: owner === LIBRARY ? null : owner })
-      .execute();
+  async log(db: Db, owner: string | null, lines: readonly LogLine[]): Promise<void> {
+    if (!this.isDryRun) {
+      const patient_id = owner === LIBRARY ? null : owner;
+      await writeLog(db, { at: this.services.now(), key_name: this.keyName, patient_id }, lines);
+    }
   }
 }

@@ -7,8 +7,11 @@ import { declaredBytes } from '../media/fileStore';
 import { LIBRARY } from '../records/feeds';
 import { RecordStore } from '../records/recordStore';
 import { listQuerySchema, listRecords, putBodySchema, writeOfBody } from '../records/rest';
-import { BackOffice, PATIENT_COLLECTIONS, type Published } from './backOffice';
-import { newPatientSchema } from './newPatient';
+import { BackOffice } from './backOffice';
+import { readLog } from './changeLog';
+import { addPlanRoutes } from './plan/routes';
+import { PATIENT_COLLECTIONS, type Published } from './published';
+import { addRosterRoutes } from './rosterRoutes';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -16,8 +19,8 @@ declare module 'fastify' {
   }
 }
 
-const ownerOf = (office: BackOffice, { patientId }: { patientId?: string }): Promise<string> =>
-  patientId ? office.patientId('id', patientId) : Promise.resolve(LIBRARY);
+const ownerOf = async (office: BackOffice, { patientId }: { patientId?: string }): Promise<string> =>
+  patientId ? (await office.patient('id', patientId)).id : LIBRARY;
 
 const addRoutes = (api: Api, collection: Published): void => {
   const isShared = collection === 'content';
@@ -62,17 +65,16 @@ export const clinicRoutes: Routes = async (api, services) => {
     void reply.header('cache-control', 'no-store');
   });
 
-  api.post(
-    '/clinic/patients',
-    {
-      schema: {
-        summary: 'Add a patient, or find the one with this address',
-        body: newPatientSchema,
-        response: { 200: z.object({ id: z.string() }) },
-      },
-    },
-    async ({ office, body }) => ({ id: await office.addPatient(body) }),
+  api.get('/clinic/key', { schema: { summary: "The name of the caller's key" } }, ({ office }) => ({
+    name: office.keyName,
+  }));
+  const cursor = z.string().regex(/^\d{1,15}~\d{1,6}$/, 'Send back the "next" of the last reply');
+  const querystring = z.object({ cursor: cursor.optional(), patientId: idField.optional() });
+  api.get('/clinic/log', { schema: { summary: 'Every change, newest first', querystring } }, ({ query }) =>
+    readLog(services.db, query),
   );
+  addRosterRoutes(api);
+  addPlanRoutes(api);
   [...PATIENT_COLLECTIONS, 'content' as const].forEach((collection) => addRoutes(api, collection));
 
   await api.register(async (uploads: Api) => {

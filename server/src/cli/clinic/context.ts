@@ -1,12 +1,9 @@
-import { dateAt, type LocalDate } from '@protocol/core/calendar';
+import { changeLine, counted, type Change, type PatientDetails } from '@protocol/core/office';
 import { BackOffice } from '../../clinic/backOffice';
 import type { Services } from '../../services';
 
-export interface PatientContext {
+export interface PatientContext extends PatientDetails {
   office: BackOffice;
-  id: string;
-  zone: string;
-  today: LocalDate;
 }
 
 export const openOffice = (services: Services): Promise<BackOffice> => {
@@ -17,11 +14,18 @@ export const openOffice = (services: Services): Promise<BackOffice> => {
   return BackOffice.open(services, key);
 };
 
-export const openPatient = async (office: BackOffice, email: string): Promise<PatientContext> => {
-  const id = await office.patientId('email', email.trim().toLowerCase());
-  const zone = await office.timeZoneOf(id);
-  return { office, id, zone, today: dateAt(office.services.now(), zone) };
-};
+export const openPatient = async (office: BackOffice, email: string): Promise<PatientContext> => ({
+  office,
+  ...(await office.patient('email', email.trim().toLowerCase())),
+});
 
-export const outcome = (changed: number): string =>
-  changed === 0 ? 'Nothing to change' : `Saved ${changed} ${changed === 1 ? 'change' : 'changes'}`;
+/** Old beside new, then any notes, then whether it was saved. */
+export const outcome = (
+  { isDryRun }: BackOffice,
+  changes: readonly Change[],
+  notes: readonly string[] = [],
+): string => {
+  const count = counted(changes.length, 'change');
+  const saved = isDryRun ? `Dry run: ${count}, not saved` : `Saved ${count}`;
+  return [...changes.map(changeLine), ...notes, changes.length > 0 ? saved : 'Nothing to change'].join('\n');
+};

@@ -8,11 +8,8 @@ import {
   type Unit,
   type ValueRange,
 } from '@protocol/core/records';
-import type { BackOffice, Published } from '../../clinic/backOffice';
-import { newPatientSchema } from '../../clinic/newPatient';
-import { parseDate } from '../../clinic/planFile';
-import { parseOrRefuse } from '../../http/httpError';
-import { RecordStore } from '../../records/recordStore';
+import { parseDate } from '../../clinic/plan/spellings';
+import type { Published } from '../../clinic/published';
 import { hashToken } from '../../secret';
 import { outcome, type PatientContext } from './context';
 
@@ -37,26 +34,14 @@ const parseRange = (field: ReadingType, unit: Unit, typed: string): ValueRange =
 };
 
 const save = async (patient: PatientContext, collection: Published, id: string, record: object): Promise<string> =>
-  outcome(await patient.office.publish(patient.id, [{ collection, id, stamp: null, record }]));
+  outcome(patient.office, await patient.office.publish(patient.id, [{ collection, id, stamp: null, record }]));
 
 // The same words give the same id, so a repeat replaces. They are hashed because an id outlives its record.
 const idFor = (words: string): string => Buffer.from(hashToken(words), 'base64url').toString('hex').slice(0, 16);
 
-export const addPatient = async (
-  office: BackOffice,
-  email: string,
-  { name, timezone }: { name?: string; timezone?: string },
-): Promise<string> => {
-  const account = parseOrRefuse(newPatientSchema, { email, displayName: name, timezone });
-  const id = await office.addPatient(account);
-  const profile = await new RecordStore(office.services, id).profile();
-  if ((name && account.displayName !== profile.displayName) || (timezone && timezone !== profile.timezone)) {
-    console.error('This patient already has an account. Its name and time zone stay as they are');
-  }
-  return id;
-};
+const isSameName = (a: string, b: string): boolean => a.trim().toLowerCase() === b.trim().toLowerCase();
 
-export const recordScore = (
+export const recordScore = async (
   patient: PatientContext,
   typedTest: string,
   score: string,
@@ -66,26 +51,40 @@ export const recordScore = (
   const letters = (text: string): string => text.toLowerCase().replace(/[\s_-]/g, '');
   const test = ASSESSMENT_TESTS.find((name) => letters(name) === letters(typedTest)) ?? typedTest;
   const takenAt = parseDate('date', date);
-  if (takenAt > patient.today) {
-    throw new Error(`date: ${takenAt} is in the future`);
-  }
-  const pairs = subscore?.map((typed) => {
-    const [, name, value] = /^(.+)=(.+)$/.exec(typed) ?? [];
-    if (!name || !value) {
+  const results = await patient.office.published(patient.id, 'assessments');
+  const earlier = results.find((result) => result.test === test && result.takenAt === takenAt);
+  let pairs = Object.entries(earlier?.subscores ?? {});
+  for (const typed of subscore ?? []) {
+    const [, name, value = ''] = /^(.+)=(.*)$/.exec(typed) ?? [];
+    if (!name) {
       throw new Error(`subscore: Write "${typed}" as NAME=NUMBER`);
     }
-    return [name, parseNumber('subscore', value)];
-  });
-  const record = { test, takenAt, score: parseNumber('score', score), subscores: pairs && Object.fromEntries(pairs) };
-  return save(patient, 'assessments', idFor(`${test} ${takenAt}`), record);
+    const pair: [string, number][] = value ? [[name, parseNumber('subscore', value)]] : [];
+    const isKnown = pairs.some(([known]) => isSameName(known, name));
+    pairs = isKnown ? pairs.flatMap((each) => (isSameName(each[0], name) ? pair : [each])) : [...pairs, ...pair];
+  }
+  const subscores = pairs.length > 0 ? Object.fromEntries(pairs) : undefined;
+  const record = { test, takenAt, score: parseNumber('score', score), subscores };
+  return save(patient, 'assessments', earlier?.id ?? idFor(`${test} ${takenAt}`), record);
 };
 
-export const setMember = (
+export const setMember = async (
   patient: PatientContext,
   name: string,
-  { practitioner, ...contact }: { role: string; phone?: string; email?: string; practitioner?: boolean },
-): Promise<string> =>
-  save(patient, 'care-team', idFor(name.trim().toLowerCase()), { ...contact, name, isPractitioner: practitioner });
+  { role, phone, email, practitioner }: { role?: string; phone?: string; email?: string; practitioner?: boolean },
+): Promise<string> => {
+  const members = await patient.office.published(patient.id, 'care-team');
+  const earlier = members.find((member) => isSameName(member.name, name));
+  // A member who was renamed on the page still has the id of the old name.
+  const freeId = (id: string): string => (members.some((member) => member.id === id) ? freeId(idFor(id)) : id);
+  return save(patient, 'care-team', earlier?.id ?? freeId(idFor(name.trim().toLowerCase())), {
+    name: earlier?.name ?? name,
+    role: role ?? earlier?.role,
+    phone: (phone ?? earlier?.phone) || undefined,
+    email: (email ?? earlier?.email) || undefined,
+    isPractitioner: practitioner ?? earlier?.isPractitioner,
+  });
+};
 
 export const setTargets = async (
   patient: PatientContext,
@@ -97,18 +96,4 @@ export const setTargets = async (
     fastingGlucose: glucose ? parseRange('glucose', 'mg/dL', glucose) : earlier.fastingGlucose,
     higherRisk: higherRisk ?? earlier.higherRisk,
   });
-};
-
-export const showLog = async ({ services: { db } }: BackOffice): Promise<string> => {
-  const changes = await db
-    .selectFrom('staff_changes')
-    .leftJoin('users', 'users.id', 'patient_id')
-    .select(['at', 'key_name', 'email', 'action', 'subject'])
-    .orderBy('at')
-    .execute();
-  return changes
-    .map(({ at, key_name, email, action, subject }) =>
-      [new Date(at).toISOString(), key_name, email ?? 'library', action, subject].join('\t'),
-    )
-    .join('\n');
 };

@@ -1,61 +1,62 @@
 import { readFile } from 'node:fs/promises';
-import { buildPlan, versionOn, type Plan } from '@protocol/core/adherence';
-import type { LocalDate } from '@protocol/core/calendar';
+import { buildPlan } from '@protocol/core/adherence';
 import type { DateOrder } from '@protocol/core/csv';
-import { assignWrites, changeWrites, findTask, stopWrites, tasksLeftOut } from '../../clinic/assignments';
-import { parseDate, readPlanFile } from '../../clinic/planFile';
-import { parseSlot, parseTypedTask, type TypedTask } from '../../clinic/typedTask';
-import { outcome, type PatientContext } from './context';
+import { ANSWERS, planRequestSchema, type PlanRequest, type Question, type TypedTask } from '@protocol/core/office';
+import type { Published } from '../../clinic/published';
+import { changePlan, openDoseQuestions } from '../../clinic/plan/changePlan';
+import { parseOrRefuse } from '../../http/httpError';
+import { openPatient, outcome, type PatientContext } from './context';
 
-type TaskOptions = TypedTask & { from?: string; in?: string };
+/** An answer's option is true when it is given with no titles. */
+type Answers = Partial<Record<'move' | 'replace' | 'secondDose' | 'restart' | 'keepStopped', true | string[]>>;
+type TaskOptions = TypedTask & Answers & { from?: string; in?: string };
+type WholePlanOptions = Answers & { dateOrder?: DateOrder; stopOthers?: boolean };
 
-const planOf = async ({ office, id }: PatientContext): Promise<Plan> => buildPlan(await office.published(id, 'tasks'));
+const answersIn = (options: Answers): PlanRequest['answers'] =>
+  ANSWERS.flatMap((answer) => {
+    const given = options[answer.replace(/-(.)/, (_, letter: string) => letter.toUpperCase()) as keyof Answers];
+    return given === true ? [{ answer }] : (given ?? []).map((title) => ({ answer, title }));
+  });
 
-const firstDay = ({ from }: TaskOptions): LocalDate | undefined => (from ? parseDate('from', from) : undefined);
+const questionText = ({ title, text, choices }: Question): string =>
+  [text, ...choices.map(({ answer, label }) => `  ${label}: add --${answer} "${title}"`)].join('\n');
 
-export const assignTask = async (patient: PatientContext, title: string, options: TaskOptions): Promise<string> => {
-  const row = { details: parseTypedTask({ ...options, title }), from: firstDay(options) };
-  const writes = assignWrites(await planOf(patient), [row], patient.today, false);
-  return outcome(await patient.office.publish(patient.id, writes));
-};
-
-export const changeTask = async (patient: PatientContext, title: string, options: TaskOptions): Promise<string> => {
-  const plan = await planOf(patient);
-  const from = firstDay(options);
-  const { taskId, ...latest } = findTask(plan, title, parseSlot(options.in ?? ''));
-  const versions = plan.get(taskId) ?? [];
-  // What is not typed stays as it is on that day, not as a later step of a taper has it.
-  const base = versionOn(versions, from ?? patient.today) ?? latest;
-  if (!base.active) {
-    throw new Error('This task is stopped on that day. Use "assign" to start it again');
+const send = async ({ office, id }: PatientContext, request: PlanRequest, options: Answers = {}): Promise<string> => {
+  const checked = parseOrRefuse(planRequestSchema, { ...request, answers: answersIn(options) });
+  const { changes, notes, questions = [] } = await changePlan(office, id, checked);
+  if (questions.length > 0) {
+    throw new Error(['Nothing was saved. Say what is meant:', ...questions.map(questionText)].join('\n'));
   }
-  const writes = changeWrites(versions, taskId, [{ details: parseTypedTask(options, base), from }], patient.today);
-  return outcome(await patient.office.publish(patient.id, writes));
+  return outcome(office, changes, notes);
 };
 
-export const stopTask = async (patient: PatientContext, title: string, options: TaskOptions): Promise<string> => {
-  const plan = await planOf(patient);
-  const task = findTask(plan, title, parseSlot(options.in ?? ''));
-  return outcome(await patient.office.publish(patient.id, stopWrites(plan, task, firstDay(options) ?? patient.today)));
+const typedIn = ({ title, kind, dose, slot, days, reminders, doses, until, instructions }: TaskOptions): TypedTask => ({
+  ...{ title, kind, days, until, instructions },
+  ...{ dose, slot, reminders, doses },
+});
+
+export const assignTask = (patient: PatientContext, title: string, options: TaskOptions): Promise<string> =>
+  send(patient, { action: 'assign', rows: [{ ...typedIn(options), title }], from: options.from }, options);
+
+export const changeTask = (patient: PatientContext, title: string, options: TaskOptions): Promise<string> =>
+  send(patient, { action: 'change', title, in: options.in, from: options.from, fields: typedIn(options) });
+
+export const stopTask = (patient: PatientContext, title: string, options: TaskOptions): Promise<string> =>
+  send(patient, { action: 'stop', title, in: options.in, from: options.from });
+
+export const loadPlan = async (patient: PatientContext, path: string, options: WholePlanOptions): Promise<string> => {
+  const { dateOrder, stopOthers } = options;
+  return send(patient, { action: 'load', csv: await readFile(path, 'utf8'), dateOrder, stopOthers }, options);
 };
 
-export const loadPlan = async (
-  patient: PatientContext,
-  path: string,
-  options: { dateOrder?: DateOrder; stopOthers?: boolean },
-): Promise<string> => {
-  const rows = readPlanFile(await readFile(path, 'utf8'), options.dateOrder);
-  const plan = await planOf(patient);
-  const writes = assignWrites(plan, rows, patient.today, true);
-  const others = tasksLeftOut(plan, rows).filter(({ taskId }) => !writes.some(({ id }) => id.startsWith(`${taskId}:`)));
-  const stops = options.stopOthers ? others.flatMap((task) => stopWrites(plan, task, patient.today)) : [];
-  const changed = await patient.office.publish(patient.id, [...writes, ...stops]);
-  const note = options.stopOthers ? 'Stopped' : 'Not in the file, and still assigned';
-  const droppedIds = new Set(writes.filter(({ record }) => !record).map(({ id }) => id));
-  const dropped = [...plan.values()].flat().filter(({ id }) => droppedIds.has(id));
-  return [
-    ...dropped.map(({ title, slot, from }) => `Not in the file, and removed: ${title} (${slot}) from ${from}`),
-    ...others.map(({ title, slot }) => `${note}: ${title} (${slot})`),
-    outcome(changed),
-  ].join('\n');
+export const copyPlan = async (patient: PatientContext, email: string, options: WholePlanOptions): Promise<string> => {
+  const { id: patientId } = await openPatient(patient.office, email);
+  return send(patient, { action: 'copy', patientId, stopOthers: options.stopOthers }, options);
+};
+
+export const listPublished = async ({ office, id, today }: PatientContext, collection: Published): Promise<string> => {
+  if (collection === 'tasks') {
+    openDoseQuestions(buildPlan(await office.published(id, 'tasks')), today).forEach((note) => console.error(note));
+  }
+  return JSON.stringify(await office.published(id, collection), null, 2);
 };

@@ -1,0 +1,4 @@
+export * from './planRequests';
+export * from './replies';
+export * from './roster';
+export * from './wording';
