@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, ListScreen, Loading, MenuRow, Notice, TextTabs } from '../../components';
 import Pager from '../../components/Pager';
 import { READING_SYMBOLS } from '../../constants/symbols';
+import { useDayCounts } from '../../hooks/useRecords';
 import { formatRange } from '../../locales/formatRange';
 import type { RouteProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -44,6 +45,7 @@ const ReadingHistory = ({ route }: RouteProps<'ReadingHistory'>): ReactElement =
   const filter = type ? { ...choices, type } : { ...choices, ...UNFILTERED };
   const { range, firstDate, readings, unfiltered = [] } = useReadingHistory(filter);
   const latest = useLatestOfType(type);
+  const hasSensor = Boolean(useDayCounts('sensor-days')?.size);
   const planStart = usePlanStart();
   const since = tab === 'weeks' ? earlierDate(firstDate, planStart) : firstDate;
   const hasEarlier = since < range.from;
@@ -92,6 +94,13 @@ const ReadingHistory = ({ route }: RouteProps<'ReadingHistory'>): ReactElement =
         onChange={setTab}
       />
       {latest && <LatestReading reading={latest} />}
+      {hasSensor && (tab === 'glucose' || hasNone) && (
+        <MenuRow
+          icon="chart-bell-curve-cumulative"
+          label={t('sensor.title')}
+          onPress={() => navigation.navigate('Sensor', {})}
+        />
+      )}
       {hasNone ? (
         <EmptyState icon={READING_SYMBOLS[type].icon} message={t(`readings.history.noneYet.${type}`)} />
       ) : (
