@@ -1,8 +1,8 @@
-import { buildPlan, versionOn } from '@protocol/core/adherence';
+import { asItem, buildPlan, versionOn } from '@protocol/core/adherence';
 import { dateAt, shiftDate } from '@protocol/core/calendar';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { addTask, changeTask, switchTask } from '../app/src/plan/editing';
+import { addItem, changeTask, switchTask } from '../app/src/plan/editing';
 import { queries } from '../app/src/store/queries';
 import { journalEntry, reading } from '../server/test/support/records';
 import { householdsForFile, pass } from './support/household';
@@ -47,7 +47,7 @@ test('three devices with wrong clocks and stale forms end with what each person 
     fc.asyncProperty(fc.tuple(skew, skew, skew), life, async (skews, [steps, deletesAt]) => {
       const { records, phones, syncAll } = await newHousehold({ skews });
       const firstDay = dateAt(Date.now(), ZONE);
-      await addTask(phones[0].replica, 'd3', TASK);
+      await addItem(phones[0].replica, 'd3', asItem('d3', TASK));
       await phones[0].replica.save('readings', reading({ id: 'r' }));
       await phones[0].replica.save('journal-entries', journalEntry({ id: 'e' }));
       await syncAll();

@@ -1,8 +1,8 @@
-import { buildPlan, versionOn } from '@protocol/core/adherence';
+import { asItem, buildPlan, versionOn } from '@protocol/core/adherence';
 import { dateAt, livedTimeAt, shiftDate } from '@protocol/core/calendar';
 import { describe, expect, test, vi } from 'vitest';
 import { changeProfile, readToday } from '../app/src/account/profile';
-import { addTask, changeTask, switchTask } from '../app/src/plan/editing';
+import { addItem, changeTask, switchTask } from '../app/src/plan/editing';
 import { reopen, skip, tick } from '../app/src/plan/ticking';
 import { queries } from '../app/src/store/queries';
 import { journalEntry, reading } from '../server/test/support/records';
@@ -30,7 +30,7 @@ const begin = async (isReversed = false, options = {}) => {
   vi.setSystemTime(Date.parse(`${shiftDate(today(), 1)}T17:00:00Z`));
   const { phones, syncAll, ...home } = await newHousehold(options);
   const [a, b] = phones;
-  await addTask(a.replica, 'zinc', ZINC);
+  await addItem(a.replica, 'zinc', asItem('zinc', ZINC));
   await a.replica.save('readings', reading({ id: 'r', value: 109 }));
   await a.replica.save('journal-entries', journalEntry({ id: 'e' }));
   pass(DAY);
@@ -108,7 +108,7 @@ describe.each([false, true])('with B syncing first: %s', (isReversed) => {
   test('a moved first day keeps a dose that was changed elsewhere', async () => {
     const { a, b, sync, records } = await begin(isReversed);
     const coming = { ...ZINC, firstDay: shiftDate(today(), 5) };
-    await addTask(a.replica, 'later', coming);
+    await addItem(a.replica, 'later', asItem('later', coming));
     await sync();
     await changeTask(a.replica, 'later', coming, { ...coming, dose: '15 mg' });
     pass(HOUR);

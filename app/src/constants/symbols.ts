@@ -1,4 +1,4 @@
-import type { ContentItem, Meal, ReadingContext, ReadingType, Slot, Task } from '@protocol/core/records';
+import type { Absence, ContentItem, Meal, ReadingContext, ReadingType, Slot, Task } from '@protocol/core/records';
 import type { IconName } from '../components';
 import { colors } from './theme';
 
@@ -11,6 +11,13 @@ export const SLOT_ICONS: Record<Slot, IconName> = {
 };
 
 export const TASK_KIND_ICONS: Record<Task['kind'], IconName> = { routine: 'walk', supplement: 'pill' };
+
+export const AWAY_ICONS: Record<Absence['reason'], IconName> = {
+  unwell: 'thermometer',
+  hospital: 'hospital-building',
+  travel: 'airplane',
+  other: 'calendar-remove-outline',
+};
 
 export const READING_SYMBOLS: Record<ReadingType, { icon: IconName; color: string }> = {
   ketone: { icon: 'fire', color: colors.magenta },

@@ -4,6 +4,8 @@ import AssessmentResults from '../screens/AssessmentResults';
 import Assessments from '../screens/Assessments';
 import CareTeam from '../screens/CareTeam';
 import Day from '../screens/Day';
+import DaysAway from '../screens/DaysAway';
+import DaysAwayEditor from '../screens/DaysAwayEditor';
 import Devices from '../screens/Devices';
 import ExportReadings from '../screens/ExportReadings';
 import ExportTasks from '../screens/ExportTasks';
@@ -54,6 +56,7 @@ export const tabs: TabDefinition[] = [
 export const pages: ScreenTable = {
   Today,
   TaskList,
+  DaysAway,
   Progress,
   Week,
   WhatSlips,
@@ -80,6 +83,7 @@ export const pages: ScreenTable = {
 /** These open over the tab bar. The readings' history also opens from their form, so it must be able to lie above it. */
 export const forms: ScreenTable = {
   TaskEditor,
+  DaysAwayEditor,
   ExportTasks,
   ReadingEntry,
   ReadingEditor,

@@ -36,3 +36,11 @@ export const describeWeekCount = ({ done, times, isExtra }: WeekCount): string =
 
 /** "In hospital" */
 export const describeAbsence = ({ reason }: Pick<Absence, 'reason'>): string => i18n.t(`tasks.awayReasons.${reason}`);
+
+/** "Jan 4, 2027 to Jan 8, 2027" */
+export const describeAwayDates = ({ from, to }: Pick<Absence, 'from' | 'to'>): string => {
+  if (to === from) return formatMediumDate(from);
+  return to
+    ? i18n.t('tasks.away.range', { from: formatMediumDate(from), to: formatMediumDate(to) })
+    : i18n.t('tasks.away.open', { from: formatMediumDate(from) });
+};

@@ -1,5 +1,5 @@
-import { DAY_MS, toDayNumber, weekdayOfDayNumber, type DateRange, type LocalDate } from '../calendar';
-import type { Task, TaskDetails } from '../records';
+import { DAY_MS, fromDayNumber, toDayNumber, weekdayOfDayNumber, type DateRange, type LocalDate } from '../calendar';
+import { MOST_CYCLE_DAYS, type Task, type TaskDetails } from '../records';
 import { outcomeIn, type Marks, type Outcome } from './marks';
 import type { Plan } from './plan';
 
@@ -12,13 +12,26 @@ const placeInCycle = (day: number, anchor: number, length: number): number =>
   (((day - anchor) % length) + length) % length;
 
 /** Says which days the calendar alone makes due. There are none for times a week or as needed. */
-export const fixedDaysOf = ({ repeatDays, schedule }: Timing): ((dayNumber: number) => boolean) => {
+const fixedDaysOf = ({ repeatDays, schedule }: Timing): ((dayNumber: number) => boolean) => {
   if (schedule?.type === 'cycle') {
     const [anchor, length] = [toDayNumber(schedule.anchor), schedule.onDays + schedule.offDays];
     return (day) => placeInCycle(day, anchor, length) < schedule.onDays;
   }
   const weekdays = schedule ? 0 : repeatDays.reduce((mask, weekday) => mask | (1 << weekday), 0);
   return (day) => ((weekdays >> weekdayOfDayNumber(day)) & 1) === 1;
+};
+
+/** The first few dates that the calendar makes due, from a date on. */
+export const nextDueDates = (timing: Timing, from: LocalDate, count: number): LocalDate[] => {
+  const [isFixedDay, first] = [fixedDaysOf(timing), toDayNumber(from)];
+  const last = Math.min(first + count * 2 * MOST_CYCLE_DAYS, timing.until ? toDayNumber(timing.until) : Infinity);
+  const dates: LocalDate[] = [];
+  for (let day = first; day <= last && dates.length < count; day++) {
+    if (isFixedDay(day)) {
+      dates.push(fromDayNumber(day));
+    }
+  }
+  return dates;
 };
 
 const daysSinceMonday = (day: number): number => (weekdayOfDayNumber(day) + 6) % 7;

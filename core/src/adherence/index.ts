@@ -3,6 +3,7 @@ export * from './adherence';
 export * from './dayTasks';
 export * from './dueDays';
 export * from './inEnglish';
+export * from './itemChanges';
 export * from './items';
 export * from './marks';
 export * from './percent';

@@ -1,9 +1,20 @@
+import { NIGHT_ENDS } from '../calendar';
 import { compareText, compareWords } from '../order';
 import { SLOTS, type Slot, type Task, type TaskDetails } from '../records';
+import type { Plan } from './plan';
 
 // An item is what a patient thinks of as one thing to take. Each of its doses is a task.
 
 export const itemIdOf = ({ itemId, taskId }: Pick<Task, 'itemId' | 'taskId'>): string => itemId ?? taskId;
+
+/** The versions of each dose of the item that this task belongs to, deleted doses too. */
+export const dosesOf = (plan: Plan, taskId: string): (readonly Task[])[] => {
+  const own = plan.get(taskId)?.at(-1);
+  return [...plan.values()].filter((versions) => {
+    const latest = versions.at(-1);
+    return own && latest?.source === own.source && itemIdOf(latest) === itemIdOf(own);
+  });
+};
 
 /** By routine, title and time. Never by status, so that no row moves when it is ticked. */
 export const compareTasks = (a: Task, b: Task): number =>
@@ -49,10 +60,14 @@ export const namerOf = (
   return ({ taskId, title }) => title + (endings.get(taskId) ?? '');
 };
 
-const DOSES_APART_MINUTES = 4 * 60;
+export const DOSES_APART_MINUTES = 4 * 60;
 const DAY_MINUTES = 24 * 60;
 
 const minutesOf = (time: string): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+
+/** A time's place in a day that runs until the night ends. */
+export const sinceDawn = (time: string): number =>
+  (minutesOf(time) + DAY_MINUTES - minutesOf(NIGHT_ENDS)) % DAY_MINUTES;
 
 /** The shorter way round the clock, so that 23:30 and 00:30 are an hour apart. */
 const minutesApart = (a: string, b: string): number => {
@@ -70,7 +85,7 @@ export const mayBeSeveralDoses = (task: Pick<TaskDetails, 'reminderTimes' | 'isO
 
 /** The routine that a time of day falls in. The small hours belong to the evening before. */
 export const slotAt = (time: string): Slot => {
-  if (time < '04:00' || time >= '16:00') {
+  if (time < NIGHT_ENDS || time >= '16:00') {
     return 'evening';
   }
   return time < '11:00' ? 'morning' : 'midday';
@@ -78,7 +93,6 @@ export const slotAt = (time: string): Slot => {
 
 /** Reminders as separate doses, in the order of the day. Those under 4 h from a dose's first stay with it. */
 export const splitReminders = (times: readonly string[]): Pick<TaskDetails, 'slot' | 'reminderTimes'>[] => {
-  const sinceDawn = (time: string): number => (minutesOf(time) + DAY_MINUTES - minutesOf('04:00')) % DAY_MINUTES;
   const doses: { slot: Slot; reminderTimes: [string, ...string[]] }[] = [];
   for (const time of [...times].sort((a, b) => sinceDawn(a) - sinceDawn(b))) {
     const last = doses.at(-1);

@@ -83,8 +83,10 @@ export const editTask = (first: TaskVersion, before: TaskChoices, after: TaskCho
 const STATES = {
   paused: { active: false },
   active: { active: true },
-  deleted: { active: false, deleted: true },
-} satisfies Record<string, Pick<Task, 'active' | 'deleted'>>;
+  deleted: { active: false, deleted: true, endsItem: true },
+  /** One dose leaves an item that goes on. */
+  dropped: { active: false, deleted: true },
+} satisfies Record<string, Pick<Task, 'active' | 'deleted' | 'endsItem'>>;
 
 export type TaskState = keyof typeof STATES;
 

@@ -76,6 +76,8 @@ export const taskSchema = z
     active: z.boolean().default(true),
     ...taskDetailsFields,
     deleted: z.boolean().nullish(),
+    /** The whole item was deleted, and not only this dose. */
+    endsItem: z.boolean().nullish(),
   })
   .refine((task) => task.id === datedId(task.taskId, task.from), { path: ['id'], error: 'Must be {taskId}:{from}' })
   .refine((task) => task.kind === 'supplement' || !task.dose, { path: ['dose'], error: 'Only a supplement has a dose' })

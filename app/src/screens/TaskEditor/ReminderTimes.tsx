@@ -1,20 +1,23 @@
-import { MOST_REMINDERS, type Slot } from '@protocol/core/records';
+import { MOST_REMINDERS } from '@protocol/core/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, IconButton, TimeField } from '../../components';
 import { styles } from './styles';
 
-const USUAL_TIMES: Record<Slot, string> = { morning: '08:00', midday: '12:30', evening: '19:00' };
+const anHourAfter = (time: string): string =>
+  `${String((Number(time.slice(0, 2)) + 1) % 24).padStart(2, '0')}${time.slice(2)}`;
 
 interface ReminderTimesProps {
   times: string[];
-  slot: Slot;
+  /** What a first reminder starts as. */
+  usualTime: string;
   onChange: (times: string[]) => void;
 }
 
-const ReminderTimes = ({ times, slot, onChange }: ReminderTimesProps): ReactElement => {
+const ReminderTimes = ({ times, usualTime, onChange }: ReminderTimesProps): ReactElement => {
   const { t } = useTranslation();
+  const last = times.at(-1);
   return (
     <>
       {times.map((time, index) => (
@@ -41,7 +44,7 @@ const ReminderTimes = ({ times, slot, onChange }: ReminderTimesProps): ReactElem
           variant="secondary"
           icon="bell-plus-outline"
           label={t('tasks.addReminder')}
-          onPress={() => onChange([...times, USUAL_TIMES[slot]])}
+          onPress={() => onChange([...times, last ? anHourAfter(last) : usualTime])}
         />
       )}
     </>

@@ -6,35 +6,51 @@ import { PartlyDownloaded } from '../../account/Download';
 import { Button, EmptyState, MenuRow, Screen, Section, type IconName } from '../../components';
 import { SLOT_ICONS, TASK_KIND_ICONS } from '../../constants/symbols';
 import { useToday } from '../../hooks/useToday';
-import { formatMediumDate } from '../../locales/format';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { describeRepeat } from '../../plan/describeRepeat';
 import { usePlan } from '../../plan/usePlan';
+import { describeStanding, describeTiming, taskNamer } from '../../plan/wording';
+
+const SET_ASIDE = [
+  ['upcoming', 'calendar-arrow-right'],
+  ['paused', 'pause-circle-outline'],
+  ['stopped', 'stop-circle-outline'],
+  ['finished', 'flag-checkered'],
+] as const;
+
+const isAsNeeded = ({ task }: TaskStanding): boolean => task.schedule?.type === 'as-needed';
 
 const TaskList = (): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const entries = standingsOn(usePlan(), useToday()).sort((a, b) => compareTasks(a.task, b.task));
+  const nameOf = taskNamer(entries.map(({ task }) => task));
   const withStanding = (wanted: TaskStanding['standing']): TaskStanding[] =>
     entries.filter(({ standing }) => standing === wanted);
   const groups: { title: string; icon: IconName; members: TaskStanding[] }[] = [
     ...SLOTS.map((slot) => ({
       title: t(`tasks.slots.${slot}`),
       icon: SLOT_ICONS[slot],
-      members: withStanding('active').filter(({ task }) => task.slot === slot),
+      members: withStanding('active').filter((entry) => entry.task.slot === slot && !isAsNeeded(entry)),
     })),
-    { title: t('tasks.standings.upcoming'), icon: 'calendar-arrow-right', members: withStanding('upcoming') },
-    { title: t('tasks.standings.paused'), icon: 'pause-circle-outline', members: withStanding('paused') },
+    { title: t('tasks.schedules.asNeeded'), icon: 'gesture-tap', members: withStanding('active').filter(isAsNeeded) },
+    ...SET_ASIDE.map(([standing, icon]) => ({
+      title: t(`tasks.standings.${standing}`),
+      icon,
+      members: withStanding(standing),
+    })),
   ];
-  const describe = ({ task, standing }: TaskStanding): string =>
-    [
+  const describe = (entry: TaskStanding): string => {
+    const { task, standing } = entry;
+    const isOver = standing === 'stopped' || standing === 'finished';
+    return [
+      describeStanding(entry),
       task.dose,
-      describeRepeat(task.repeatDays),
+      !isOver && describeTiming(task),
       task.source === 'assigned' && t('tasks.assigned'),
-      standing === 'upcoming' && t('tasks.startsOn', { date: formatMediumDate(task.from) }),
     ]
       .filter(Boolean)
       .join(' · ');
+  };
 
   return (
     <Screen
@@ -51,7 +67,7 @@ const TaskList = (): ReactElement => {
               <MenuRow
                 key={entry.task.taskId}
                 icon={TASK_KIND_ICONS[entry.task.kind]}
-                label={entry.task.title}
+                label={nameOf(entry.task)}
                 detail={describe(entry)}
                 onPress={() => navigation.navigate('TaskEditor', { taskId: entry.task.taskId })}
               />
