@@ -109,7 +109,7 @@ test('a new dose starts tomorrow and says so; a task is paused and resumed from 
   await expect(task(page, 'Vitamin D3')).toContainText('Done, not scheduled');
   await expect(group(page, 'Wednesday, January 6')).toContainText('0 of 3 done');
   await button(page, 'All tasks').click();
-  await group(page, 'Paused or stopped').getByRole('button', { name: 'Vitamin D3' }).click();
+  await group(page, 'Paused').getByRole('button', { name: 'Vitamin D3' }).click();
   await button(page, 'Resume task').click();
   await expect(group(page, 'Morning').getByRole('button', { name: 'Vitamin D3' })).toBeVisible();
   await expectAccessible(page);

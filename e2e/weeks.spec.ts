@@ -50,9 +50,9 @@ test('through three weeks of changes, every screen and the server give the same 
   await moveTo('2027-03-15T00:30:00-04:00', 'Monday, March 15');
   await tick(group(page, 'Last night'), 'Magnesium');
   await button(page, 'All tasks').click();
-  await group(page, 'Paused or stopped').getByRole('button', { name: 'Walk' }).click();
+  await group(page, 'Paused').getByRole('button', { name: 'Walk' }).click();
   await button(page, 'Resume task').click();
-  await expect(group(page, 'Paused or stopped')).toBeHidden();
+  await expect(group(page, 'Paused')).toBeHidden();
   await button(page, 'Back').click();
   await tick(page, 'Walk');
   await expectTicksOnServer(8);

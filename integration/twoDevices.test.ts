@@ -1,8 +1,8 @@
-import { asItem, buildPlan, versionOn } from '@protocol/core/adherence';
+import { asItem, buildPlan, dayTasksOn, versionOn } from '@protocol/core/adherence';
 import { dateAt, livedTimeAt, shiftDate } from '@protocol/core/calendar';
 import { describe, expect, test, vi } from 'vitest';
 import { changeProfile, readToday } from '../app/src/account/profile';
-import { addItem, changeTask, switchTask } from '../app/src/plan/editing';
+import { addItem, changeItem, changeTask, switchTask } from '../app/src/plan/editing';
 import { reopen, skip, tick } from '../app/src/plan/ticking';
 import { queries } from '../app/src/store/queries';
 import { journalEntry, reading } from '../server/test/support/records';
@@ -117,6 +117,96 @@ describe.each([false, true])('with B syncing first: %s', (isReversed) => {
     expect(buildPlan(await records.all('tasks')).get('later')).toMatchObject([
       { from: shiftDate(today(), 9), dose: '15 mg' },
     ]);
+  });
+
+  describe('an item of several doses', () => {
+    const ONE = asItem('zinc', ZINC);
+    const EVENING = { slot: 'evening', dose: '25 mg', reminderTimes: [] };
+    const addEvening = (phone) => changeItem(phone.replica, 'zinc', ONE, { ...ONE, doses: [...ONE.doses, EVENING] });
+    const dueToday = async ({ replica }) =>
+      dayTasksOn(await replica.read(queries.plan), [], today()).map(({ task }) => task);
+    const inEitherOrder = (name, cases, run) =>
+      test.each(cases.flatMap((each) => [false, true].map((isAddedFirst) => [each, isAddedFirst])))(
+        `${name} (added first: %s)`,
+        run,
+      );
+    const meet = async (a, b, isAddedFirst, act) => {
+      await (isAddedFirst ? addEvening(b) : act(a));
+      pass(DAY);
+      await (isAddedFirst ? act(a) : addEvening(b));
+    };
+
+    inEitherOrder('a new %s reaches a dose that was added elsewhere', ['title'], async (_field, isAddedFirst) => {
+      const { a, b, sync } = await begin(isReversed);
+      const shared = { title: 'Zinc citrate', instructions: 'With food', until: shiftDate(today(), 9) };
+      await meet(a, b, isAddedFirst, (phone) => change(phone, { ...shared, dose: '15 mg' }));
+      await sync();
+      for (const phone of [a, b]) {
+        expect(await dueToday(phone)).toMatchObject([
+          { ...shared, dose: '15 mg' },
+          { ...shared, ...EVENING },
+        ]);
+      }
+    });
+
+    inEitherOrder(
+      'one that is %s stays so, with a dose that was added elsewhere',
+      ['paused', 'deleted'],
+      async (state, isAddedFirst) => {
+        const { a, b, sync } = await begin(isReversed);
+        await meet(a, b, isAddedFirst, (phone) => switchTask(phone.replica, 'zinc', state));
+        await sync();
+        expect([await dueToday(a), await dueToday(b)]).toEqual([[], []]);
+        if (state === 'paused') {
+          await switchTask(b.replica, 'zinc', 'active');
+          await sync();
+          expect(await dueToday(a)).toHaveLength(2);
+        }
+      },
+    );
+
+    test('the same dose added on both devices is one dose', async () => {
+      const { a, b, sync } = await begin(isReversed);
+      await addEvening(a);
+      pass(HOUR);
+      await addEvening(b);
+      await sync();
+      expect(await dueToday(a)).toMatchObject([{ dose: '50 mg' }, EVENING]);
+    });
+
+    test('a removed dose leaves the other, with the amount that it was given elsewhere', async () => {
+      const { a, b, sync } = await begin(isReversed);
+      await addEvening(a);
+      await sync();
+      const [morning, evening] = [ONE.doses[0], { ...EVENING, taskId: 'zinc.evening' }];
+      const both = { ...ONE, doses: [morning, evening] };
+      await changeItem(a.replica, 'zinc', both, { ...both, doses: [evening] });
+      pass(HOUR);
+      await changeItem(b.replica, 'zinc', both, { ...both, doses: [morning, { ...evening, dose: '10 mg' }] });
+      await sync();
+      expect(await dueToday(a)).toMatchObject([{ slot: 'evening', dose: '10 mg' }]);
+    });
+
+    test('of a schedule and chosen days the later stands whole, and the other device is told', async () => {
+      const { a, b, sync, zincOn } = await begin(isReversed);
+      await change(a, { repeatDays: [1, 3] });
+      pass(HOUR);
+      await change(b, { schedule: { type: 'weekly', times: 3 } });
+      await sync();
+      expect(await zincOn(today())).toMatchObject({ repeatDays: ZINC.repeatDays, schedule: { times: 3 } });
+      expect(await a.told()).toMatchObject([{ overruled: ['repeatDays', 'schedule'] }]);
+    });
+
+    test('an offline tick keeps the dose that was taken', async () => {
+      const { a, b, sync } = await begin(isReversed);
+      await tick(a.replica, today(), await dueToday(a));
+      await change(b, { dose: '15 mg' });
+      await sync();
+      const ticks = await b.replica.range('completions', { from: today(), to: today() });
+      const plan = await b.replica.read(queries.plan);
+      expect(dayTasksOn(plan, ticks, today())).toMatchObject([{ status: 'done', task: { dose: '50 mg' } }]);
+      expect(dayTasksOn(plan, ticks, shiftDate(today(), 1))).toMatchObject([{ task: { dose: '15 mg' } }]);
+    });
   });
 
   test('a bedtime and a unit both hold, as do a corrected value and a note', async () => {

@@ -7,7 +7,7 @@ test('All tasks lists paused and assigned tasks', async () => {
   });
   await openScreen('TaskList');
 
-  expect(screen.getByText('Paused or stopped')).toBeVisible();
+  expect(screen.getByText('Paused')).toBeVisible();
   expect(screen.getByRole('button', { name: /Morning walk/ })).toBeVisible();
   expect(screen.getByRole('button', { name: /Vitamin D3/ })).toHaveTextContent(/Assigned/);
 });

@@ -14,6 +14,13 @@ export const dailyTours = {
     stop('TaskList, empty', 'All tasks'),
     stop('TaskEditor, new', 'Add task'),
     stop('TaskEditor, with errors', choose('Supplement'), choose('Chosen days'), 'Add reminder', 'Save'),
+    stop(
+      'TaskEditor, two doses in a cycle',
+      'Add another dose',
+      choose('Days on and off'),
+      'Add a last day',
+      'Add instructions',
+    ),
     stop('TaskEditor + ConfirmHost', 'Back'),
     stop('ReadingEntry, empty', 'Leave', 'Back', 'Glucose'),
     stop('ReadingEntry, out of range', fill('Blood glucose', '700'), 'Save', see('Value out of range')),

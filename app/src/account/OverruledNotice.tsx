@@ -1,14 +1,14 @@
-import { splitDatedId, type Meal, type Reading, type Task } from '@protocol/core/records';
+import { splitDatedId, type Absence, type Meal, type Reading, type Task } from '@protocol/core/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, trySaving } from '../components';
 import { useRecord } from '../hooks/useRecords';
 import { i18n } from '../locales';
 import { sync } from '../locales/en/sync';
-import { formatLivedMoment, formatTime } from '../locales/format';
+import { formatLivedMoment, formatMediumDate, formatTime } from '../locales/format';
 import { formatAsEntered } from '../locales/formatReading';
-import { describeRepeat } from '../plan/describeRepeat';
 import { usePlan } from '../plan/usePlan';
+import { describeAbsence, describeSchedule } from '../plan/wording';
 import { replica, type OwnEdit } from '../store';
 import { cityOf } from './zone';
 
@@ -20,12 +20,20 @@ const listOf = (items: string[]): string => items.join(', ');
 
 const timeOrOff = (time?: string): string => (time ? formatTime(time) : i18n.t('common.off'));
 
+const formatDay = (date?: string): string => (date ? formatMediumDate(date) : '');
+
 /** How a field's value is put in words, where that is more than its text. */
 const WORDS: Record<string, (value: never, record: never) => string> = {
   value: (_value, reading: Reading) => formatAsEntered(reading),
   slot: (slot: Task['slot']) => i18n.t(`tasks.slots.${slot}`),
   context: (context: Reading['context']) => i18n.t(`readings.contexts.${context}`),
-  repeatDays: describeRepeat,
+  repeatDays: (_days, task: Task) => describeSchedule(task),
+  until: formatDay,
+  from: formatDay,
+  to: formatDay,
+  reason: (_reason, absence: Absence) => describeAbsence(absence),
+  silenceReminders: (isOn?: boolean) => i18n.t(isOn ? 'common.on' : 'common.off'),
+  isOneDose: (isOne?: boolean) => i18n.t(`tasks.question.supplement.${isOne ? 'one' : 'several'}`),
   reminderTimes: (times: string[]) => listOf(times.map(formatTime)),
   tags: (tags: Meal['tags']) => listOf(tags.map((tag) => i18n.t(`meals.tagNames.${tag}`))),
   bedtime: formatTime,
@@ -42,9 +50,13 @@ const WORDS: Record<string, (value: never, record: never) => string> = {
 const hasLabel = (name: string): name is keyof typeof sync.overruled.fields => name in sync.overruled.fields;
 
 const linesFor = (names: readonly string[], standing: Standing): string[] => {
-  // A reading's type, unit and qualifier are told with its value.
+  // A reading's type, unit and qualifier are told with its value, and a task's schedule with its days.
   const told = names.map((name) =>
-    'unit' in standing && ['type', 'unit', 'qualifier'].includes(name) ? 'value' : name,
+    'unit' in standing && ['type', 'unit', 'qualifier'].includes(name)
+      ? 'value'
+      : name === 'schedule'
+        ? 'repeatDays'
+        : name,
   );
   return [...new Set(told)].filter(hasLabel).map((name) => {
     const words = WORDS[name]?.(standing[name] as never, standing as never) ?? String(standing[name] ?? '');

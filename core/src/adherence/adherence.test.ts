@@ -208,6 +208,17 @@ describe('any life', () => {
       action: fc.constantFrom('done', 'done', 'done', 'skipped', 'edit', 'edit', 'paused', 'active', 'deleted'),
       repeatDays: fc.subarray(DAILY, { minLength: 1 }),
       dose: fc.constantFrom('1', '2'),
+      schedule: fc.oneof(
+        fc.constantFrom(undefined, undefined, { type: 'as-needed' }),
+        fc.record({ type: fc.constant('weekly'), times: fc.integer({ min: 1, max: 7 }) }),
+        fc.record({
+          type: fc.constant('cycle'),
+          onDays: fc.integer({ min: 1, max: 5 }),
+          offDays: fc.integer({ min: 1, max: 4 }),
+          anchor: fc.constantFrom('2026-12-22', '2027-03-10', '2029-01-01'),
+        }),
+      ),
+      lasts: fc.option(fc.integer({ min: 0, max: 20 }), { freq: 2 }),
       startsIn: fc.integer({ min: 0, max: 3 }),
     }),
     { minLength: 5, maxLength: 40, size: 'max' },
@@ -225,11 +236,15 @@ describe('any life', () => {
   const live = (life, start, zone, onRevision = () => {}) => {
     const ticks = new Map();
     let [now, tasks] = [Date.parse(start), []];
-    for (const { hours, taskId, action, startsIn, ...chosen } of life) {
+    for (const { hours, taskId, action, startsIn, lasts, ...chosen } of life) {
       now += hours * 3_600_000;
       const today = dateAt(now, zone);
       const versions = buildPlan(tasks).get(taskId);
-      const wanted = details({ kind: 'supplement', ...chosen });
+      const wanted = details({
+        kind: 'supplement',
+        until: lasts === null ? undefined : shiftDate(today, lasts),
+        ...chosen,
+      });
       if (versions && ['done', 'skipped'].includes(action)) {
         ticks.set(`${taskId}:${today}`, tick(taskId, today, { status: action, completedAt: livedTimeAt(now, zone) }));
         continue;
@@ -249,16 +264,35 @@ describe('any life', () => {
   };
 
   const countNaively = (tasks, ticks, date) => {
-    const due = tasks.filter(
-      (task) =>
-        task.from <= date &&
-        !tasks.some((other) => other.taskId === task.taskId && other.from > task.from && other.from <= date) &&
-        task.active &&
-        task.repeatDays.includes(new Date(date).getUTCDay()),
-    );
-    const count = (status) =>
-      due.filter(({ taskId }) => ticks.some((each) => each.id === `${taskId}:${date}` && each.status === status))
-        .length;
+    const statusOf = (taskId, day) => ticks.find(({ id }) => id === `${taskId}:${day}`)?.status;
+    const runningOn = (taskId, day) => {
+      const [task] = tasks
+        .filter((each) => each.taskId === taskId && each.from <= day)
+        .sort((a, b) => (a.from < b.from ? 1 : -1));
+      return task?.active && !(task.until && day > task.until) ? task : undefined;
+    };
+    const dueDaysThisWeek = (taskId) => {
+      const [week, due] = [datesIn(weekOf(date)), []];
+      for (const [index, day] of week.entries()) {
+        const task = runningOn(taskId, day);
+        const { type, onDays, offDays, anchor, times } = task?.schedule ?? {};
+        const owed = times - due.length;
+        const isWholeWeek = week.slice(0, index).every((each) => runningOn(taskId, each)?.schedule?.type === 'weekly');
+        const isDue = {
+          undefined: () => task?.repeatDays.includes(new Date(day).getUTCDay()),
+          cycle: () =>
+            ((Date.parse(day) - Date.parse(anchor)) / 86_400_000 + 1000 * (onDays + offDays)) % (onDays + offDays) <
+            onDays,
+          weekly: () =>
+            owed > 0 && (statusOf(taskId, day) === 'done' || (isWholeWeek && owed >= week.slice(index).length)),
+          'as-needed': () => false,
+        }[type]();
+        if (isDue) due.push(day);
+      }
+      return due;
+    };
+    const due = ['a', 'b', 'c'].filter((taskId) => dueDaysThisWeek(taskId).includes(date));
+    const count = (status) => due.filter((taskId) => statusOf(taskId, date) === status).length;
     return { due: due.length, done: count('done'), skipped: count('skipped') };
   };
 

@@ -4,7 +4,6 @@ import { datedId, type Completion, type Slot, type Task, type TaskDetails } from
 import { changedFields, isSameValue } from '../sync';
 import { DOSES_APART_MINUTES, itemIdOf, sinceDawn } from './items';
 import type { Marks } from './marks';
-import { versionOn } from './plan';
 import {
   createTask,
   editTask,
@@ -161,6 +160,17 @@ const SHARED_FIELDS = [
   'endsItem',
 ] as const;
 
+/** As `versionOn`, for dates that are asked for in order. */
+const walkerOf = (versions: Versions): ((date: LocalDate) => Task | undefined) => {
+  let next = 0;
+  return (date) => {
+    while (next < versions.length && (versions[next] as Task).from <= date) {
+      next++;
+    }
+    return versions[next - 1];
+  };
+};
+
 /**
  * A device can change an item without knowing a dose that another added. This gives the versions that bring the doses
  * back in step from a date on, each with the version that it is made from. The eldest dose, which both knew, leads.
@@ -175,8 +185,9 @@ export const alignDoses = (doses: readonly Versions[], since: LocalDate): { vers
     .filter((versions) => versions !== lead)
     .flatMap((versions) => {
       const dates = [...new Set([...lead, ...versions].map(({ from }) => from))].filter((date) => date >= since).sort();
+      const [modelOn, sourceOn] = [walkerOf(lead), walkerOf(versions)];
       return dates.flatMap((from, index) => {
-        const [model, source] = [versionOn(lead, from), versionOn(versions, from)];
+        const [model, source] = [modelOn(from), sourceOn(from)];
         if (!model || !source) {
           return [];
         }

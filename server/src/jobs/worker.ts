@@ -1,10 +1,16 @@
 // Runs in a worker thread, with a connection of its own that only reads.
+import { adherenceIn, type Adherence } from '@protocol/core/adherence';
 import type { DateRange } from '@protocol/core/calendar';
 import { connectForReading, type DatabaseAddress } from '../db/reading';
 import { HttpError } from '../http/httpError';
+import { readAdherenceInputs } from '../records/adherenceInputs';
 import { RecordStore } from '../records/recordStore';
 
 const JOBS = {
+  adherence: async (records: RecordStore, range: DateRange, now: number): Promise<Adherence> => {
+    const { plan, marks, today } = await readAdherenceInputs(records, range, now);
+    return adherenceIn(plan, marks, range, today);
+  },
   summary: async (records: RecordStore, range: DateRange, now: number): Promise<Uint8Array> => {
     const [{ gatherSummary }, { renderSummary }] = await Promise.all([
       import('../summary/gatherSummary'),

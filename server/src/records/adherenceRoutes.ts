@@ -1,8 +1,7 @@
-import { adherenceIn } from '@protocol/core/adherence';
 import { dateRangeSchema } from '@protocol/core/records';
 import { z } from 'zod';
 import type { Routes } from '../http/routes';
-import { readAdherenceInputs } from './adherenceInputs';
+import { runHeavyJob } from '../jobs/heavyJobs';
 
 const tally = { due: z.int(), done: z.int(), percent: z.int().nullable() };
 
@@ -11,7 +10,7 @@ const adherenceSchema = z.object({
   weeks: z.array(z.object({ monday: z.string(), ...tally, fullWeekDue: z.int() })),
 });
 
-export const adherenceRoutes: Routes = (api, { now }) => {
+export const adherenceRoutes: Routes = (api, services) => {
   api.get(
     '/adherence',
     {
@@ -21,9 +20,6 @@ export const adherenceRoutes: Routes = (api, { now }) => {
         response: { 200: adherenceSchema },
       },
     },
-    async ({ patient, query: range }) => {
-      const { plan, marks, today } = await readAdherenceInputs(patient.records, range, now());
-      return adherenceIn(plan, marks, range, today);
-    },
+    (request) => runHeavyJob(services, request, 'adherence', request.query),
   );
 };

@@ -5,6 +5,7 @@ import { HttpError } from '../http/httpError';
 import { checkWrite, type CheckedWrite, type Write } from './checkWrite';
 import { applyEdit, keepUnseenWriting, type Batch } from './edits';
 import { reservePlaces } from './feeds';
+import { alignItems } from './itemRules';
 import { repeatedImports } from './repeatedImports';
 import { fieldsIn, hasSameRecord, loadRows, saveRows, type SentRow } from './storedRows';
 import { TaskRules } from './taskRules';
@@ -122,6 +123,9 @@ export const applyWrites = async (context: Context, writes: readonly Write[]): P
     return error instanceof HttpError ? [{ index, error }] : [];
   });
   taskRules?.removeSuperseded();
+  if (hasTasks && writer === 'patient') {
+    alignItems(rows, accepted);
+  }
 
   const changed = [...rows.changed.values()];
   if (changed.length > writes.length) {

@@ -7,12 +7,9 @@ import { notesOf, type WorkingSet } from './workingSet';
 
 /** Brings a patient's own items back in step, after a batch that edited one or added a dose to it. */
 export const alignItems = (rows: WorkingSet, writes: readonly CheckedWrite[]): void => {
-  const taskWrites = writes.filter(({ collection }) => collection === 'tasks');
-  const plan = buildPlan(
-    taskWrites.length > 0 ? rows.recordsOf('tasks').filter(({ source }) => source === 'custom') : [],
-  );
+  const plan = buildPlan(rows.recordsOf('tasks').filter(({ source }) => source === 'custom'));
   const changedSince = new Map<string, LocalDate>();
-  for (const { id, kind } of taskWrites) {
+  for (const { id, kind } of writes.filter(({ collection }) => collection === 'tasks')) {
     const { taskId, date } = splitDatedId(id);
     const versions = plan.get(taskId);
     if (versions && (kind === 'edit' || versions[0]?.id === id)) {
@@ -23,7 +20,9 @@ export const alignItems = (rows: WorkingSet, writes: readonly CheckedWrite[]): v
   const items = new Map<string, (readonly Task[])[]>();
   for (const versions of plan.values()) {
     const itemId = itemIdOf(versions.at(-1) as Task);
-    items.set(itemId, [...(items.get(itemId) ?? []), versions]);
+    const doses = items.get(itemId) ?? [];
+    doses.push(versions);
+    items.set(itemId, doses);
   }
   for (const [itemId, since] of changedSince) {
     for (const { version, source } of alignDoses(items.get(itemId) ?? [], since)) {

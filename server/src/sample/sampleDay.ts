@@ -1,4 +1,4 @@
-import { tasksDueOn, type Plan } from '@protocol/core/adherence';
+import { asNeededOn, dayTasksOn, type Plan } from '@protocol/core/adherence';
 import { instantAt, livedTimeAt, MINUTE_MS, weekdayOf, type LocalDate } from '@protocol/core/calendar';
 import { datedId, type Collection, type DraftOf, type Slot } from '@protocol/core/records';
 import type { Write } from '../records/checkWrite';
@@ -49,9 +49,12 @@ export class SampleDay {
 
   addTicks(): this {
     const { random, date } = this;
-    for (const { taskId, slot } of tasksDueOn(this.life.plan, date)) {
-      const isDone = random.chance(this.life.habitOf(taskId, this.progress, weekdayOf(date)));
-      if (isDone || random.chance(0.15)) {
+    for (const { task, week } of dayTasksOn(this.life.plan, [], date)) {
+      const { taskId, slot, title, dose } = task;
+      const isDone = random.chance(
+        this.life.habitOf(taskId, this.progress, weekdayOf(date)) * (week ? (week.times + 1) / 7 : 1),
+      );
+      if (isDone || (!week && random.chance(0.15))) {
         const outcome = isDone
           ? {}
           : { status: 'skipped' as const, reason: random.pick(['Felt unwell', 'Away from home']) };
@@ -60,9 +63,26 @@ export class SampleDay {
           taskId,
           date,
           completedAt,
+          title,
+          dose,
           ...outcome,
         }));
       }
+    }
+    return this;
+  }
+
+  addTakings(): this {
+    const { random } = this;
+    for (const { task } of asNeededOn(this.life.plan, [], this.date).filter(() => random.chance(0.12))) {
+      const { taskId, title, dose } = task;
+      this.add('takings', random.between(9 * 60, 21 * 60), (takenAt) => ({
+        id: random.uuid(),
+        taskId,
+        title,
+        dose,
+        takenAt,
+      }));
     }
     return this;
   }

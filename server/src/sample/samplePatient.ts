@@ -1,12 +1,12 @@
 import { buildPlan } from '@protocol/core/adherence';
-import { dateAt, datesIn, instantAt, shiftDate } from '@protocol/core/calendar';
+import { dateAt, datesIn, earlierDate, instantAt, shiftDate } from '@protocol/core/calendar';
 import { TARGETS_ID } from '@protocol/core/records';
 import { findOrCreateAccount, readUser } from '../auth/accounts';
 import type { Write } from '../records/checkWrite';
 import { RecordStore, saving } from '../records/recordStore';
 import type { Services } from '../services';
 import { SampleDay, type SampleLife } from './sampleDay';
-import { SAMPLE_TASKS, samplePlan } from './samplePlan';
+import { SAMPLE_HABITS, samplePlan } from './samplePlan';
 
 export const SAMPLE_EMAIL = 'sample@example.com';
 
@@ -33,7 +33,7 @@ const CLINIC_RECORDS = [
 ];
 
 const habitOf: SampleLife['habitOf'] = (taskId, progress, weekday) => {
-  const habit = SAMPLE_TASKS.find((task) => task.taskId === taskId)?.habit ?? 0;
+  const habit = SAMPLE_HABITS.get(taskId) ?? 0;
   return habit - 0.16 * (1 - progress) - (weekday === 6 ? 0.12 : 0) + 0.03;
 };
 
@@ -47,7 +47,9 @@ export const addSamplePatient = async (services: Services, timezone: string): Pr
   const start = shiftDate(dateAt(Date.parse(createdAt), zone), -HISTORY_DAYS);
   const versions = samplePlan(start).map((task) => ({
     ...task,
-    updatedAt: new Date(instantAt(task.from, '06:00', zone)).toISOString(),
+    updatedAt: new Date(
+      instantAt(earlierDate(task.from, shiftDate(start, HISTORY_DAYS - 1)), '06:00', zone),
+    ).toISOString(),
   }));
   const life: SampleLife = { seed: SAMPLE_EMAIL, zone, plan: buildPlan(versions), habitOf };
 
@@ -55,6 +57,7 @@ export const addSamplePatient = async (services: Services, timezone: string): Pr
     (date, index) =>
       new SampleDay(life, date, Math.min(1, index / HISTORY_DAYS))
         .addTicks()
+        .addTakings()
         .addReadings()
         .addMeals()
         .addJournal()
@@ -66,10 +69,18 @@ export const addSamplePatient = async (services: Services, timezone: string): Pr
     stamp: Date.parse(record.updatedAt),
     record,
   }));
+  const trip = {
+    id: 'sample-trip',
+    reason: 'travel',
+    from: shiftDate(start, 150),
+    to: shiftDate(start, 153),
+    note: 'Visiting family',
+  };
   const records = new RecordStore(services, id);
   await records.writeAll('server', [
     ...plan,
     ...CLINIC_RECORDS,
+    { collection: 'absences', id: trip.id, stamp: instantAt(trip.from, '06:00', zone), record: trip },
     ...history.filter(({ stamp }) => (stamp ?? 0) <= services.now()),
   ]);
   return records;
