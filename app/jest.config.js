@@ -14,6 +14,7 @@ const uncompiledPackages = [
   '@sentry',
   '@formatjs',
   '@bam.tech',
+  'stemmer',
   'expo',
   '@expo',
 ];
@@ -29,7 +30,14 @@ const projectFor = (platform) => ({
   haste: { ...preset.haste, defaultPlatform: platform },
   transform: {
     ...preset.transform,
-    '^.+\\.(js|ts|tsx)$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
+    // Metro handles `import()` itself, and Jest does not.
+    '^.+\\.(js|ts|tsx)$': [
+      'babel-jest',
+      {
+        caller: { name: 'metro', bundler: 'metro', platform },
+        plugins: [require.resolve('@babel/plugin-transform-dynamic-import')],
+      },
+    ],
   },
   transformIgnorePatterns: [`node_modules/(?!${uncompiledPackages.join('|')})`],
   // As in Metro, the swipeable row is compiled from source, where Babel can still find its worklets.

@@ -13,10 +13,11 @@ test("a meal's photo taken offline is uploaded later, and shown from the server"
   await button(page, 'Meal').click();
   await field(page, 'Description').fill('Salmon');
   await button(page, 'Take a photo').click();
+  await expect(button(page, 'Take it now')).toBeInViewport({ ratio: 1 });
   await button(page, 'Take it now').click();
   await expect(button(page, 'Remove photo')).toBeVisible();
   await button(page, 'Save').click();
-  await expect(page.getByRole('button', { name: /Salmon/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /Salmon.*Photo/ })).toBeVisible();
   await context.setOffline(false);
   await expect(offlineBadge(page)).toHaveCount(0);
   await expect.poll(() => records.all('attachments')).toMatchObject([{ contentType: 'image/jpeg' }]);
@@ -42,7 +43,8 @@ test('a recorded video is uploaded, and writing that was left on purpose does no
   await button(page, 'Start recording').click();
   await expect(page.getByText(/Recording: 0:0[2-9] of 3:00/)).toBeVisible();
   await button(page, 'Stop recording').click();
-  await expect(button(page, 'Use a different video')).toBeVisible();
+  await button(page, 'Use a different video').click();
+  await button(page, 'Keep it').click();
   await button(page, 'Save').click();
   await expect(page.getByText('Uploaded', { exact: true })).toBeVisible();
 

@@ -46,7 +46,7 @@ for (const [provider, name] of [
   ['oura', 'Oura Ring'],
 ]) {
   test(`${name}: connect, sync and disconnect`, async ({ page, server, standIns }) => {
-    await openDevices(page, server);
+    const { records } = await server.signIn(await openDevices(page, server));
     await connectOnScreen(page, name);
     await expect(page.getByText(/^Last sync/)).toBeVisible();
     await button(page, 'Sync now').click();
@@ -54,8 +54,10 @@ for (const [provider, name] of [
     await expectAccessible(page);
     await button(page, `Disconnect ${name}`).click();
     await button(page, 'Disconnect').click();
+    await button(page, provider === 'oura' ? 'Remove figures' : 'Keep figures').click();
     await expect(button(page, `Connect ${name}`)).toBeVisible();
     expect(standIns[provider].revocations).toBe(1);
+    expect(await records.all('wearable-days')).toHaveLength(provider === 'oura' ? 0 : 1);
   });
 }
 
@@ -78,6 +80,25 @@ test('acceptance check 11: an expired Oura link shows Reconnect and makes no dup
   await expect(page.getByText('Connected', { exact: true })).toBeVisible();
   await expect(button(page, 'Reconnect')).toHaveCount(0);
   expect(await records.all('wearable-days')).toEqual(stored);
+});
+
+test('a second device is told when its figures will come, and they come by themselves', async ({
+  page,
+  server,
+  standIns,
+}) => {
+  standIns.oura.data.daily_activity.push({ day: dateAt(Date.now(), 'America/New_York'), steps: 321 });
+  await page.clock.install();
+  await openDevices(page, server);
+  await connectOnScreen(page, 'Fitbit');
+  await button(page, 'Connect Oura Ring').click();
+  const notice = page.getByTestId('screen-Devices').getByText(/Oura Ring is connected.*will come at \d+:\d\d/);
+  await expect(notice).toBeVisible();
+  server.advanceClock(17 * MINUTE_MS);
+  await page.clock.fastForward(17 * MINUTE_MS);
+  await expect(page.getByText('321', { exact: true })).toBeVisible({ timeout: 20_000 });
+  await expect(page.getByText('7 h 25 min')).toBeVisible();
+  await expect(notice).toBeHidden();
 });
 
 test('declining on the consent page connects nothing and says so', async ({ page, server, standIns }) => {

@@ -112,3 +112,84 @@ test('deleting a half-sent video offline removes its part from the server later'
   await page.context().setOffline(false);
   await expect.poll(storedFiles).toEqual([]);
 });
+
+const saveVideo = async (page, files) => {
+  await chooseVideo(page, files);
+  await expect(button(page, 'Use a different video')).toBeVisible();
+  await button(page, 'Save').click();
+};
+
+test('with storage full no video entry is made, and Save works once there is room', async ({ page, server }) => {
+  const { records } = await server.signIn(await signIn(page, server));
+  await page.evaluate(() => {
+    const { prototype } = FileSystemFileHandle;
+    const { createWritable } = prototype;
+    prototype.createWritable = async () => {
+      prototype.createWritable = createWritable;
+      throw new DOMException('Full', 'QuotaExceededError');
+    };
+  });
+  await openTab(page, 'Journal');
+  await button(page, 'Add a video').click();
+  await saveVideo(page, fixture('60-seconds'));
+  await expect(page.getByText(/could not be saved on this device/)).toBeVisible();
+  await expect(page.getByText('No entries yet')).toBeAttached();
+  expect(await records.all('journal-entries')).toEqual([]);
+  await button(page, 'Save').click();
+  await expect(page.getByText('Uploaded', { exact: true })).toBeVisible();
+});
+
+test('signing out names a video and a draft, and the entry can be given a video again', async ({ page, server }) => {
+  const email = await signIn(page, server);
+  await page.route('**/media/video', (route) => route.abort());
+  await openTab(page, 'Journal');
+  await button(page, 'Add a video').click();
+  await saveVideo(page, fixture('60-seconds'));
+  await button(page, 'Write an entry').click();
+  await field(page, 'Title').fill('Half a thought');
+  await expectAccessible(page);
+  await page.reload();
+  await openTab(page, 'More');
+  await button(page, /^Settings/).click();
+  await button(page, 'Sign out').click();
+  await expect(page.getByRole('dialog')).toContainText(/device:\s+• 1 video\s+• 1 unsaved journal entry\s+To keep/);
+  await button(page, 'Erase and sign out').click();
+  await expect(field(page, 'E-mail')).toBeVisible();
+
+  await page.unroute('**/media/video');
+  server.advanceClock(60_000);
+  await signIn(page, server, email);
+  await openTab(page, 'Journal');
+  await button(page, /Video has not arrived/).click();
+  await saveVideo(page, fixture('60-seconds'));
+  await expect(page.getByText('Uploaded', { exact: true })).toBeVisible();
+});
+
+test('a video that the server refused is not sent again', async ({ page, server }) => {
+  await signIn(page, server);
+  // A browser plays a Matroska file, and the server does not take one.
+  const webm = readFileSync(fixture('60-seconds'));
+  const [head, typeAt] = [webm.subarray(0, 5 + (webm[4] & 0x7f)), webm.indexOf('webm')];
+  const buffer = Buffer.concat([
+    head.subarray(0, 4),
+    Buffer.from([head[4] + 4]),
+    head.subarray(5, typeAt - 1),
+    Buffer.from('\x88matroska', 'latin1'),
+    webm.subarray(typeAt + 4),
+  ]);
+  await openTab(page, 'Journal');
+  await button(page, 'Add a video').click();
+  await saveVideo(page, { name: 'day.webm', mimeType: 'video/webm', buffer });
+  await expect(page.getByText(/cannot take this type/)).toBeVisible();
+
+  const sent = [];
+  page.on('request', (request) => request.url().includes('/media/video') && sent.push(request.method()));
+  await page.reload();
+  await openTab(page, 'Journal');
+  await expect(page.getByText(/cannot take this type/)).toBeVisible();
+  await button(page, /^Video entry/).click();
+  await expect(button(page, 'Choose a video')).toBeVisible();
+  expect(sent).toEqual([]);
+  await saveVideo(page, fixture('60-seconds'));
+  await expect(page.getByText('Uploaded', { exact: true })).toBeVisible();
+});

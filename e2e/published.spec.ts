@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import PDFDocument from 'pdfkit';
 import { LIBRARY } from '../server/src/records/feeds';
-import { RecordStore, removing } from '../server/src/records/recordStore';
+import { RecordStore, removing, saving } from '../server/src/records/recordStore';
 import { addSampleData, SAMPLE_EMAIL } from '../server/src/sample';
 import { button, expectAccessible, field, openTab } from './steps/controls';
 import { clinicCommandLine } from './support/commandLine';
@@ -76,11 +76,31 @@ test('acceptance check 9: the current report is on top, and its page is drawn, o
             .data.filter((value, at, all) => at % 4 === 0 && value < 100 && all[at + 3] > 0).length,
       );
   await current.click();
+  await expect(page.getByRole('heading', { name: 'Spring report' })).toBeVisible();
+  await expect(page.getByText(/^Current report, \w+ \d+, \d{4}$/)).toBeVisible();
   await expect.poll(darkPixels).toBeGreaterThan(1000);
   await button(page, 'Back').click();
   await page.context().setOffline(true);
   await current.click();
   await expect.poll(darkPixels).toBeGreaterThan(1000);
+});
+
+test('a report is kept as a file until the clinic removes it', async ({ page, server }) => {
+  const { records } = await signInAsSample(page, server);
+  const keptFiles = () =>
+    page.evaluate(async () => {
+      const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('reports', { create: true });
+      return (await Array.fromAsync(folder.keys())).length;
+    });
+  const past = (await records.all('reports')).find(({ isCurrent }) => !isCurrent);
+  await openFromMore(page, 'Reports');
+  await page.getByRole('button', { name: past.title }).click();
+  await expect(page.getByText(/^Past report, /)).toBeVisible();
+  await expect(button(page, 'Share')).toBeVisible();
+  expect(await keptFiles()).toBe(1);
+  await records.writeAll('server', [removing('reports', past.id)]);
+  await page.reload();
+  await expect.poll(keptFiles).toBe(0);
 });
 
 test('a report of 80 pages keeps only a few drawn, reaches its last, and can be enlarged', async ({ page, server }) => {
@@ -126,7 +146,7 @@ test('scores, the care team and recipes show what the clinic published', async (
   await field(page, 'Search').fill('no such dish');
   await expect(page.getByText('Nothing here matches your search.')).toBeVisible();
   await field(page, 'Search').fill(recipe.title.toUpperCase());
-  await button(page, 'Show Recipes').click();
+  await button(page, /match(es)? in Recipes/).click();
   await page.getByRole('button', { name: recipe.title }).click();
   await expect(page.getByTestId('screen-Recipe').getByText('Fits the eating guideline')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Ingredients' })).toBeVisible();
@@ -190,4 +210,75 @@ test('acceptance check 10: audio takes over from the video, seeks, and obeys the
   await expect
     .poll(() => video.evaluate((element) => element.played.length && element.played.start(0)))
     .toBeGreaterThanOrEqual(paused + 15);
+});
+
+const publish = (server, items) =>
+  new RecordStore(server.services, LIBRARY).writeAll(
+    'server',
+    items.map((item) => saving('content', { publishedAt: '2026-01-06T02:00:00Z', ...item })),
+  );
+
+test.describe('in New York', () => {
+  test.use({ timezoneId: 'America/New_York' });
+
+  test('search stays in reach of a long list, and a resource has its local date and its links', async ({
+    page,
+    server,
+  }) => {
+    await publish(server, [
+      ...Array.from({ length: 40 }, (_, at) => ({ id: `g${at}`, category: 'guide', title: `Tomato ${at}` })),
+      { id: 'later', category: 'resource', title: 'Tomato season', publishedAt: '2099-01-01T12:00:00Z' },
+      {
+        id: 'r',
+        category: 'resource',
+        title: 'Tomato helpline',
+        summary: 'Call 212-555-0100 or see example.org/help.',
+      },
+    ]);
+    await signIn(page, server);
+    await openTab(page, 'Learn');
+    await button(page, /^Tomato 0/).hover();
+    await page.mouse.wheel(0, 2000);
+    await expect(button(page, /^Tomato 0/)).not.toBeInViewport();
+    await expect(page.getByRole('tab', { name: 'Recipes' })).toBeInViewport();
+    await field(page, 'Search').fill('tomatoes');
+    await button(page, '1 match in Resources').click();
+    await button(page, /^Tomato helpline/).click();
+    await expect(page.getByText('Published January 5, 2026')).toBeVisible();
+    await expect(button(page, 'Call 212-555-0100')).toBeVisible();
+    await page.evaluate(() => (window.open = (url) => (window.opened = url)));
+    await button(page, 'Open example.org/help').click();
+    expect(await page.evaluate(() => window.opened)).toBe('https://example.org/help');
+  });
+});
+
+test('a sound-only town hall plays, keeps its place, and stops once it is removed', async ({ page, server }) => {
+  const { records } = await signInAsSample(page, server);
+  const sample = (await records.all('content')).find(({ category }) => category === 'townhall');
+  await publish(server, [{ id: 'sound', category: 'townhall', title: 'Sound alone', audioUrl: sample.mediaUrl }]);
+  const open = async () => {
+    await page.reload();
+    await openTab(page, 'Learn');
+    await page.getByRole('tab', { name: 'Town Halls' }).click();
+    await button(page, /^Sound alone/).click();
+  };
+  const player = page.getByRole('region', { name: 'Audio player' });
+  await open();
+  await button(page, 'Play audio').click();
+  await button(player, 'Pause').click();
+  await expect(player.getByText(/^of \d+:\d\d$/)).toBeVisible();
+  await button(player, 'Forward 15 seconds').click();
+  await openTab(page, 'More');
+  await button(player, /^Sound alone/).click();
+  await expect(page.getByRole('heading', { name: 'Sound alone' })).toBeVisible();
+
+  await open();
+  await expect(page.getByText(/goes on from 0:[12]\d/)).toBeVisible();
+  await button(page, 'Play audio').click();
+  await button(player, 'Pause').click();
+  await expect(player.getByText(/^0:[1-3]\d$/)).toBeVisible();
+  await new RecordStore(server.services, LIBRARY).writeAll('server', [removing('content', 'sound')]);
+  await page.context().setOffline(true);
+  await page.context().setOffline(false);
+  await expect(player).toBeHidden();
 });

@@ -1,8 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { cookies } from 'react-native-webview';
 import TrackPlayer, { Event } from 'react-native-track-player';
 import { audioPlayer, playbackService } from '../src/device/audioPlayer';
 import { listenTo, stopListening } from '../src/clinic/useListening';
-import { replica } from '../src/store';
+import { keepReport, readKeptReport } from '../src/device/keptFiles';
+import { replica, session } from '../src/store';
 import { openScreen, renderApp, serverReply, settle } from './support';
 import { netInfoFake } from './support/fakes';
 
@@ -42,12 +44,37 @@ test.each([
 
 test('a kept report goes to the web view with PDF.js in the page', async () => {
   await renderApp({ records });
-  await replica.setLocal('report/f', 'JVBERi0x');
+  await keepReport('f.pdf', new TextEncoder().encode('%PDF-1'));
   await openScreen('ReportViewer', { id: 'r' });
   const { html } = screen.getByTestId('web-view').props.source;
   expect(['globalThis.pdfjsWorker', 'globalThis.pdfjsLib', 'JVBERi0x'].filter((part) => !html.includes(part))).toEqual(
     [],
   );
+});
+
+test('the file of a report goes when the report does', async () => {
+  await renderApp({ records });
+  await keepReport('f.pdf', new Uint8Array([1]));
+  await act(() => replica.remove('reports', 'r'));
+  await settle();
+  expect(await readKeptReport('f.pdf')).toBeUndefined();
+});
+
+test('search finds another form of a word', async () => {
+  await renderApp({ records });
+  await openScreen('Learn');
+  fireEvent.changeText(screen.getByLabelText('Search'), 'question');
+  await settle();
+  await settle();
+  expect(screen.getByText('1 match in Town Halls')).toBeVisible();
+});
+
+test('signing out signs out of the forum', async () => {
+  await renderApp();
+  cookies.add('forum-session');
+  screen.unmount();
+  await session.signOut();
+  expect(cookies.size).toBe(0);
 });
 
 test('audio starts at the position given, and the lock screen controls it', async () => {
@@ -101,7 +128,7 @@ test('a headset’s one button pauses, and then plays', async () => {
   }
 });
 
-test('an open forum gets only its address, and stays open when the connection drops', async () => {
+test('the forum starts with empty storage, gets only its address, and stays open when the connection drops', async () => {
   jest
     .mocked(fetch)
     .mockImplementation(async (url) =>
@@ -113,6 +140,13 @@ test('an open forum gets only its address, and stays open when the connection dr
     );
   await renderApp();
   await openScreen('Forums');
+  const { source, onMessage } = screen.getByTestId('web-view').props;
+  expect(source).toEqual({
+    baseUrl: 'https://forum.example.com',
+    html: expect.stringContaining('localStorage.clear()'),
+  });
+  await act(async () => onMessage());
+  expect(screen.getByTestId('web-view').props.onMessage).toBeUndefined();
   act(() => netInfoFake.setConnected(false));
 
   expect(screen.getByText('Offline — will sync')).toBeTruthy();

@@ -5,7 +5,9 @@ import { launchImageLibrary } from 'react-native-image-picker';
 import { VisionCamera } from 'react-native-vision-camera';
 import { keepFile, openKeptFile } from '../src/device/keptFiles';
 import { pickPhoto, pickVideo } from '../src/device/mediaPicker';
-import { session } from '../src/store';
+import { addVideoEntry } from '../src/diary/entries';
+import { readPending } from '../src/diary/uploads';
+import { replica, session } from '../src/store';
 import { imagePickerFake, openScreen, renderApp, settle } from './support';
 
 async function press(name: string) {
@@ -88,4 +90,23 @@ test('a video recorded offline waits in lasting storage until sign-out', async (
 test('a kept file is read in parts', async () => {
   const file = await openKeptFile(await keepFile(cached('parts.mp4')));
   expect([file.size, [...(file.read(1, 3) as Uint8Array)]]).toEqual([5, [2, 3]]);
+});
+
+test('a video whose entry cannot be stored goes back to its form', async () => {
+  await renderApp();
+  const uri = cached('again.mp4');
+  jest.spyOn(replica, 'save').mockRejectedValueOnce(new Error('Full'));
+  await expect(addVideoEntry('v', '', { uri, durationSec: 5 })).rejects.toThrow('Full');
+  expect([new File(uri).exists, await readPending()]).toEqual([true, {}]);
+});
+
+test('an entry that is started on an earlier day belongs to that day', async () => {
+  await renderApp();
+  await openScreen('JournalEditor', { date: '2027-01-02' });
+  expect(screen.getByText('This entry is for Saturday, January 2.')).toBeVisible();
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Late');
+  await press('Save');
+  expect(await replica.range('journal-entries', { from: '2027-01-02', to: '2027-01-02' })).toMatchObject([
+    { title: 'Late' },
+  ]);
 });

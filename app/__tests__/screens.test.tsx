@@ -1,5 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Alert } from 'react-native';
 import { Platform } from 'react-native';
 import { getGenericPassword } from 'react-native-keychain';
 import { DATABASE_NAME } from '../src/constants/storage';
@@ -127,7 +128,10 @@ test('More leads to Settings, where signing out empties the device', async () =>
   await press('button', /^Settings/);
   expectTexts('Glucose unit', 'Signed in as ruth@example.org');
 
+  const asked = jest.spyOn(Alert, 'alert');
   await press('button', 'Sign out');
+  await act(async () => asked.mock.lastCall[2][1].onPress());
+  await settle();
 
   expectTexts('Send code');
   expect(await createAsyncStorage(DATABASE_NAME).getAllKeys()).toEqual([]);

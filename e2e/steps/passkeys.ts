@@ -34,4 +34,5 @@ export const addPasskey = async (page) => {
 export const signOutFromPasskeys = async (page) => {
   await button(page, 'Back').click();
   await button(page, 'Sign out').click();
+  await button(page, 'Sign out now').click();
 };

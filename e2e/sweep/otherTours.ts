@@ -27,7 +27,7 @@ export const otherTours = {
     patientWhoCanUsePasskeys,
     stop('Passkeys, empty', tab('More'), /^Settings/, /^Passkeys/, see('You have no passkey yet')),
     stop('Passkeys, full', 'Add a passkey', see('Not used yet')),
-    stop('SignIn, offering a passkey', 'Back', 'Sign out', see('Use a passkey')),
+    stop('SignIn, offering a passkey', 'Back', 'Sign out', 'Sign out now', see('Use a passkey')),
   ],
   'settings, and trouble with sync': [
     newPatient,
@@ -58,6 +58,7 @@ export const otherTours = {
       'NewVideoEntry, chosen',
       'Stop recording',
       'Use a different video',
+      'Discard video',
       upload('Choose a video', VIDEO),
       see('Use a different video'),
     ),

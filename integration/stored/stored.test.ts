@@ -87,6 +87,19 @@ test('the queue, drafts and waiting uploads of 1.1.0 come through', async () => 
   expect(sent.sort()).toEqual(Array.from({ length: 90 }, (_, index) => `Meal ${30 + index}`).sort());
 });
 
+test('old copies of reports go without being read, and drafts are listed', async () => {
+  const values = busyOldPhone()
+    .set('local/report/f', '2')
+    .set('local/report/f#0', '[["value",')
+    .set('local/report/f#1', '"JVBERi0x"]]');
+  const storage = memoryStorage(values);
+  const read = [];
+  const phone = await opened({ ...storage, getMany: (keys) => (read.push(...keys), storage.getMany(keys)) });
+  expect([...read, ...storage.values.keys()].filter((key) => key.startsWith('local/report'))).toEqual([]);
+  const drafts = Object.keys(LOCAL_VALUES).filter((name) => name.startsWith('journal-draft/'));
+  expect(await phone.replica.getLocal('journal-drafts')).toEqual(drafts);
+});
+
 test("a phone's migration ends the same wherever the app is killed, and until it counts the old store is whole", async () => {
   const whole = (await opened(memoryStorage(busyOldPhone()))).storage.values;
   expect([...whole.keys()].filter((key) => key.startsWith('staged/'))).toEqual([]);

@@ -76,6 +76,32 @@ describe('linking', () => {
     expect(await server.services.db.selectFrom('device_links').selectAll().execute()).toEqual([]);
   });
 
+  test('a link made after the last run is unread until the next', async () => {
+    const unread = async () => (await sync()).devices.filter(({ isUnread }) => isUnread).map(({ id }) => id);
+    await connect(patient, 'fitbit');
+    expect(await unread()).toEqual([]);
+    await connect(patient, 'oura');
+    expect(await unread()).toEqual(['oura']);
+    await wait();
+    expect(await unread()).toEqual([]);
+  });
+
+  test('disconnecting can remove all that one provider sent, and nothing else', async () => {
+    oura.data.daily_activity = walk(TODAY, TODAY, 10);
+    fitbit.data.steps = { [TODAY]: 20 };
+    fitbit.data['blood-glucose'] = [glucosePoint('a', `${TODAY}T12:00:00Z`, 95)];
+    const stick = { type: 'glucose', unit: 'mg/dL', value: 123, measuredAt: `${TODAY}T08:00:00-05:00` };
+    await patient.call('PUT', '/readings/stick', stick);
+    const sources = async () => (await patient.call('GET', '/readings')).body.items.map(({ source }) => source).sort();
+    await connect(patient, 'oura');
+    await connect(patient, 'fitbit');
+    await sync();
+    expect(await sources()).toEqual(['fitbit', 'manual']);
+    expect((await patient.call('DELETE', '/devices/fitbit?figures=remove')).status).toBe(204);
+    expect(await sources()).toEqual(['manual']);
+    expect(await days()).toMatchObject([{ provider: 'oura' }]);
+  });
+
   test('a provider without credentials is not on offer', async () => {
     const other = await startTestServer({ environment: oura.environment });
     expect((await other.call('GET', '/config')).body).toEqual({ forumUrl: null, wearables: ['oura'] });

@@ -1,10 +1,11 @@
 import type { BodyBlock } from '@protocol/core/records';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Notice, Section, Text } from '../components';
 import { space } from '../constants/theme';
 import { formatNumber } from '../locales/format';
+import LinkButtons from './LinkButtons';
 
 const Block = ({ block, hasHeading }: { block: BodyBlock; hasHeading: boolean }): ReactElement => {
   const { t } = useTranslation();
@@ -31,7 +32,12 @@ const Block = ({ block, hasHeading }: { block: BodyBlock; hasHeading: boolean })
 };
 
 const Blocks = ({ blocks }: { blocks: readonly BodyBlock[] }): ReactElement[] =>
-  blocks.map((block, index) => <Block key={index} block={block} hasHeading={blocks[index - 1]?.type === 'heading'} />);
+  blocks.map((block, index) => (
+    <Fragment key={index}>
+      <Block block={block} hasHeading={blocks[index - 1]?.type === 'heading'} />
+      <LinkButtons text={'text' in block ? block.text : block.items.join('\n')} />
+    </Fragment>
+  ));
 
 const styles = StyleSheet.create({
   list: { gap: space.md },

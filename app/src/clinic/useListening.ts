@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { audioPlayer } from '../device/audioPlayer';
 import type { AudioStatus } from '../device/playback.types';
 import { session } from '../store';
+import { notePlace } from './places';
 import { signedUrl } from './useClinicFiles';
 
 interface Listening extends AudioStatus {
@@ -12,14 +13,23 @@ interface Listening extends AudioStatus {
   isStarting: boolean;
 }
 
-const IDLE: Listening = { item: undefined, isStarting: false, isPlaying: false, seconds: 0, hasFailed: false };
+const IDLE: Listening = {
+  item: undefined,
+  isStarting: false,
+  isPlaying: false,
+  seconds: 0,
+  length: 0,
+  hasFailed: false,
+};
 
 export const useListening = create<Listening>(() => IDLE);
+
+useListening.subscribe(({ item, seconds }) => item && notePlace(item.id, seconds));
 
 /** Also the way to go on after a failure, since it signs a fresh address. */
 export const listenTo = async (item: ContentItem, startSeconds: number): Promise<void> => {
   const isStillWanted = (): boolean => useListening.getState().item === item;
-  useListening.setState({ ...IDLE, item, isStarting: true, seconds: startSeconds });
+  useListening.setState({ ...IDLE, item, isStarting: true, seconds: startSeconds, length: item.durationSec ?? 0 });
   try {
     const url = await signedUrl(item.audioUrl ?? item.mediaUrl ?? '');
     if (isStillWanted()) {

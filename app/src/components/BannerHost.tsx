@@ -1,5 +1,4 @@
 import { useLayoutEffect, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { NotifierRoot } from 'react-native-notifier';
 import { colors, radii, sizes, space, tones } from '../constants/theme';
@@ -71,12 +70,12 @@ const Banner = ({ content }: { content: BannerContent }): ReactElement => {
   );
 };
 
+/** It has no label, since TalkBack would read that in place of the message. */
 const BannerHost = (): ReactElement => {
-  const { t } = useTranslation();
   const { content, serial } = useBanner();
   const bottom = useKeyboardHeight() + useFootHeight() + space.sm;
   return (
-    <View role="status" aria-live="polite" aria-label={t('common.messages')} style={[styles.host, { bottom }]}>
+    <View role="status" aria-live="polite" testID="banners" style={[styles.host, { bottom }]}>
       {content && <Banner key={serial} content={content} />}
     </View>
   );

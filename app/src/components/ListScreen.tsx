@@ -9,6 +9,8 @@ import { keyboardScrolling } from './ScrollBody';
 interface ListScreenProps<Item> extends ScreenHeaderProps, Omit<FlashListProps<Item>, 'children'> {
   footer?: ReactNode;
   listRef?: Ref<FlashListRef<Item>>;
+  /** Stays above the rows while they scroll. */
+  pinned?: ReactNode;
   /** Shown above the rows, and scrolls with them. */
   children?: ReactNode;
 }
@@ -22,10 +24,18 @@ const ListScreen = <Item,>({
   onBack,
   footer,
   listRef,
+  pinned,
   children,
   ...list
 }: ListScreenProps<Item>): ReactElement => (
-  <Screen title={title} actions={actions} onBack={onBack} footer={footer} scroll={false}>
+  <Screen
+    title={title}
+    actions={actions}
+    onBack={onBack}
+    footer={footer}
+    pinned={pinned ? <View style={styles.pinned}>{pinned}</View> : null}
+    scroll={false}
+  >
     <FlashList
       ref={listRef}
       {...keyboardScrolling}
@@ -42,6 +52,7 @@ const ListScreen = <Item,>({
 
 const styles = StyleSheet.create({
   gap: { height: space.sm },
+  pinned: { gap: space.xs, paddingHorizontal: space.gutter },
   top: { gap: space.lg, paddingBottom: space.lg },
 });
 

@@ -45,6 +45,7 @@ const OpenSheet = ({ title, onClose, footer, isGrave, children }: Omit<SheetProp
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={title}
       animationType={still ? 'none' : 'fade'}
       onRequestClose={onClose}

@@ -24,7 +24,9 @@ const setUp = async (): Promise<void> => {
   TrackPlayer.addEventListener(Event.PlaybackPlayWhenReadyChanged, ({ playWhenReady }) =>
     report?.({ isPlaying: playWhenReady }),
   );
-  TrackPlayer.addEventListener(Event.PlaybackProgressUpdated, ({ position }) => report?.({ seconds: position }));
+  TrackPlayer.addEventListener(Event.PlaybackProgressUpdated, ({ position, duration }) =>
+    report?.({ seconds: position, ...(duration > 0 && { length: duration }) }),
+  );
   // Left at its end, a recording would not answer Play.
   TrackPlayer.addEventListener(Event.PlaybackQueueEnded, () => {
     void TrackPlayer.pause().then(() => TrackPlayer.seekTo(0));

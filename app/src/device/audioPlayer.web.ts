@@ -6,6 +6,8 @@ export const audioPlayer: AudioPlayer = {
   start: ({ url, title, startSeconds }, onStatus) => {
     audio.onplay = audio.onpause = (): void => onStatus({ isPlaying: !audio.paused });
     audio.ontimeupdate = (): void => onStatus({ seconds: Math.floor(audio.currentTime) });
+    audio.ondurationchange = (): void => onStatus(Number.isFinite(audio.duration) ? { length: audio.duration } : {});
+    audio.onended = (): void => onStatus({ seconds: 0 });
     audio.onerror = (): void => onStatus({ isPlaying: false, hasFailed: true });
     const { mediaSession } = navigator;
     mediaSession.metadata = new MediaMetadata({ title });
@@ -23,7 +25,7 @@ export const audioPlayer: AudioPlayer = {
     audio.currentTime += seconds;
   },
   stop: async () => {
-    audio.onplay = audio.onpause = audio.ontimeupdate = audio.onerror = null;
+    audio.onplay = audio.onpause = audio.ontimeupdate = audio.ondurationchange = audio.onended = audio.onerror = null;
     audio.removeAttribute('src');
     audio.load();
     navigator.mediaSession.metadata = null;

@@ -18,6 +18,7 @@ const BackgroundVideo = ({ url, title, startSeconds, onProgress, onError }: Back
       showNotificationControls
       ignoreSilentSwitch="ignore"
       onProgress={({ currentTime }) => onProgress(currentTime)}
+      onEnd={() => onProgress(0)}
       onError={onError}
     />
   );

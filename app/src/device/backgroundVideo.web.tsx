@@ -13,6 +13,7 @@ const BackgroundVideo = ({ url, title, startSeconds, onProgress, onError }: Back
     playsInline
     onLoadedMetadata={({ currentTarget }) => (currentTarget.currentTime = startSeconds)}
     onTimeUpdate={({ currentTarget }) => onProgress(currentTarget.currentTime)}
+    onEnded={() => onProgress(0)}
     onError={onError}
   />
 );

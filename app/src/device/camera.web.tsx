@@ -3,7 +3,7 @@ import { holdBlob } from './keptFiles.web';
 import { VIDEO_BITS_PER_SECOND, type MediaKind, type VideoClip, type ViewfinderProps } from './media.types';
 import { toJpeg } from './mediaPicker.web';
 
-const FILL = { width: '100%', height: '100%', objectFit: 'cover', position: 'absolute' } as const;
+const FILL = { width: '100%', height: '100%', objectFit: 'contain', position: 'absolute' } as const;
 
 const openCamera = async (kind: MediaKind): Promise<MediaStream> =>
   navigator.mediaDevices.getUserMedia({

@@ -1,8 +1,21 @@
+/// <reference lib="dom.asynciterable" />
 import { newId } from './ids';
 import type { OpenFile } from './media.types';
 
-const folder = async (): Promise<FileSystemDirectoryHandle> =>
-  (await navigator.storage.getDirectory()).getDirectoryHandle('uploads', { create: true });
+const FOLDERS = ['uploads', 'reports'] as const;
+
+const folder = async (name: (typeof FOLDERS)[number] = 'uploads'): Promise<FileSystemDirectoryHandle> =>
+  (await navigator.storage.getDirectory()).getDirectoryHandle(name, { create: true });
+
+const writeWhole = async (directory: FileSystemDirectoryHandle, name: string, content: Blob): Promise<void> => {
+  const file = await directory.getFileHandle(name, { create: true });
+  try {
+    await content.stream().pipeTo(await file.createWritable());
+  } catch (error) {
+    await directory.removeEntry(name);
+    throw error;
+  }
+};
 
 const fileNamed = async (name: string): Promise<File> => (await (await folder()).getFileHandle(name)).getFile();
 
@@ -30,10 +43,7 @@ export const discardFile = async (uri: string): Promise<void> => {
 
 export const keepFile = async (uri: string): Promise<string> => {
   const name = newId();
-  const file = await (await folder()).getFileHandle(name, { create: true });
-  await heldBlob(uri)
-    .stream()
-    .pipeTo(await file.createWritable());
+  await writeWhole(await folder(), name, heldBlob(uri));
   return name;
 };
 
@@ -46,7 +56,28 @@ export const openKeptFile = async (name: string): Promise<OpenFile> => {
 
 export const removeKeptFile = async (name: string): Promise<void> => (await folder()).removeEntry(name);
 
+/** `keepFile` made a copy, so the form still has its own. */
+export const giveBackFile = (name: string, _uri: string): Promise<void> => removeKeptFile(name);
+
+export const readKeptReport = async (name: string): Promise<Uint8Array | undefined> => {
+  const file = await (await (await folder('reports')).getFileHandle(name, { create: true })).getFile();
+  // A file stays empty until the whole of it is written.
+  return file.size > 0 ? new Uint8Array(await file.arrayBuffer()) : undefined;
+};
+
+export const keepReport = async (name: string, bytes: Uint8Array): Promise<void> =>
+  writeWhole(await folder('reports'), name, new Blob([bytes as BlobPart]));
+
+export const removeReportsBesides = async (names: readonly string[]): Promise<void> => {
+  const reports = await folder('reports');
+  for await (const name of reports.keys()) {
+    if (!names.includes(name)) await reports.removeEntry(name);
+  }
+};
+
 export const removeAllKeptFiles = async (): Promise<void> => {
-  const { name } = await folder();
-  await (await navigator.storage.getDirectory()).removeEntry(name, { recursive: true });
+  for (const name of FOLDERS) {
+    await folder(name);
+    await (await navigator.storage.getDirectory()).removeEntry(name, { recursive: true });
+  }
 };

@@ -9,6 +9,8 @@ export interface Recording {
 export interface AudioStatus {
   isPlaying: boolean;
   seconds: number;
+  /** In seconds; 0 while it is not known. */
+  length: number;
   hasFailed: boolean;
 }
 
@@ -22,6 +24,7 @@ export interface AudioPlayer {
 }
 
 export interface BackgroundVideoProps extends Recording {
+  /** At the end it reports 0, the place to go on from. */
   onProgress: (seconds: number) => void;
   onError: () => void;
 }

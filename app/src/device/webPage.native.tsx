@@ -1,3 +1,4 @@
+import CookieManager from '@preeternal/react-native-cookie-manager';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, StyleSheet, View } from 'react-native';
@@ -8,8 +9,19 @@ import Loading from '../components/Loading';
 import { colors, space } from '../constants/theme';
 import type { WebPageProps } from './webPage.types';
 
+export const signOutOfSites = async (): Promise<void> => void (await CookieManager.clearAllStores());
+
+// No library reaches a site's storage on Android, so an empty page at the site's address erases it.
+const ERASER = `<script>
+(async () => {
+  localStorage.clear();
+  for (const { name } of await indexedDB.databases()) indexedDB.deleteDatabase(name);
+  for (const name of await caches.keys()) await caches.delete(name);
+})().finally(() => ReactNativeWebView.postMessage('erased'));
+</script>`;
+
 /** Another site, inside the app. It is given its address and nothing else. */
-const WebPage = ({ url, title }: WebPageProps): ReactElement => {
+const WebPage = ({ url, title, mustErase, onErased }: WebPageProps): ReactElement => {
   const { t } = useTranslation();
   const site = useRef<WebView>(null);
   const [canGoBack, setCanGoBack] = useState(false);
@@ -25,6 +37,9 @@ const WebPage = ({ url, title }: WebPageProps): ReactElement => {
     return () => listener.remove();
   }, [canGoBack]);
 
+  if (mustErase) {
+    return <WebView key="eraser" source={{ html: ERASER, baseUrl: url }} style={styles.blank} onMessage={onErased} />;
+  }
   return (
     <WebView
       ref={site}
@@ -49,6 +64,7 @@ const WebPage = ({ url, title }: WebPageProps): ReactElement => {
 };
 
 const styles = StyleSheet.create({
+  blank: { backgroundColor: colors.page },
   cover: { position: 'absolute', inset: 0, padding: space.gutter, backgroundColor: colors.page },
 });
 

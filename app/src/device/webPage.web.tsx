@@ -6,6 +6,9 @@ import ScrollBody from '../components/ScrollBody';
 import { space } from '../constants/theme';
 import type { WebPageProps } from './webPage.types';
 
+/** A site's tab belongs to the browser, where one page cannot reach another's cookies. */
+export const signOutOfSites = async (): Promise<void> => undefined;
+
 /** Most sites refuse to be framed, so a browser opens them in a tab of their own. */
 const WebPage = ({ url }: WebPageProps): ReactElement => {
   const { t } = useTranslation();

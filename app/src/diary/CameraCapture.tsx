@@ -1,12 +1,13 @@
 import { LIMITS } from '@protocol/core/records';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, Text } from '../components';
+import { colors, space } from '../constants/theme';
 import { Viewfinder } from '../device/camera';
 import type { MediaKind, VideoClip, ViewfinderHandle } from '../device/media.types';
 import { formatDuration } from '../locales/format';
-import { mediaStyles } from './mediaStyles';
 
 export type Captured = { uri: string } & Partial<VideoClip>;
 
@@ -31,11 +32,16 @@ const RecordingClock = (): ReactElement => {
   );
 };
 
+/** It takes the whole screen, so that the shutter is always in view and the form's Save is not. */
 const CameraCapture = ({ kind, onCaptured, onCancel, onError }: CameraCaptureProps): ReactElement => {
   const { t } = useTranslation();
   const camera = useRef<ViewfinderHandle>(null);
   const [phase, setPhase] = useState<'starting' | 'ready' | 'capturing'>('starting');
 
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const isRecording = kind === 'video' && phase === 'capturing';
+
+  const stop = (): void => void camera.current?.stop().catch(onError);
   const capture = (): void => {
     setPhase('capturing');
     const capturing: Promise<Captured> | undefined =
@@ -46,33 +52,45 @@ const CameraCapture = ({ kind, onCaptured, onCancel, onError }: CameraCapturePro
   };
 
   return (
-    <>
-      <View style={mediaStyles.frame}>
-        <Viewfinder
-          ref={camera}
-          kind={kind}
-          onReady={() => setPhase((now) => (now === 'starting' ? 'ready' : now))}
-          onError={onError}
-        />
-      </View>
-      {kind === 'video' && phase === 'capturing' ? (
-        <>
-          <RecordingClock />
-          <Button
-            variant="danger"
-            icon="stop"
-            label={t('media.video.stop')}
-            onPress={() => void camera.current?.stop().catch(onError)}
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      aria-label={t('media.camera')}
+      // Going back during a recording keeps what was recorded.
+      onRequestClose={isRecording ? stop : onCancel}
+    >
+      <View style={[styles.screen, { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}>
+        <View style={styles.viewfinder}>
+          <Viewfinder
+            ref={camera}
+            kind={kind}
+            onReady={() => setPhase((now) => (now === 'starting' ? 'ready' : now))}
+            onError={onError}
           />
-        </>
-      ) : (
-        <>
-          <Button busy={phase !== 'ready'} label={t(`media.${kind}.shutter`)} onPress={capture} />
-          <Button variant="link" label={t('common.cancel')} onPress={onCancel} />
-        </>
-      )}
-    </>
+        </View>
+        <View style={styles.controls}>
+          {isRecording ? (
+            <>
+              <RecordingClock />
+              <Button variant="danger" icon="stop" label={t('media.video.stop')} onPress={stop} />
+            </>
+          ) : (
+            <>
+              <Button busy={phase !== 'ready'} label={t(`media.${kind}.shutter`)} onPress={capture} />
+              <Button variant="link" label={t('common.cancel')} onPress={onCancel} />
+            </>
+          )}
+        </View>
+      </View>
+    </Modal>
   );
 };
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.page },
+  viewfinder: { flex: 1, overflow: 'hidden' },
+  controls: { gap: space.sm, padding: space.gutter },
+});
 
 export default CameraCapture;

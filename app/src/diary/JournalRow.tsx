@@ -29,7 +29,7 @@ const JournalRow = ({ entry }: { entry: JournalEntry }): ReactElement => {
     mood && t('journal.moodIs', { mood: t(`journal.moods.level${mood}`), level: mood }),
     isVideo && t('journal.videoOf', { length: formatDuration(entry.durationSec ?? 0) }),
   ];
-  const status = isVideo && video !== undefined && <UploadStatus file={video} />;
+  const status = isVideo && video !== undefined && <UploadStatus kind="video" file={video} />;
   // A failure comes with a button, which cannot stand inside the row's own.
   const hasFailed = video?.state === 'failed';
   return (

@@ -1,11 +1,17 @@
 import type { GuidelineWarning } from '@protocol/core/meals';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Pill } from '../components';
 import { space } from '../constants/theme';
 
-const MealResult = ({ warnings }: { warnings: readonly GuidelineWarning[] }): ReactElement => {
+interface MealResultProps {
+  warnings: readonly GuidelineWarning[];
+  /** Further pills. */
+  children?: ReactNode;
+}
+
+const MealResult = ({ warnings, children }: MealResultProps): ReactElement => {
   const { t } = useTranslation();
   return (
     <View style={styles.result}>
@@ -13,6 +19,7 @@ const MealResult = ({ warnings }: { warnings: readonly GuidelineWarning[] }): Re
       {warnings.map((warning) => (
         <Pill key={warning} tone="fair" icon="alert-outline" label={t(`meals.warnings.${warning}`)} />
       ))}
+      {children}
     </View>
   );
 };

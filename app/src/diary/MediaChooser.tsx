@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { stopListening } from '../clinic/useListening';
 import { Button, Notice } from '../components';
 import { requestCamera } from '../device/camera';
 import type { MediaKind } from '../device/media.types';
@@ -30,7 +31,12 @@ const MediaChooser = ({ kind, onChosen, onCameraOpen }: MediaChooserProps): Reac
       .catch(() => setProblem('unreadable'))
       .finally(() => setIsBusy(false));
   };
-  const openCamera = async (): Promise<void> => showCamera((await requestCamera(kind)) ? 'open' : 'denied');
+  const openCamera = async (): Promise<void> => {
+    const isAllowed = await requestCamera(kind);
+    // The microphone would record a town hall too.
+    if (isAllowed && kind === 'video') await stopListening();
+    showCamera(isAllowed ? 'open' : 'denied');
+  };
   const pick = async (): Promise<void> => {
     const picked = await (kind === 'video' ? pickVideo() : pickPhoto());
     if (picked === 'denied') {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { Loading, Notice } from '../components';
 import { useIsOffline } from '../hooks/useSyncStatus';
 import { mediaStyles } from './mediaStyles';
@@ -8,11 +8,12 @@ import { useFileUri, type AttachedFile } from './useAttachment';
 
 interface SavedMediaProps {
   file: AttachedFile;
+  frameStyle?: ViewStyle;
   show: (uri: string, onError: () => void) => ReactElement;
 }
 
 /** A saved photo or video, from this device or by a signed address. */
-const SavedMedia = ({ file, show }: SavedMediaProps): ReactElement => {
+const SavedMedia = ({ file, frameStyle, show }: SavedMediaProps): ReactElement => {
   const { t } = useTranslation();
   const { value: uri, fail, retry } = useFileUri(file);
   const isOffline = useIsOffline();
@@ -25,7 +26,7 @@ const SavedMedia = ({ file, show }: SavedMediaProps): ReactElement => {
       />
     );
   }
-  return <View style={mediaStyles.frame}>{uri ? show(uri, fail) : <Loading />}</View>;
+  return <View style={[mediaStyles.frame, frameStyle]}>{uri ? show(uri, fail) : <Loading />}</View>;
 };
 
 export default SavedMedia;

@@ -2,7 +2,7 @@ import { attachmentId, type AttachedCollection } from '@protocol/core/media';
 import { createStore } from 'zustand/vanilla';
 import { hasCode } from '../api/apiError';
 import { sendPhoto, sendVideo } from '../api/sendFile';
-import { keepFile, openKeptFile, removeKeptFile } from '../device/keptFiles';
+import { giveBackFile, keepFile, openKeptFile, removeKeptFile } from '../device/keptFiles';
 import { api, replica, syncLoop } from '../store';
 import { takeTurns } from '../utils/takeTurns';
 
@@ -12,6 +12,8 @@ export interface PendingUpload {
   /** The kept file's name. Null stands for removing the server's file. */
   file: string | null;
   uploadUrl?: string;
+  /** The server will never take this file, so it is not sent again. */
+  isRefused?: boolean;
 }
 
 /** By attachment id. */
@@ -30,7 +32,7 @@ const causeOf = (error: unknown): UploadFailure => {
   return hasCode(error, 'too-large', 'wrong-type') ? 'refused' : 'failed';
 };
 
-const readPending = async (): Promise<PendingUploads> =>
+export const readPending = async (): Promise<PendingUploads> =>
   (await replica.getLocal<PendingUploads>(PENDING_UPLOADS)) ?? {};
 
 /** Keeps photos and videos on the device until the server has all of each, and sends them one at a time. */
@@ -53,11 +55,27 @@ class UploadQueue {
     await this.running;
   }
 
-  /** Call it once the record is saved. A null `uri` removes the record's file. */
-  async put(collection: AttachedCollection, recordId: string, uri: string | null): Promise<void> {
+  /** Stores the file and then its record, or neither. A null `uri` removes the record's file. */
+  async put(
+    collection: AttachedCollection,
+    recordId: string,
+    uri: string | null,
+    saveRecord: () => Promise<void>,
+  ): Promise<void> {
     const file = uri && (await keepFile(uri));
-    await this.replace(attachmentId(collection, recordId), { collection, recordId, file });
+    try {
+      await this.replace(attachmentId(collection, recordId), { collection, recordId, file }, saveRecord);
+    } catch (error) {
+      if (file && uri) await giveBackFile(file, uri);
+      throw error;
+    }
     this.run();
+  }
+
+  /** Tries everything that waits once more, and resolves when that is over. */
+  async flush(): Promise<void> {
+    this.retry();
+    await this.running;
   }
 
   /** For a deleted record: the server removes its own copy when the delete reaches it. */
@@ -90,10 +108,10 @@ class UploadQueue {
 
   private async next(): Promise<string | undefined> {
     let first: string | undefined;
-    for (const [key, upload] of Object.entries(this.isOn ? await readPending() : {})) {
+    for (const [key, upload] of Object.entries(this.isOn ? await this.inTurn(readPending) : {})) {
       if (upload && !(await replica.find(upload.collection, upload.recordId))) {
         await this.replace(key, undefined);
-      } else if (!this.activity.getState()[key]) {
+      } else if (!upload?.isRefused && !this.activity.getState()[key]) {
         first ??= key;
       }
     }
@@ -115,6 +133,11 @@ class UploadQueue {
       this.activity.setState({ [key]: undefined });
     } catch (error) {
       const cause = causeOf(error);
+      if (cause === 'refused') {
+        const mark = (held?: PendingUpload): PendingUpload | undefined =>
+          held?.file === upload.file ? { ...held, isRefused: true } : held;
+        await this.edit(key, mark).catch(() => undefined);
+      }
       this.activity.setState({ [key]: controller.signal.aborted ? undefined : { state: 'failed', cause } });
     } finally {
       this.sending = undefined;
@@ -126,11 +149,12 @@ class UploadQueue {
     if (!upload.file) {
       return api.request('DELETE', `/media/meals/${encodeURIComponent(recordId)}/photo`);
     }
-    // An entry's video never changes, so only the last reply was lost.
-    if (collection === 'journal-entries' && (await replica.find('attachments', key))) {
-      return;
-    }
+    const attached = await replica.find('attachments', key);
     const file = await openKeptFile(upload.file);
+    // This very video has arrived, and only the last reply was lost.
+    if (collection === 'journal-entries' && attached?.bytes === file.size) {
+      return file.close();
+    }
     const onProgress = (share: number): void =>
       this.activity.setState({ [key]: { state: 'uploading', percent: Math.floor(share * 100) } });
     // Without its address an upload only starts over.
@@ -146,20 +170,33 @@ class UploadQueue {
       .finally(file.close);
   }
 
-  private async replace(key: string, upload: PendingUpload | undefined): Promise<void> {
+  private async replace(
+    key: string,
+    upload: PendingUpload | undefined,
+    alongWith?: () => Promise<void>,
+  ): Promise<void> {
     if (this.sending?.key === key) {
       this.sending.controller.abort();
     }
-    await this.edit(key, () => upload);
+    await this.edit(key, () => upload, alongWith);
     this.activity.setState({ [key]: undefined });
   }
 
-  /** Edits run in turn, and remove the file that they leave unnamed. */
-  private edit(key: string, change: (held: PendingUpload | undefined) => PendingUpload | undefined): Promise<void> {
+  /** Edits run in turn, and remove the file that they leave unnamed. If `alongWith` fails, the edit is undone. */
+  private edit(
+    key: string,
+    change: (held: PendingUpload | undefined) => PendingUpload | undefined,
+    alongWith?: () => Promise<void>,
+  ): Promise<void> {
     return this.inTurn(async () => {
-      const { [key]: held, ...others } = await readPending();
+      const before = await readPending();
+      const { [key]: held, ...others } = before;
       const changed = change(held);
       await replica.setLocal(PENDING_UPLOADS, changed ? { ...others, [key]: changed } : others);
+      await alongWith?.().catch(async (error: unknown) => {
+        await replica.setLocal(PENDING_UPLOADS, before);
+        throw error;
+      });
       if (held?.file && held.file !== changed?.file) {
         // One that cannot be removed now goes at sign-out.
         await removeKeptFile(held.file).catch(() => undefined);

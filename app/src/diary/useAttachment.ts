@@ -23,7 +23,8 @@ export const useAttachment = (
     return undefined;
   }
   if (upload) {
-    return upload.file === null ? null : { name: upload.file, isLocal: true, ...(activity ?? { state: 'waiting' }) };
+    const idle = upload.isRefused ? ({ state: 'failed', cause: 'refused' } as const) : ({ state: 'waiting' } as const);
+    return upload.file === null ? null : { name: upload.file, isLocal: true, ...(activity ?? idle) };
   }
   return stored && { name: stored.fileId, isLocal: false, state: 'uploaded' };
 };

@@ -38,8 +38,11 @@ export const formatWeekdayNumber = (weekday: number, width: WeekdayWidth = 'long
 
 const timeFormatter = lazily(() => new Intl.DateTimeFormat(undefined, { timeStyle: 'short', timeZone: 'UTC' }));
 
-/** Shows "HH:mm" on the locale's 12- or 24-hour clock. */
-export const formatTime = (time: string): string => timeFormatter().format(new Date(`2001-01-01T${time}:00Z`));
+/** Shows "HH:mm" on the locale's 12- or 24-hour clock. Its spaces do not break, so "PM" never stands alone on a line. */
+export const formatTime = (time: string): string =>
+  timeFormatter()
+    .format(new Date(`2001-01-01T${time}:00Z`))
+    .replaceAll(' ', '\u00a0');
 
 /** Shows 2027-01-06T07:00:00-05:00 as 7:00, wherever the phone is now. */
 export const formatLivedTime = (livedTime: string): string => formatTime(livedTime.slice(11, 16));

@@ -1,4 +1,5 @@
 import { useClinicConfig } from '../clinic/useClinicConfig';
+import { useClinicUpkeep } from '../clinic/useClinicUpkeep';
 import { useUploadQueue } from '../diary/useUploadQueue';
 import { useReminderSchedule } from '../reminders/useReminders';
 import { useWearableSync } from '../wearables/useWearableSync';
@@ -7,6 +8,7 @@ import { useWearableSync } from '../wearables/useWearableSync';
 const BackgroundWork = (): null => {
   useReminderSchedule();
   useUploadQueue();
+  useClinicUpkeep();
   useWearableSync();
   // Urgent advice needs the emergency number when there may be no connection.
   useClinicConfig();

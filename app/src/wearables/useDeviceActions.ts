@@ -6,7 +6,10 @@ import type { Tone } from '../constants/theme';
 import { askConsent } from '../device/consentBrowser';
 import { formatLivedTime } from '../locales/format';
 import { api, syncLoop } from '../store';
-import { syncDevices } from './useWearableSync';
+import { syncDevices, syncDevicesAfresh } from './useWearableSync';
+
+/** The server may wait 30 s for each of two calls to the device's maker. */
+const LINKING_TIMEOUT_MS = 70_000;
 
 export interface Outcome {
   message: string;
@@ -18,7 +21,7 @@ interface DeviceActions {
   /** How the last action ended, in words for the patient. */
   outcome: Outcome | undefined;
   connect: (provider: Provider) => void;
-  disconnect: (provider: Provider) => void;
+  disconnect: (provider: Provider, figures: 'keep' | 'remove') => void;
   sync: () => void;
 }
 
@@ -48,8 +51,8 @@ export const useDeviceActions = (): DeviceActions => {
     if (state === 'throttled' && nextSyncAt) {
       return { message: t('devices.throttled', { time: formatLivedTime(nextSyncAt) }), tone: 'info' };
     }
-    const hasTrouble = devices.some(({ status, problem }) => problem || status === 'expired');
-    return hasTrouble ? undefined : { message: t('devices.synced'), tone: 'good' };
+    const isAllRead = devices.every(({ status, problem, isUnread }) => !problem && !isUnread && status !== 'expired');
+    return isAllRead ? { message: t('devices.synced'), tone: 'good' } : undefined;
   };
 
   const connect = async (provider: Provider): Promise<Outcome | undefined> => {
@@ -67,13 +70,14 @@ export const useDeviceActions = (): DeviceActions => {
     const body = { state: query.get('state'), code: query.get('code') };
     if (!body.code) return { message: t('devices.failure.declined'), tone: 'info' };
     setIsBusy(true);
-    await api.request('POST', `/devices/${provider}/complete`, { body });
-    const [ending] = await Promise.all([sync(), syncLoop.syncNow()]);
-    return ending;
+    await api.request('POST', `/devices/${provider}/complete`, { body, timeoutMs: LINKING_TIMEOUT_MS });
+    // The link is made, whatever becomes of these.
+    await Promise.all([syncDevicesAfresh().catch(() => undefined), syncLoop.syncNow()]);
+    return undefined;
   };
 
-  const disconnect = async (provider: Provider): Promise<undefined> => {
-    await api.request('DELETE', `/devices/${provider}`);
+  const disconnect = async (provider: Provider, figures: 'keep' | 'remove'): Promise<undefined> => {
+    await api.request('DELETE', `/devices/${provider}?figures=${figures}`, { timeoutMs: LINKING_TIMEOUT_MS });
     await syncLoop.syncNow();
   };
 
@@ -81,7 +85,7 @@ export const useDeviceActions = (): DeviceActions => {
     isBusy,
     outcome,
     connect: (provider) => perform(() => connect(provider)),
-    disconnect: (provider) => perform(() => disconnect(provider)),
+    disconnect: (provider, figures) => perform(() => disconnect(provider, figures)),
     sync: () => perform(sync),
   };
 };

@@ -1,15 +1,18 @@
+import { instantOf } from '@protocol/core/calendar';
 import type { DeviceSync } from '@protocol/core/records';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import { useAllRecords } from '../hooks/useRecords';
-import { api, onWakeUp, syncLoop } from '../store';
+import { api, clock, onWakeUp, syncLoop } from '../store';
 
 const POLL_MS = 2000;
+const CHECK_UNREAD_MS = 10_000;
 
-/** `isRunning` while the server is fetching figures; `devices` as of its last answer. */
-export const useDeviceSync = create<{ isRunning: boolean; devices: DeviceSync['devices'] }>(() => ({
+/** `isRunning` while the server is fetching figures; the rest as of its last answer. */
+export const useDeviceSync = create<{ isRunning: boolean } & Omit<DeviceSync, 'state'>>(() => ({
   isRunning: false,
   devices: [],
+  nextSyncAt: null,
 }));
 
 let current: Promise<DeviceSync> | undefined;
@@ -22,7 +25,7 @@ const followRun = async (): Promise<DeviceSync> => {
     await new Promise<void>((resolve) => setTimeout(resolve, POLL_MS));
     reply = await ask();
   }
-  useDeviceSync.setState({ devices: reply.devices });
+  useDeviceSync.setState({ devices: reply.devices, nextSyncAt: reply.nextSyncAt });
   await syncLoop.syncNow();
   return wasRunning ? { ...reply, state: 'done' } : reply;
 };
@@ -36,7 +39,18 @@ export const syncDevices = (): Promise<DeviceSync> => {
   }));
 };
 
-/** Syncs when the app opens or returns to the front. With no connected device it makes no call. */
+/** For a new link, of which a call that is already under way may know nothing. */
+export const syncDevicesAfresh = async (): Promise<void> => {
+  await current?.catch(() => undefined);
+  await syncDevices();
+};
+
+const isUnreadDue = (): boolean => {
+  const { devices, nextSyncAt } = useDeviceSync.getState();
+  return devices.some(({ isUnread }) => isUnread) && (!nextSyncAt || instantOf(nextSyncAt) <= clock.now());
+};
+
+/** Syncs when the app opens or returns to the front, and as soon as a new link may be read. With no connected device it makes no call. */
 export const useWearableSync = (): void => {
   const isLinked = useAllRecords('devices')?.some(({ status }) => status === 'connected');
   useEffect(() => {
@@ -45,7 +59,9 @@ export const useWearableSync = (): void => {
     const sync = (): void => void syncDevices().catch(() => undefined);
     sync();
     const stop = onWakeUp(sync);
+    const timer = setInterval(() => isUnreadDue() && sync(), CHECK_UNREAD_MS);
     return () => {
+      clearInterval(timer);
       stop();
       useDeviceSync.setState({ devices: [] });
     };

@@ -42,6 +42,8 @@ export const deviceSyncSchema = z.object({
     deviceSchema.extend({
       /** Why the last run failed, when reconnecting would not help. */
       problem: z.enum(['unavailable', 'setup', 'membership']).nullable(),
+      /** It was connected after the last run began, so its figures come with the next. */
+      isUnread: z.boolean(),
     }),
   ),
 });

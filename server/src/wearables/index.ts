@@ -8,6 +8,7 @@ import { beginLink, completeLink, removeLink } from './linking';
 import { linksOf, unsealTokens, type Link } from './links';
 import { ProviderApi } from './providerApi';
 import { readProviderSettings } from './providerSettings';
+import { removeFigures } from './removeFigures';
 import { SyncRuns } from './syncRuns';
 
 export { callbackRoutes as openWearableRoutes } from './callbackRoutes';
@@ -78,11 +79,20 @@ export const wearableRoutes: Routes = (api, services) => {
   );
   api.delete(
     '/devices/:provider',
-    { schema: { summary: 'Disconnect, and revoke the tokens', params } },
+    {
+      schema: {
+        summary: 'Disconnect and revoke the tokens. With figures=remove, also remove what the device sent',
+        params,
+        querystring: z.object({ figures: z.enum(['keep', 'remove']).default('keep') }),
+      },
+    },
     async (request, reply) => {
       const link = await removeLink(services, request.patient.records, request.params.provider);
       if (link) {
         await revoke(link);
+      }
+      if (request.query.figures === 'remove') {
+        await removeFigures(request.patient.records, request.params.provider);
       }
       return reply.code(204).send();
     },

@@ -78,7 +78,7 @@ export const completeLink = async (
       sealed_tokens: sealTokens(services.secret, key, tokens),
       read_from: earlierDate(earlier?.read_from ?? firstDay, firstDay),
       retry_at: 0,
-      problem: null,
+      problem: 'unread' as const,
     };
     await db
       .insertInto('device_links')

@@ -16,7 +16,8 @@ export interface Link {
   read_from: LocalDate;
   /** A provider that limits our rate is left alone until then. */
   retry_at: number;
-  problem: DeviceProblem | null;
+  /** How the last run ended, or `unread` until there has been one. */
+  problem: DeviceProblem | 'unread' | null;
 }
 
 declare module '../db/tables' {
@@ -75,8 +76,10 @@ export const updateLink = async (db: Db, link: Link, change: Partial<Link>): Pro
 export const updateDevice = async (
   records: RecordStore,
   provider: Provider,
-  change: Pick<Device, 'status'> & Partial<Pick<Device, 'lastSyncAt'>>,
+  change: Partial<Pick<Device, 'status' | 'lastSyncAt'>>,
 ): Promise<void> => {
   const stored = await records.get('devices', provider);
-  await records.writeAll('server', [saving('devices', { ...stored, id: provider, provider, ...change })]);
+  await records.writeAll('server', [
+    saving('devices', { status: 'disconnected', ...stored, id: provider, provider, ...change }),
+  ]);
 };

@@ -91,10 +91,11 @@ export class SyncRuns {
     return {
       state: (await isRunning(this.services, records.owner)) ? 'running' : settled,
       nextSyncAt: next ? livedTimeAt(next, (await records.profile()).timezone) : null,
-      devices: (await records.all('devices')).map((device) => ({
-        ...device,
-        problem: links.find(({ provider }) => provider === device.provider)?.problem ?? null,
-      })),
+      devices: (await records.all('devices')).map((device) => {
+        const link = links.find(({ provider }) => provider === device.provider);
+        const problem = link && (this.apis.has(link.provider) ? link.problem : 'setup');
+        return { ...device, problem: problem === 'unread' ? null : (problem ?? null), isUnread: problem === 'unread' };
+      }),
     };
   }
 }

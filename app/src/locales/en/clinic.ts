@@ -7,6 +7,8 @@ export const clinic = {
     empty: 'Your practitioner has not published a report yet.',
     current: 'Current report',
     past: 'Past reports',
+    isCurrent: 'Current report, {{date}}',
+    isPast: 'Past report, {{date}}',
     types: { treatment: 'Treatment report', prevention: 'Prevention report' },
     older: 'Show older reports',
     larger: 'Larger text',
@@ -18,7 +20,8 @@ export const clinic = {
   forums: {
     title: 'Forums',
     intro: 'Discussions and news from the community',
-    newTab: 'The forums open in a new tab. Your records are not shared with them.',
+    newTab:
+      'The forums open in a new tab. Your records are not shared with them. On a shared computer, sign out of them there.',
     open: 'Open the forums',
     none: 'Your clinic has not set up a forum.',
     noneHint: 'For a question, go back and open Care Team.',

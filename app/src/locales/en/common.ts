@@ -26,7 +26,6 @@ export const common = {
   on: 'On',
   off: 'Off',
   tabBar: 'Main sections',
-  messages: 'Messages',
   leaveForm: {
     title: 'Leave without saving?',
     message: 'What you entered here will be lost.',

@@ -16,7 +16,17 @@ export const devices = {
   disconnect: 'Disconnect',
   disconnectNamed: 'Disconnect {{name}}',
   disconnectTitle: 'Disconnect {{name}}?',
-  disconnectMessage: 'No new figures will arrive. The days that you already have stay in your history.',
+  disconnectMessage: 'No new figures will arrive. Next you choose whether to keep those that you have.',
+  removal: {
+    action: 'Remove {{name}} figures',
+    title: 'Remove the figures from {{name}}?',
+    message:
+      'If the wrong account was connected, remove them. Everything that {{name}} ever sent then leaves your history. What you entered yourself stays.',
+    confirm: 'Remove figures',
+    cancel: 'Keep figures',
+  },
+  unread:
+    '{{name}} is connected. Devices sync once every 15 minutes, so its figures will come at {{time}}, or when you next open the app after that.',
   syncNow: 'Sync now',
   syncing: 'Fetching your figures. The first time can take a few minutes, and you can leave this screen.',
   synced: 'Sync finished.',

@@ -12,6 +12,7 @@ export const journal = {
   videoOf: 'Video, {{length}}',
   needsWords: 'Write a title or a few words first.',
   needsVideo: 'Record or choose a video first.',
+  forDay: 'This entry is for {{date}}.',
   draftRestored: 'This is your unsaved writing from last time.',
   saved: 'Entry saved',
   copied: 'This entry was deleted on another device. What you wrote is kept as a copy.',

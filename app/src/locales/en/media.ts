@@ -1,4 +1,5 @@
 export const media = {
+  camera: 'Camera',
   photo: {
     label: 'Photo (optional)',
     described: 'Photo of this meal',
@@ -6,6 +7,8 @@ export const media = {
     pick: 'Choose a photo',
     shutter: 'Take it now',
     remove: 'Remove photo',
+    attached: 'Photo',
+    uploadFailed: 'Photo upload failed',
     cameraDenied: 'The camera is not allowed. You can choose a photo instead, or allow the camera in your settings.',
     libraryDenied:
       'Your photo library is not allowed. You can save the meal without a photo, or allow it in your settings.',
@@ -21,6 +24,16 @@ export const media = {
     stop: 'Stop recording',
     recording: 'Recording: {{elapsed}} of {{most}}',
     remove: 'Use a different video',
+    discard: {
+      title: 'Discard this video?',
+      message: 'If you recorded it here, it cannot be brought back.',
+      confirm: 'Discard video',
+      cancel: 'Keep it',
+    },
+    uploadFailed: 'Upload failed',
+    missing: 'Video has not arrived',
+    missingHint:
+      'Open the app on the device that made it, and go online. If that device was signed out or had no space, the video is lost. You can add one here.',
     cameraDenied:
       'Recording needs the camera and the microphone. You can choose a video instead, or allow both in your settings.',
     libraryDenied: 'Your videos could not be opened. You can record one instead.',
@@ -33,13 +46,11 @@ export const media = {
     waiting: 'Waiting to upload',
     uploading: 'Uploading {{percent}} %',
     uploaded: 'Uploaded',
-    failed: 'Upload failed',
     failedHint: 'It is safe on this device. Check your connection, then tap Retry.',
     refusedHint:
-      'The clinic cannot take this type or size of file. It is still on this device. Remove it, then try another.',
+      'The clinic cannot take this type or size of file. It is still on this device. Please use a different one.',
     fullHint:
       'Your storage at the clinic is full. Delete some older videos, then tap Retry. This file is safe on this device.',
     retry: 'Retry',
-    elsewhere: 'Not uploaded yet from the device that made it',
   },
 } as const;

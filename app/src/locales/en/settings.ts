@@ -1,5 +1,7 @@
 export const settings = {
   title: 'Settings',
+  name: 'Your name',
+  nameHint: 'Your care team sees it, and it is printed on your visit summary.',
   glucoseUnit: 'Glucose unit',
   glucoseUnitHint: 'Choose the unit that your meter shows. Ketones are always in mmol/L.',
   bedtime: 'Bedtime',
@@ -12,8 +14,9 @@ export const settings = {
     searchHint: 'Type the nearest large city, such as Chicago.',
     current: 'In use',
     device: 'This device’s zone',
-    noMatch: 'No time zone has that name',
-    noMatchHint: 'Try a larger city nearby, or a continent such as Europe.',
+    sameAs: '{{zone}} time',
+    noMatch: 'No city or time zone has that name',
+    noMatchHint: 'Try a larger city nearby, or your state or country.',
     changed: 'Your days and reminders now follow {{zone}} time.',
   },
   deletion: {
@@ -39,13 +42,25 @@ export const settings = {
     message: 'You cannot sign in again until you are online. Until then this device has no plan and no reminders.',
     confirm: 'Sign out anyway',
   },
+  staySignedIn: 'Stay signed in',
+  allSent: {
+    title: 'Sign out?',
+    message:
+      'Everything is saved in your account. This device will have no plan and no reminders until you sign in again.',
+    confirm: 'Sign out now',
+  },
   unsent: {
-    title: 'Sign out and lose changes?',
-    message_one:
-      '1 change is only on this device, and signing out erases it. To keep it, stay signed in until it has synced.',
-    message_other:
-      '{{count}} changes are only on this device, and signing out erases them. To keep them, stay signed in until they have synced.',
+    title: 'Sign out and lose these?',
+    message:
+      'Signing out erases what is only on this device:\n\n{{lost}}\n\nTo keep it, stay signed in until it is saved and sent.',
+    changes_one: '1 change',
+    changes_other: '{{count}} changes',
+    videos_one: '1 video',
+    videos_other: '{{count}} videos',
+    photos_one: '1 photo',
+    photos_other: '{{count}} photos',
+    drafts_one: '1 unsaved journal entry',
+    drafts_other: '{{count}} unsaved journal entries',
     confirm: 'Erase and sign out',
-    cancel: 'Stay signed in',
   },
 } as const;

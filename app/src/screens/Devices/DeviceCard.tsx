@@ -27,6 +27,16 @@ const DeviceCard = ({ provider, device, isOffered }: DeviceCardProps): ReactElem
   const status = device?.status ?? 'disconnected';
   const isLinked = status !== 'disconnected';
 
+  const agreesToRemove = (): Promise<boolean> =>
+    confirm({
+      title: t('devices.removal.title', { name }),
+      message: t('devices.removal.message', { name }),
+      confirmLabel: t('devices.removal.confirm'),
+      cancelLabel: t('devices.removal.cancel'),
+      destructive: true,
+      isGrave: true,
+    });
+
   const askToDisconnect = async (): Promise<void> => {
     const agreed = await confirm({
       title: t('devices.disconnectTitle', { name }),
@@ -34,7 +44,7 @@ const DeviceCard = ({ provider, device, isOffered }: DeviceCardProps): ReactElem
       confirmLabel: t('devices.disconnect'),
       destructive: true,
     });
-    if (agreed) disconnect(provider);
+    if (agreed) disconnect(provider, (await agreesToRemove()) ? 'remove' : 'keep');
   };
 
   return (
@@ -72,6 +82,14 @@ const DeviceCard = ({ provider, device, isOffered }: DeviceCardProps): ReactElem
           label={t('devices.connect', { name })}
           busy={isBusy}
           onPress={() => connect(provider)}
+        />
+      )}
+      {!isLinked && !!device?.lastSyncAt && (
+        <Button
+          variant="dangerLink"
+          label={t('devices.removal.action', { name })}
+          disabled={isBusy}
+          onPress={async () => (await agreesToRemove()) && disconnect(provider, 'remove')}
         />
       )}
     </Card>

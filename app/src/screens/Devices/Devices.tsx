@@ -38,7 +38,8 @@ const Devices = (): ReactElement => {
       {hasLink && !isRunning && outcome && <Notice {...outcome} />}
       {linkedFirst.map((provider) => (
         <DeviceCard
-          key={provider}
+          // A failure that a card shows is over once the link has changed.
+          key={`${provider} ${linked.includes(provider)}`}
           provider={provider}
           device={devices.find(({ id }) => id === provider)}
           // With no copy of the clinic's offer, Connect itself says what is wrong.

@@ -3,7 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useClinicConfig } from '../../clinic/useClinicConfig';
 import { EmptyState, Loading, Screen } from '../../components';
 import WebPage from '../../device/webPage';
+import { useLocalValue } from '../../hooks/useRecords';
 import { useIsOffline } from '../../hooks/useSyncStatus';
+import { replica } from '../../store';
+
+/** It goes at sign-out, so the next person's first visit starts with nothing of the last one's. */
+const HAS_VISITED = 'has-visited-forum';
 
 const Forums = (): ReactElement => {
   const { t } = useTranslation();
@@ -13,10 +18,18 @@ const Forums = (): ReactElement => {
   // A forum that is open stays open through a lost connection, so that a half-written post is not thrown away.
   const [url, setUrl] = useState<string>();
   if (!url && config?.forumUrl && !isOffline) setUrl(config.forumUrl);
+  const hasVisited = useLocalValue<boolean>(HAS_VISITED);
+  const [isErased, setIsErased] = useState(false);
+  const noteErased = (): void => {
+    setIsErased(true);
+    replica.setLocal(HAS_VISITED, true).catch(() => undefined);
+  };
   if (url)
     return (
       <Screen title={title} scroll={false}>
-        <WebPage url={url} title={title} />
+        {hasVisited !== undefined && (
+          <WebPage url={url} title={title} mustErase={!hasVisited && !isErased} onErased={noteErased} />
+        )}
       </Screen>
     );
   return (

@@ -29,7 +29,11 @@ const JournalEditor = ({ route }: RouteProps<'JournalEditor'>): ReactElement => 
       </Screen>
     );
   }
-  return entry?.kind === 'video' ? <VideoEntryForm entry={entry} /> : <TextEntryForm entry={entry} draft={draft} />;
+  return entry?.kind === 'video' ? (
+    <VideoEntryForm entry={entry} />
+  ) : (
+    <TextEntryForm entry={entry} draft={draft} day={route.params?.date} />
+  );
 };
 
 export default JournalEditor;

@@ -1,3 +1,4 @@
+import type { LocalDate } from '@protocol/core/calendar';
 import type { JournalEntry } from '@protocol/core/records';
 import { changedFields } from '@protocol/core/sync';
 import { useNavigation } from '@react-navigation/native';
@@ -6,8 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { Notice, SingleChoice, TextField } from '../../components';
 import { MOOD_ICONS, MOODS } from '../../constants/symbols';
 import { newId } from '../../device/ids';
-import { addEntry, changeEntry, keepDraft, type Draft, type Writing } from '../../diary/entries';
-import { formatNumber } from '../../locales/format';
+import { addTextEntry, changeEntry, keepDraft, type Draft, type Writing } from '../../diary/entries';
+import { useToday } from '../../hooks/useToday';
+import { formatLongDate, formatNumber } from '../../locales/format';
 import { session } from '../../store';
 import EntryFrame from './EntryFrame';
 import { errorIn } from './fieldErrors';
@@ -21,7 +23,14 @@ const startOf = (entry: JournalEntry | null, draft: Draft | null): { opened: Wri
   return { opened: { ...now, ...before }, writing: { ...now, ...typed } };
 };
 
-const TextEntryForm = ({ entry, draft }: { entry: JournalEntry | null; draft: Draft | null }): ReactElement => {
+interface TextEntryFormProps {
+  entry: JournalEntry | null;
+  draft: Draft | null;
+  /** The day that a new entry belongs to, if it is not today. */
+  day?: LocalDate;
+}
+
+const TextEntryForm = ({ entry, draft, day }: TextEntryFormProps): ReactElement => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   // Saving again after a failure makes no second entry.
@@ -31,6 +40,8 @@ const TextEntryForm = ({ entry, draft }: { entry: JournalEntry | null; draft: Dr
   const { opened } = first;
   const [writing, setWriting] = useState(first.writing);
   const [wasEmpty, setWasEmpty] = useState(false);
+  const today = useToday();
+  const [date] = useState(() => [day ?? draft?.date].find((each) => each && each < today));
   const entryId = entry?.id;
 
   // Leaving was either a save or agreed to. Only a killed app, a crash or an ended session leaves the draft.
@@ -51,7 +62,7 @@ const TextEntryForm = ({ entry, draft }: { entry: JournalEntry | null; draft: Dr
   const change = (changes: Partial<Writing>): void => {
     setWriting({ ...writing, ...changes });
     setWasEmpty(false);
-    void keepDraft(entryId, { ...writing, ...changes, opened });
+    void keepDraft(entryId, { ...writing, ...changes, opened, date });
   };
   const [titleError, bodyError] = [errorIn('title', writing.title), errorIn('body', writing.body)];
   const check = (): boolean => {
@@ -60,7 +71,7 @@ const TextEntryForm = ({ entry, draft }: { entry: JournalEntry | null; draft: Dr
     return !isEmpty && !titleError && !bodyError;
   };
   const save = async (): Promise<'saved' | 'copied' | void> => {
-    const outcome = await (entry ? changeEntry(entry, opened, writing) : addEntry({ id, kind: 'text', ...writing }));
+    const outcome = await (entry ? changeEntry(entry, opened, writing) : addTextEntry(id, writing, date));
     await keepDraft(entryId, undefined);
     return outcome;
   };
@@ -73,6 +84,7 @@ const TextEntryForm = ({ entry, draft }: { entry: JournalEntry | null; draft: Dr
       check={check}
       save={save}
     >
+      {date && <Notice icon="calendar-arrow-left" message={t('journal.forDay', { date: formatLongDate(date) })} />}
       {restored && <Notice message={t('journal.draftRestored')} />}
       <TextField
         label={t('journal.fields.title')}

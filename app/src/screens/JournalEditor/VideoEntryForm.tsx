@@ -3,12 +3,12 @@ import type { JournalEntry } from '@protocol/core/records';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Field, TextField } from '../../components';
+import { Button, confirm, Field, Notice, TextField } from '../../components';
 import { ClipPlayer } from '../../device/clipPlayer';
 import { newId } from '../../device/ids';
 import { discardFile } from '../../device/keptFiles';
 import type { Captured } from '../../diary/CameraCapture';
-import { addEntry, changeEntry } from '../../diary/entries';
+import { addVideoEntry, attachVideo, changeEntry, type Clip } from '../../diary/entries';
 import MediaChooser from '../../diary/MediaChooser';
 import { mediaStyles } from '../../diary/mediaStyles';
 import SavedMedia from '../../diary/SavedMedia';
@@ -23,10 +23,12 @@ const VideoEntryForm = ({ entry }: { entry: JournalEntry | null }): ReactElement
   const [id] = useState(newId);
   const saved = useAttachment('journal-entries', entry?.id);
   const [caption, setCaption] = useState(entry?.title ?? '');
-  const [clip, setClip] = useState<{ uri: string; durationSec: number }>();
+  const [clip, setClip] = useState<Clip>();
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const [videoError, setVideoError] = useState<string>();
   useDiscardLater(clip?.uri);
+  const isMissing = entry !== null && saved === null;
+  const needsVideo = !entry || isMissing || (saved?.state === 'failed' && saved.cause === 'refused');
 
   const choose = async ({ uri, seconds = NaN, bytes = 0 }: Captured): Promise<void> => {
     const problem = videoProblem(seconds, bytes);
@@ -43,10 +45,20 @@ const VideoEntryForm = ({ entry }: { entry: JournalEntry | null }): ReactElement
     setVideoError(hasVideo ? undefined : t('journal.needsVideo'));
     return hasVideo && !captionError;
   };
-  const save = (): Promise<'saved' | 'copied' | void> =>
-    entry
-      ? changeEntry(entry, { title: entry.title }, { title: caption })
-      : addEntry({ id, kind: 'video', title: caption, durationSec: clip?.durationSec }, clip?.uri);
+  const save = (): Promise<'saved' | 'copied' | void> => {
+    if (!entry) return addVideoEntry(id, caption, clip as Clip);
+    return clip ? attachVideo(entry, caption, clip) : changeEntry(entry, { title: entry.title }, { title: caption });
+  };
+  const askToDiscard = async (): Promise<void> => {
+    const agreed = await confirm({
+      title: t('media.video.discard.title'),
+      message: t('media.video.discard.message'),
+      confirmLabel: t('media.video.discard.confirm'),
+      cancelLabel: t('media.video.discard.cancel'),
+      destructive: true,
+    });
+    if (agreed) setClip(undefined);
+  };
   const play = (uri: string, onError: () => void): ReactElement => (
     <ClipPlayer uri={uri} label={t('journal.kind.video')} onError={onError} />
   );
@@ -61,15 +73,18 @@ const VideoEntryForm = ({ entry }: { entry: JournalEntry | null }): ReactElement
     >
       <Field label={t('media.video.label')} hint={entry || clip ? undefined : t('media.video.hint')} error={videoError}>
         <View style={mediaStyles.stack}>
-          {saved && <SavedMedia file={saved} show={play} />}
-          {entry && saved !== undefined && <UploadStatus file={saved} />}
+          {saved && !clip && <SavedMedia file={saved} show={play} />}
+          {saved && !clip && <UploadStatus kind="video" file={saved} />}
+          {isMissing && !clip && (
+            <Notice tone="fair" title={t('media.video.missing')} message={t('media.video.missingHint')} />
+          )}
           {clip && (
             <>
               <View style={mediaStyles.frame}>{play(clip.uri, () => setVideoError(t('media.video.unreadable')))}</View>
-              <Button variant="link" label={t('media.video.remove')} onPress={() => setClip(undefined)} />
+              <Button variant="link" label={t('media.video.remove')} onPress={askToDiscard} />
             </>
           )}
-          {!entry && !clip && <MediaChooser kind="video" onChosen={choose} onCameraOpen={setIsCameraOpen} />}
+          {needsVideo && !clip && <MediaChooser kind="video" onChosen={choose} onCameraOpen={setIsCameraOpen} />}
         </View>
       </Field>
       <TextField label={t('journal.fields.caption')} value={caption} error={captionError} onChangeText={setCaption} />

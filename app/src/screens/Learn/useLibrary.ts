@@ -1,7 +1,9 @@
 import { newestFirst, newestOfEach } from '@protocol/core/library';
 import type { ContentItem } from '@protocol/core/records';
 import { useEffect, useMemo } from 'react';
+import { usePublishedDate } from '../../clinic/usePublishedDate';
 import { useLocalValue, useQuery } from '../../hooks/useRecords';
+import { useToday } from '../../hooks/useToday';
 import { queries, replica } from '../../store';
 
 const FRONT = 'library-front';
@@ -17,7 +19,13 @@ interface Library {
 export const useLibrary = (): Library => {
   const front = useLocalValue<ContentItem[]>(FRONT);
   const items = useQuery(front === undefined ? undefined : queries.range('content'));
-  const whole = useMemo(() => items && newestFirst(items), [items]);
+  const [today, publishedOn] = [useToday(), usePublishedDate()];
+  // What is dated ahead arrives early, so that it appears on its day even offline.
+  const whole = useMemo(() => {
+    const sorted = items && newestFirst(items);
+    const first = sorted?.findIndex((item) => publishedOn(item) <= today);
+    return first === -1 ? [] : sorted?.slice(first);
+  }, [items, today, publishedOn]);
 
   useEffect(() => {
     const newest = whole && newestOfEach(whole, IN_FRONT).map((item) => ({ ...item, bodyBlocks: [] }));

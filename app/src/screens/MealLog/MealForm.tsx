@@ -30,7 +30,8 @@ import {
 import { MEAL_ICONS } from '../../constants/symbols';
 import { newId } from '../../device/ids';
 import { confirmMealDeletion } from '../../diary/confirmMealDeletion';
-import { saveMeal } from '../../diary/meals';
+import { readWarnings } from '../../diary/meals';
+import UploadStatus from '../../diary/UploadStatus';
 import { useToday } from '../../hooks/useToday';
 import { useUser } from '../../hooks/useUser';
 import { clock, replica } from '../../store';
@@ -77,8 +78,9 @@ const MealForm = ({ meal, day }: { meal?: Meal; day?: LocalDate }): ReactElement
       return;
     }
     await trySaving(async () => {
-      const warnings = await saveMeal(replica, { ...details, id, eatenAt, bedtime: meal?.bedtime ?? bedtime }, meal);
-      await photo.save(id);
+      const fields = { ...details, id, eatenAt, bedtime: meal?.bedtime ?? bedtime };
+      await photo.saveWith(id, () => (meal ? replica.edit('meals', meal, fields) : replica.save('meals', fields)));
+      const warnings = await readWarnings(replica, fields);
       const result = warnings.map((warning) => t(`meals.warnings.${warning}`)).join('. ') || t('meals.ok');
       showBanner({
         tone: warnings.length > 0 ? 'fair' : 'good',
@@ -93,6 +95,7 @@ const MealForm = ({ meal, day }: { meal?: Meal; day?: LocalDate }): ReactElement
       title={t(meal ? 'meals.editTitle' : 'meals.newTitle')}
       footer={<Button label={t('common.save')} busy={formState.isSubmitting} onPress={submit} />}
     >
+      {photo.saved?.state === 'failed' && !photo.isDirty && <UploadStatus kind="photo" file={photo.saved} />}
       {meal && <SavedResult meal={meal} />}
       <SingleChoice
         tiles

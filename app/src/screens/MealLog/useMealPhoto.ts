@@ -8,8 +8,8 @@ export interface MealPhoto {
   chosen: string | null | undefined;
   choose: (uri: string | null) => void;
   isDirty: boolean;
-  /** Call it after saving the meal. */
-  save: (mealId: string) => Promise<void>;
+  /** Stores the meal and its photo, or neither. */
+  saveWith: (mealId: string, saveMeal: () => Promise<void>) => Promise<void>;
 }
 
 export const useMealPhoto = (mealId: string | undefined): MealPhoto => {
@@ -22,11 +22,9 @@ export const useMealPhoto = (mealId: string | undefined): MealPhoto => {
     chosen,
     choose,
     isDirty,
-    save: async (id) => {
-      if (isDirty) {
-        await uploads.put('meals', id, chosen ?? null);
-        choose(undefined);
-      }
+    saveWith: async (id, saveMeal) => {
+      await (isDirty ? uploads.put('meals', id, chosen ?? null, saveMeal) : saveMeal());
+      choose(undefined);
     },
   };
 };

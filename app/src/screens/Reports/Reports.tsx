@@ -1,9 +1,9 @@
-import { dateOf } from '@protocol/core/calendar';
 import type { Report } from '@protocol/core/records';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import NothingPublished from '../../clinic/NothingPublished';
 import { useReports } from '../../clinic/useClinicRecords';
+import { usePublishedDate } from '../../clinic/usePublishedDate';
 import { Button, Loading, MenuRow, Screen, Section } from '../../components';
 import { formatFullDate } from '../../locales/format';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -12,6 +12,7 @@ const PAST_AT_A_TIME = 12;
 
 const Reports = (): ReactElement => {
   const { t } = useTranslation();
+  const publishedOn = usePublishedDate();
   const navigation = useAppNavigation();
   const reports = useReports();
   const [shown, setShown] = useState(PAST_AT_A_TIME);
@@ -21,7 +22,7 @@ const Reports = (): ReactElement => {
       icon="file-document-outline"
       tone={isCurrent ? 'info' : undefined}
       label={title}
-      detail={`${t(`clinic.reports.types.${type}`)}\n${formatFullDate(dateOf(publishedAt))}`}
+      detail={`${t(`clinic.reports.types.${type}`)}\n${formatFullDate(publishedOn({ publishedAt }))}`}
       onPress={() => navigation.navigate('ReportViewer', { id })}
     />
   );

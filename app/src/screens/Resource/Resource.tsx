@@ -1,8 +1,9 @@
-import { dateOf } from '@protocol/core/calendar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Blocks from '../../clinic/Blocks';
 import ContentPage from '../../clinic/ContentPage';
+import LinkButtons from '../../clinic/LinkButtons';
+import { usePublishedDate } from '../../clinic/usePublishedDate';
 import { Card, Text } from '../../components';
 import { formatFullDate } from '../../locales/format';
 import type { RouteProps } from '../../navigation/types';
@@ -10,11 +11,12 @@ import type { RouteProps } from '../../navigation/types';
 /** Looked up again and again, so it says how recent it is and sets its summary apart. */
 const Resource = ({ route }: RouteProps<'Resource'>): ReactElement => {
   const { t } = useTranslation();
+  const publishedOn = usePublishedDate();
   return (
     <ContentPage
       category="resource"
       id={route.params.id}
-      describe={({ publishedAt }) => t('learn.published', { date: formatFullDate(dateOf(publishedAt)) })}
+      describe={({ publishedAt }) => t('learn.published', { date: formatFullDate(publishedOn({ publishedAt })) })}
     >
       {({ summary, bodyBlocks }) => (
         <>
@@ -23,6 +25,7 @@ const Resource = ({ route }: RouteProps<'Resource'>): ReactElement => {
               <Text>{summary}</Text>
             </Card>
           )}
+          <LinkButtons text={summary} />
           <Blocks blocks={bodyBlocks} />
         </>
       )}

@@ -12,6 +12,7 @@ import { setRemindersOn } from '../../reminders/schedule';
 import { useRemindersOn } from '../../reminders/useReminders';
 import { replica } from '../../store';
 import DeleteAccountButton from './DeleteAccountButton';
+import NameField from './NameField';
 import SignOutButton from './SignOutButton';
 
 const UNIT_OPTIONS = UNITS.map((unit) => ({ value: unit, label: unit }));
@@ -24,6 +25,9 @@ const Settings = (): ReactElement => {
   const remindersOn = useRemindersOn();
   return (
     <Screen title={t('settings.title')}>
+      <Card>
+        <NameField />
+      </Card>
       <Card>
         <SingleChoice
           label={t('settings.glucoseUnit')}

@@ -1,38 +1,46 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, confirm, showBanner } from '../../components';
-import { useUnsentCount } from '../../hooks/useSyncStatus';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { connection, session } from '../../store';
+import { countUnsent, sendWhatWaits } from './unsent';
+
+const KINDS = ['changes', 'videos', 'photos', 'drafts'] as const;
 
 const SignOutButton = (): ReactElement => {
   const { t } = useTranslation();
-  const unsent = useUnsentCount();
+  const navigation = useAppNavigation();
+  const [isSending, setIsSending] = useState(false);
 
-  const agreesToLoseChanges = (): Promise<boolean> =>
-    confirm({
-      title: t('settings.unsent.title'),
-      message: t('settings.unsent.message', { count: unsent }),
-      confirmLabel: t('settings.unsent.confirm'),
-      cancelLabel: t('settings.unsent.cancel'),
+  const askAndSignOut = async (): Promise<void> => {
+    setIsSending(true);
+    const isOnline = connection.getState().isConnected && (await sendWhatWaits());
+    setIsSending(false);
+    if (!navigation.isFocused()) return;
+    const unsent = await countUnsent();
+    const lost = KINDS.filter((kind) => unsent[kind] > 0).map(
+      (kind) => `• ${t(`settings.unsent.${kind}`, { count: unsent[kind] })}`,
+    );
+    const question = lost.length > 0 ? 'unsent' : isOnline ? 'allSent' : 'offline';
+    const agreed = await confirm({
+      title: t(`settings.${question}.title`),
+      message: t(`settings.${question}.message`, { lost: lost.join('\n') }),
+      confirmLabel: t(`settings.${question}.confirm`),
+      cancelLabel: t('settings.staySignedIn'),
       destructive: true,
     });
-
-  const agreesToBeLockedOut = (): Promise<boolean> =>
-    confirm({
-      title: t('settings.offline.title'),
-      message: t('settings.offline.message'),
-      confirmLabel: t('settings.offline.confirm'),
-      cancelLabel: t('settings.unsent.cancel'),
-      destructive: true,
-    });
-
-  const signOut = async (): Promise<void> => {
-    if (unsent > 0 && !(await agreesToLoseChanges())) return;
-    if (unsent === 0 && !connection.getState().isConnected && !(await agreesToBeLockedOut())) return;
-    await session.signOut().catch(() => showBanner({ tone: 'danger', message: t('settings.signOutFailed') }));
+    if (agreed) await session.signOut();
   };
 
-  return <Button variant="secondary" icon="logout" label={t('settings.signOut')} onPress={signOut} />;
+  return (
+    <Button
+      variant="secondary"
+      icon="logout"
+      label={t('settings.signOut')}
+      busy={isSending}
+      onPress={() => askAndSignOut().catch(() => showBanner({ tone: 'danger', message: t('settings.signOutFailed') }))}
+    />
+  );
 };
 
 export default SignOutButton;

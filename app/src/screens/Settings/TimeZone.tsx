@@ -1,31 +1,18 @@
-import { supportedValuesOf } from '@formatjs/intl-supportedvaluesof';
-import { compareText } from '@protocol/core/order';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { isTimeZone } from '@protocol/core/calendar';
+import type { Place } from '@protocol/core/search';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { chooseZone, cityOf } from '../../account/zone';
+import NotFetched from '../../clinic/NotFetched';
 import { EmptyState, ListScreen, Loading, MenuRow, Pill, showBanner, TextField, trySaving } from '../../components';
 import { deviceTimeZone } from '../../device/timeZone';
+import { useFetched } from '../../hooks/useFetched';
 import { useUser } from '../../hooks/useUser';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { matchingZones } from './zoneNames';
 
-/** Hermes cannot list its zones. FormatJS tries each in turn, so that is done once, after the screen is drawn. */
-let knownZones: string[] | undefined;
+const MOST_SHOWN = 30;
 
-const useKnownZones = (): string[] | undefined => {
-  const [zones, setZones] = useState(knownZones);
-  useEffect(() => {
-    const timer = setTimeout(() => {
-      knownZones ??= supportedValuesOf('timeZone')
-        // The sign of an Etc/GMT zone is the opposite of what people expect.
-        .filter((zone) => !zone.startsWith('Etc/'))
-        .sort((a, b) => compareText(cityOf(a), cityOf(b)));
-      setZones(knownZones);
-    });
-    return (): void => clearTimeout(timer);
-  }, []);
-  return zones;
-};
+const loadSearch = async (): Promise<{ searchPlaces: (query: string) => Place[] }> => import('./zoneSearch');
 
 const TimeZone = (): ReactElement => {
   const { t } = useTranslation();
@@ -33,10 +20,21 @@ const TimeZone = (): ReactElement => {
   const { timezone } = useUser();
   const [query, setQuery] = useState('');
   const [deviceZone] = useState(deviceTimeZone);
-  const zones = useKnownZones();
-  const matches = useMemo(
-    () => (zones ? matchingZones([...new Set([timezone, deviceZone, ...zones])], query) : []),
-    [zones, timezone, deviceZone, query],
+  const { value: lists, retry } = useFetched(loadSearch, 'places');
+  const places = useMemo(
+    () =>
+      query.trim()
+        ? lists
+            ?.searchPlaces(query)
+            .slice(0, MOST_SHOWN)
+            // The lists can be newer than the device's own.
+            .filter(({ zone }) => isTimeZone(zone))
+        : [...new Set([timezone, deviceZone])].map((zone) => ({
+            name: cityOf(zone),
+            region: zone === deviceZone ? t('settings.zone.device') : '',
+            zone,
+          })),
+    [lists, timezone, deviceZone, query, t],
   );
 
   const choose = async (zone: string): Promise<void> => {
@@ -48,20 +46,22 @@ const TimeZone = (): ReactElement => {
   return (
     <ListScreen
       title={t('settings.zone.title')}
-      data={matches}
-      keyExtractor={(zone) => zone}
-      maintainVisibleContentPosition={{ disabled: true }}
-      renderItem={({ item: zone }) => (
+      data={places}
+      renderItem={({ item: { name, region, zone } }) => (
         <MenuRow
-          label={cityOf(zone)}
-          detail={zone === deviceZone ? t('settings.zone.device') : zone.split('/')[0]}
+          label={name}
+          detail={[region, name !== cityOf(zone) && t('settings.zone.sameAs', { zone: cityOf(zone) })]
+            .filter(Boolean)
+            .join('\n')}
           trailing={zone === timezone && <Pill tone="info" icon="check" label={t('settings.zone.current')} />}
           onPress={() => choose(zone)}
         />
       )}
       ListEmptyComponent={
-        zones ? (
+        lists ? (
           <EmptyState icon="earth-off" message={t('settings.zone.noMatch')} hint={t('settings.zone.noMatchHint')} />
+        ) : lists === null ? (
+          <NotFetched onRetry={retry} />
         ) : (
           <Loading />
         )

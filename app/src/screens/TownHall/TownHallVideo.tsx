@@ -1,4 +1,4 @@
-import type { ReactElement, RefObject } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import NotFetched from '../../clinic/NotFetched';
 import { useRecordingUrl } from '../../clinic/useClinicFiles';
@@ -9,10 +9,12 @@ import { styles } from './styles';
 interface TownHallVideoProps {
   source: string;
   title: string;
-  positionRef: RefObject<number>;
+  /** Asked when the video starts, which it does again after a failure. */
+  place: () => number;
+  onProgress: (seconds: number) => void;
 }
 
-const TownHallVideo = ({ source, title, positionRef }: TownHallVideoProps): ReactElement => {
+const TownHallVideo = ({ source, title, place, onProgress }: TownHallVideoProps): ReactElement => {
   const { value: url, fail, retry } = useRecordingUrl(source);
   if (url === null) return <NotFetched onRetry={retry} />;
   return (
@@ -20,13 +22,7 @@ const TownHallVideo = ({ source, title, positionRef }: TownHallVideoProps): Reac
       {url === undefined ? (
         <Loading />
       ) : (
-        <BackgroundVideo
-          url={url}
-          title={title}
-          startSeconds={positionRef.current}
-          onProgress={(seconds) => (positionRef.current = seconds)}
-          onError={fail}
-        />
+        <BackgroundVideo url={url} title={title} startSeconds={place()} onProgress={onProgress} onError={fail} />
       )}
     </View>
   );

@@ -1,9 +1,10 @@
 import { inBatches, nameOfKey, TextFiles, type KeyValueStorage } from '../textFiles';
+import { localValues } from './localValues';
 import { namedFields } from './namedFields';
 import type { Migration, StoreToMigrate } from './types';
 
 /** The first leads from format 1 to 2. A released one never changes, so none imports code that may. */
-const MIGRATIONS: Migration[] = [namedFields];
+const MIGRATIONS: Migration[] = [namedFields, localValues];
 
 export const STORE_FORMAT = MIGRATIONS.length + 1;
 

@@ -1,0 +1,8 @@
+import { cookies } from 'react-native-webview';
+
+export default {
+  clearAllStores: async () => {
+    cookies.clear();
+    return true;
+  },
+};

@@ -1,0 +1,31 @@
+import { expect, test } from 'vitest';
+import { indexContent } from '.';
+
+const item = (title, summary = '', items = [], tags = []) => ({
+  title,
+  summary,
+  tags,
+  bodyBlocks: [{ type: 'list', items }],
+});
+
+const search = await indexContent([
+  item('Sautéed greens', 'Helps sleep, sleep and more sleep', ['Olive oil', '1 tomato']),
+  item('Sleep through the whole of a long night', 'Rest well', [], ['evening']),
+  item("Understanding Alzheimer's", 'Omega-3 and B12', ['Berries']),
+]);
+
+test.each([
+  [' OIL  sauteed', ['Sautéed']],
+  ['evening', ['Sleep']],
+  ['eveni', ['Sleep']],
+  ['sleep', ['Sleep', 'Sautéed']],
+  ['rest oil', []],
+  ['.*', []],
+  ['tomatoes', ['Sautéed']],
+  ...['Alzheimer’s', 'alzheimers', 'alzheimer', 'alzhimers', 'omega3', 'omega 3', 'b-12', 'berry'].map((query) => [
+    query,
+    ['Understanding'],
+  ]),
+])('"%s" finds %j', (query, firstWords) => {
+  expect(search(query).map(({ title }) => title.split(' ')[0])).toEqual(firstWords);
+});
