@@ -13,7 +13,7 @@ test.each(['Pacific/Honolulu', 'Pacific/Kiritimati'])('a phone in %s shifts no d
   expect(formatFullDate('2027-01-06')).toBe(wednesdayAtSeven.toLocaleDateString(undefined, { dateStyle: 'long' }));
   expect(formatWeekdayNumber(3)).toBe(wednesdayAtSeven.toLocaleDateString(undefined, { weekday: 'long' }));
   expect(formatLivedTime('2027-01-06T07:00:00-05:00')).toBe(
-    new Intl.DateTimeFormat(undefined, { timeStyle: 'short' }).format(wednesdayAtSeven),
+    new Intl.DateTimeFormat(undefined, { timeStyle: 'short' }).format(wednesdayAtSeven).replaceAll(' ', '\u00a0'),
   );
 });
 
