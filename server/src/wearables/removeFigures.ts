@@ -2,11 +2,11 @@ import type { Provider } from '@protocol/core/records';
 import { removing, type ListPosition, type RecordStore } from '../records/recordStore';
 import { updateDevice } from './links';
 
-const AT_A_TIME = 1000;
+const AT_A_TIME = 100;
 
 /** Removes every day and glucose value that came from a provider, in parts, so that other patients do not wait. */
 export const removeFigures = async (records: RecordStore, provider: Provider): Promise<void> => {
-  for (const collection of ['wearable-days', 'readings'] as const) {
+  for (const collection of ['wearable-days', 'sensor-days'] as const) {
     for (let place: ListPosition | null = ['', '']; place;) {
       const { items, next }: { items: { id: string }[]; next: ListPosition | null } = await records.page(
         collection,
