@@ -1,29 +1,182 @@
-import { expect, test } from 'vitest';
-import { LAST_IMPORT, previewImport, storeImport, undoImport } from '../app/src/readings/importReadings';
+import { randomUUID } from 'node:crypto';
+import { loggedImports } from '@protocol/core/meter-files';
+import { countSensorValues } from '@protocol/core/sensor';
+import { expect, onTestFinished, test } from 'vitest';
+import { previewImport, storeImport, undoImport } from '../app/src/readings/importReadings';
 import { serverForFile } from '../server/test/support/serverForFile';
 import { testDevice } from './support/testDevice';
 
 const server = serverForFile();
 const RANGE = { from: '2020-01-01', to: '2020-12-31' };
-const hourly = (_, hour) => `${new Date(Date.UTC(2020, 0, 2, hour)).toISOString().slice(0, 16)},${80 + (hour % 20)}`;
-const FILE = `Date,Glucose (mg/dL)\n${Array.from({ length: 1200 }, hourly).join('\n')}`;
+const FILE = 'Date,Glucose (mg/dL),Ketones\n2020-03-01T07:00,137,1.2\n2020-03-01T07:00,91,\n2020-03-02T07:00,137,';
+
+const series = (heading, count, minutes) => {
+  const timeOf = (place) => new Date(Date.UTC(2020, 0, 1, 0, place * minutes)).toISOString().slice(0, 16);
+  const rows = Array.from({ length: count }, (_, place) => `${timeOf(place)},${85 + ((place * 7) % 60)}`);
+  return [`Date,${heading} (mg/dL)`, ...rows].join('\n');
+};
+
+/** It syncs only when told to. */
+const phoneOf = async ({ grant }) => {
+  const link = { isUp: true };
+  const send = (...request) => (link.isUp ? fetch(...request) : Promise.reject(new TypeError('offline')));
+  const device = testDevice({ serverUrl: server.url, send });
+  const { replica } = device;
+  await device.session.signIn(grant);
+  onTestFinished(() => device.syncLoop.stop());
+  const preview = (text = FILE, options = {}) =>
+    previewImport(replica, [{ name: '', text }], { timezone: 'America/New_York', ...options });
+  const phone = {
+    storage: device.storage,
+    replica,
+    preview,
+    sync: async () => {
+      link.isUp = true;
+      expect(await device.syncLoop.syncNow()).toBe(true);
+      link.isUp = false;
+    },
+    add: async (text = FILE, options = {}, onProgress = undefined) => {
+      const about = { id: randomUUID(), fileName: 'meter.csv', importedAt: new Date().toISOString() };
+      await storeImport(replica, await preview(text, options), about, onProgress);
+    },
+    imports: async () => loggedImports(await replica.range('imports')),
+    readings: () => replica.range('readings', RANGE),
+    values: async () => (await phone.readings()).map(({ value }) => value).sort((a, b) => a - b),
+    sensorCount: async () => countSensorValues(await replica.range('sensor-days', RANGE)),
+  };
+  await phone.sync();
+  return phone;
+};
+
+const twoPhones = async () => {
+  const patient = await server.signIn();
+  const phones = [await phoneOf(patient), await phoneOf(patient)];
+  const syncAll = async () => {
+    for (const phone of [...phones, phones[0]]) await phone.sync();
+  };
+  return { patient, first: phones[0], second: phones[1], syncAll };
+};
 
 test('an import cut short by a full disk can be finished without duplicates, and undone', async () => {
-  const { replica, session, syncLoop, storage } = testDevice({ serverUrl: server.url });
-  await session.signIn((await server.signIn()).grant);
-  await syncLoop.stop();
-  const preview = () => previewImport(replica, FILE, { timezone: 'Europe/Berlin' });
+  const phone = await phoneOf(await server.signIn());
+  const file = series('Glucose', 1200, 60);
+  await expect(phone.add(file, {}, () => void (phone.storage.failWrites = true))).rejects.toThrow();
+  phone.storage.failWrites = false;
+  const { duplicates, fresh } = await phone.preview(file);
+  expect([duplicates.length, fresh.length]).toEqual([500, 700]);
 
-  const fillDisk = () => void (storage.failWrites = true);
-  await expect(
-    storeImport(replica, (await preview()).fresh, { id: 'a', fileName: 'a.csv' }, fillDisk),
-  ).rejects.toThrow();
-  storage.failWrites = false;
-  const second = await preview();
-  expect([second.duplicates.length, second.fresh.length]).toEqual([500, 700]);
-
-  await storeImport(replica, second.fresh, { id: 'b', fileName: 'a.csv' });
-  expect((await preview()).fresh).toEqual([]);
-  await undoImport(replica, await replica.getLocal(LAST_IMPORT));
-  expect(await replica.range('readings', RANGE)).toHaveLength(500);
+  await phone.add(file);
+  expect((await phone.preview(file)).fresh).toEqual([]);
+  await undoImport(phone.replica, (await phone.imports())[0]);
+  expect(await phone.readings()).toHaveLength(500);
 });
+
+test.each([
+  ['without offsets', FILE],
+  ['in UTC', FILE.replaceAll(':00,', ':00Z,')],
+])('a file %s adds nothing in another zone, not even what was deleted or corrected', async (_kind, file) => {
+  const { first, second, syncAll } = await twoPhones();
+  await first.add(file);
+  const readings = await first.readings();
+  const [mistyped, unwanted] = [91, 1.2].map((value) => readings.find((reading) => reading.value === value));
+  await first.replica.edit('readings', mistyped, { ...mistyped, value: 97 });
+  await first.replica.remove('readings', unwanted.id);
+  await syncAll();
+
+  const again = await second.preview(file, { timezone: 'America/Chicago' });
+  expect(again.fresh).toEqual([]);
+  expect(again.removed.map(({ value }) => value)).toEqual([91, 1.2]);
+  expect(JSON.stringify(await second.replica.range('imports'))).not.toContain('1.2,');
+});
+
+test("a typed 5.6 mmol/L is the file's 100 mg/dL", async () => {
+  const phone = await phoneOf(await server.signIn());
+  const measuredAt = '2020-03-01T07:00:00-05:00';
+  await phone.replica.save('readings', { id: 'typed', type: 'glucose', value: 5.6, unit: 'mmol/L', measuredAt });
+  expect((await phone.preview('Date,Glucose\n2020-03-01 07:00:20,100')).fresh).toEqual([]);
+});
+
+test('any import can be undone from another phone, and can then be imported again', async () => {
+  const { patient, first, second, syncAll } = await twoPhones();
+  await first.add();
+  // Another reading at the time of one that is held, which is no copy of it.
+  await first.add('Date,Glucose\n2020-03-02T07:00,80');
+  await syncAll();
+  const [, older] = await second.imports();
+  expect(older).toMatchObject({ readingCount: 4, range: { from: '2020-03-01', to: '2020-03-02' } });
+  await undoImport(second.replica, older);
+  await syncAll();
+  expect(await first.values()).toEqual([80]);
+  expect(await patient.records.row('imports', older.parts[0].id)).toMatchObject({ data: null });
+
+  await first.add();
+  await syncAll();
+  expect(await second.values()).toEqual([1.2, 80, 91, 137, 137]);
+});
+
+test.each(['first', 'second'])(
+  'a file imported on two phones is held once, and the %s can undo it all',
+  async (who) => {
+    const { patient, syncAll, ...phones } = await twoPhones();
+    for (const phone of Object.values(phones)) {
+      await phone.add();
+      await phone.add(series('Sensor glucose', 600, 5));
+    }
+    await syncAll();
+    expect(await patient.records.all('readings')).toHaveLength(4);
+    expect([await phones.second.values(), await phones.second.sensorCount()]).toEqual([[1.2, 91, 137, 137], 600]);
+
+    const imports = await phones[who].imports();
+    expect(imports).toMatchObject([{ sensorCount: 600 }, { readingCount: 4 }]);
+    for (const logged of imports) await undoImport(phones[who].replica, logged);
+    await syncAll();
+    for (const collection of ['readings', 'sensor-days', 'imports']) {
+      expect(await patient.records.all(collection)).toEqual([]);
+    }
+    expect((await phones.first.preview()).fresh).toHaveLength(4);
+  },
+);
+
+test('a file that is undone and imported again before a sync is kept', async () => {
+  const patient = await server.signIn();
+  const phone = await phoneOf(patient);
+  await phone.add();
+  await phone.sync();
+  await undoImport(phone.replica, (await phone.imports())[0]);
+  await phone.add();
+  await phone.sync();
+  expect(await patient.records.all('readings')).toHaveLength(4);
+});
+
+test('a correction made before the sync is kept, though another phone sent the same file', async () => {
+  const { patient, first, second, syncAll } = await twoPhones();
+  await second.add();
+  const reading = (await second.readings()).find(({ value }) => value === 91);
+  await second.replica.edit('readings', reading, { ...reading, note: 'Cold hands' });
+  await first.add();
+  await syncAll();
+  expect(await patient.records.get('readings', reading.id)).toMatchObject({ note: 'Cold hands' });
+});
+
+test('answers are remembered for the layout, but the year is asked again', async () => {
+  const phone = await phoneOf(await server.signIn());
+  const answers = { columns: { Dato: 'date', Tal: 'glucose' }, dateOrder: 'dmy', times: { '': '07:30' }, year: 2020 };
+  await phone.add('Dato,Tal\n3/4,95', answers);
+  expect((await phone.preview('Dato,Tal\n5/4,96')).about).toBe('year');
+  expect((await phone.preview('Dato,Tal\n5/4,96', { year: 2020 })).fresh).toMatchObject([
+    { value: 96, measuredAt: '2020-04-05T07:30:00-04:00' },
+  ]);
+});
+
+test("a year of a sensor's values takes under 1.5 MB, reaches another phone, and is not added twice", async () => {
+  const { first, second, syncAll } = await twoPhones();
+  const year = series('Sensor glucose', 365 * 288, 5);
+  await first.add(year, { timezone: 'UTC' });
+  await syncAll();
+  for (const phone of [first, second]) {
+    expect(await phone.sensorCount()).toBe(365 * 288);
+    expect([...phone.storage.values].flat().join('').length).toBeLessThan(1_500_000);
+  }
+  const again = await second.preview(series('Sensor glucose', 2000, 5), { timezone: 'Asia/Tokyo' });
+  expect(again).toMatchObject({ sensor: [], heldSensorCount: 2000 });
+}, 120_000);

@@ -1,5 +1,5 @@
-/** `text` is null if the file was past the limit, and so was not read. */
-export interface PickedText {
+/** `bytes` is null if the file was past the limit, and so was not read. */
+export interface PickedFile {
   name: string;
-  text: string | null;
+  bytes: Uint8Array | null;
 }

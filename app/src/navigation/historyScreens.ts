@@ -13,6 +13,6 @@ export const HISTORY_SCREENS: Partial<Record<ScreenName, ParseKeys>> = {
   ReadingHistory: 'readings.history.title',
   ReadingHabits: 'readings.habits.title',
   Sensor: 'sensor.title',
-  ImportReadings: 'readingFiles.import.title',
+  ImportReadings: 'importing.title',
   ExportReadings: 'readingFiles.export.title',
 };

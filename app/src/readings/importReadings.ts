@@ -1,39 +1,47 @@
-import { dateOf, shiftDate } from '@protocol/core/calendar';
+import { dateOf, shiftDate, type DateRange, type LivedTime } from '@protocol/core/calendar';
 import {
+  freshSensorValues,
+  importsAtSameTimes,
+  readingIdsOf,
   readMeterFileInSteps,
+  sensorDayIdsOf,
   separateDuplicates,
-  type FreshReading,
+  type FileSheet,
+  type LoggedImport,
+  type MeterFileAnswers,
+  type MeterFileContents,
   type MeterFileOptions,
   type MeterFileQuestion,
   type MeterFileRefusal,
-  type SkippedEntry,
   type SortedReadings,
   type Steps,
 } from '@protocol/core/meter-files';
+import { IMPORT_PART_SIZE, LONGEST_FILE_NAME, type ImportPart, type SensorLevel } from '@protocol/core/records';
+import { groupByDate, packRuns, type Timed } from '@protocol/core/sensor';
 import type { Change, Replica } from '../store';
 
 /** Takes a share from 0 to 1. */
 type OnProgress = (share: number) => void;
 
-export interface ImportPreview extends SortedReadings {
+export interface ImportPreview
+  extends SortedReadings, Pick<MeterFileContents, 'skipped' | 'columns' | 'layout' | 'answers'> {
   status: 'preview';
-  skipped: SkippedEntry[];
+  /** Those that the series lacks. */
+  sensor: Timed<SensorLevel>[];
+  heldSensorCount: number;
 }
 
-/** An import's readings have the ids `{id}.0` up to `{id}.{count - 1}`, so undoing it needs no list. */
-export interface StoredImport {
-  id: string;
-  fileName: string;
-  count: number;
-}
+/** By layout, the latest last. */
+type KnownLayouts = [layout: string, MeterFileAnswers][];
 
-export const LAST_IMPORT = 'last-import';
+const KNOWN_LAYOUTS = 'import-layouts';
+const MOST_LAYOUTS = 50;
 
 const LONGEST_PAUSE_MS = 40;
-const READING_SHARE = 0.85;
+const READING_SHARE = 0.8;
 // Each commit rewrites the index of all readings, so a fixed number of them keeps the time linear.
 const MOST_COMMITS = 20;
-const SMALLEST_COMMIT = 500;
+const SENSOR_DAYS_PER_PART = 28;
 
 const letScreenDraw = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
 
@@ -51,69 +59,126 @@ const runSteps = async <Result>(steps: Steps<Result>, onProgress: OnProgress): P
   }
 };
 
-const commitSize = (count: number): number => Math.max(SMALLEST_COMMIT, Math.ceil(count / MOST_COMMITS));
+const inGroupsOf = <Item>(size: number, items: readonly Item[]): Item[][] =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, place) => items.slice(place * size, (place + 1) * size));
+
+/** The same moment can be held under another zone's date. */
+const datesAround = (items: readonly { measuredAt: LivedTime }[]): DateRange | undefined => {
+  const [first, last] = [items[0], items.at(-1)];
+  return first && last && { from: shiftDate(dateOf(first.measuredAt), -2), to: shiftDate(dateOf(last.measuredAt), 2) };
+};
 
 /** Reads the file and compares it with what the device holds. Stores nothing. */
 export const previewImport = async (
   replica: Replica,
-  text: string,
+  sheets: readonly FileSheet[],
   options: MeterFileOptions,
   onProgress: OnProgress = () => undefined,
 ): Promise<ImportPreview | MeterFileQuestion | MeterFileRefusal> => {
-  const result = await runSteps(readMeterFileInSteps(text, options), (share) => onProgress(share * READING_SHARE));
+  const known = new Map(await replica.getLocal<KnownLayouts>(KNOWN_LAYOUTS));
+  const reading = readMeterFileInSteps(sheets, { recall: (layout) => known.get(layout), ...options });
+  const result = await runSteps(reading, (share) => onProgress(share * READING_SHARE));
   if (result.status !== 'read') {
     return result;
   }
-  const { readings, skipped } = result;
-  const [first, last] = [readings[0], readings.at(-1)];
-  // The same moment can be held under another zone's date.
-  const range = first &&
-    last && { from: shiftDate(dateOf(first.measuredAt), -2), to: shiftDate(dateOf(last.measuredAt), 2) };
-  const sorted = await runSteps(
-    separateDuplicates(readings, range ? await replica.range('readings', range) : []),
-    (share) => onProgress(READING_SHARE + share * (1 - READING_SHARE)),
-  );
-  return { status: 'preview', ...sorted, skipped };
+  const { readings, sensor: values, ...rest } = result;
+  const comparing = (half: number) => (share: number) =>
+    onProgress(READING_SHARE + ((1 - READING_SHARE) * (half + share)) / 2);
+  const [readingDates, sensorDates] = [datesAround(readings), datesAround(values)];
+  const held = readingDates ? await replica.range('readings', readingDates) : [];
+  const sorted = await runSteps(separateDuplicates(readings, held, await replica.range('imports')), comparing(0));
+  const heldDays = sensorDates ? await replica.range('sensor-days', sensorDates) : [];
+  const sensor = await runSteps(freshSensorValues(values, heldDays), comparing(1));
+  return { ...rest, ...sorted, status: 'preview', sensor, heldSensorCount: values.length - sensor.length };
+};
+
+/** The year and the sheet belong to one file, so they are asked each time. */
+const rememberAnswers = async (replica: Replica, { layout, answers }: ImportPreview): Promise<void> => {
+  const known = (await replica.getLocal<KnownLayouts>(KNOWN_LAYOUTS)) ?? [];
+  const earlier = new Map(known).get(layout);
+  const kept: MeterFileAnswers = {
+    columns: answers.columns,
+    times: answers.times,
+    dateOrder: answers.dateOrder ?? earlier?.dateOrder,
+    unit: answers.unit ?? earlier?.unit,
+  };
+  if (layout && (earlier || Object.values(kept).some(Boolean))) {
+    const others = known.filter(([other]) => other !== layout).slice(1 - MOST_LAYOUTS);
+    await replica.setLocal<KnownLayouts>(KNOWN_LAYOUTS, [...others, [layout, kept]]);
+  }
+};
+
+/** Each item's changes stay together in one commit. */
+const commitInTurn = async <Item>(
+  replica: Replica,
+  items: readonly Item[],
+  changesOf: (item: Item) => Change[],
+  onProgress: OnProgress,
+): Promise<void> => {
+  const groups = inGroupsOf(Math.ceil(items.length / MOST_COMMITS), items);
+  for (const [place, group] of groups.entries()) {
+    await replica.commit(group.flatMap(changesOf));
+    onProgress((place + 1) / groups.length);
+    await letScreenDraw();
+  }
 };
 
 /** If it stops part way, what was stored can be undone, and importing the file again adds the rest. */
 export const storeImport = async (
   replica: Replica,
-  readings: readonly FreshReading[],
-  { id, fileName }: Omit<StoredImport, 'count'>,
+  preview: ImportPreview,
+  { id, fileName, importedAt }: Pick<ImportPart, 'id' | 'fileName' | 'importedAt'>,
   onProgress: OnProgress = () => undefined,
 ): Promise<void> => {
-  const size = commitSize(readings.length);
-  for (let start = 0; start < readings.length; start += size) {
-    const changes = readings.slice(start, start + size).map((reading, index): Change => ({
-      collection: 'readings',
-      save: { ...reading, id: `${id}.${start + index}`, source: 'import' },
-    }));
-    const count = start + changes.length;
-    // Noted first, so that no stored reading is ever beyond the reach of Undo.
-    await replica.setLocal<StoredImport>(LAST_IMPORT, { id, fileName, count });
-    await replica.commit(changes).catch(async (error: unknown) => {
-      await replica.setLocal(LAST_IMPORT, start > 0 ? { id, fileName, count: start } : undefined);
-      throw error;
-    });
-    onProgress(count / readings.length);
-    await letScreenDraw();
-  }
+  await rememberAnswers(replica, preview);
+  const parts = [
+    ...inGroupsOf(IMPORT_PART_SIZE, preview.fresh).map((readings) => ({ readings, days: [] })),
+    ...inGroupsOf(SENSOR_DAYS_PER_PART, [...groupByDate(preview.sensor)]).map((days) => ({ readings: [], days })),
+  ].map(({ readings, days }, place) => ({
+    first: place * IMPORT_PART_SIZE,
+    readings,
+    days,
+    log: {
+      readings: packRuns(readings.map(({ measuredAt, type }) => ({ measuredAt, value: type }))),
+      sensorDays: packRuns(days.map(([, values]) => ({ ...(values[0] as Timed<SensorLevel>), value: values.length }))),
+    },
+  }));
+  const apartFrom = importsAtSameTimes(
+    parts.map(({ log }) => log),
+    await replica.range('imports'),
+  );
+  const about = { fileName: fileName.slice(0, LONGEST_FILE_NAME), importedAt, apartFrom };
+  await commitInTurn(
+    replica,
+    parts,
+    ({ first, readings, days, log }) => [
+      // The log goes first, so that no device ever holds a reading that it cannot undo.
+      { collection: 'imports', save: { id: `${id}.${first}`, ...about, ...log } },
+      ...readings.map((reading, place): Change => ({
+        collection: 'readings',
+        save: { ...reading, id: `${id}.${first + place}`, source: 'import' },
+      })),
+      ...days.map(([date, values]): Change => ({
+        collection: 'sensor-days',
+        save: { id: `${id}:${date}`, date, runs: packRuns(values) },
+      })),
+    ],
+    onProgress,
+  );
 };
 
-export const undoImport = async (
+export const undoImport = (
   replica: Replica,
-  { id, count }: StoredImport,
+  { parts }: LoggedImport,
   onProgress: OnProgress = () => undefined,
-): Promise<void> => {
-  const size = commitSize(count);
-  for (let start = 0; start < count; start += size) {
-    const length = Math.min(size, count - start);
-    await replica.commit(
-      Array.from({ length }, (_, index) => ({ collection: 'readings', remove: `${id}.${start + index}` })),
-    );
-    onProgress((start + length) / count);
-    await letScreenDraw();
-  }
-  await replica.setLocal(LAST_IMPORT, undefined);
-};
+): Promise<void> =>
+  commitInTurn(
+    replica,
+    parts,
+    (part) => [
+      ...readingIdsOf(part).map((remove): Change => ({ collection: 'readings', remove })),
+      ...sensorDayIdsOf(part).map((remove): Change => ({ collection: 'sensor-days', remove })),
+      { collection: 'imports', remove: part.id },
+    ],
+    onProgress,
+  );

@@ -42,6 +42,9 @@ export const clockTimeOf = (lived: LivedTime): ClockTime => lived.slice(11, 16);
 
 export const instantOf = (lived: LivedTime): number => Date.parse(lived);
 
+/** What the clock on the wall said, as if it were in UTC. */
+export const wallInstantOf = (lived: LivedTime): number => Date.parse(lived.replace(/[+-]\d\d:\d\d$/, 'Z'));
+
 export const minutesOfDay = (time: ClockTime): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
 
 /** A time that a clock change repeats means the first of the two; one that it skips moves on by the gap. */

@@ -76,7 +76,7 @@ describe('dates and times', () => {
     ['12:05\u202fp.m.', { time: '12:05:00' }],
     ['7pm', { time: '19:00:00' }],
     ['07:05:09.000+0530', { time: '07:05:09', offset: 19_800_000 }],
-    ['07:05Z', { time: '07:05:00', offset: 0 }],
+    ['07:05Z', { time: '07:05:00', offset: 0, isUtc: true }],
     ['7', undefined],
     ['13:00 PM', undefined],
   ])('%s', (text, expected) => expect(readTimeSpelling(text)).toEqual(expected));

@@ -3,9 +3,10 @@ import { unescapeFormula } from './toCsv';
 
 /**
  * For each column, the names that it goes by, written as `plainName` gives them. A string must match the whole name.
- * The first column that matches a heading takes it.
+ * The first column that matches a heading takes it. Or a function from such a name to its column.
  */
-export type ColumnNames<Column extends string> = Record<Column, readonly (string | RegExp)[]>;
+export type ColumnNames<Column extends string> =
+  Record<Column, readonly (string | RegExp)[]> | ((name: string) => Column | undefined);
 
 export interface Heading<Column extends string> {
   /** As the file spells it. */
@@ -50,6 +51,9 @@ export const plainName = (text: string): string =>
 
 const columnOf = <Column extends string>(title: string, names: ColumnNames<Column>): Column | undefined => {
   const name = plainName(title.slice(0, LONGEST_HEADING));
+  if (typeof names === 'function') {
+    return names(name);
+  }
   return (Object.keys(names) as Column[]).find((column) =>
     names[column].some((known) => (typeof known === 'string' ? known === name : known.test(name))),
   );
@@ -64,14 +68,19 @@ interface Header<Column extends string> {
 }
 
 /** The row and separator that give the most known columns. Papa's own guess is misled by title rows and decimal commas. */
-const findHeader = <Column extends string>(text: string, names: ColumnNames<Column>): Header<Column> | undefined => {
+const findHeader = <Column extends string>(
+  text: string,
+  names: ColumnNames<Column>,
+  leastKnown: number,
+): Header<Column> | undefined => {
   const declared = /^"?sep=([^\n"])/i.exec(text)?.[1];
   let best: Header<Column> | undefined;
   for (const separator of new Set(declared ? [declared, ...SEPARATORS] : SEPARATORS)) {
     let searched = 0;
     for (const row of splitRows(text, separator)) {
       const headings = row.cells.map((cell) => ({ title: cell.trim(), column: columnOf(cell, names) }));
-      const known = new Set(headings.flatMap(({ column }) => column ?? [])).size;
+      const found = new Set(headings.flatMap(({ column }) => column ?? [])).size;
+      const known = found < leastKnown ? 0 : found;
       const filled = headings.filter(({ title }) => title).length;
       if (!best || known > best.known || (known === 0 && best.known === 0 && filled > best.filled)) {
         best = { separator, row, headings, known, filled };
@@ -84,11 +93,20 @@ const findHeader = <Column extends string>(text: string, names: ColumnNames<Colu
   return best;
 };
 
-/** Reads a table as people and spreadsheets save one: any separator or line end, with title rows above the header. */
-export const readTable = <Column extends string>(fileText: string, names: ColumnNames<Column>): Table<Column> => {
+/**
+ * Reads a table as people and spreadsheets save one: any separator or line end, with title rows above the header.
+ * With `isValue` the headings may be unknown or missing: if it holds for a cell of the likeliest header, there is none.
+ */
+export const readTable = <Column extends string>(
+  fileText: string,
+  names: ColumnNames<Column>,
+  isValue?: (cell: string) => boolean,
+): Table<Column> => {
   const text = fileText.replace(/\uFEFF/g, '').replace(/\r\r?\n|\r/g, '\n');
-  const header = findHeader(text, names);
-  const headings = header?.headings ?? [];
+  // One known word may be a title or a value, where the true headings are in another language.
+  const header = findHeader(text, names, isValue ? 2 : 1);
+  const isBare = isValue && header?.known === 0 && header.headings.some(({ title }) => isValue(title));
+  const headings = (header?.headings ?? []).map((heading) => (isBare ? { title: '', column: undefined } : heading));
   const places = new Map(headings.map(({ column }, place) => [column, place] as const).reverse());
 
   const isData = (cells: string[]): boolean => {
@@ -102,8 +120,8 @@ export const readTable = <Column extends string>(fileText: string, names: Column
     if (!header) {
       return;
     }
-    const firstLine = text.slice(0, header.row.end).split('\n').length;
-    for (const row of splitRows(text, header.separator, header.row.end, firstLine)) {
+    const start = isBare ? 0 : header.row.end;
+    for (const row of splitRows(text, header.separator, start, text.slice(0, start).split('\n').length)) {
       const cells = row.cells.map((cell) => unescapeFormula(cell.trim()));
       if (isData(cells)) {
         yield {

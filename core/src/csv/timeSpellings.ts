@@ -5,6 +5,8 @@ export interface SpelledTime {
   time: ClockTime;
   /** From UTC, in milliseconds, if the text gives it. */
   offset?: number;
+  /** Marked `Z` or `UTC` alone, which says when it was but not what the clock showed. */
+  isUtc?: true;
 }
 
 const TIME =
@@ -27,5 +29,8 @@ export const readTimeSpelling = (text: string): SpelledTime | undefined => {
     return undefined;
   }
   const time = `${twoDigits(half ? (hour % 12) + (half === 'p' ? 12 : 0) : hour)}:${minutes ?? '00'}:${seconds}`;
-  return (utc ?? sign) ? { time, offset: (sign === '-' ? 0 - offset : offset) * MINUTE_MS } : { time };
+  if (sign) {
+    return { time, offset: (sign === '-' ? 0 - offset : offset) * MINUTE_MS };
+  }
+  return utc ? { time, offset: 0, isUtc: true } : { time };
 };

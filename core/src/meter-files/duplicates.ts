@@ -1,13 +1,16 @@
-import { instantOf, MINUTE_MS } from '../calendar';
-import { classedLevel, isRepeatOf } from '../readings';
-import { FILE_ROW_PREFIX, type Reading } from '../records';
-import { ROWS_PER_STEP, type FileReading, type Steps } from './types';
-
-// At least as long as the window for a repeat, so a match lies in the same slot or the next on either side.
-const SLOT_MS = 2 * MINUTE_MS;
-
-const slotOf = (reading: FileReading, shift = 0): string =>
-  `${reading.type} ${classedLevel(reading)} ${Math.floor(instantOf(reading.measuredAt) / SLOT_MS) + shift}`;
+import { instantOf, MINUTE_MS, wallInstantOf } from '../calendar';
+import { classedLevel, convertGlucose, isRepeatOf, REPEAT_WINDOW_MS } from '../readings';
+import {
+  FILE_ROW_PREFIX,
+  SHORTEST_SENSOR_GAP_MS,
+  type ImportPart,
+  type Reading,
+  type SensorDay,
+  type SensorLevel,
+} from '../records';
+import { sensorValues, unpackRuns, type Timed } from '../sensor';
+import { readingIdsOf } from './importLog';
+import { ROWS_PER_STEP, type FileReading, type FileSensorValue, type Steps } from './types';
 
 /** What the file said. It stays with a reading that is corrected, and goes with one that is deleted. */
 const externalIdOf = (reading: FileReading): string =>
@@ -18,39 +21,138 @@ export type FreshReading = FileReading & Pick<Reading, 'externalId'>;
 export interface SortedReadings {
   fresh: FreshReading[];
   duplicates: FileReading[];
+  /** Imported before, and then deleted or corrected. Adding one again would undo that. */
+  removed: FileReading[];
 }
 
-/**
- * A duplicate repeats a held reading within two minutes, or an earlier row of the file to the second.
- * So is a row that was imported and then corrected, since adding it again would undo the correction.
- */
+/** Finds what lies within the window for a repeat, by instant or by wall clock. */
+class NearInTime<Item> {
+  private readonly slots = new Map<number, Item[]>();
+
+  add(item: Item, at: number, wall: number): void {
+    for (const slot of this.slotsOf(at, wall)) {
+      if (!this.slots.get(slot)?.push(item)) {
+        this.slots.set(slot, [item]);
+      }
+    }
+  }
+
+  find(at: number, wall: number, test: (item: Item) => boolean): Item | undefined {
+    for (const slot of this.slotsOf(at, wall)) {
+      const found =
+        this.slots.get(slot)?.find(test) ??
+        this.slots.get(slot - 1)?.find(test) ??
+        this.slots.get(slot + 1)?.find(test);
+      if (found) {
+        return found;
+      }
+    }
+    return undefined;
+  }
+
+  private slotsOf(at: number, wall: number): number[] {
+    return [Math.floor(at / REPEAT_WINDOW_MS), -Math.floor(wall / REPEAT_WINDOW_MS)];
+  }
+}
+
+/** A row of an earlier import that no longer stands as the file had it. Only its type and time are known. */
+interface Vacancy {
+  type: Reading['type'];
+  at: number;
+  wall: number;
+  isClaimed?: boolean;
+}
+
+const vacanciesIn = (parts: readonly ImportPart[], held: readonly Reading[]): NearInTime<Vacancy> => {
+  const byId = new Map(held.map((reading) => [reading.id, reading]));
+  const vacancies = new NearInTime<Vacancy>();
+  for (const part of parts) {
+    const ids = readingIdsOf(part);
+    unpackRuns(part.readings).forEach(({ at, wall, value: type }, place) => {
+      const reading = byId.get(ids[place] as string);
+      if (reading?.externalId !== (reading ? externalIdOf(reading) : '')) {
+        vacancies.add({ type, at, wall }, at, wall);
+      }
+    });
+  }
+  return vacancies;
+};
+
+/** A duplicate repeats a held reading, or an earlier row of the file to the second. */
 export function* separateDuplicates(
   incoming: readonly FileReading[],
-  held: readonly FreshReading[],
+  held: readonly Reading[],
+  earlierImports: readonly ImportPart[],
 ): Steps<SortedReadings> {
   const total = held.length + incoming.length;
   let done = 0;
-  const slots = new Map<string, FileReading[]>();
+  const near = new NearInTime<Reading>();
   for (const reading of held) {
-    const slot = slotOf(reading);
-    slots.set(slot, [...(slots.get(slot) ?? []), reading]);
+    near.add(reading, instantOf(reading.measuredAt), wallInstantOf(reading.measuredAt));
     if (++done % ROWS_PER_STEP === 0) {
       yield done / total;
     }
   }
-  const sorted: SortedReadings = { fresh: [], duplicates: [] };
-  const taken = new Set(held.map(({ externalId }) => externalId));
+  const vacancies = vacanciesIn(earlierImports, held);
+  const corrected = new Set(held.map(({ externalId }) => externalId));
+  const seen = new Set<string>();
+  const sorted: SortedReadings = { fresh: [], duplicates: [], removed: [] };
   for (const reading of incoming) {
+    const [at, wall] = [instantOf(reading.measuredAt), wallInstantOf(reading.measuredAt)];
     const externalId = externalIdOf(reading);
-    const isHeld = [0, -1, 1].some((shift) =>
-      slots.get(slotOf(reading, shift))?.some((other) => isRepeatOf(reading, other)),
-    );
-    if (isHeld || taken.has(externalId)) sorted.duplicates.push(reading);
-    else sorted.fresh.push({ ...reading, externalId });
-    taken.add(externalId);
+    if (seen.has(externalId) || near.find(at, wall, (other) => isRepeatOf(reading, other))) {
+      sorted.duplicates.push(reading);
+    } else {
+      const vacancy = vacancies.find(
+        at,
+        wall,
+        (each) => !each.isClaimed && each.type === reading.type && (each.at === at || each.wall === wall),
+      );
+      if (vacancy) vacancy.isClaimed = true;
+      if (vacancy || corrected.has(externalId)) sorted.removed.push(reading);
+      else sorted.fresh.push({ ...reading, externalId });
+    }
+    seen.add(externalId);
     if (++done % ROWS_PER_STEP === 0) {
       yield done / total;
     }
   }
   return sorted;
+}
+
+/** Whole mg/dL lose nothing of a value in mmol/L, whose steps are nearly twice as wide. */
+const levelOf = ({ value, unit, qualifier }: FileSensorValue): SensorLevel =>
+  value === null ? (qualifier ?? 'low') : Math.round(convertGlucose(value, unit, 'mg/dL'));
+
+/** The values that the series lacks, in mg/dL. `incoming` is oldest first. */
+export function* freshSensorValues(
+  incoming: readonly FileSensorValue[],
+  heldDays: readonly SensorDay[],
+): Steps<Timed<SensorLevel>[]> {
+  const near = new NearInTime<{ at: number; wall: number; value: SensorLevel }>();
+  for (const held of sensorValues(heldDays)) {
+    near.add(held, held.at, held.wall);
+  }
+  const fresh: Timed<SensorLevel>[] = [];
+  let last = -Infinity;
+  for (const [place, each] of incoming.entries()) {
+    const { measuredAt } = each;
+    const [at, wall, value] = [instantOf(measuredAt), wallInstantOf(measuredAt), levelOf(each)];
+    // Within a minute, since a sensor may well give one value twice in two.
+    const isHeld = near.find(
+      at,
+      wall,
+      (held) =>
+        held.at === at ||
+        (held.value === value && Math.min(Math.abs(held.at - at), Math.abs(held.wall - wall)) < MINUTE_MS),
+    );
+    if (at - last >= SHORTEST_SENSOR_GAP_MS) {
+      last = at;
+      if (!isHeld) fresh.push({ measuredAt, value });
+    }
+    if ((place + 1) % ROWS_PER_STEP === 0) {
+      yield place / incoming.length;
+    }
+  }
+  return fresh;
 }

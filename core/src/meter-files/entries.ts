@@ -1,30 +1,41 @@
-import { readDateSpelling, type SpelledDate, type Table, type TableRow } from '../csv';
+import type { TableRow } from '../csv';
 import { parseTypedNumber } from '../readings';
-import type { ReadingType, Unit } from '../records';
-import type { FileReading, SkippedEntry, SkipReason } from './types';
-import { contextIn, kindIn, NO_VALUE, qualifierIn, unitIn, type Column } from './vocabulary';
+import type { ReadingContext, Unit } from '../records';
+import type { Column } from './columns';
+import { RowTimes, type RowTime } from './rowTimes';
+import type { ColumnRole, FileReading, SkippedEntry, SkipReason } from './types';
+import type { ValueColumn } from './valueColumns';
+import {
+  contextIn,
+  kindIn,
+  MARK,
+  NO_MARK,
+  NO_VALUE,
+  qualifierIn,
+  remembering,
+  unitIn,
+  type Measure,
+} from './vocabulary';
 
 const LONGEST_NOTE = 500;
 const LONGEST_QUOTE = 60;
 const NUMBER_WITH_UNIT = /^(.*?) ?(mg\/?dl|mmol(?:\/?l)?)$/i;
+// One glucose in two units differs by a factor of 18, give or take their rounding.
+const UNIT_RATIO = { min: 17, max: 19 };
 
-/** A value whose date order and unit may still depend on the rest of the file. */
-export interface Entry extends Omit<FileReading, 'unit' | 'measuredAt'> {
+type Level = Pick<FileReading, 'value' | 'qualifier'>;
+
+/** A value whose date, time and unit may still depend on the rest of the file. */
+export interface Entry extends Level {
   line: number;
   text: string;
+  source: ValueColumn;
+  measure: Measure;
   unit: Unit | undefined;
-  when: SpelledDate | undefined;
-  whenText: string;
+  context: ReadingContext;
+  note: string;
+  when: RowTime;
 }
-
-const COLUMN_MEANINGS: Partial<Record<Column, ReadingType | SkipReason>> = {
-  glucose: 'glucose',
-  ketone: 'ketone',
-  sensor: 'sensor',
-  derived: 'derived',
-  notBlood: 'not-blood',
-  value: 'unknown-type',
-};
 
 export const skipping = (line: number, reason: SkipReason, text: string): SkippedEntry => ({
   line,
@@ -32,38 +43,15 @@ export const skipping = (line: number, reason: SkipReason, text: string): Skippe
   text: text.slice(0, LONGEST_QUOTE),
 });
 
-const isType = (meaning: string | undefined): meaning is ReadingType => meaning === 'glucose' || meaning === 'ketone';
+const isMeasure = (meaning: string | undefined): meaning is Measure =>
+  meaning === 'glucose' || meaning === 'ketone' || meaning === 'sensor';
 
-interface ValueColumn {
-  place: number;
-  meaning: ReadingType | SkipReason;
-  unit: ReturnType<typeof unitIn>;
-  context: ReturnType<typeof contextIn>;
-}
-
-export const valueColumnsOf = ({ headings }: Table<Column>): ValueColumn[] =>
-  headings.flatMap(({ title, column }, place) => {
-    const meaning = column && COLUMN_MEANINGS[column];
-    return meaning ? [{ place, meaning, unit: unitIn(title), context: contextIn(title) }] : [];
-  });
-
-export interface RowTime {
-  when: SpelledDate | undefined;
-  whenText: string;
-}
-
-export const timeOfRow = ({ get }: TableRow<Column>): RowTime => {
-  // A spreadsheet may write midnight after a plain date, or the date again before a time.
-  const date = get('time') ? get('date').replace(/[ T]\d\d?:\d\d.*$/, '') : get('date');
-  const whenText = [date, get('time'), get('offset')].filter(Boolean).join(' ');
-  return { whenText, when: readDateSpelling(whenText) ?? readDateSpelling(get('time')) ?? readDateSpelling(date) };
-};
-
-const readValue = (text: string, isMeterGlucose: boolean): Pick<Entry, 'value' | 'qualifier'> | SkipReason => {
-  const { value, problem } = parseTypedNumber(text.replace(/^(\d+[.,]\d\d?)0{3,}$/, '$1'));
+const readLevel = (text: string): Level | SkipReason => {
+  // A spreadsheet pads with zeros, and writes what it has worked out to many places.
+  const tidy = /^\d+[.,]\d{4,}$/.test(text) ? Number(text.replace(',', '.')).toFixed(2) : text;
+  const { value, problem } = parseTypedNumber(tidy);
   if (!problem) {
-    // Keto-Mojo writes LO as zero.
-    return value === 0 && isMeterGlucose ? { value: null, qualifier: 'low' } : { value };
+    return { value };
   }
   const qualifier = qualifierIn(text);
   if (qualifier) {
@@ -72,40 +60,125 @@ const readValue = (text: string, isMeterGlucose: boolean): Pick<Entry, 'value' |
   return problem === 'maybe-thousands' ? problem : 'not-a-number';
 };
 
-/** Undefined for a cell that holds no reading. */
-export const readEntry = (
-  row: TableRow<Column>,
-  column: ValueColumn,
-  time: RowTime,
-): Entry | SkippedEntry | undefined => {
-  const { line, get } = row;
-  const text = (row.cells[column.place] ?? '').slice(0, LONGEST_QUOTE);
-  if (NO_VALUE.test(text)) {
-    return undefined;
-  }
-  const kinds = [kindIn(get('kind')), kindIn(get('sample'))];
-  const isValueColumn = column.meaning === 'unknown-type';
-  const type = kinds.find((kind) => kind && !isType(kind)) ?? (isValueColumn ? kinds[0] : undefined) ?? column.meaning;
-  if (type === 'none') {
-    return undefined;
-  }
-  if (row.hasExtraCells) {
-    return skipping(line, 'extra-cells', row.cells.join(' | '));
-  }
-  if (!isType(type)) {
-    return skipping(line, type, type === 'unknown-type' ? get('kind') : text);
-  }
+const readCell = (text: string): { level: Level | SkipReason; unit: ReturnType<typeof unitIn> } => {
   const [, number = text, suffix = ''] = NUMBER_WITH_UNIT.exec(text) ?? [];
-  // Beside a glucose column, a unit column does not speak for the ketones.
-  const rowUnit = get('unit') && (isValueColumn || type === 'glucose') ? (unitIn(get('unit')) ?? 'unknown') : undefined;
-  const unit = unitIn(suffix) ?? column.unit ?? rowUnit ?? (type === 'ketone' ? 'mmol/L' : undefined);
-  if (unit === 'unknown' || (type === 'ketone' && unit !== 'mmol/L')) {
-    return skipping(line, 'unknown-unit', `${text} ${get('unit')}`.trim());
-  }
-  const value = readValue(number, isValueColumn && type === 'glucose');
-  if (typeof value === 'string') {
-    return skipping(line, value, text);
-  }
-  const context = column.context ?? contextIn(get('context')) ?? 'random';
-  return { line, text, type, unit, context, note: get('note').slice(0, LONGEST_NOTE), ...value, ...time };
+  return { level: readLevel(number), unit: unitIn(suffix) };
 };
+
+const isSameInOtherUnit = (first: Entry, source: ValueColumn, unit: Unit | undefined, { value }: Level): boolean => {
+  const [a, b] = [first.source.occasion, source.occasion];
+  const ratio = first.value && value ? Math.max(first.value / value, value / first.value) : 0;
+  return (
+    (a === b || !a || !b) &&
+    ((ratio >= UNIT_RATIO.min && ratio <= UNIT_RATIO.max && !(unit && unit === first.unit)) ||
+      Boolean(a === b && unit && first.unit && unit !== first.unit))
+  );
+};
+
+/** Turns a sheet's rows, in order, into entries and skipped values. */
+export class EntryReader {
+  readonly entries: Entry[] = [];
+  readonly skipped: SkippedEntry[] = [];
+  readonly times: RowTimes;
+  private readonly places: Map<ColumnRole, number>;
+  private readonly kindIn = remembering(kindIn);
+  private readonly unitIn = remembering(unitIn);
+  private readonly contextIn = remembering(contextIn);
+  private readonly readCell = remembering(readCell);
+
+  constructor(
+    columns: readonly Column[],
+    private readonly values: readonly ValueColumn[],
+  ) {
+    this.places = new Map(columns.map(({ role, place }) => [role, place] as const).reverse());
+    this.times = new RowTimes(values, this.places.get('offset') ?? -1);
+  }
+
+  read(row: TableRow<string>): void {
+    this.times.beginRow(row.cells);
+    const ofRow: Entry[] = [];
+    for (const source of this.values) {
+      const entry = this.entryIn(row, source, ofRow);
+      if (entry && 'reason' in entry) {
+        this.skipped.push(entry);
+      } else if (entry) {
+        ofRow.push(entry);
+        this.entries.push(entry);
+      }
+    }
+  }
+
+  private cell(cells: readonly string[], role: ColumnRole): string {
+    return cells[this.places.get(role) ?? -1] ?? '';
+  }
+
+  /** The row's own type decides wherever it says more than the heading does. */
+  private meaningOf(cells: readonly string[], { meaning, column }: ValueColumn): Measure | SkipReason | 'none' {
+    const [kind, sample] = [this.kindIn(this.cell(cells, 'kind')), this.kindIn(this.cell(cells, 'sample'))];
+    const other = [kind, sample].find((each) => each && !isMeasure(each));
+    if (other || !NO_MARK.test(this.cell(cells, 'controlMark'))) {
+      return other ?? 'not-blood';
+    }
+    const measure = (column.role === 'value' || column.isChosen ? kind : undefined) ?? meaning;
+    return measure === 'glucose' && (kind === 'sensor' || sample === 'sensor') ? 'sensor' : measure;
+  }
+
+  private contextOf(cells: readonly string[]): ReadingContext {
+    if (MARK.test(this.cell(cells, 'afterMealMark'))) {
+      return 'post-meal';
+    }
+    if (MARK.test(this.cell(cells, 'fastingMark'))) {
+      return 'fasting';
+    }
+    return this.contextIn(this.cell(cells, 'context')) ?? this.contextIn(this.cell(cells, 'kind')) ?? 'random';
+  }
+
+  /** Undefined for a cell that holds no reading of its own. */
+  private entryIn(row: TableRow<string>, source: ValueColumn, ofRow: Entry[]): Entry | SkippedEntry | undefined {
+    const { line, cells } = row;
+    const text = (cells[source.column.place] ?? '').slice(0, LONGEST_QUOTE);
+    const measure = NO_VALUE.test(text) ? 'none' : this.meaningOf(cells, source);
+    if (measure === 'none') {
+      return undefined;
+    }
+    if (row.hasExtraCells) {
+      return skipping(line, 'extra-cells', cells.join(' | '));
+    }
+    if (!isMeasure(measure)) {
+      return skipping(line, measure, measure === 'unknown-type' ? this.cell(cells, 'kind') : text);
+    }
+    const isValueColumn = source.column.role === 'value';
+    // Beside a glucose column, a unit column does not speak for the ketones.
+    const unitText = isValueColumn || measure !== 'ketone' ? cells[source.unitColumn?.place ?? -1] : '';
+    const { level, unit: cellUnit } = this.readCell(text);
+    const rowUnit = unitText ? (this.unitIn(unitText) ?? 'unknown') : undefined;
+    const unit = cellUnit ?? source.unit ?? rowUnit ?? (measure === 'ketone' ? 'mmol/L' : undefined);
+    if (unit === 'unknown' || (measure === 'ketone' && unit !== 'mmol/L')) {
+      return skipping(line, 'unknown-unit', `${text} ${unitText ?? ''}`.trim());
+    }
+    if (typeof level === 'string') {
+      return skipping(line, level, text);
+    }
+    const sharing = ofRow.filter(
+      (other) => other.measure === measure && other.source.time === source.time && other.source.date === source.date,
+    );
+    if (measure !== 'ketone' && sharing.some((first) => isSameInOtherUnit(first, source, unit, level))) {
+      return undefined;
+    }
+    const isTimeTaken = measure !== 'sensor' && sharing.some(({ when }) => source.time && when.slot === undefined);
+    // Keto-Mojo writes LO as zero.
+    const isLow = level.value === 0 && isValueColumn && measure === 'glucose';
+    return {
+      line,
+      text,
+      source,
+      measure,
+      unit,
+      value: isLow ? null : level.value,
+      qualifier: isLow ? 'low' : level.qualifier,
+      context: source.context ?? this.contextOf(cells),
+      note: (cells[source.note?.place ?? -1] ?? '').slice(0, LONGEST_NOTE),
+      when: this.times.of(cells, source, isTimeTaken),
+    };
+  }
+}

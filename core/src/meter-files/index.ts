@@ -1,4 +1,8 @@
+export { lackOf } from './columns';
 export * from './duplicates';
+export * from './importLog';
+export * from './openMeterFile';
 export * from './readingsCsv';
 export * from './readMeterFile';
 export * from './types';
+export { likelyTimeOf } from './vocabulary';

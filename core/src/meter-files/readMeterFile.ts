@@ -1,135 +1,165 @@
-import { instantOf, livedTimeWithOffset, type LivedTime } from '../calendar';
-import { dateInOrder, isAmbiguousDate, provenDateOrder, readTable, type DateOrder, type SpelledDate } from '../csv';
-import { allowedRange, isInRange, LIMITS, UNITS, type Unit } from '../records';
-import { readEntry, skipping, timeOfRow, valueColumnsOf, type Entry } from './entries';
-import { livedTimesIn } from './livedTimes';
+import { dateOf } from '../calendar';
+import { plainName } from '../csv';
+import { allowedRange, isInRange } from '../records';
+import { lackOf, noteSample, readColumns, withChoices, type Column, type SheetColumns } from './columns';
+import { EntryReader, skipping, type Entry } from './entries';
+import { timePlacer } from './livedTimes';
+import { isSupportedDate, settle, type Settled } from './settle';
 import {
   ROWS_PER_STEP,
+  type FileColumn,
   type FileReading,
+  type FileSensorValue,
+  type FileSheet,
+  type MeterFileContents,
   type MeterFileOptions,
+  type MeterFileQuestion,
   type MeterFileResult,
+  type Question,
   type SkippedEntry,
-  type SkipReason,
   type Steps,
 } from './types';
-import { COLUMN_NAMES } from './vocabulary';
+import { hasUnclearTime, valueColumnsOf, type ValueColumn } from './valueColumns';
+import { datesOfRows } from './years';
 
 const FIRST_PASS_SHARE = 0.7;
-const MOST_COLUMNS_LISTED = 30;
 
-/** The one unit that some values need and none rules out. */
-const provenUnit = (entries: readonly Entry[]): Unit | undefined => {
-  const fits = (value: number | null, unit: Unit): boolean =>
-    value !== null && isInRange(value, allowedRange('glucose', unit));
-  const needed = UNITS.filter((unit) =>
-    entries.some(({ value }) => UNITS.every((other) => fits(value, other) === (other === unit))),
+const shown = (columns: readonly Column[]): FileColumn[] =>
+  columns.map(({ name, role, samples, looksLike }) => ({ name, role, samples, looksLike }));
+
+const asking = (question: Question, columns: readonly Column[] = []): MeterFileQuestion => ({
+  status: 'question',
+  columns: shown(columns),
+  ...question,
+});
+
+/** The sheets that may be meant: those with readings, or failing that all that hold anything. */
+const likelySheets = (sheets: readonly FileSheet[], options: MeterFileOptions): (SheetColumns & FileSheet)[] => {
+  const named = sheets.filter(({ name }) => plainName(name) === plainName(options.sheet ?? ''));
+  const read = (named.length > 0 ? named : sheets)
+    .map((sheet) => ({ ...sheet, ...readColumns(sheet.text, Object.keys(options.columns ?? {})) }))
+    .filter(({ columns }) => columns.some(({ samples }) => samples.length > 0));
+  const withReadings = read.filter(({ columns }) => !lackOf(withChoices(columns, options.columns)));
+  return withReadings.length > 0 ? withReadings : read;
+};
+
+/** Glucose comes before ketones of the same moment, whatever the order of the columns. */
+const oldestFirst = <Item extends FileSensorValue>(timed: { at: number; item: Item }[]): Item[] =>
+  timed
+    .sort((a, b) => a.at - b.at || Number(a.item.type === 'ketone') - Number(b.item.type === 'ketone'))
+    .map(({ item }) => item);
+
+function* placeEntries(
+  entries: readonly Entry[],
+  { order, units, answers }: Settled,
+  { timezone, now = Infinity }: MeterFileOptions,
+): Steps<Pick<MeterFileContents, 'readings' | 'sensor' | 'skipped'>> {
+  const place = timePlacer(timezone);
+  const dates = datesOfRows(
+    entries.map(({ when }) => when.date),
+    order,
+    answers.year,
   );
-  return needed.length === 1 ? needed[0] : undefined;
-};
-
-const measuredAtOf = (
-  when: SpelledDate | undefined,
-  order: DateOrder | undefined,
-  inZone: ReturnType<typeof livedTimesIn>,
-): { measuredAt: LivedTime } | SkipReason => {
-  const date = when && dateInOrder(when, order);
-  if (!date || date < LIMITS.firstDate || date > LIMITS.lastDate) {
-    return 'bad-date';
-  }
-  const { time, offset } = when;
-  if (!time) {
-    return 'bad-time';
-  }
-  const wall = Date.parse(`${date}T${time}Z`);
-  return { measuredAt: offset === undefined ? inZone(date, time) : livedTimeWithOffset(wall - offset, offset) };
-};
-
-/** Reads a meter's export or a patient's own sheet. What neither the file nor `options` settles becomes a question. */
-export function* readMeterFileInSteps(text: string, options: MeterFileOptions): Steps<MeterFileResult> {
-  // A workbook, or text in another encoding, leaves these behind when it is read as UTF-8.
-  if (text.includes('\0') || text.includes('\uFFFD')) {
-    return { status: 'not-text' };
-  }
-  const table = readTable(text, COLUMN_NAMES);
-  const columns = valueColumnsOf(table);
-  if (columns.length === 0 || !(table.has('date') || table.has('time'))) {
-    const titles = table.headings.map(({ title }) => title.slice(0, 60)).filter(Boolean);
-    return { status: 'unknown-columns', columns: titles.slice(0, MOST_COLUMNS_LISTED) };
-  }
-
-  const entries: Entry[] = [];
+  const readings: { at: number; item: FileReading }[] = [];
+  const sensor: { at: number; item: FileSensorValue }[] = [];
   const skipped: SkippedEntry[] = [];
-  // Rows that are skipped still help to prove the order of the dates.
-  const datesSeen = new Map<string, SpelledDate>();
-  let count = 0;
-  for (const row of table.rows()) {
-    const time = timeOfRow(row);
-    if (time.when) {
-      datesSeen.set(`${time.when.dmy} ${time.when.mdy}`, time.when);
-    }
-    for (const column of columns) {
-      const entry = readEntry(row, column, time);
-      if (entry && 'reason' in entry) {
-        skipped.push(entry);
-      } else if (entry) {
-        entries.push(entry);
-      }
-    }
-    if (++count % ROWS_PER_STEP === 0) {
-      yield row.progress * FIRST_PASS_SHARE;
-    }
-  }
-
-  const order = options.dateOrder ?? provenDateOrder([...datesSeen.values()]);
-  const ambiguous = order ? undefined : entries.find(({ when }) => when && isAmbiguousDate(when));
-  if (ambiguous?.when?.dmy && ambiguous.when.mdy) {
-    const dates = { dmy: ambiguous.when.dmy, mdy: ambiguous.when.mdy };
-    return { status: 'question', about: 'dateOrder', line: ambiguous.line, text: ambiguous.whenText, dates };
-  }
-  const unitless = entries.filter(({ unit, value }) => !unit && value !== null);
-  const fileUnit = options.unit ?? provenUnit(unitless);
-  if (!fileUnit && unitless[0]) {
-    return { status: 'question', about: 'unit', line: unitless[0].line, text: unitless[0].text };
-  }
-
-  const inZone = livedTimesIn(options.timezone);
-  const timed: { at: number; reading: FileReading }[] = [];
+  // A sensor's rows follow one another, which tells the two apart when an hour repeats.
+  const lastTimes = new Map<ValueColumn, number>();
   for (const [index, entry] of entries.entries()) {
-    const { line, type, value, context, note, qualifier, unit = fileUnit ?? 'mg/dL' } = entry;
-    const time = measuredAtOf(entry.when, order, inZone);
-    if (typeof time === 'string') {
-      skipped.push(skipping(line, time, entry.whenText));
-    } else if (instantOf(time.measuredAt) > (options.now ?? Infinity)) {
-      skipped.push(skipping(line, 'future', entry.whenText));
+    const { line, when, source, measure, value, context, note, qualifier } = entry;
+    const [type, unit] = [measure === 'sensor' ? 'glucose' : measure, entry.unit ?? units.get(source) ?? 'mg/dL'];
+    const date = dates[index];
+    const time = when.slot === undefined ? when.time : { time: `${answers.times?.[when.slot]}:00` };
+    const near = measure === 'sensor' ? lastTimes.get(source) : undefined;
+    const placed = isSupportedDate(date) && time && place(date, time, near);
+    if (!placed || !isSupportedDate(dateOf(placed.measuredAt))) {
+      skipped.push(skipping(line, isSupportedDate(date) && !time ? 'bad-time' : 'bad-date', when.text));
+    } else if (placed.at > now) {
+      skipped.push(skipping(line, 'future', when.text));
     } else if (value !== null && !isInRange(value, allowedRange(type, unit))) {
       skipped.push(skipping(line, 'out-of-range', `${value} ${unit}`));
     } else {
-      const reading = {
-        type,
-        value,
-        unit,
-        ...time,
-        context,
-        ...(note ? { note } : {}),
-        ...(qualifier && { qualifier }),
-      };
-      timed.push({ at: instantOf(time.measuredAt), reading });
+      const { at, measuredAt } = placed;
+      const item: FileSensorValue = { type, value, unit, measuredAt };
+      if (qualifier) {
+        item.qualifier = qualifier;
+      }
+      if (measure === 'sensor') {
+        sensor.push({ at, item });
+        lastTimes.set(source, at);
+      } else {
+        readings.push({ at, item: { ...item, context, ...(note && { note }) } });
+      }
     }
     if ((index + 1) % ROWS_PER_STEP === 0) {
       yield FIRST_PASS_SHARE + ((1 - FIRST_PASS_SHARE) * index) / entries.length;
     }
   }
-  // Glucose comes before ketones of the same moment, whatever the order of the columns.
-  timed.sort((a, b) => a.at - b.at || Number(a.reading.type === 'ketone') - Number(b.reading.type === 'ketone'));
+  return { readings: oldestFirst(readings), sensor: oldestFirst(sensor), skipped };
+}
+
+/** Reads a meter's export or a patient's own sheet. What neither the file nor `options` settles becomes a question. */
+export function* readMeterFileInSteps(sheets: readonly FileSheet[], options: MeterFileOptions): Steps<MeterFileResult> {
+  // Text in another encoding, or a file of another kind, leaves these behind when it is read as UTF-8.
+  if (sheets.some(({ text }) => text.includes('\0') || text.includes('\uFFFD'))) {
+    return { status: 'not-text' };
+  }
+  const likely = likelySheets(sheets, options);
+  const [sheet] = likely;
+  if (!sheet) {
+    return { status: 'empty' };
+  }
+  if (likely.length > 1 || (options.sheet && plainName(options.sheet) !== plainName(sheet.name))) {
+    return asking({ about: 'sheet', sheets: likely.map(({ name }) => name) });
+  }
+
+  const { table, layout } = sheet;
+  const recalled = (layout && options.recall?.(layout)) || {};
+  const choices = options.columns ?? recalled.columns;
+  const columns = withChoices(sheet.columns, choices);
+  const names = new Set(columns.map(({ name }) => plainName(name)));
+  const unknown = Object.keys(choices ?? {}).find((name) => !names.has(plainName(name)));
+  const lacks = unknown === undefined ? lackOf(columns) : 'column';
+  if (lacks) {
+    return asking({ about: 'columns', lacks, unknown }, columns);
+  }
+  const values = valueColumnsOf(columns);
+  if (!choices && hasUnclearTime(columns, values)) {
+    return asking({ about: 'columns', lacks: 'clear-time' }, columns);
+  }
+  for (const column of columns) {
+    const isUnused = (column.role === 'time' || column.role === 'date') && column.hasTimes;
+    if (isUnused && !values.some(({ date, time }) => date === column || time === column)) {
+      column.role = 'ignored';
+    }
+  }
+
+  const reader = new EntryReader(columns, values);
+  let count = 0;
+  for (const row of table.rows()) {
+    reader.read(row);
+    values.forEach(({ column }) => noteSample(column, row.cells[column.place]));
+    if (++count % ROWS_PER_STEP === 0) {
+      yield row.progress * FIRST_PASS_SHARE;
+    }
+  }
+  const settled = settle(reader.entries, [...reader.times.dates.values()], options, recalled);
+  if ('about' in settled) {
+    return asking(settled, columns);
+  }
+  const placed = yield* placeEntries(reader.entries, settled, options);
   return {
     status: 'read',
-    readings: timed.map(({ reading }) => reading),
-    skipped: skipped.sort((a, b) => a.line - b.line),
+    ...placed,
+    skipped: reader.skipped.concat(placed.skipped).sort((a, b) => a.line - b.line),
+    columns: shown(columns),
+    layout,
+    answers: { ...settled.answers, sheet: options.sheet, columns: choices },
   };
 }
 
-export const readMeterFile = (text: string, options: MeterFileOptions): MeterFileResult => {
-  const steps = readMeterFileInSteps(text, options);
+export const readMeterFile = (sheets: readonly FileSheet[], options: MeterFileOptions): MeterFileResult => {
+  const steps = readMeterFileInSteps(sheets, options);
   let step = steps.next();
   while (!step.done) {
     step = steps.next();

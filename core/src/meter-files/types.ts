@@ -1,11 +1,17 @@
-import type { LocalDate } from '../calendar';
+import type { ClockTime, LocalDate } from '../calendar';
 import type { DateOrder } from '../csv';
 import type { Reading, Unit } from '../records';
 
 export type FileReading = Pick<Reading, 'type' | 'value' | 'unit' | 'measuredAt' | 'context' | 'note' | 'qualifier'>;
+export type FileSensorValue = Omit<FileReading, 'context' | 'note'>;
+
+/** A text file is one sheet with no name. */
+export interface FileSheet {
+  name: string;
+  text: string;
+}
 
 export type SkipReason =
-  | 'sensor'
   | 'derived'
   | 'not-blood'
   | 'unknown-type'
@@ -25,30 +31,95 @@ export interface SkippedEntry {
   text: string;
 }
 
+/** What a person can say that a column holds. */
+export const CHOSEN_ROLES = ['date', 'time', 'glucose', 'ketone', 'sensor', 'note'] as const;
+
+export type ColumnRole =
+  | (typeof CHOSEN_ROLES)[number]
+  | 'ignored'
+  | 'dayPart'
+  | 'offset'
+  | 'value'
+  | 'kind'
+  | 'sample'
+  | 'unit'
+  | 'context'
+  | 'fastingMark'
+  | 'afterMealMark'
+  | 'controlMark'
+  | 'derived'
+  | 'notBlood';
+
+export interface FileColumn {
+  /** Its heading, made unique: `Time (2)` for a repeat, and `Column 3` where there is none. */
+  name: string;
+  role: ColumnRole;
+  /** Its first few different values. */
+  samples: string[];
+  /** What an ignored column's values look like. Offer it, but never use it unasked. */
+  looksLike?: 'date' | 'time';
+}
+
+/** Readings that have no time of day, and may share one. */
+export interface TimeSlot {
+  /** The words that set them apart, such as `am` or `after dinner`. Empty if there are none. */
+  name: string;
+  columns: string[];
+}
+
 export interface MeterFileAnswers {
+  sheet?: string;
+  /** By a column's name. A role that is given here is taken from the columns that are not. */
+  columns?: Record<string, ColumnRole>;
   dateOrder?: DateOrder;
   /** For glucose values that have none. */
   unit?: Unit;
+  /** By a slot's name, or that of one of its columns. `''` also serves a file with just one slot. */
+  times?: Record<string, ClockTime>;
+  /** Of the first row, for dates that have none. */
+  year?: number;
 }
 
 export interface MeterFileOptions extends MeterFileAnswers {
   timezone: string;
   /** If given, later readings are skipped. */
   now?: number;
+  /** Earlier answers for files with these headings. What this file proves comes before them. */
+  recall?: (layout: string) => MeterFileAnswers | undefined;
 }
 
-/** It quotes one value from the file. `dates` is what that value would mean in each order. */
-export type MeterFileQuestion = { status: 'question'; line: number; text: string } & (
-  { about: 'unit' } | { about: 'dateOrder'; dates: Record<DateOrder, LocalDate> }
-);
+interface Quote {
+  line: number;
+  text: string;
+}
 
-export type MeterFileRefusal = { status: 'not-text' } | { status: 'unknown-columns'; columns: string[] };
+export type Question =
+  | { about: 'sheet'; sheets: string[] }
+  /** `unknown` is a name among the answers that no column has. */
+  | { about: 'columns'; lacks: 'date' | 'reading' | 'clear-time' | 'column'; unknown?: string }
+  | ({ about: 'unit' } & Quote)
+  /** `dates` is what the text would mean in each order. */
+  | ({ about: 'dateOrder'; dates: Record<DateOrder, LocalDate>; hasYear: boolean } & Quote)
+  | ({ about: 'year' } & Quote)
+  | { about: 'times'; slots: TimeSlot[] };
+
+export type MeterFileQuestion = { status: 'question'; columns: FileColumn[] } & Question;
+
+export interface MeterFileRefusal {
+  status: 'not-text' | 'bad-workbook' | 'too-large' | 'empty';
+}
 
 export interface MeterFileContents {
   status: 'read';
-  /** Oldest first. */
+  /** Oldest first, as are the sensor's values. */
   readings: FileReading[];
+  sensor: FileSensorValue[];
   skipped: SkippedEntry[];
+  columns: FileColumn[];
+  /** The same for files with the same headings. Empty if there are none. */
+  layout: string;
+  /** The answers, given or recalled, without which the file could not have been read. */
+  answers: MeterFileAnswers;
 }
 
 export type MeterFileResult = MeterFileContents | MeterFileQuestion | MeterFileRefusal;

@@ -1,65 +1,134 @@
+import type { ClockTime } from '../calendar';
 import { plainName } from '../csv';
 import type { ReadingContext, ReadingType, Unit } from '../records';
-import type { SkipReason } from './types';
+import type { ColumnRole, SkipReason } from './types';
 
-// All that the reader knows of particular meters is in these tables. Words are written as `plainName` gives them.
+// All that the reader knows of particular meters is here. Words are written as `plainName` gives them.
+// A heading counts only if every word of it is known: "Ketone salts" and "Glucose target" are not readings.
 
-const GLUCOSE =
-  /gl[uy][ck]ose|blood ?sugar|^(sugar|f?bg|bgl)\b|^bg ?value|blutzucker|glycemie|glucosa|glucosio|gl[iu]cemia|glicose|bloedsuiker/;
-const KETONE = /(k|c|ch)eton|\bbhb\b/;
-const DERIVED = /\bgki\b|glucose ketone|\b(ratio|average|avg|mean|median)\b/;
+const anyOf = (words: string): RegExp => new RegExp(`\\b(${words})\\b`, 'g');
+
+const GLUCOSE = anyOf(
+  'gl[uy][ck]ose|blood ?(?:sugar|glucose)s?|sugars?(?= mg| mmol)|f?bg|fbs|bgl|bgvalue|blutzucker|glycemie|glucosa|glucosio|gl[iu]cemia|glicose|bloedsuiker',
+);
+const KETONE = anyOf('(?:k|c|ch)eton(?:e|es|s|as|i|en)?|bhb');
+const SENSOR = anyOf('egv|cgms?|scan|sensor|interstitial|historic(?:al)?');
+const UNIT = anyOf('mg ?dl|mmol ?l?|mm$');
+const FILLER = anyOf(
+  'blood|readings?|values?|levels?|measurements?|results?|strip|meter|test|finger ?(?:stick|prick)|in|my|of|udt',
+);
+const OCCASION = anyOf(
+  '[ap] ?m|morning|midday|noon|afternoon|evening|night|bed ?time|bed|waking|non|fasting|fasted|random|before|after|pre|post|(?:post)?prandial|meals?|breakfast|lunch|dinner|supper|\\d+ ?(?:h|hrs?|hours?|min)?',
+);
+const DATE = anyOf('date|timestamp|datetime|datum|fecha|data|measured at|geratezeitstempel');
+const TIME = anyOf('time(?: of day)?|uhrzeit|zeit|heure|hora|ora|tijd');
+const TIME_FILLER = anyOf('device|local|and|und|y|utc|gmt|[ymd]{1,4}|ddthh|hh|ss|(?:12|24) ?h|&');
+const DERIVED = /\b(ratio|index|average|avg|mean|median)\b/;
 const NOT_BLOOD = /urin|breath|\bcontrol\b/;
-const SENSOR = /\b(egv|cgm|scan|sensor|interstitial|verlauf|storico|escaneada)\b|\bhistori/;
 
-export const COLUMN_NAMES = {
-  other: [
-    /\b(rate|target|goal|trend|insulin|serial|transmitter|birth)\b/,
-    /(glucose|sugar|ketones?) (time|date|notes?)$/,
-    /ketones? units?$/,
-  ],
-  derived: [DERIVED],
-  notBlood: [NOT_BLOOD],
-  sensor: [new RegExp(`^(?=.*(${SENSOR.source})).*(${GLUCOSE.source})`)],
-  kind: [/^((reading|event|record|measurement|test) )?type$/, 'aufzeichnungstyp'],
-  sample: [/^(reading )?sample( type)?$/],
-  unit: [/^((reading|glucose|bg) )?units?$/, 'einheit'],
-  value: [/^((reading )?value|reading|result)( mg dl| mmol l)?$/],
-  offset: ['utc offset'],
-  date: [
-    /^((reading|device|measurement|test) )?(date|timestamp|datetime)\b/,
-    /^(datum|fecha|data|measured at)( (und |y )?(uhrzeit|zeit|hora))?$/,
-    'geratezeitstempel',
-  ],
-  time: [
-    /^((reading|measurement|test|local) )?time( of day| hh mm( ss)?| 24 ?h)?$/,
-    /^(uhrzeit|zeit|heure|hora|ora|tijd)$/,
-  ],
-  note: [/^(notes?|comments?|remarks?|notiz(en)?|notas?|notitie)$/],
-  context: [/^(context|tags?|meal( marker| tag)?|timing)$/],
-  glucose: [GLUCOSE],
-  ketone: [KETONE],
+const has = (words: string, pattern: RegExp): boolean => words.search(pattern) >= 0;
+
+const without = (words: string, ...patterns: RegExp[]): string =>
+  patterns
+    .reduce((left, pattern) => left.replace(pattern, ''), words)
+    .replace(/ +/g, ' ')
+    .trim();
+
+const measureIn = (words: string): ReadingType | 'sensor' | 'derived' | 'notBlood' | undefined => {
+  const [isGlucose, isKetone] = [has(words, GLUCOSE), has(words, KETONE)];
+  if (/\bgki\b/.test(words) || ((isGlucose || isKetone) && DERIVED.test(words))) {
+    return 'derived';
+  }
+  if ((isGlucose || isKetone) && NOT_BLOOD.test(words)) {
+    return 'notBlood';
+  }
+  if (without(words, GLUCOSE, KETONE, SENSOR, UNIT, FILLER, OCCASION) !== '') {
+    return undefined;
+  }
+  if (has(words, SENSOR)) {
+    return !isKetone && (isGlucose || /egv|cgm/.test(words)) ? 'sensor' : undefined;
+  }
+  return isGlucose === isKetone ? undefined : isGlucose ? 'glucose' : 'ketone';
 };
 
-export type Column = keyof typeof COLUMN_NAMES;
+const PLAIN_HEADINGS: [RegExp, ColumnRole][] = [
+  [/^((reading|event|record|measurement|test|item) )?type$/, 'kind'],
+  [/^(reading )?sample( type)?$/, 'sample'],
+  [/^((reading|glucose|bg) )?units?$/, 'unit'],
+  [/^((reading )?value|reading|result)( mg dl| mmol l)?$/, 'value'],
+  [/^utc offset$/, 'offset'],
+  [/^a ?m (or )?p ?m$/, 'dayPart'],
+  [/^day$/, 'date'],
+  [/^(notes?|comments?|remarks?|notiz(en)?|notas?|notitie)$/, 'note'],
+  [/^(context|tags?|meal( marker| tag)?|timing|additional value)$/, 'context'],
+  [/^fasting$/, 'fastingMark'],
+  [/^after meal$/, 'afterMealMark'],
+  [/^control( test| solution)?$/, 'controlMark'],
+];
 
-const lookUp = <Meaning>(table: readonly (readonly [RegExp, Meaning])[]): ((text: string) => Meaning | undefined) => {
+/** Undefined unless the heading is certain. */
+export const roleOfHeading = (words: string): ColumnRole | undefined => {
+  const known = PLAIN_HEADINGS.find(([pattern]) => pattern.test(words))?.[1] ?? measureIn(words);
+  if (known || without(words, DATE, TIME, TIME_FILLER, GLUCOSE, KETONE, FILLER, OCCASION) !== '') {
+    return known;
+  }
+  return has(words, DATE) ? 'date' : has(words, TIME) ? 'time' : undefined;
+};
+
+/** What sets a column apart from others of its kind: `evening` for "Evening glucose (mg/dL)". */
+export const occasionIn = (words: string): string => without(words, GLUCOSE, KETONE, SENSOR, UNIT, FILLER);
+
+/** Whose time a date or time column gives: `ketone` for "Ketone time", and nothing for "Time 2". */
+export const ownerWordsIn = (words: string): string[] =>
+  without(words, DATE, TIME, TIME_FILLER, FILLER, /\b\d+\b/g)
+    .replace(GLUCOSE, 'glucose')
+    .replace(KETONE, 'ketone')
+    .split(' ')
+    .filter(Boolean);
+
+export const saysUtc = (words: string): boolean => /\b(utc|gmt)$/.test(words);
+
+/** Accu-Chek's "Result" is glucose, and SiDiary's values are in mg/dL. */
+export const isAccuChek = (headings: readonly string[]): boolean => headings.includes('temperature warning');
+export const isSiDiary = (headings: readonly string[]): boolean => headings.includes('udt cgms');
+
+const MOST_REMEMBERED = 5000;
+
+/** A file says the same few things on every row. */
+export const remembering = <Result>(read: (text: string) => Result): ((text: string) => Result) => {
+  const results = new Map<string, Result>();
   return (text) => {
-    const words = text && plainName(text);
-    return words ? table.find(([pattern]) => pattern.test(words))?.[1] : undefined;
+    if (!results.has(text)) {
+      if (results.size === MOST_REMEMBERED) {
+        results.clear();
+      }
+      results.set(text, read(text));
+    }
+    return results.get(text) as Result;
   };
 };
 
-/** What a row's type, or its sample type, says of it. `none` is a row that holds no reading, such as an alert level. */
-export const kindIn = lookUp<ReadingType | SkipReason | 'none'>([
-  [/^(alert|insulin|carbs|weight)\b/, 'none'],
-  [DERIVED, 'derived'],
+const lookUp =
+  <Meaning>(table: readonly (readonly [RegExp, Meaning])[]) =>
+  (text: string): Meaning | undefined => {
+    const words = text && plainName(text);
+    return words ? table.find(([pattern]) => pattern.test(words))?.[1] : undefined;
+  };
+
+export type Measure = ReadingType | 'sensor';
+
+const otherKindIn = lookUp<Measure | SkipReason | 'none'>([
+  [/^(alert|insulin|carbs|weight|activity|exercise)\b/, 'none'],
   [NOT_BLOOD, 'not-blood'],
-  [SENSOR, 'sensor'],
   // LibreView numbers its record types.
-  [/^[01]$/, 'sensor'],
-  [GLUCOSE, 'glucose'],
-  [KETONE, 'ketone'],
+  [/^([01]|scan|sensor|interstitial( fluid)?)$/, 'sensor'],
 ]);
+
+/** What a row's type, or its sample type, says of it. `none` is a row that holds no reading, such as an alert level. */
+export const kindIn = (text: string): Measure | SkipReason | 'none' | undefined => {
+  const measure = measureIn(plainName(text));
+  return measure === 'notBlood' ? 'not-blood' : (measure ?? otherKindIn(text));
+};
 
 export const unitIn = lookUp<Unit | 'unknown'>([
   [/mg ?dl\b/, 'mg/dL'],
@@ -69,8 +138,8 @@ export const unitIn = lookUp<Unit | 'unknown'>([
 
 export const contextIn = lookUp<ReadingContext>([
   [/\b(non|not) fast/, 'random'],
-  [/fasting|fasted|nuchter|a jeun|ayunas|digiuno|^fbg/, 'fasting'],
-  [/(after|post) ?(the )?(meal|breakfast|lunch|dinner|prandial)|nach de[mr] (essen|mahlzeit)/, 'post-meal'],
+  [/fasting|fasted|nuchter|a jeun|ayunas|digiuno|^fb[gs]/, 'fasting'],
+  [/(after|post) ?(the )?(meal|breakfast|lunch|dinner|supper|prandial)|nach de[mr] (essen|mahlzeit)/, 'post-meal'],
 ]);
 
 export const qualifierIn = lookUp<'high' | 'low'>([
@@ -78,5 +147,26 @@ export const qualifierIn = lookUp<'high' | 'low'>([
   [/^low?$/, 'low'],
 ]);
 
+export const halfOfDayIn = lookUp<'am' | 'pm'>([
+  [/\b(a ?m|morning)\b/, 'am'],
+  [/\b(p ?m|afternoon|evening)\b/, 'pm'],
+]);
+
+const usualTimeIn = lookUp<ClockTime>([
+  [/bed|night/, '22:00'],
+  [/afternoon/, '15:00'],
+  [/noon|midday|lunch/, '13:00'],
+  [/\bp ?m\b|evening|dinner|supper/, '19:00'],
+]);
+
+/** Only to offer, in the question about the time of day. */
+export const likelyTimeOf = (slot: string): ClockTime => usualTimeIn(slot) ?? '07:00';
+
+export const DAY_PART = /^([ap]\.? ?m\.?|morning|midday|noon|afternoon|evening|night|bedtime)$/i;
+
 /** What people and spreadsheets put where there is no value. */
 export const NO_VALUE = /^([-–—?]*|#?n\/?a|null|none|nan)$/i;
+
+/** Anything else in a flag's column, such as a count of hours, is no mark. */
+export const MARK = /^(x|y|yes|true|1|✓|✔)$/i;
+export const NO_MARK = /^(n|no|false|0|-)?$/i;

@@ -1,4 +1,4 @@
-import { HOUR_MS, instantOf, MINUTE_MS, minutesOfDay, NIGHT_ENDS, type ClockTime, type LivedTime } from '../calendar';
+import { HOUR_MS, instantOf, MINUTE_MS, minutesOfDay, NIGHT_ENDS, wallInstantOf, type ClockTime } from '../calendar';
 import { allowedRange, isInRange, type Reading, type ReadingContext, type ReadingType, type Unit } from '../records';
 import { shownLevel, type Measurement } from './units';
 
@@ -14,9 +14,6 @@ export const fitsOtherUnit = (type: ReadingType, value: number, unit: Unit): boo
   type === 'glucose' && isInRange(value, allowedRange(type, otherGlucoseUnit(unit)));
 
 type TimedMeasurement = Measurement & Pick<Reading, 'measuredAt'>;
-
-/** What the clock on the wall said, as if it were in UTC. */
-export const wallInstantOf = (lived: LivedTime): number => Date.parse(lived.replace(/[+-]\d\d:\d\d$/, 'Z'));
 
 /**
  * Whether the two are one measurement. The wall clock counts too, because a file without offsets gets those of the

@@ -4,6 +4,7 @@ import { acknowledgementSchema } from './acknowledgements';
 import { assessmentSchema, careTeamMemberSchema, reportSchema } from './clinic';
 import { contentSchema } from './content';
 import { attachmentSchema, journalEntrySchema, mealSchema } from './diary';
+import { importPartSchema } from './imports';
 import { profileSchema } from './profile';
 import { readingSchema } from './readings';
 import { sensorDaySchema } from './sensor';
@@ -60,6 +61,7 @@ const table = {
     linkedFields: [['type', 'value', 'unit', 'qualifier']],
   },
   'sensor-days': { schema: sensorDaySchema, writers: ['patient'], dayField: 'date', unsentField: 'labels' },
+  imports: { schema: importPartSchema, writers: ['patient'] },
   meals: { schema: mealSchema, ...byPatient('eatenAt') },
   'journal-entries': { schema: journalEntrySchema, ...byPatient('createdAt'), keptFields: ['title', 'body'] },
   acknowledgements: { schema: acknowledgementSchema, writers: ['patient'] },

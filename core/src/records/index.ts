@@ -5,6 +5,7 @@ export * from './collections';
 export * from './content';
 export * from './diary';
 export * from './fields';
+export * from './imports';
 export * from './limits';
 export * from './profile';
 export * from './readings';

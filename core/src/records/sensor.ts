@@ -1,10 +1,13 @@
 import { z } from 'zod';
+import { wallInstantOf } from '../calendar';
 import { commonFields, dateField, livedTimeField } from './fields';
 import { allowedRange, READING_CONTEXTS } from './readings';
 import { PROVIDERS, type Provider } from './wearables';
 
-/** A day of a value every five seconds. */
-export const MOST_SENSOR_VALUES_A_DAY = 17_280;
+export const SHORTEST_SENSOR_GAP_MS = 5000;
+
+/** More than a day of 25 hours holds, with the shortest gaps. */
+const MOST_SENSOR_VALUES_A_DAY = 20_000;
 
 /** Values under one UTC offset. A time is kept as its distance from the one before, which takes a few characters. */
 export interface Run<Value> {
@@ -24,7 +27,7 @@ export const runsField = <Value>(value: z.ZodType<Value, Value>, most: number): 
     .refine((runs) => runs.reduce((sum, run) => sum + run.values.length, 0) <= most, `Give at most ${most} values`);
 
 const staysOnItsDay = ({ from, gaps }: Run<unknown>, date: string): boolean => {
-  const last = Date.parse(`${from.replace(/Z|[+-]\d\d:\d\d$/, '')}Z`) + gaps.reduce((sum, gap) => sum + gap, 0) * 1000;
+  const last = wallInstantOf(from) + gaps.reduce((sum, gap) => sum + gap, 0) * 1000;
   return from.startsWith(date) && gaps.every((gap) => gap >= 0) && last <= Date.parse(`${date}T23:59:59.999Z`);
 };
 

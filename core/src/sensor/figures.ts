@@ -1,6 +1,5 @@
-import { DAY_MS, HOUR_MS, type DateRange, type LivedTime } from '../calendar';
+import { DAY_MS, HOUR_MS, wallInstantOf, type DateRange, type LivedTime } from '../calendar';
 import type { SensorDay } from '../records';
-import { wallOf } from './runs';
 import { LONGEST_HOLD_MS, minuteOfDay, sensorLevelOf, sensorValues, type SensorValue } from './series';
 
 /** In percent. A period that is covered less is too little to rely on. */
@@ -71,7 +70,7 @@ export const sensorFigures = (days: readonly SensorDay[], range: DateRange, now:
     return null;
   }
   const mean = sums.level / sums.time;
-  const period = Math.min(Date.parse(range.to) + DAY_MS, wallOf(now)) - Date.parse(range.from);
+  const period = Math.min(Date.parse(range.to) + DAY_MS, wallInstantOf(now)) - Date.parse(range.from);
   const shares = bands.map(({ name, time }) => [name, (100 * time) / sums.time]);
   return {
     count: sums.count,

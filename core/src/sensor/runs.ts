@@ -1,4 +1,4 @@
-import { instantOf, livedTimeWithOffset, type LivedTime } from '../calendar';
+import { instantOf, livedTimeWithOffset, wallInstantOf, type LivedTime } from '../calendar';
 import type { Run } from '../records';
 
 export interface Timed<Value> {
@@ -7,9 +7,6 @@ export interface Timed<Value> {
 }
 
 const OFFSET = /Z|[+-]\d\d:\d\d$/;
-
-/** What the clock on the wall showed, in milliseconds, as if that were UTC. */
-export const wallOf = (lived: LivedTime): number => Date.parse(`${lived.replace(OFFSET, '')}Z`);
 
 /** Keeps the order, and times to the second. */
 export const packRuns = <Value>(items: readonly Timed<Value>[]): Run<Value>[] => {
@@ -40,7 +37,7 @@ export interface Moment<Value> {
 export const unpackRuns = <Value>(runs: readonly Run<Value>[]): Moment<Value>[] =>
   runs.flatMap(({ from, gaps, values }) => {
     let at = instantOf(from);
-    const offset = wallOf(from) - at;
+    const offset = wallInstantOf(from) - at;
     return values.map((value, place) => {
       at += (gaps[place - 1] ?? 0) * 1000;
       return { at, wall: at + offset, value };

@@ -18,7 +18,9 @@ export const repeatedImports = async (
   rows: WorkingSet,
   writes: readonly CheckedWrite[],
 ): Promise<(write: CheckedWrite) => boolean> => {
-  const fresh = new Set(writes.filter((write) => isFromFile(write) && !rows.get(write.key)));
+  // One that is corrected in the same batch must be stored, or the correction would be lost with it.
+  const edited = new Set(writes.filter(({ kind }) => kind === 'edit').map(({ key }) => key));
+  const fresh = new Set(writes.filter((write) => isFromFile(write) && !rows.get(write.key) && !edited.has(write.key)));
   if (fresh.size === 0) {
     return () => false;
   }

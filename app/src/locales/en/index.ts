@@ -2,6 +2,7 @@ import { clinic } from './clinic';
 import { common } from './common';
 import { devices } from './devices';
 import { history } from './history';
+import { importing } from './importing';
 import { journal } from './journal';
 import { learn } from './learn';
 import { meals } from './meals';
@@ -26,6 +27,7 @@ export const en = {
   common,
   devices,
   history,
+  importing,
   journal,
   learn,
   meals,

@@ -1,65 +1,72 @@
+import { dateOf } from '@protocol/core/calendar';
 import type { FileReading, SkippedEntry } from '@protocol/core/meter-files';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ListScreen, Notice, SingleChoice, Text } from '../../components';
-import { formatMediumDate, formatNumber } from '../../locales/format';
+import { formatNumber } from '../../locales/format';
+import { formatRange } from '../../locales/formatRange';
 import type { ImportPreview } from '../../readings/importReadings';
+import { formatAmount } from './formatAmount';
+import HowRead, { type HowReadProps } from './HowRead';
 import PreviewRow from './PreviewRow';
 
-const GROUPS = ['fresh', 'duplicates', 'skipped'] as const;
+const GROUPS = ['fresh', 'duplicates', 'removed', 'skipped'] as const;
 
-interface PreviewListProps {
-  preview: ImportPreview;
+interface PreviewListProps extends HowReadProps {
   fileName: string;
   /** The button that picks another file. */
   another: ReactElement;
   onAdd: () => void;
 }
 
-const whyNothing = ({ duplicates, skipped }: ImportPreview): 'held' | 'sensor' | 'skipped' | 'empty' => {
-  if (duplicates.length > 0) return 'held';
-  if (skipped.some(({ reason }) => reason === 'sensor')) return 'sensor';
-  return skipped.length > 0 ? 'skipped' : 'empty';
+const whyNothing = (preview: ImportPreview): 'removed' | 'held' | 'skipped' | 'empty' => {
+  if (preview.removed.length > 0) return 'removed';
+  if (preview.duplicates.length + preview.heldSensorCount > 0) return 'held';
+  return preview.skipped.length > 0 ? 'skipped' : 'empty';
 };
 
-const PreviewList = ({ preview, fileName, another, onAdd }: PreviewListProps): ReactElement => {
+const PreviewList = ({ fileName, another, onAdd, ...howRead }: PreviewListProps): ReactElement => {
   const { t } = useTranslation();
-  const [group, setGroup] = useState(GROUPS.find((name) => preview[name].length > 0) ?? 'fresh');
-  const [first, last] = [preview.fresh[0], preview.fresh.at(-1)];
-  const figures = { count: preview.fresh.length, total: formatNumber(preview.fresh.length) };
-  const options = GROUPS.map((value) => ({
+  const { preview } = howRead;
+  const { fresh, sensor, heldSensorCount, skipped } = preview;
+  const groups = GROUPS.filter((name) => preview[name].length > 0);
+  const [group, setGroup] = useState(groups[0] ?? 'fresh');
+  const dates = [fresh[0], fresh.at(-1), sensor[0], sensor.at(-1)].flatMap((end) =>
+    end ? dateOf(end.measuredAt) : [],
+  );
+  const [from, to] = [dates.sort()[0], dates.at(-1)];
+  const amount = formatAmount({ readingCount: fresh.length, sensorCount: sensor.length });
+  const options = groups.map((value) => ({
     value,
-    label: t('readingFiles.import.group', {
-      name: t(`readingFiles.import.groups.${value}`),
-      total: formatNumber(preview[value].length),
-    }),
+    label: t('importing.group', { name: t(`importing.groups.${value}`), total: formatNumber(preview[value].length) }),
   }));
+  const leftOut = [
+    heldSensorCount > 0 &&
+      t('importing.sensorHeld', { amount: formatAmount({ readingCount: 0, sensorCount: heldSensorCount }) }),
+    skipped.length > 0 && t('importing.someSkipped', { count: skipped.length, total: formatNumber(skipped.length) }),
+  ].filter(Boolean);
   return (
     <ListScreen<FileReading | SkippedEntry>
-      title={t('readingFiles.import.title')}
+      title={t('importing.title')}
       data={preview[group]}
       renderItem={({ item }) => <PreviewRow item={item} />}
-      footer={first ? <Button label={t('readingFiles.import.add', figures)} onPress={onAdd} /> : another}
+      footer={from ? <Button label={t('importing.add', { amount })} onPress={onAdd} /> : another}
     >
-      {first && last ? (
+      {from && to ? (
         <Notice
           title={fileName}
           icon="file-delimited-outline"
-          message={t('readingFiles.import.found', {
-            ...figures,
-            from: formatMediumDate(first.measuredAt),
-            to: formatMediumDate(last.measuredAt),
-          })}
+          message={[t('importing.found', { amount, dates: formatRange({ from, to }) }), ...leftOut].join(' ')}
         />
       ) : (
-        <Notice
-          title={t('readingFiles.import.nothing.title')}
-          message={t(`readingFiles.import.nothing.${whyNothing(preview)}`)}
-        />
+        <Notice title={t('importing.nothing.title')} message={t(`importing.nothing.${whyNothing(preview)}`)} />
       )}
-      <SingleChoice label={t('readingFiles.import.show')} options={options} value={group} onChange={setGroup} />
-      {group === 'duplicates' && preview.duplicates.length > 0 && (
-        <Text color="secondary">{t('readingFiles.import.duplicateHint')}</Text>
+      <HowRead {...howRead} />
+      {groups.length > 0 && (
+        <SingleChoice label={t('importing.show')} options={options} value={group} onChange={setGroup} />
+      )}
+      {(group === 'duplicates' || group === 'removed') && (
+        <Text color="secondary">{t(`importing.groupHints.${group}`)}</Text>
       )}
     </ListScreen>
   );

@@ -10,8 +10,8 @@ const PreviewRow = ({ item }: { item: FileReading | SkippedEntry }): ReactElemen
   const { t } = useTranslation();
   if ('reason' in item) {
     const { line, text, reason } = item;
-    const label = t(text ? 'readingFiles.import.lineWithText' : 'readingFiles.import.line', { line, text });
-    return <MenuRow label={label} detail={t(`readingFiles.import.reasons.${reason}`)} />;
+    const label = t(text ? 'importing.lineWithText' : 'importing.line', { line, text });
+    return <MenuRow label={label} detail={t(`importing.reasons.${reason}`)} />;
   }
   const { icon, color } = READING_SYMBOLS[item.type];
   return <MenuRow icon={icon} iconColor={color} label={formatAsEntered(item)} detail={formatMeasuredAt(item)} />;

@@ -1,31 +1,55 @@
+import { yearOf } from '@protocol/core/calendar';
 import { DATE_ORDERS } from '@protocol/core/csv';
 import type { MeterFileAnswers, MeterFileQuestion } from '@protocol/core/meter-files';
-import { UNITS } from '@protocol/core/records';
+import { LIMITS, UNITS } from '@protocol/core/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuRow, Section, Text } from '../../components';
-import { formatFullDate } from '../../locales/format';
+import { useToday } from '../../hooks/useToday';
+import { formatFullDate, formatShortDate } from '../../locales/format';
 
 interface QuestionProps {
-  question: MeterFileQuestion;
+  question: Exclude<MeterFileQuestion, { about: 'columns' | 'times' }>;
   onAnswer: (answers: MeterFileAnswers) => void;
 }
 
-/** Shows what each answer would make of one value from the file. */
+/** A question that one tap answers. It shows what each answer would make of one value from the file. */
 const Question = ({ question, onAnswer }: QuestionProps): ReactElement => {
   const { t } = useTranslation();
-  const { line, text } = question;
-  const choices =
-    question.about === 'unit'
-      ? UNITS.map((unit) => ({ label: `${text} ${unit}`, answers: { unit } }))
-      : DATE_ORDERS.map((dateOrder) => ({
-          label: t(`readingFiles.import.${dateOrder}`, { date: formatFullDate(question.dates[dateOrder]) }),
+  const thisYear = yearOf(useToday());
+
+  const choices = (): { label: string; answers: MeterFileAnswers }[] => {
+    switch (question.about) {
+      case 'sheet':
+        return question.sheets.map((sheet) => ({ label: sheet, answers: { sheet } }));
+      case 'unit':
+        return UNITS.map((unit) => ({ label: `${question.text} ${unit}`, answers: { unit } }));
+      case 'year':
+        return Array.from({ length: thisYear - yearOf(LIMITS.firstDate) + 1 }, (_, back) => ({
+          label: String(thisYear - back),
+          answers: { year: thisYear - back },
+        }));
+      case 'dateOrder':
+        return DATE_ORDERS.map((dateOrder) => ({
+          label: t(`importing.${dateOrder}`, {
+            date: (question.hasYear ? formatFullDate : formatShortDate)(question.dates[dateOrder]),
+          }),
           answers: { dateOrder },
         }));
+    }
+  };
+
   return (
-    <Section title={t(`readingFiles.import.questions.${question.about}`)}>
-      <Text color="secondary">{t('readingFiles.import.questions.hint', { line, text })}</Text>
-      {choices.map(({ label, answers }) => (
+    <Section title={t(`importing.questions.${question.about}`)}>
+      {question.about !== 'sheet' && (
+        <Text color="secondary">
+          {t(`importing.questions.${question.about === 'year' ? 'yearHint' : 'hint'}`, {
+            line: question.line,
+            text: question.text,
+          })}
+        </Text>
+      )}
+      {choices().map(({ label, answers }) => (
         <MenuRow key={label} label={label} onPress={() => onAnswer(answers)} />
       ))}
     </Section>

@@ -1,39 +1,43 @@
-import type { MeterFileAnswers, MeterFileQuestion, MeterFileRefusal } from '@protocol/core/meter-files';
+import { livedTimeAt } from '@protocol/core/calendar';
+import {
+  openMeterFile,
+  type FileSheet,
+  type LoggedImport,
+  type MeterFileAnswers,
+  type MeterFileOptions,
+  type MeterFileQuestion,
+  type MeterFileRefusal,
+} from '@protocol/core/meter-files';
 import { LIMITS } from '@protocol/core/records';
 import { useRef, useState } from 'react';
 import { newId } from '../../device/ids';
-import { pickTextFile } from '../../device/pickFile';
-import { useLocalValue } from '../../hooks/useRecords';
+import { pickFile } from '../../device/pickFile';
 import { useUser } from '../../hooks/useUser';
-import {
-  LAST_IMPORT,
-  previewImport,
-  storeImport,
-  undoImport,
-  type ImportPreview,
-  type StoredImport,
-} from '../../readings/importReadings';
+import { previewImport, storeImport, undoImport, type ImportPreview } from '../../readings/importReadings';
 import { clock, replica } from '../../store';
+import type { Amount } from './formatAmount';
 
-export interface ImportWork {
+interface ImportWork {
   status: 'working';
   work: 'reading' | 'saving' | 'undoing';
   share: number;
 }
 
-export type RestingStage = MeterFileRefusal | { status: 'start' | 'added' | 'undone' | 'too-large' | 'unreadable' };
+export type RestingStage =
+  MeterFileRefusal | { status: 'start' | 'undone' | 'unreadable' } | ({ status: 'added' } & Amount);
 
 type Stage = RestingStage | ImportWork | MeterFileQuestion | ImportPreview;
 
 interface ReadingImport {
   stage: Stage;
   fileName: string;
-  last: StoredImport | null | undefined;
   pick: () => Promise<void>;
   answer: (answers: MeterFileAnswers) => Promise<void>;
+  /** Asks every question again, but for the columns. */
+  askAgain: (preview: ImportPreview) => Promise<void>;
   /** These two reject if the device cannot store the change. */
   add: (preview: ImportPreview) => Promise<void>;
-  undo: (stored: StoredImport) => Promise<void>;
+  undo: (logged: LoggedImport) => Promise<void>;
 }
 
 /** Leads from picking a file, through its questions and preview, to stored readings. */
@@ -41,7 +45,7 @@ export const useReadingImport = (): ReadingImport => {
   const { timezone } = useUser();
   const [stage, setStage] = useState<Stage>({ status: 'start' });
   const [fileName, setFileName] = useState('');
-  const file = useRef<{ text: string; answers: MeterFileAnswers }>({ text: '', answers: {} });
+  const file = useRef<{ sheets: FileSheet[]; answers: Partial<MeterFileOptions> }>({ sheets: [], answers: {} });
 
   const begin = (work: ImportWork['work']): ((share: number) => void) => {
     const show = (share: number): void => setStage({ status: 'working', work, share });
@@ -51,26 +55,30 @@ export const useReadingImport = (): ReadingImport => {
   const showUnreadable = (): void => setStage({ status: 'unreadable' });
 
   const answer = (added: MeterFileAnswers): Promise<void> => {
-    const { text, answers } = file.current;
+    const { sheets, answers } = file.current;
     const options = { ...Object.assign(answers, added), timezone, now: clock.now() };
-    return previewImport(replica, text, options, begin('reading')).then(setStage, showUnreadable);
+    return previewImport(replica, sheets, options, begin('reading')).then(setStage, showUnreadable);
   };
 
   const pick = async (): Promise<void> => {
-    const picked = await pickTextFile(LIMITS.meterFileBytes).catch(showUnreadable);
-    if (picked?.text === null) {
-      setStage({ status: 'too-large' });
-    } else if (picked) {
-      file.current = { text: picked.text, answers: {} };
+    const picked = await pickFile(LIMITS.meterFileBytes);
+    if (!picked) return;
+    begin('reading');
+    const opened = picked.bytes ? await openMeterFile(picked.bytes) : { status: 'too-large' as const };
+    if (Array.isArray(opened)) {
+      file.current = { sheets: opened, answers: {} };
       setFileName(picked.name);
       await answer({});
+    } else {
+      setStage(opened);
     }
   };
 
-  const finish = async (change: Promise<void>, status: 'added' | 'undone'): Promise<void> => {
+  const finish = async (change: Promise<void>, outcome: RestingStage): Promise<void> => {
+    file.current = { sheets: [], answers: {} };
     try {
       await change;
-      setStage({ status });
+      setStage(outcome);
     } catch (error) {
       setStage({ status: 'start' });
       throw error;
@@ -80,10 +88,20 @@ export const useReadingImport = (): ReadingImport => {
   return {
     stage,
     fileName,
-    last: useLocalValue<StoredImport>(LAST_IMPORT),
-    pick,
+    pick: () => pick().catch(showUnreadable),
     answer,
-    add: ({ fresh }) => finish(storeImport(replica, fresh, { id: newId(), fileName }, begin('saving')), 'added'),
-    undo: (stored) => finish(undoImport(replica, stored, begin('undoing')), 'undone'),
+    askAgain: ({ answers: { columns, sheet } }) => {
+      file.current.answers = { recall: undefined, columns: sheet ? undefined : columns };
+      return answer({});
+    },
+    add: (preview) => {
+      const about = { id: newId(), fileName, importedAt: livedTimeAt(clock.now(), timezone) };
+      return finish(storeImport(replica, preview, about, begin('saving')), {
+        status: 'added',
+        readingCount: preview.fresh.length,
+        sensorCount: preview.sensor.length,
+      });
+    },
+    undo: (logged) => finish(undoImport(replica, logged, begin('undoing')), { status: 'undone' }),
   };
 };

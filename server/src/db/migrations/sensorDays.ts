@@ -1,17 +1,6 @@
 import { asRuns, oldestFirst, sensorDayIdOf, type OldSensorValue } from '@protocol/core/format1';
-import type { Kysely, Migration } from 'kysely';
-
-interface Row {
-  owner: string;
-  collection: string;
-  id: string;
-  seq: number;
-  stamp: number;
-  day: string | null;
-  data: string | null;
-}
-
-type Db = Kysely<{ records: Row; feeds: { owner: string } }>;
+import type { Migration } from 'kysely';
+import { logEarlierImports, type RecordsDb, type Row } from './importLogs';
 
 const IDS_AT_ONCE = 500;
 
@@ -37,7 +26,7 @@ const dayRowOf = (id: string, rows: readonly Row[]): Row => {
   };
 };
 
-const packValuesOf = async (db: Db, owner: string): Promise<void> => {
+const packValuesOf = async (db: RecordsDb, owner: string): Promise<void> => {
   const rows = await db
     .selectFrom('records')
     .select(['owner', 'collection', 'id', 'seq', 'stamp', 'day', 'data'])
@@ -66,11 +55,12 @@ const packValuesOf = async (db: Db, owner: string): Promise<void> => {
   }
 };
 
-/** A wearable's glucose moves from a reading for each value to a record for each day. */
+/** A wearable's glucose moves from a reading for each value to a record for each day, and each import gets its log. */
 export const sensorDays: Migration = {
-  async up(db: Db): Promise<void> {
-    for (const { owner } of await db.selectFrom('feeds').select('owner').execute()) {
-      await packValuesOf(db, owner);
+  async up(db: RecordsDb): Promise<void> {
+    for (const feed of await db.selectFrom('feeds').select(['owner', 'seq']).execute()) {
+      await packValuesOf(db, feed.owner);
+      await logEarlierImports(db, feed);
     }
   },
 };

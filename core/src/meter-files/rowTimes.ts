@@ -1,0 +1,132 @@
+import { plainName, readDateSpelling, readTimeSpelling, type SpelledDate, type SpelledTime } from '../csv';
+import type { ValueColumn } from './valueColumns';
+import { halfOfDayIn, remembering, saysUtc } from './vocabulary';
+
+/** A date with no year stands in this one, a leap year, until its own is known. */
+export const STAND_IN_YEAR = '2000';
+
+export type CellDate = SpelledDate & { hasYear: boolean };
+
+const DATE_AND_TIME = /^(.{3,40}?)(?:,? at |,? - |[ T,]+)(\d\d?:\d\d.{0,30})$/i;
+
+const splitCell = (cell: string): [date: string, time: string] => {
+  const [, date = cell, time = ''] = DATE_AND_TIME.exec(cell) ?? [];
+  return [date, time];
+};
+
+const readDatePart = (text: string): CellDate | undefined => {
+  const whole = readDateSpelling(text);
+  const yearless = whole ? undefined : readDateSpelling(`${text.replace(/[./]$/, '')} ${STAND_IN_YEAR}`);
+  const date = whole ?? (yearless?.time ? undefined : yearless);
+  return date && { ...date, hasYear: Boolean(whole) };
+};
+
+/** A date with or without its year and a time. */
+export const readCellDate = (cell: string): CellDate | undefined => {
+  const [dateText, timeText] = splitCell(cell);
+  const date = readDatePart(dateText);
+  return date && { ...date, ...readTimeSpelling(timeText) };
+};
+
+export interface RowTime {
+  date: CellDate | undefined;
+  time: SpelledTime | undefined;
+  /** If the sheet gives the value no time of day, the name under which to ask for one. */
+  slot: string | undefined;
+  text: string;
+}
+
+const hourOf = (time: SpelledTime): number => Number(time.time.slice(0, 2));
+
+// "7:30" may be morning or evening; "07:30" and "7:30 AM" may not.
+const EITHER_HALF = /^([1-9]|1[012])([:.]\d\d){1,2}$/;
+const LATEST_MORNING_HOUR = 13;
+
+/** Reads when each value was measured. It must see every row in order, since a row may take the date above it. */
+export class RowTimes {
+  /** Each different date, of skipped rows too, which still help to prove the order of day and month. */
+  readonly dates = new Map<string, CellDate>();
+  private readonly datesAbove = new Map<number, string>();
+  private readonly readTime = remembering(readTimeSpelling);
+  private readonly halfIn = remembering(halfOfDayIn);
+  private readonly datePlaces: number[];
+
+  constructor(
+    private readonly values: readonly ValueColumn[],
+    private readonly offsetPlace: number,
+  ) {
+    this.datePlaces = [...new Set(values.map(({ date }) => date.place))];
+  }
+
+  beginRow(cells: readonly string[]): void {
+    for (const place of this.datePlaces) {
+      const cell = cells[place];
+      if (cell && !this.isTimeAlone(cell)) {
+        const [text] = splitCell(cell);
+        this.datesAbove.set(place, text);
+        const date = this.dates.has(text) ? undefined : readDatePart(text);
+        if (date) {
+          this.dates.set(text, date);
+        }
+      }
+    }
+  }
+
+  /** `isTimeTaken` says that the row's time belongs to an earlier reading of the same type. */
+  of(cells: readonly string[], value: ValueColumn, isTimeTaken: boolean): RowTime {
+    const dateCell = cells[value.date.place] ?? '';
+    const timeCell = cells[value.time?.place ?? -1] ?? '';
+    const dayPart = cells[value.dayPart?.place ?? -1] ?? '';
+    const dateText = dateCell || timeCell || dayPart ? (this.datesAbove.get(value.date.place) ?? '') : '';
+    const date = this.dates.get(dateText);
+    // A spreadsheet may write the date again before a time.
+    const timeText =
+      this.isTimeAlone(timeCell) || value.time !== value.date ? this.timePart(timeCell) : splitCell(timeCell)[1];
+    const time = timeText
+      ? this.clockOf(timeText, dayPart, cells, value)
+      : date?.time
+        ? (date as SpelledTime)
+        : undefined;
+    const isOthers =
+      time && value.half && (value.half === 'pm' ? hourOf(time) < 12 : hourOf(time) > LATEST_MORNING_HOUR);
+    if (value.time && !isOthers && !isTimeTaken) {
+      return { date, time, slot: undefined, text: `${dateText || dateCell} ${timeText}`.trim() };
+    }
+    const slot = [value.slot || (isTimeTaken ? value.column.name : ''), plainName(dayPart)].filter(Boolean).join(' ');
+    return { date, time: undefined, slot, text: dateText };
+  }
+
+  private isTimeAlone(cell: string): boolean {
+    return /^\d\d?:\d\d/.test(cell) && Boolean(this.readTime(cell));
+  }
+
+  private timePart(cell: string): string {
+    return this.readTime(cell) ? cell : splitCell(cell)[1] || cell;
+  }
+
+  private clockOf(
+    text: string,
+    dayPart: string,
+    cells: readonly string[],
+    value: ValueColumn,
+  ): SpelledTime | undefined {
+    const zone = cells[this.offsetPlace] || (saysUtc(value.time?.words ?? '') ? 'Z' : '');
+    const read = (spelling: string): SpelledTime | undefined =>
+      (zone ? this.readTime(`${spelling} ${zone}`) : undefined) ??
+      (cells[this.offsetPlace] ? undefined : this.readTime(spelling));
+    const rowHalf = this.halfIn(dayPart);
+    if (rowHalf) {
+      return read(`${text} ${rowHalf}`) ?? read(text);
+    }
+    if (!EITHER_HALF.test(text)) {
+      return read(text);
+    }
+    const isAlone = (other: ValueColumn): boolean =>
+      other.time !== value.time || other.half === value.half || !cells[other.column.place];
+    if (value.half === 'pm' && this.values.every(isAlone)) {
+      return read(`${text} pm`);
+    }
+    // Beside an AM/PM column, a time with neither is unclear.
+    return value.dayPart && !dayPart ? undefined : read(text);
+  }
+}

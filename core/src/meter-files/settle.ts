@@ -1,0 +1,96 @@
+import type { ClockTime, LocalDate } from '../calendar';
+import { isAmbiguousDate, plainName, provenDateOrder, type DateOrder } from '../csv';
+import { allowedRange, isInRange, LIMITS, UNITS, type Unit } from '../records';
+import type { Entry } from './entries';
+import type { CellDate } from './rowTimes';
+import type { MeterFileAnswers, Question, TimeSlot } from './types';
+import type { ValueColumn } from './valueColumns';
+
+/** What the cells leave open, as the file proves it or a person answered. */
+export interface Settled {
+  order: DateOrder | undefined;
+  units: Map<ValueColumn, Unit>;
+  /** Those that were needed. The times are by their slots' names. */
+  answers: MeterFileAnswers;
+}
+
+export const isSupportedDate = (date: LocalDate | undefined): date is LocalDate =>
+  date !== undefined && date >= LIMITS.firstDate && date <= LIMITS.lastDate;
+
+/** The one unit that some values need and none rules out. */
+const provenUnit = (entries: readonly Entry[]): Unit | undefined => {
+  const fits = (value: number | null, unit: Unit): boolean =>
+    value !== null && isInRange(value, allowedRange('glucose', unit));
+  const needed = UNITS.filter((unit) =>
+    entries.some(({ value }) => UNITS.every((other) => fits(value, other) === (other === unit))),
+  );
+  return needed.length === 1 ? needed[0] : undefined;
+};
+
+const slotsOf = (entries: readonly Entry[]): TimeSlot[] => {
+  const slots = new Map<string, Set<string>>();
+  for (const { when, source } of entries) {
+    if (when.slot !== undefined && when.date) {
+      slots.set(when.slot, (slots.get(when.slot) ?? new Set<string>()).add(source.column.name));
+    }
+  }
+  return [...slots].map(([name, columns]) => ({ name, columns: [...columns] }));
+};
+
+const timeFor = (slot: TimeSlot, slots: readonly TimeSlot[], times: Record<string, ClockTime>): string | undefined => {
+  const byName = new Map(Object.entries(times).map(([name, time]) => [plainName(name), time]));
+  const own = slot.columns.filter((name) => slots.every((other) => other === slot || !other.columns.includes(name)));
+  const names = [slot.name, ...own, ...(slots.length === 1 ? [''] : [])];
+  return names.map((name) => byName.get(plainName(name))).find(Boolean);
+};
+
+/** An answer comes before the file's proof, and that before an answer recalled from another file. */
+export const settle = (
+  entries: readonly Entry[],
+  dates: readonly CellDate[],
+  given: MeterFileAnswers,
+  recalled: MeterFileAnswers,
+): Settled | Question => {
+  const answers: MeterFileAnswers = {};
+
+  const proven = provenDateOrder(dates);
+  const ambiguous = entries.find(({ when: { date } }) => date && isAmbiguousDate(date) && isSupportedDate(date.dmy));
+  const order = given.dateOrder ?? proven ?? (ambiguous && recalled.dateOrder);
+  if (!order && ambiguous) {
+    const { dmy = '', mdy = '', hasYear } = ambiguous.when.date as CellDate;
+    return { about: 'dateOrder', line: ambiguous.line, text: ambiguous.when.text, dates: { dmy, mdy }, hasYear };
+  }
+  answers.dateOrder = order === proven ? undefined : order;
+
+  const first = entries.find(({ when }) => when.date);
+  if (first && !first.when.date?.hasYear) {
+    if (!given.year) {
+      return { about: 'year', line: first.line, text: first.when.text };
+    }
+    answers.year = given.year;
+  }
+
+  const slots = slotsOf(entries);
+  if (slots.length > 0) {
+    const times = slots.map((slot) => [slot.name, timeFor(slot, slots, given.times ?? recalled.times ?? {})]);
+    if (times.some(([, time]) => !time)) {
+      return { about: 'times', slots };
+    }
+    answers.times = Object.fromEntries(times);
+  }
+
+  const units = new Map<ValueColumn, Unit>();
+  const unitless = entries.filter(({ unit, value }) => !unit && value !== null);
+  for (const source of new Set(unitless.map((entry) => entry.source))) {
+    const ofColumn = unitless.filter((entry) => entry.source === source);
+    const shown = provenUnit(ofColumn) ?? provenUnit(unitless);
+    const unit = given.unit ?? shown ?? recalled.unit;
+    if (!unit) {
+      const [{ line, text }] = ofColumn as [Entry];
+      return { about: 'unit', line, text };
+    }
+    units.set(source, unit);
+    answers.unit = unit === shown ? answers.unit : unit;
+  }
+  return { order, units, answers };
+};

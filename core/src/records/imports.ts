@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { commonFields, idField, livedTimeField } from './fields';
+import { READING_TYPES } from './readings';
+import { runsField } from './sensor';
+
+/** Readings, or days of a sensor. */
+export const IMPORT_PART_SIZE = 500;
+
+export const LONGEST_FILE_NAME = 200;
+
+/**
+ * Part of the log of one import. Its id is `{import}.{n}`, and its readings have the ids from there on.
+ * The import's sensor days have the ids `{import}:{date}`.
+ */
+export const importPartSchema = z
+  .object({
+    ...commonFields,
+    fileName: z.string().max(LONGEST_FILE_NAME).default(''),
+    importedAt: livedTimeField,
+    /** The type of each reading, at its time. */
+    readings: runsField(z.enum(READING_TYPES), IMPORT_PART_SIZE).default([]),
+    /** The number of each day's values, at the time of the first. */
+    sensorDays: runsField(z.int().min(1), IMPORT_PART_SIZE).default([]),
+    /** Imports with other readings at the same times, which are therefore no copies of this one. */
+    apartFrom: z.array(idField).max(1000).default([]),
+  })
+  .refine(({ id }) => /^.{1,100}\.\d{1,9}$/.test(id), { path: ['id'], error: 'End the id with a dot and a number' })
+  .refine(({ readings, sensorDays }) => readings.length + sensorDays.length > 0, {
+    path: ['readings'],
+    error: 'Give readings or sensor days',
+  });
+
+export type ImportPart = z.output<typeof importPartSchema>;
