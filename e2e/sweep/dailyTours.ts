@@ -7,6 +7,14 @@ const meterFile = (rows) => ({
   buffer: Buffer.from(`Date;Time;Glucose\n${rows}`),
 });
 
+const foreignFile = { ...meterFile(''), buffer: Buffer.from('Dato;Blodsukker om morgenen;Skridt\n23.11.;5,1;4200') };
+
+const sensorRow = (_, place) => `${new Date(Date.UTC(2026, 2, 2, 5, place * 5)).toISOString()};${80 + (place % 70)}`;
+const sensorFile = {
+  ...meterFile(''),
+  buffer: Buffer.from(['Timestamp;Sensor glucose', ...Array.from({ length: 600 }, sensorRow)].join('\n')),
+};
+
 export const dailyTours = {
   'a first day': [
     newPatient,
@@ -38,7 +46,22 @@ export const dailyTours = {
     stop('ImportReadings, empty', 'Back', 'Import, share', /^Import readings/),
     stop('ImportReadings, asking', upload('Choose a file', meterFile('03/04/2026;07:00;95\n04/04/2026;07:00;700'))),
     stop('ImportReadings, preview', /day first/, see('Add 1 reading')),
-    stop('ImportReadings, done', 'Add 1 reading', see('Your last import')),
+    stop('ImportReadings, done', 'Add 1 reading', see('Your imports')),
+    stop('ImportReadings, columns', 'Done', 'Import, share', /^Import readings/, upload('Choose a file', foreignFile)),
+    stop('ImportReadings + ColumnsQuestion', /^Blodsukker/),
+    stop('ImportReadings, year', choose('Blood glucose'), 'Continue'),
+    stop('ImportReadings, time of day', '2026'),
+    stop(
+      'ImportReadings, a sensor',
+      'Continue',
+      'Add 1 reading',
+      'Done',
+      'Import, share',
+      /^Import readings/,
+      upload('Choose a file', sensorFile),
+    ),
+    stop('Sensor, overview', /^Add 600 sensor values/, 'See the sensor’s figures', see('A typical day')),
+    stop('Sensor, one day', choose('One day', 'tab'), see('Through the day')),
   ],
   'an ordinary day': [
     fullPatient,

@@ -81,7 +81,11 @@ const uniqueNames = (titles: readonly string[]): string[] => {
 /** What the sheet's own headings make certain. `named` are headings that a person gave, which help to find their row. */
 export const readColumns = (text: string, named: readonly string[]): SheetColumns => {
   const given = new Set(named.map(plainName));
-  const table = readTable(text, remembering((words) => (given.has(words) ? words : roleOfHeading(words))), isFullDate);
+  const table = readTable(
+    text,
+    remembering((words) => (given.has(words) ? words : roleOfHeading(words))),
+    isFullDate,
+  );
   const titles = table.headings.slice(0, MOST_COLUMNS).map(({ title }) => title.slice(0, LONGEST_NAME));
   const headings = titles.map(plainName);
   const rows: string[][] = [];
