@@ -1,5 +1,20 @@
 import { defineConfig } from 'tsdown';
 
+// Of each package, only the weight and the format that the visit summary uses.
+const SCRIPT_FONTS = Object.entries({
+  'noto-emoji': '[0-9]*',
+  'noto-sans-arabic': 'arabic',
+  'noto-sans-devanagari': 'devanagari',
+  'noto-sans-hebrew': 'hebrew',
+  'noto-sans-sc': '[0-9]*',
+}).flatMap(([family, subsets]) => [
+  { from: `node_modules/@fontsource/${family}/{LICENSE,unicode.json}`, to: `dist/fonts/${family}` },
+  {
+    from: `node_modules/@fontsource/${family}/files/${family}-${subsets}-400-normal.woff`,
+    to: `dist/fonts/${family}/files`,
+  },
+]);
+
 export default defineConfig({
   entry: { 'patient-protocol': 'server/src/cli/main.ts', worker: 'server/src/jobs/worker.ts' },
   platform: 'node',
@@ -9,5 +24,5 @@ export default defineConfig({
   clean: ['dist/*.mjs'],
   dts: false,
   // The visit summary is set in the app's typeface, and the sample town hall needs its recordings.
-  copy: [{ from: 'app/assets/fonts', to: 'dist' }, 'server/src/sample/sample-media'],
+  copy: [{ from: 'app/assets/fonts', to: 'dist' }, ...SCRIPT_FONTS, 'server/src/sample/sample-media'],
 });

@@ -13,6 +13,8 @@ test.each([
   ['Week', { monday: '2027-01-04' }, '2 of 3 done'],
   ['WhatSlips', undefined, 'By weekday'],
   ['TaskProgress', { taskId: 'walk' }, /^Started: /],
+  ['Calendar', undefined, 'January 2027'],
+  ['CurrentPlan', undefined, 'Share the plan'],
   ['History', undefined, '1 reading'],
   ['Day', { date: TODAY }, /Done at 8:30/],
   ['ExportTasks', undefined, 'Share CSV file'],

@@ -13,6 +13,8 @@ interface StatTileProps {
   detail?: string;
   icon?: IconName;
   iconColor?: string;
+  /** A pill under the words. */
+  children?: ReactNode;
 }
 
 /** Lays tiles side by side, as many as fit. */
@@ -20,7 +22,7 @@ export const TileRow = ({ children }: { children: ReactNode }): ReactElement => 
   <View style={styles.row}>{children}</View>
 );
 
-const StatTile = ({ value, label, detail, icon, iconColor = colors.action }: StatTileProps): ReactElement => (
+const StatTile = ({ value, label, detail, icon, iconColor = colors.action, children }: StatTileProps): ReactElement => (
   <View accessible style={[styles.tile, { flexBasis: NARROWEST_TILE * useTextScale() }]}>
     {icon && <Icon name={icon} color={iconColor} />}
     <Text variant="figure" centered>
@@ -34,11 +36,13 @@ const StatTile = ({ value, label, detail, icon, iconColor = colors.action }: Sta
         {detail}
       </Text>
     )}
+    {!!children && <View style={styles.under}>{children}</View>}
   </View>
 );
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  under: { maxWidth: '100%' },
   tile: {
     flexGrow: 1,
     flexShrink: 1,

@@ -1,4 +1,5 @@
 import type { DayTaskStatus, Verdict } from '@protocol/core/adherence';
+import type { Absence } from '@protocol/core/records';
 import type { ParseKeys } from 'i18next';
 import type { IconName } from '../components';
 import type { ColorName, Tone } from './theme';
@@ -30,6 +31,23 @@ export const OUTCOMES: Record<DayTaskStatus, Look> = {
   },
   skipped: { tone: 'fair', color: 'fair', icon: 'minus-circle-outline', labelKey: 'today.status.skipped' },
   open: { tone: 'neutral', color: 'muted', icon: 'circle-outline', labelKey: 'today.status.notRecorded' },
+};
+
+export const TAKEN: Look = { tone: 'neutral', color: 'magenta', icon: 'pill', labelKey: 'progress.takenAsNeeded' };
+
+const away = (reason: Absence['reason'], icon: IconName): Look => ({
+  tone: 'info',
+  color: 'action',
+  icon,
+  labelKey: `tasks.awayReasons.${reason}`,
+});
+
+/** A day away has its reason in place of a grade. */
+export const AWAY: Record<Absence['reason'], Look> = {
+  unwell: away('unwell', 'thermometer'),
+  hospital: away('hospital', 'hospital-building'),
+  travel: away('travel', 'bag-suitcase'),
+  other: away('other', 'calendar-remove'),
 };
 
 export const TO_DO: Look = { ...GRADES.underWay, labelKey: 'today.status.toDo' };

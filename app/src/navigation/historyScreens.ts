@@ -7,6 +7,8 @@ export const HISTORY_SCREENS: Partial<Record<ScreenName, ParseKeys>> = {
   Week: 'progress.title',
   WhatSlips: 'progress.title',
   TaskProgress: 'progress.title',
+  Calendar: 'progress.calendar',
+  CurrentPlan: 'currentPlan.title',
   History: 'history.title',
   Day: 'history.title',
   ExportTasks: 'readingFiles.tasks.title',

@@ -2,7 +2,9 @@
 import '../device/share';
 import AssessmentResults from '../screens/AssessmentResults';
 import Assessments from '../screens/Assessments';
+import Calendar from '../screens/Calendar';
 import CareTeam from '../screens/CareTeam';
+import CurrentPlan from '../screens/CurrentPlan';
 import Day from '../screens/Day';
 import DaysAway from '../screens/DaysAway';
 import DaysAwayEditor from '../screens/DaysAwayEditor';
@@ -61,6 +63,7 @@ export const pages: ScreenTable = {
   Week,
   WhatSlips,
   TaskProgress,
+  Calendar,
   History,
   Day,
   Journal,
@@ -93,6 +96,7 @@ export const forms: ScreenTable = {
   ImportReadings,
   ExportReadings,
   VisitSummary,
+  CurrentPlan,
   MealLog,
   JournalEditor,
   NewVideoEntry,

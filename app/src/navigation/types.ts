@@ -19,7 +19,10 @@ export type ScreenParams = {
   Progress: undefined;
   Week: { monday: LocalDate };
   WhatSlips: undefined;
-  TaskProgress: { taskId: string };
+  /** It opens on the month of `date`, or else on the task's last month with data. */
+  TaskProgress: { taskId: string; date?: LocalDate };
+  Calendar: undefined;
+  CurrentPlan: undefined;
   History: undefined;
   Day: { date: LocalDate };
   ExportTasks: undefined;

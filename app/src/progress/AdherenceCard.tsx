@@ -1,4 +1,4 @@
-import type { Share } from '@protocol/core/adherence';
+import type { RatedShare } from '@protocol/core/progress';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,13 +11,14 @@ import { countsInWords, lookOfShare } from './tally';
 
 interface AdherenceCardProps {
   title: string;
-  share: Share;
+  share: RatedShare;
+  detail?: string;
   /** The screen's main figure: a larger ring, on a tinted card unless that would read as blame. */
   prominent?: boolean;
   children?: ReactNode;
 }
 
-const AdherenceCard = ({ title, share, prominent, children }: AdherenceCardProps): ReactElement => {
+const AdherenceCard = ({ title, share, detail, prominent, children }: AdherenceCardProps): ReactElement => {
   const { t } = useTranslation();
   const hasLargeText = useHasLargeText();
   const look = lookOfShare(share);
@@ -30,11 +31,16 @@ const AdherenceCard = ({ title, share, prominent, children }: AdherenceCardProps
           </Text>
           <Text color="secondary">{countsInWords(t, share)}</Text>
           {look && <LookPill look={look} />}
+          {!!detail && (
+            <Text variant="detail" color="secondary">
+              {detail}
+            </Text>
+          )}
         </View>
-        {look && (
+        {look && share.percent !== null && (
           <Ring
             percent={share.percent}
-            size={prominent || hasLargeText ? 120 : 88}
+            size={hasLargeText ? 120 : prominent ? 104 : 88}
             color={colors[look.color]}
             label={formatPercent(share.percent)}
           />

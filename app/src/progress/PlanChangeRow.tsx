@@ -1,10 +1,9 @@
-import type { PlanChange, PlanField } from '@protocol/core/progress';
-import type { Task } from '@protocol/core/records';
-import type { TFunction } from 'i18next';
+import type { PlanChange } from '@protocol/core/progress';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuRow, type IconName } from '../components';
-import { describeRepeat } from '../plan/describeRepeat';
+import { useToday } from '../hooks/useToday';
+import { changeInWords } from './planWords';
 
 const ICONS: Record<PlanChange['type'], IconName> = {
   started: 'plus-circle-outline',
@@ -12,12 +11,7 @@ const ICONS: Record<PlanChange['type'], IconName> = {
   paused: 'pause-circle-outline',
   resumed: 'play-circle-outline',
   stopped: 'stop-circle-outline',
-};
-
-const fieldInWords = (t: TFunction, task: Task, field: PlanField): string => {
-  if (field === 'kind') return t(`tasks.kinds.${task.kind}`);
-  if (field === 'slot') return t(`tasks.slots.${task.slot}`);
-  return field === 'repeatDays' ? describeRepeat(task.repeatDays) : task[field] || t('history.none');
+  finished: 'flag-checkered',
 };
 
 interface PlanChangeRowProps {
@@ -27,28 +21,15 @@ interface PlanChangeRowProps {
   onPress?: () => void;
 }
 
-const PlanChangeRow = ({
-  change: { type, task, before, fields },
-  subject,
-  onPress,
-}: PlanChangeRowProps): ReactElement => {
+const PlanChangeRow = ({ change, subject, onPress }: PlanChangeRowProps): ReactElement => {
   const { t } = useTranslation();
-  const detail = before
-    ? fields
-        .map((field) =>
-          t('history.fromTo', {
-            field: t(`history.fields.${field}`),
-            before: fieldInWords(t, before, field),
-            after: fieldInWords(t, task, field),
-          }),
-        )
-        .join('\n')
-    : [task.dose, fieldInWords(t, task, 'slot'), fieldInWords(t, task, 'repeatDays')].filter(Boolean).join(' · ');
+  const today = useToday();
+  const isToCome = change.date > today || (change.date === today && change.type === 'finished');
   return (
     <MenuRow
-      icon={ICONS[type]}
-      label={`${t(`history.changes.${type}`)}: ${subject}`}
-      detail={detail}
+      icon={ICONS[change.type]}
+      label={`${t(`history.${isToCome ? 'changesToCome' : 'changes'}.${change.type}`)}: ${subject}`}
+      detail={changeInWords(t, change).join('\n')}
       onPress={onPress}
     />
   );

@@ -1,54 +1,42 @@
-import { percentOf, withToDo, type DayAdherence, type WeekAdherence } from '@protocol/core/adherence';
+import { percentOf } from '@protocol/core/adherence';
 import type { LocalDate } from '@protocol/core/calendar';
-import { compareWeeks } from '@protocol/core/progress';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../components';
+import { Icon, Text } from '../components';
 import { colors, radii, space } from '../constants/theme';
-import { formatNumber, formatPercent, formatWeekday } from '../locales/format';
+import { formatPercent, formatWeekday } from '../locales/format';
 import AdherenceCard from './AdherenceCard';
 import DayCell from './DayCell';
-import { lookOfShare, shareInWords } from './tally';
+import { daysAwayInWords, lookOfShare, shareInWords } from './tally';
+import type { RatedDay, RatedWeek } from './useProgress';
 
-const BAR_HEIGHT = 72;
+const BAR_HEIGHT = 48;
+const SIGN_SIZE = 16;
 
 interface WeekCardProps {
   title: string;
-  week: WeekAdherence;
-  days: DayAdherence[];
+  week: RatedWeek;
+  days: RatedDay[];
   today: LocalDate;
-  lastWeek?: WeekAdherence;
+  /** With the week before, in words. */
+  comparison?: string;
 }
 
-const WeekCard = ({ title, week, days, today, lastWeek }: WeekCardProps): ReactElement => {
+const WeekCard = ({ title, week, days, today, comparison }: WeekCardProps): ReactElement => {
   const { t } = useTranslation();
   const { done, fullWeekDue } = week;
-  const share = withToDo(week, days, today);
-  const comparison = lastWeek && compareWeeks(share, lastWeek);
 
-  const renderDay = (day: DayAdherence): ReactElement => {
-    const ofDay = withToDo(day, [day], today);
-    const look = lookOfShare(ofDay);
+  const renderDay = (day: RatedDay): ReactElement => {
+    const look = lookOfShare(day);
     return (
-      <DayCell key={day.date} date={day.date} today={today} spoken={shareInWords(t, ofDay)} style={styles.day}>
-        {/* Done over due, since "30/30" is wider than a seventh of a small phone. */}
-        {look && (
-          <View>
-            <Text variant="captionStrong" maxScale={1.4} centered>
-              {formatNumber(day.done)}
-            </Text>
-            <View style={styles.over} />
-            <Text variant="caption" color="secondary" maxScale={1.4} centered>
-              {formatNumber(day.due)}
-            </Text>
-          </View>
-        )}
+      <DayCell key={day.date} date={day.date} today={today} spoken={shareInWords(t, day)} style={styles.day}>
         <View style={styles.track}>
           {look && (
             <View style={[styles.bar, { height: `${day.percent ?? 0}%`, backgroundColor: colors[look.color] }]} />
           )}
         </View>
+        <View style={styles.sign}>{look && <Icon name={look.icon} size={SIGN_SIZE} color={colors[look.color]} />}</View>
         <Text variant="captionStrong" color={day.date === today ? 'action' : 'text'} maxScale={1}>
           {formatWeekday(day.date, 'short')}
         </Text>
@@ -57,19 +45,11 @@ const WeekCard = ({ title, week, days, today, lastWeek }: WeekCardProps): ReactE
   };
 
   return (
-    <AdherenceCard title={title} share={share}>
+    <AdherenceCard title={title} share={week} detail={daysAwayInWords(t, week)}>
       <View style={styles.bars}>{days.map(renderDay)}</View>
-      {comparison && (
-        <Text variant="detail">
-          {t(`progress.compared.${comparison}`, {
-            percent: formatPercent(lastWeek.percent),
-            done: lastWeek.done,
-            due: lastWeek.due,
-          })}
-        </Text>
-      )}
+      {!!comparison && <Text variant="detail">{comparison}</Text>}
       {fullWeekDue > week.due && (
-        <Text variant="detail" color="secondary">
+        <Text variant="caption" color="muted">
           {t('progress.fullWeek', { percent: formatPercent(percentOf(done, fullWeekDue)), done, due: fullWeekDue })}
         </Text>
       )}
@@ -80,7 +60,7 @@ const WeekCard = ({ title, week, days, today, lastWeek }: WeekCardProps): ReactE
 const styles = StyleSheet.create({
   bars: { flexDirection: 'row', marginHorizontal: 2 - space.lg },
   day: { justifyContent: 'flex-end', gap: space.xs, paddingVertical: space.xs, borderWidth: 0 },
-  over: { minWidth: 16, height: 1, backgroundColor: colors.outline },
+  sign: { minHeight: SIGN_SIZE },
   track: {
     width: 16,
     height: BAR_HEIGHT,

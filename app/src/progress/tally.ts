@@ -1,19 +1,26 @@
-import { verdictOf, type Share } from '@protocol/core/adherence';
+import { verdictOf } from '@protocol/core/adherence';
+import type { RatedShare } from '@protocol/core/progress';
 import type { TFunction } from 'i18next';
-import { GRADES, type Look } from '../constants/grades';
+import { AWAY, GRADES, type Look } from '../constants/grades';
 import { formatPercent } from '../locales/format';
 
-export const lookOfShare = (share: Share): Look | undefined => {
+export const lookOfShare = (share: RatedShare): Look | undefined => {
+  if (share.away) return AWAY[share.away];
   const verdict = verdictOf(share);
   return verdict && GRADES[verdict];
 };
 
-export const countsInWords = (t: TFunction, { done, due }: Share): string =>
+export const countsInWords = (t: TFunction, { done, due }: RatedShare): string =>
   due > 0 ? t('today.summary', { done, due }) : t('progress.nothingDue');
 
 /** "75 %, 3 of 4 done, Fair" */
-export const shareInWords = (t: TFunction, share: Share): string => {
+export const shareInWords = (t: TFunction, share: RatedShare): string => {
   const look = lookOfShare(share);
-  const counts = countsInWords(t, share);
-  return look ? `${formatPercent(share.percent)}, ${counts}, ${t(look.labelKey)}` : counts;
+  return [share.percent !== null && formatPercent(share.percent), countsInWords(t, share), look && t(look.labelKey)]
+    .filter(Boolean)
+    .join(', ');
 };
+
+/** For a week or a month. Empty if it has none. */
+export const daysAwayInWords = (t: TFunction, { daysAway }: Pick<RatedShare, 'daysAway'>): string =>
+  daysAway ? t('progress.daysAway', { count: daysAway }) : '';

@@ -3,15 +3,19 @@ import {
   firstPlannedDate,
   wholeWeeksOf,
   type Adherence,
+  type DayAdherence,
   type Marks,
   type Plan,
+  type WeekAdherence,
 } from '@protocol/core/adherence';
 import { earlierDate, type DateRange, type LocalDate } from '@protocol/core/calendar';
+import { rate, type RatedShare } from '@protocol/core/progress';
+import type { Absence } from '@protocol/core/records';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import { useDayCounts, useWatch } from '../hooks/useRecords';
 import { useToday } from '../hooks/useToday';
-import { usePlan } from '../plan/usePlan';
+import { useAbsences, usePlan } from '../plan/usePlan';
 import { queries, type DayCounts } from '../store';
 
 export const LOG_KINDS = ['meals', 'readings', 'journal'] as const;
@@ -42,7 +46,7 @@ export const usePlanStart = (): LocalDate => {
 };
 
 /** A figure for a range, undefined while its marks are read. `compute` must keep its identity between renders. */
-export const useFigure = <Figure>(
+const useFigure = <Figure>(
   { from, to }: DateRange,
   compute: (plan: Plan, marks: Marks, range: DateRange, today: LocalDate) => Figure,
 ): Figure | undefined => {
@@ -54,6 +58,27 @@ export const useFigure = <Figure>(
 
 /** The same figures as `GET /adherence`. Undefined while they are being read. */
 export const useAdherenceIn = (range: DateRange): Adherence | undefined => useFigure(range, adherenceIn);
+
+export type RatedDay = DayAdherence & RatedShare;
+export type RatedWeek = WeekAdherence & RatedShare;
+
+/** As `useAdherenceIn`, with today's open tasks and days away worked into each grade. Ask for whole weeks to use `weeks`. */
+export const useRatedAdherence = (
+  range: DateRange,
+): { days: RatedDay[]; weeks: RatedWeek[]; absences: Absence[] } | undefined => {
+  const adherence = useAdherenceIn(range);
+  const absences = useAbsences();
+  const today = useToday();
+  return useMemo(() => {
+    if (!adherence || !absences) return undefined;
+    const { days, weeks } = adherence;
+    return {
+      days: days.map((day) => rate(day, [day], today, absences)),
+      weeks: weeks.map((week, index) => rate(week, days.slice(7 * index, 7 * index + 7), today, absences)),
+      absences,
+    };
+  }, [adherence, absences, today]);
+};
 
 /** How many meals, readings and journal entries each day has. Undefined while they are being read. */
 export const useLogCounts = (): LogCounts | undefined => {

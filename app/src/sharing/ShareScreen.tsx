@@ -3,8 +3,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, Screen, Text } from '../components';
 import type { SharedFile } from '../device/share.types';
+import { useAppNavigation } from '../navigation/useAppNavigation';
 import PeriodChooser from './PeriodChooser';
-import { useFileSharing } from './useFileSharing';
+import { useFileSharing, type Failure } from './useFileSharing';
 import type { Period, PeriodChoice } from './usePeriod';
 
 interface ShareScreenProps {
@@ -13,13 +14,14 @@ interface ShareScreenProps {
   choices: readonly PeriodChoice[];
   makeFile: (range: DateRange) => Promise<SharedFile | undefined>;
   /** Known before the button is pressed. */
-  obstacle?: 'empty' | 'offline';
+  obstacle?: Failure;
   children?: ReactNode;
 }
 
 /** Makes a file for the chosen period and hands it to the share sheet. */
 const ShareScreen = ({ kind, period, choices, makeFile, obstacle, children }: ShareScreenProps): ReactElement => {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const { isBusy, failure, share } = useFileSharing(makeFile, period.range);
   const problem = obstacle ?? failure;
   const button = (
@@ -37,6 +39,11 @@ const ShareScreen = ({ kind, period, choices, makeFile, obstacle, children }: Sh
         <Notice
           tone={failure && failure !== 'empty' ? 'danger' : 'fair'}
           message={t(`readingFiles.failures.${problem}`)}
+          action={
+            problem === 'expired'
+              ? { label: t('sync.signInAgain'), onPress: () => navigation.navigate('SignInAgain') }
+              : undefined
+          }
         />
       )}
       <Text color="secondary">{t(`readingFiles.${kind}.intro`)}</Text>

@@ -1,11 +1,16 @@
 import { shiftDate, type DateRange, type LocalDate } from '@protocol/core/calendar';
+import { weeksEndingAt } from '@protocol/core/progress';
 import { dateRangeSchema } from '@protocol/core/records';
 import { useState } from 'react';
 import { useLatestDay } from '../hooks/useToday';
 
-const DAYS = { month: 28, quarter: 84, year: 365 };
+type Length = 'month' | 'quarter' | 'year';
 
-export type PeriodChoice = keyof typeof DAYS | 'all' | 'custom';
+export type PeriodChoice = Length | 'all' | 'custom';
+
+/** Twelve weeks begin on a Monday, so that they are the twelve bars of the chart and of the summary. */
+export const periodStart = (length: Length, lastDay: LocalDate): LocalDate =>
+  length === 'quarter' ? weeksEndingAt(lastDay, 12).from : shiftDate(lastDay, 1 - (length === 'month' ? 28 : 365));
 
 export interface Period {
   choice: PeriodChoice;
@@ -20,9 +25,9 @@ export const usePeriod = (initial: PeriodChoice, everything?: DateRange): Period
   const lastDay = useLatestDay();
   const [choice, setChoice] = useState(initial);
   const [dates, setDates] = useState<DateRange>({ from: lastDay, to: lastDay });
-  const since = (days: number): LocalDate => shiftDate(lastDay, 1 - days);
   const chosenDates = choice === 'all' ? (everything ?? dates) : dates;
-  const range = choice === 'all' || choice === 'custom' ? chosenDates : { from: since(DAYS[choice]), to: lastDay };
+  const range =
+    choice === 'all' || choice === 'custom' ? chosenDates : { from: periodStart(choice, lastDay), to: lastDay };
   const isRefused = choice === 'custom' && !dateRangeSchema.safeParse(range).success;
   const problem = range.from > range.to ? 'backwards' : 'tooLong';
   const choose = (next: PeriodChoice): void => {

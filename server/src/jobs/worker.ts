@@ -1,8 +1,9 @@
 // Runs in a worker thread, with a connection of its own that only reads.
 import { adherenceIn, type Adherence } from '@protocol/core/adherence';
 import type { DateRange } from '@protocol/core/calendar';
+import type { Db } from '../db/database';
 import { connectForReading, type DatabaseAddress } from '../db/reading';
-import { HttpError } from '../http/httpError';
+import { accountDeleted, HttpError } from '../http/httpError';
 import { readAdherenceInputs } from '../records/adherenceInputs';
 import { RecordStore } from '../records/recordStore';
 
@@ -11,12 +12,14 @@ const JOBS = {
     const { plan, marks, today } = await readAdherenceInputs(records, range, now);
     return adherenceIn(plan, marks, range, today);
   },
-  summary: async (records: RecordStore, range: DateRange, now: number): Promise<Uint8Array> => {
-    const [{ gatherSummary }, { renderSummary }] = await Promise.all([
-      import('../summary/gatherSummary'),
-      import('../summary/renderSummary'),
-    ]);
-    return renderSummary(await gatherSummary(records, range, now));
+  summary: async (records: RecordStore, range: DateRange, now: number, db: Db): Promise<Uint8Array> => {
+    const { makeSummary } = await import('../summary/makeSummary');
+    const { email } = await db
+      .selectFrom('users')
+      .select('email')
+      .where('id', '=', records.owner)
+      .executeTakeFirstOrThrow(accountDeleted);
+    return makeSummary(records, email, range, now);
   },
 };
 
@@ -38,7 +41,7 @@ const runJob = async ({ name, database, owner, range, now }: Job): Promise<Outco
   const db = await connectForReading(database);
   try {
     const records = new RecordStore({ db, now: () => now, removalListeners: [] }, owner);
-    return { result: await JOBS[name](records, range, now) };
+    return { result: await JOBS[name](records, range, now, db) };
   } catch (error) {
     if (error instanceof HttpError) {
       return { refusal: { statusCode: error.statusCode, body: error.body } };

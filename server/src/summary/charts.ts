@@ -1,67 +1,96 @@
-import { wholeWeeksOf } from '@protocol/core/adherence';
-import { DAY_MS, fromDayNumber, toDayNumber, type DateRange } from '@protocol/core/calendar';
-import { levelIn, shownUnit, targetRangeIn, thinPoints } from '@protocol/core/readings';
+import { awayDaysIn } from '@protocol/core/adherence';
+import {
+  DAY_MS,
+  daysBetween,
+  fromDayNumber,
+  mondayOf,
+  toDayNumber,
+  type DateRange,
+  type LocalDate,
+} from '@protocol/core/calendar';
+import { sumOf } from '@protocol/core/progress';
+import { shownUnit, targetRangeIn, thinPoints } from '@protocol/core/readings';
 import type { ReadingType } from '@protocol/core/records';
 import type { Summary } from './gatherSummary';
-import { INK, PAGE, type Sheet } from './sheet';
-import { dateText, levelText } from './wording';
+import { INK, PAGE, type Sheet } from './pdf/sheet';
+import { dateText, levelText, shortDateText } from './wording';
 
-const PLOT = { left: PAGE.left + 32, width: PAGE.width - 32, height: 108 };
+const PLOT_HEIGHT = 50;
+const [ABOVE_PLOT, BELOW_PLOT, AXIS_WIDTH] = [12, 17, 30];
+export const CHART_HEIGHT = ABOVE_PLOT + PLOT_HEIGHT + BELOW_PLOT;
+
 // Thinning keeps only the extremes, which hides where most readings lie, so it is a last resort.
 const MOST_POINTS = 5000;
 const MOST_ROUND_DOTS = 300;
-const MOST_LABELLED_WEEKS = 27;
+const MOST_DAILY_BARS = 31;
+const MOST_DATED_BARS = 14;
 const TICK_STEPS = [0.5, 1, 2, 5, 10, 20, 50, 100, 200];
+const LABEL = { size: 7.5, color: INK.quiet };
 
-interface Frame {
-  x: (day: number) => number;
-  y: (value: number) => number;
+interface Place {
+  left: number;
+  width: number;
 }
 
-/** Draws the grid and both axes, and moves the sheet on to below them. */
-const drawFrame = (
-  sheet: Sheet,
-  range: DateRange,
-  ticks: readonly number[],
-  label: (tick: number) => string,
-): Frame => {
-  const top = sheet.y + 12;
+interface Plot extends Place {
+  y: (value: number) => number;
+  bottom: number;
+}
+
+const drawGrid = (sheet: Sheet, place: Place, ticks: readonly number[], label: (tick: number) => string): Plot => {
+  const [left, width, top] = [place.left + AXIS_WIDTH, place.width - AXIS_WIDTH, sheet.y + ABOVE_PLOT];
   const [low = 0, high = 1] = [ticks[0], ticks.at(-1)];
-  const first = toDayNumber(range.from);
-  const days = toDayNumber(range.to) - first + 1;
-  const frame: Frame = {
-    x: (day) => PLOT.left + ((day - first) / days) * PLOT.width,
-    y: (value) => top + PLOT.height * (1 - (Math.min(high, Math.max(low, value)) - low) / (high - low)),
-  };
+  const y = (value: number): number =>
+    top + PLOT_HEIGHT * (1 - (Math.min(high, Math.max(low, value)) - low) / (high - low));
   for (const tick of ticks) {
-    sheet.rule(frame.y(tick), PLOT.left, PLOT.width);
-    sheet.write(label(tick), { y: frame.y(tick) - 5, width: 28, size: 8, color: INK.quiet, align: 'right' });
+    sheet.rule(y(tick), left, width);
+    sheet.write(label(tick), { ...LABEL, x: place.left, y: y(tick) - 5, width: AXIS_WIDTH - 4, align: 'right' });
   }
-  const below = { x: PLOT.left, y: top + PLOT.height + 4, width: PLOT.width, size: 8, color: INK.quiet };
-  sheet.write(dateText(range.from), below);
-  sheet.write(dateText(range.to), { ...below, align: 'right' });
-  if (days > 2) {
-    sheet.write(dateText(fromDayNumber(first + Math.floor(days / 2))), { ...below, align: 'center' });
-  }
-  sheet.y = below.y + 12;
-  return frame;
+  return { left, width, y, bottom: top + PLOT_HEIGHT };
 };
 
-/** A week with nothing due is a gap, and a week at 0 % a thin line. */
-export const drawWeeks = (sheet: Sheet, { range, adherence: { weeks } }: Summary): void => {
-  const { x, y } = drawFrame(sheet, wholeWeeksOf(range), [0, 20, 40, 60, 80, 100], (tick) => `${tick} %`);
-  const slot = PLOT.width / weeks.length;
+const labelEnds = (sheet: Sheet, { left, width, bottom }: Plot, { from, to }: DateRange): void => {
+  const below = { ...LABEL, x: left, y: bottom + 6, width };
+  sheet.write(dateText(from), below);
+  sheet.write(dateText(to), { ...below, align: 'right' });
+  if (daysBetween(from, to) > 1) {
+    const middle = fromDayNumber(Math.floor((toDayNumber(from) + toDayNumber(to)) / 2));
+    sheet.write(dateText(middle), { ...below, align: 'center' });
+  }
+};
+
+/** The bars hold the days of the period and no others. One with nothing due is a gap, and one at 0 % a thin line. */
+export const drawAdherence = (sheet: Sheet, { tasks: { days, absences }, range }: Summary): void => {
+  const isDaily = days.length <= MOST_DAILY_BARS;
+  const bars = new Map<LocalDate, typeof days>();
+  for (const day of days) {
+    const key = isDaily ? day.date : mondayOf(day.date);
+    bars.set(key, [...(bars.get(key) ?? []), day]);
+  }
+  const plot = drawGrid(sheet, PAGE, [0, 50, 100], (tick) => `${tick}\u00A0%`);
+  const away = awayDaysIn(absences, range);
+  const slot = plot.width / bars.size;
   const width = slot < 3 ? slot : Math.min(40, slot * 0.7);
-  for (const { monday, percent } of weeks) {
+  [...bars.values()].forEach((ofBar, index) => {
+    const { percent } = sumOf(ofBar);
+    const [box, left] = [{ x: plot.left + index * slot, width: slot }, plot.left + index * slot + (slot - width) / 2];
+    const daysAway = ofBar.filter(({ date }) => away.has(toDayNumber(date))).length;
     if (percent !== null) {
-      const left = x(toDayNumber(monday));
-      const height = Math.max(1, y(0) - y(percent));
-      sheet.pdf.rect(left + (slot - width) / 2, y(0) - height, width, height).fill(INK.data);
-      if (weeks.length <= MOST_LABELLED_WEEKS) {
-        sheet.write(String(percent), { x: left, y: y(percent) - 11, width: slot, size: 8, align: 'center' });
+      const height = Math.max(1, plot.bottom - plot.y(percent));
+      sheet.pdf.rect(left, plot.bottom - height, width, height).fill(daysAway > 0 ? INK.away : INK.data);
+      if (bars.size <= MOST_DAILY_BARS) {
+        sheet.write(String(percent), { ...box, y: plot.y(percent) - 11, size: 7.5, align: 'center' });
       }
     }
-  }
+    if (daysAway > 0) sheet.pdf.rect(left, plot.bottom + 2, width, 2).fill(INK.text);
+    if (bars.size <= MOST_DATED_BARS && ofBar[0]) {
+      sheet.write(shortDateText(ofBar[0].date), { ...LABEL, ...box, y: plot.bottom + 6, align: 'center' });
+    }
+  });
+  if (bars.size > MOST_DATED_BARS) labelEnds(sheet, plot, { from: range.from, to: days.at(-1)?.date ?? range.to });
+  sheet.y += CHART_HEIGHT;
+  const unit = isDaily ? 'a day' : 'the period’s days of one week, Monday to Sunday';
+  sheet.remark(`Each bar is ${unit}.${away.size > 0 ? ' Grey and underlined: with days away.' : ''}`);
 };
 
 const ticksCovering = (values: readonly number[]): number[] => {
@@ -74,45 +103,32 @@ const ticksCovering = (values: readonly number[]): number[] => {
   );
 };
 
-export const drawReadings = (sheet: Sheet, { readings, range, targets, profile }: Summary, type: ReadingType): void => {
-  const { glucoseUnit } = profile;
-  const points = readings
-    .filter((reading) => reading.type === type)
-    // Placed by the clock on the wall, as the range is.
-    .map((reading) => ({
-      time: Date.parse(`${reading.measuredAt.slice(0, 19)}Z`),
-      value: levelIn(reading, glucoseUnit),
-    }))
-    .sort((a, b) => a.time - b.time);
-  const shown = thinPoints(points, MOST_POINTS);
+/** Leaves the sheet where it is, so that two can stand side by side. Says whether the readings had to be thinned. */
+export const drawReadings = (sheet: Sheet, summary: Summary, type: ReadingType, place: Place): boolean => {
+  const { readings, range, targets, glucoseUnit } = summary;
+  const { pdf } = sheet;
+  const shown = thinPoints(readings.points[type], MOST_POINTS);
   const target = targetRangeIn(type, targets, glucoseUnit);
   const ticks = ticksCovering([target.min, target.max, ...shown.map(({ value }) => value).filter(Number.isFinite)]);
-  const { x, y } = drawFrame(sheet, range, ticks, (tick) => levelText(tick, shownUnit(type, glucoseUnit)));
-  const { pdf } = sheet;
+  const plot = drawGrid(sheet, place, ticks, (tick) => levelText(tick, shownUnit(type, glucoseUnit)));
+  const { y } = plot;
+  labelEnds(sheet, plot, range);
   pdf
     .save()
     .fillOpacity(0.7)
-    .rect(PLOT.left, y(target.max), PLOT.width, y(target.min) - y(target.max))
+    .rect(plot.left, y(target.max), plot.width, y(target.min) - y(target.max))
     .fill(INK.band)
     .restore();
+  const [first, days] = [toDayNumber(range.from), daysBetween(range.from, range.to) + 1];
   for (const { time, value } of shown) {
-    const left = x(time / DAY_MS);
+    const x = plot.left + ((time / DAY_MS - first) / days) * plot.width;
     if (Number.isFinite(value)) {
       const isSparse = shown.length <= MOST_ROUND_DOTS;
-      (isSparse ? pdf.circle(left, y(value), 1.8) : pdf.rect(left - 0.5, y(value) - 0.5, 1, 1)).fill(INK.data);
+      (isSparse ? pdf.circle(x, y(value), 1.4) : pdf.rect(x - 0.5, y(value) - 0.5, 1, 1)).fill(INK.data);
     } else {
-      sheet.write(levelText(value, glucoseUnit), {
-        x: left - 10,
-        y: y(value) - 9,
-        width: 20,
-        size: 7,
-        color: INK.alert,
-        isBold: true,
-        align: 'center',
-      });
+      const box = { x: x - 10, y: y(value) - 9, width: 20, align: 'center' } as const;
+      sheet.write(levelText(value, glucoseUnit), { ...box, size: 7, color: INK.alert, isBold: true });
     }
   }
-  if (shown.length < points.length) {
-    sheet.line('The dots are the lowest and highest of each stretch of time.', { size: 8, color: INK.quiet });
-  }
+  return shown.length < readings.points[type].length;
 };

@@ -5,7 +5,7 @@ import { runHeavyJob } from '../jobs/heavyJobs';
 export const summaryRoutes: Routes = (api, services) => {
   api.get(
     '/summary.pdf',
-    { schema: { summary: 'The visit summary, as a PDF of one or two pages', querystring: dateRangeSchema } },
+    { schema: { summary: 'The visit summary, as a PDF', querystring: dateRangeSchema } },
     async (request, reply) => {
       const range = request.query;
       const pdf = await runHeavyJob(services, request, 'summary', range);

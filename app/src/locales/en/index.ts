@@ -1,5 +1,6 @@
 import { clinic } from './clinic';
 import { common } from './common';
+import { currentPlan } from './currentPlan';
 import { devices } from './devices';
 import { history } from './history';
 import { importing } from './importing';
@@ -25,6 +26,7 @@ import { today } from './today';
 export const en = {
   clinic,
   common,
+  currentPlan,
   devices,
   history,
   importing,

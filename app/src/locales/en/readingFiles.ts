@@ -16,7 +16,11 @@ export const readingFiles = {
     empty:
       'There is nothing to export for these days. Choose a longer period, or come back once you have some records.',
     offline: 'The summary needs a connection. Connect to the internet, then try again.',
-    server: 'The summary could not be made. Please try again in a moment.',
+    expired: 'Your sign-in has expired. Sign in again, then make the summary.',
+    slow: 'The server took too long to answer. Try again, or choose a shorter period.',
+    busy: 'The server is busy. Please try again in a minute.',
+    update: 'This app is too old for the server. Update it, then make the summary.',
+    server: 'The server had a problem, so the summary could not be made. Please try again later.',
     device: 'The file could not be shared. Free some space, then try again.',
   },
   tasks: {
@@ -34,7 +38,7 @@ export const readingFiles = {
   summary: {
     title: 'Visit summary',
     intro:
-      'One or two pages to take to your appointment: how each week went, the tasks that slip, changes to your plan, and your ketones and glucose.',
+      'A PDF to take to your appointment. Page one says how it went, with your ketones and glucose. Your whole plan follows, with skips and every change.',
     share: 'Share PDF',
   },
 } as const;

@@ -1,4 +1,4 @@
-import { dayTasksOn, withToDo } from '@protocol/core/adherence';
+import { absenceOn } from '@protocol/core/adherence';
 import { shiftDate } from '@protocol/core/calendar';
 import { planChangesIn } from '@protocol/core/progress';
 import { LIMITS } from '@protocol/core/records';
@@ -6,15 +6,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Loading, Screen, Section } from '../../components';
 import Pager from '../../components/Pager';
-import { useRecordsBetween } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import { formatFullDate, formatWeekday } from '../../locales/format';
 import type { RouteProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { usePlan } from '../../plan/usePlan';
+import { useAsNeeded, useDayTasks, usePlan } from '../../plan/usePlan';
+import { taskNamer } from '../../plan/wording';
 import AdherenceCard from '../../progress/AdherenceCard';
 import PlanChangeRow from '../../progress/PlanChangeRow';
-import { useAdherenceIn } from '../../progress/useProgress';
+import { useRatedAdherence } from '../../progress/useProgress';
 import DayLogs from './DayLogs';
 import DayTasks from './DayTasks';
 
@@ -24,21 +24,47 @@ const Day = ({ route }: RouteProps<'Day'>): ReactElement => {
   const { date } = route.params;
   const range = { from: date, to: date };
   const today = useToday();
-  const plan = usePlan();
-  const share = useAdherenceIn(range)?.days[0];
-  const completions = useRecordsBetween('completions', range);
-  const changes = planChangesIn(plan, range);
+  const adherence = useRatedAdherence(range);
+  const tasks = useDayTasks(date);
+  const asNeeded = useAsNeeded(date);
+  const changes = planChangesIn(usePlan(), range);
 
-  // Every tab's stack knows the Today page, so the tab is named too.
-  const openOnToday = (): void =>
-    navigation.navigate(
-      'Tabs',
-      {
-        screen: 'TodayTab',
-        params: { screen: 'Today', params: { date: date === today ? undefined : date }, pop: true },
-      },
-      { pop: true },
+  const renderDay = (): ReactElement => {
+    const share = adherence?.days[0];
+    if (!share || !tasks || !asNeeded) return <Loading />;
+    const absence = absenceOn(adherence.absences, date);
+    const nameOf = taskNamer([...changes, ...tasks, ...asNeeded].map(({ task }) => task));
+    return (
+      <>
+        <AdherenceCard prominent title={t('history.day.tasks')} share={share} detail={absence?.note ?? undefined}>
+          <Button
+            variant="secondary"
+            label={t(date === today ? 'history.day.openToday' : 'history.day.correct')}
+            onPress={() => navigation.push('Today', { date })}
+          />
+          <Button
+            variant="link"
+            label={t(absence ? 'history.day.changeAway' : 'history.day.markAway')}
+            onPress={() => navigation.navigate('DaysAwayEditor', absence ? { id: absence.id } : { date })}
+          />
+        </AdherenceCard>
+        <DayTasks date={date} tasks={tasks} asNeeded={asNeeded} nameOf={nameOf} />
+        <DayLogs date={date} />
+        {changes.length > 0 && (
+          <Section title={t('history.planChanges')}>
+            {changes.map((change) => (
+              <PlanChangeRow
+                key={change.task.id + change.type}
+                change={change}
+                subject={nameOf(change.task)}
+                onPress={() => navigation.push('TaskProgress', { taskId: change.task.taskId, date })}
+              />
+            ))}
+          </Section>
+        )}
+      </>
     );
+  };
 
   return (
     <Screen title={formatWeekday(date)}>
@@ -49,35 +75,7 @@ const Day = ({ route }: RouteProps<'Day'>): ReactElement => {
         hasLater={date < today}
         onStep={(step) => navigation.setParams({ date: shiftDate(date, step) })}
       />
-      {share && completions ? (
-        <>
-          <AdherenceCard prominent title={t('history.day.tasks')} share={withToDo(share, [share], today)}>
-            {share.due > 0 && (
-              <Button
-                variant="secondary"
-                label={t(date === today ? 'history.day.openToday' : 'history.day.correct')}
-                onPress={openOnToday}
-              />
-            )}
-          </AdherenceCard>
-          <DayTasks records={dayTasksOn(plan, completions, date)} isToday={date === today} />
-          <DayLogs date={date} />
-          {changes.length > 0 && (
-            <Section title={t('history.planChanges')}>
-              {changes.map((change) => (
-                <PlanChangeRow
-                  key={change.task.id}
-                  change={change}
-                  subject={change.task.title}
-                  onPress={() => navigation.push('TaskProgress', { taskId: change.task.taskId })}
-                />
-              ))}
-            </Section>
-          )}
-        </>
-      ) : (
-        <Loading />
-      )}
+      {renderDay()}
     </Screen>
   );
 };

@@ -7,11 +7,13 @@ import JournalRow from '../../diary/JournalRow';
 import LoggedMeal from '../../diary/LoggedMeal';
 import { useMealsAround } from '../../diary/useMeals';
 import { useRecordsBetween } from '../../hooks/useRecords';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 import DayReadings from '../../readings/DayReadings';
 import WearableTiles from '../../wearables/WearableTiles';
 
 const DayLogs = ({ date }: { date: LocalDate }): ReactElement => {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const range = { from: date, to: date };
   const meals = useMealsAround(date)?.filter(({ eatenAt }) => dateOf(eatenAt) === date);
   const entries = useRecordsBetween('journal-entries', range);
@@ -45,7 +47,13 @@ const DayLogs = ({ date }: { date: LocalDate }): ReactElement => {
               <WearableTiles day={day} />
             </Card>
           ))}
-          {!!sensorCount && <MenuRow icon="water" label={t('history.day.sensorValues', { count: sensorCount })} />}
+          {!!sensorCount && (
+            <MenuRow
+              icon="water"
+              label={t('history.day.sensorValues', { count: sensorCount })}
+              onPress={() => navigation.navigate('Sensor', { date })}
+            />
+          )}
         </Section>
       )}
     </>

@@ -1,5 +1,4 @@
-import { wholeWeeksOf } from '@protocol/core/adherence';
-import { datesIn, laterDate, monthOf, rangeOfMonth, shiftDate, type Month } from '@protocol/core/calendar';
+import { datesIn, laterDate, monthOf, shiftDate, type Month } from '@protocol/core/calendar';
 import { firstDayOf } from '@protocol/core/progress';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +8,9 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { usePlan } from '../../plan/usePlan';
 import DayRow from '../../progress/DayRow';
 import MonthCalendar from '../../progress/MonthCalendar';
-import { useAdherenceIn, useLogCounts, usePlanStart } from '../../progress/useProgress';
+import { GRADE_LEGEND, useMonth } from '../../progress/useMonth';
+import { useLogCounts, usePlanStart } from '../../progress/useProgress';
+import FastingCard from './FastingCard';
 import ReadingsCard from './ReadingsCard';
 import StreakTiles from './StreakTiles';
 import WeeksChart from './WeeksChart';
@@ -20,8 +21,16 @@ const Calendar = (): ReactElement => {
   const today = useToday();
   const [chosen, setChosen] = useState<Month>();
   const month = chosen ?? monthOf(today);
-  const days = useAdherenceIn(wholeWeeksOf(rangeOfMonth(month)))?.days;
-  return <MonthCalendar month={month} days={days} firstDay={usePlanStart()} today={today} onChange={setChosen} />;
+  return (
+    <MonthCalendar
+      month={month}
+      marks={useMonth(month)?.marks}
+      legend={GRADE_LEGEND}
+      firstDay={usePlanStart()}
+      today={today}
+      onChange={setChosen}
+    />
+  );
 };
 
 const LatestDays = (): ReactElement => {
@@ -51,6 +60,8 @@ const Details = ({ hasPlan }: { hasPlan: boolean }): ReactElement => {
   const navigation = useAppNavigation();
   return (
     <>
+      <ReadingsCard />
+      <FastingCard />
       {hasPlan && (
         <>
           <MenuRow
@@ -59,21 +70,34 @@ const Details = ({ hasPlan }: { hasPlan: boolean }): ReactElement => {
             detail={t('progress.slips.hint')}
             onPress={() => navigation.navigate('WhatSlips')}
           />
-          <WeeksChart />
           <Section title={t('progress.calendar')}>
             <Calendar />
-            <StreakTiles />
+            <Button
+              variant="secondary"
+              icon="calendar-month-outline"
+              label={t('progress.everyMonth')}
+              onPress={() => navigation.navigate('Calendar')}
+            />
           </Section>
+          <StreakTiles />
+          <WeeksChart />
         </>
       )}
       <LatestDays />
-      <ReadingsCard />
-      <MenuRow
-        icon="file-document-outline"
-        label={t('progress.visitSummary')}
-        detail={t('progress.visitSummaryHint')}
-        onPress={() => navigation.navigate('VisitSummary')}
-      />
+      <Section title={t('progress.toShare')}>
+        <MenuRow
+          icon="file-document-outline"
+          label={t('progress.visitSummary')}
+          detail={t('progress.visitSummaryHint')}
+          onPress={() => navigation.navigate('VisitSummary')}
+        />
+        <MenuRow
+          icon="clipboard-list-outline"
+          label={t('currentPlan.title')}
+          detail={t('currentPlan.hint')}
+          onPress={() => navigation.navigate('CurrentPlan')}
+        />
+      </Section>
     </>
   );
 };

@@ -7,7 +7,8 @@ import { useUser } from '../../hooks/useUser';
 import { formatMediumDate } from '../../locales/format';
 import { formatReading } from '../../locales/formatReading';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { useLatestReadings } from '../../readings/useReadings';
+import MarkPill from '../../readings/MarkPill';
+import { useLatestReadings, useTargets } from '../../readings/useReadings';
 
 const SEARCHED = 30;
 
@@ -16,6 +17,7 @@ const ReadingsCard = (): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { glucoseUnit } = useUser();
+  const targets = useTargets();
   const readings = useLatestReadings(SEARCHED);
   const latest = READING_TYPES.flatMap((type) => readings?.find((reading) => reading.type === type) ?? []);
 
@@ -36,7 +38,9 @@ const ReadingsCard = (): ReactElement => {
               value={formatReading(reading, glucoseUnit)}
               label={t(`readings.types.${reading.type}`)}
               detail={formatMediumDate(reading.measuredAt)}
-            />
+            >
+              <MarkPill reading={reading} targets={targets} />
+            </StatTile>
           ))}
         </TileRow>
       )}

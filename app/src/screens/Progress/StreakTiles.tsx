@@ -1,18 +1,22 @@
-import type { Marks, Plan } from '@protocol/core/adherence';
-import type { DateRange } from '@protocol/core/calendar';
-import { streaksOf, type Streaks } from '@protocol/core/progress';
-import type { ReactElement } from 'react';
+import { streaksOf } from '@protocol/core/progress';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, StatTile, Text, TileRow } from '../../components';
 import { colors } from '../../constants/theme';
 import { useToday } from '../../hooks/useToday';
-import { useFigure, usePlanStart } from '../../progress/useProgress';
-
-const streaksUntil = (plan: Plan, marks: Marks, { to }: DateRange): Streaks => streaksOf(plan, marks, to);
+import { useAbsences, usePlan } from '../../plan/usePlan';
+import { useMarks, usePlanStart } from '../../progress/useProgress';
 
 const StreakTiles = (): ReactElement => {
   const { t } = useTranslation();
-  const streaks = useFigure({ from: usePlanStart(), to: useToday() }, streaksUntil);
+  const today = useToday();
+  const plan = usePlan();
+  const absences = useAbsences();
+  const marks = useMarks({ from: usePlanStart(), to: today });
+  const streaks = useMemo(
+    () => marks && absences && streaksOf(plan, marks, today, absences),
+    [plan, marks, today, absences],
+  );
   const inDays = (count?: number): string => (count === undefined ? '…' : t('progress.days', { count }));
   return (
     <Card aria-label={t('progress.streaks')}>

@@ -1,4 +1,3 @@
-import type { WeekAdherence } from '@protocol/core/adherence';
 import type { LocalDate } from '@protocol/core/calendar';
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,13 +7,14 @@ import { CHART_THEME } from '../../components/charts/chartTheme';
 import { colors } from '../../constants/theme';
 import { formatPercent, formatShortDate } from '../../locales/format';
 import { lookOfShare } from '../../progress/tally';
+import type { RatedWeek } from '../../progress/useProgress';
 
 const HEIGHT = 200;
 // A week at 0 % keeps a stub, so that it differs from a blank week's gap.
 const LEAST_BAR = 3;
 
 interface WeekBarsProps {
-  weeks: WeekAdherence[];
+  weeks: RatedWeek[];
   label: string;
   onOpen: (monday: LocalDate) => void;
 }

@@ -1,7 +1,6 @@
-import { withToDo } from '@protocol/core/adherence';
 import { shiftDate, type LocalDate } from '@protocol/core/calendar';
 import { weeksEndingAt } from '@protocol/core/progress';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Card, Loading, Section, Text } from '../../components';
@@ -12,7 +11,8 @@ import { formatShortDate } from '../../locales/format';
 import { formatRange } from '../../locales/formatRange';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import ShareRow from '../../progress/ShareRow';
-import { useAdherenceIn, usePlanStart } from '../../progress/useProgress';
+import { daysAwayInWords } from '../../progress/tally';
+import { useRatedAdherence, usePlanStart } from '../../progress/useProgress';
 import WeekBars from './WeekBars';
 
 const WEEKS = 12;
@@ -25,11 +25,7 @@ const WeeksChart = (): ReactElement => {
   const start = usePlanStart();
   const today = useToday();
   const range = weeksEndingAt(shiftDate(today, -7 * WEEKS * pagesBack), WEEKS);
-  const adherence = useAdherenceIn(range);
-  const weeks = useMemo(
-    () => adherence?.weeks.map((week, index) => withToDo(week, adherence.days.slice(7 * index, 7 * index + 7), today)),
-    [adherence, today],
-  );
+  const weeks = useRatedAdherence(range)?.weeks;
   const title = formatRange(range);
   const open = useCallback((monday: LocalDate) => navigation.navigate('Week', { monday }), [navigation]);
   return (
@@ -48,7 +44,7 @@ const WeeksChart = (): ReactElement => {
           <Loading />
         )}
         <Text variant="detail" color="secondary" centered>
-          {t('progress.chartHint')}
+          {t(weeks?.some(({ away }) => away) ? 'progress.chartHintAway' : 'progress.chartHint')}
         </Text>
         <Button
           variant="link"
@@ -64,6 +60,7 @@ const WeeksChart = (): ReactElement => {
               key={week.monday}
               title={t('progress.weekOf', { date: formatShortDate(week.monday) })}
               share={week}
+              detail={daysAwayInWords(t, week)}
               onPress={() => open(week.monday)}
             />
           ))}

@@ -1,52 +1,122 @@
-import { adherenceIn, versionOn, wholeWeeksOf } from '@protocol/core/adherence';
-import { earlierDate, monthOf, rangeOfMonth } from '@protocol/core/calendar';
-import { planChangesIn, slipsIn } from '@protocol/core/progress';
+import { groupItems, standingOf, type TaskStanding } from '@protocol/core/adherence';
+import type { LocalDate, Month } from '@protocol/core/calendar';
+import { planChangesIn } from '@protocol/core/progress';
 import { LIMITS } from '@protocol/core/records';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Screen, Section } from '../../components';
+import { EmptyState, Loading, MenuRow, Notice, Screen, Section, TextTabs } from '../../components';
+import { OUTCOMES, TAKEN } from '../../constants/grades';
 import { useToday } from '../../hooks/useToday';
 import { formatMediumDate } from '../../locales/format';
 import type { RouteProps } from '../../navigation/types';
 import { usePlan } from '../../plan/usePlan';
+import { describeStanding } from '../../plan/wording';
 import MonthCalendar from '../../progress/MonthCalendar';
 import PlanChangeRow from '../../progress/PlanChangeRow';
+import { routineNamer } from '../../progress/planWords';
 import ShareRow from '../../progress/ShareRow';
-import { useMarks } from '../../progress/useProgress';
+import { daysAwayInWords } from '../../progress/tally';
+import { useOpeningMonth, useTaskMonth, type Versions } from './useTaskMonth';
 
-const NOTHING_DUE = { due: 0, done: 0, percent: null };
+const OUTCOME_LEGEND = [OUTCOMES.done, OUTCOMES.skipped, OUTCOMES.open];
+const AS_NEEDED_LEGEND = [TAKEN];
 
-const TaskProgress = ({ route }: RouteProps<'TaskProgress'>): ReactElement => {
+interface TaskMonthProps {
+  versions: Versions;
+  month: Month;
+  onChange: (month: Month) => void;
+}
+
+const TaskMonth = ({ versions, month, onChange }: TaskMonthProps): ReactElement => {
   const { t } = useTranslation();
-  const { taskId } = route.params;
-  const today = useToday();
-  const versions = usePlan().get(taskId);
-  const plan = useMemo(() => new Map([[taskId, versions ?? []]]), [taskId, versions]);
-  const [month, setMonth] = useState(monthOf(today));
-  const range = rangeOfMonth(month);
-  const marks = useMarks(wholeWeeksOf(range));
+  const { marks, share, timesTaken = 0 } = useTaskMonth(versions, month) ?? {};
+  const isAsNeeded = versions.every(({ schedule }) => schedule?.type === 'as-needed');
+  const taken = t('progress.taken', { count: timesTaken });
+  return (
+    <>
+      <MonthCalendar
+        month={month}
+        marks={marks}
+        legend={isAsNeeded ? AS_NEEDED_LEGEND : OUTCOME_LEGEND}
+        firstDay={versions[0].from}
+        today={useToday()}
+        onChange={onChange}
+      />
+      {isAsNeeded ? (
+        <MenuRow label={t('progress.thisMonth')} detail={taken} />
+      ) : (
+        <ShareRow
+          title={t('progress.thisMonth')}
+          share={share}
+          detail={[share && daysAwayInWords(t, share), timesTaken > 0 && taken].filter(Boolean).join(' · ')}
+        />
+      )}
+    </>
+  );
+};
 
-  const first = versions?.[0];
-  if (!versions || !first) {
+const Dose = ({
+  versions,
+  standing,
+  date,
+}: {
+  versions: Versions;
+  standing: TaskStanding;
+  date?: LocalDate;
+}): ReactElement => {
+  const { t } = useTranslation();
+  const opening = useOpeningMonth(versions, date);
+  const [chosen, setChosen] = useState<Month>();
+  const month = chosen ?? opening;
+  const { taskId, from } = versions[0];
+  const changes = planChangesIn(new Map([[taskId, versions]]), { from, to: LIMITS.lastDate }).reverse();
+  const notice = describeStanding(standing);
+  return (
+    <>
+      {!!notice && <Notice tone="neutral" message={notice} />}
+      {month ? <TaskMonth versions={versions} month={month} onChange={setChosen} /> : <Loading />}
+      <Section title={t('history.planChanges')}>
+        {changes.map((change) => (
+          <PlanChangeRow key={change.date + change.type} change={change} subject={formatMediumDate(change.date)} />
+        ))}
+      </Section>
+    </>
+  );
+};
+
+const TaskProgress = ({ route: { params } }: RouteProps<'TaskProgress'>): ReactElement => {
+  const { t } = useTranslation();
+  const today = useToday();
+  const plan = usePlan();
+  const [chosen, setChosen] = useState<string>();
+  const taskId = chosen ?? params.taskId;
+  const isShown = ({ task }: TaskStanding): boolean => task.taskId === taskId;
+  const doses = groupItems([...plan.values()].flatMap((versions) => standingOf(versions, today) ?? [])).find((item) =>
+    item.some(isShown),
+  );
+  const standing = doses?.find(isShown);
+  if (!doses || !standing) {
     return (
       <Screen title={t('progress.title')}>
         <EmptyState icon="calendar-blank-outline" message={t('tasks.gone')} />
       </Screen>
     );
   }
-  const days = marks && adherenceIn(plan, marks, wholeWeeksOf(range), today).days;
-  const share =
-    marks && (slipsIn(plan, marks, { ...range, to: earlierDate(range.to, today) }, today).byTask[0] ?? NOTHING_DUE);
-  const changes = planChangesIn(plan, { from: first.from, to: LIMITS.lastDate }).reverse();
+  const routineOf = routineNamer(
+    t,
+    doses.map(({ task }) => task),
+  );
   return (
-    <Screen title={(versionOn(versions, today) ?? first).title}>
-      <MonthCalendar oneTask month={month} days={days} firstDay={first.from} today={today} onChange={setMonth} />
-      <ShareRow title={t('progress.thisMonth')} share={share} />
-      <Section title={t('history.planChanges')}>
-        {changes.map((change) => (
-          <PlanChangeRow key={change.date} change={change} subject={formatMediumDate(change.date)} />
-        ))}
-      </Section>
+    <Screen title={standing.task.title}>
+      {doses.length > 1 && (
+        <TextTabs
+          label={t('history.fields.dose')}
+          options={doses.map(({ task }) => ({ value: task.taskId, label: routineOf(task) }))}
+          value={taskId}
+          onChange={setChosen}
+        />
+      )}
+      <Dose versions={plan.get(taskId) as Versions} standing={standing} date={params.date} />
     </Screen>
   );
 };

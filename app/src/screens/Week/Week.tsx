@@ -8,7 +8,7 @@ import { formatRange } from '../../locales/formatRange';
 import type { RouteProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import DayRow from '../../progress/DayRow';
-import { useAdherenceIn, useLogCounts, usePlanStart } from '../../progress/useProgress';
+import { useRatedAdherence, useLogCounts, usePlanStart } from '../../progress/useProgress';
 import WeekCard from '../../progress/WeekCard';
 
 const Week = ({ route }: RouteProps<'Week'>): ReactElement => {
@@ -18,7 +18,7 @@ const Week = ({ route }: RouteProps<'Week'>): ReactElement => {
   const today = useToday();
   const start = usePlanStart();
   const logs = useLogCounts();
-  const adherence = useAdherenceIn(weekOf(monday));
+  const adherence = useRatedAdherence(weekOf(monday));
   const week = adherence?.weeks[0];
   const isOver = monday < mondayOf(today);
   return (

@@ -1,25 +1,73 @@
-import { laterDate, shiftDate } from '@protocol/core/calendar';
-import { slipsIn } from '@protocol/core/progress';
-import { useState, type ReactElement } from 'react';
+import { MONDAY_FIRST, wholeWeeksOf } from '@protocol/core/adherence';
+import { laterDate } from '@protocol/core/calendar';
+import { slipsIn, type Slips } from '@protocol/core/progress';
+import { SLOTS, TASK_KINDS } from '@protocol/core/records';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Loading, Screen, Section, Text, TextTabs } from '../../components';
+import { EmptyState, Loading, Screen, Text, TextTabs } from '../../components';
 import { useToday } from '../../hooks/useToday';
 import { formatMediumDate, formatWeekdayNumber } from '../../locales/format';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
-import ShareRow from '../../progress/ShareRow';
-import { useFigure, usePlanStart } from '../../progress/useProgress';
+import { useAbsences, usePlan } from '../../plan/usePlan';
+import { useMarks, usePlanStart } from '../../progress/useProgress';
+import { periodStart } from '../../sharing/usePeriod';
+import Findings from './Findings';
+import ItemSlips from './ItemSlips';
+import ShareTable from './ShareTable';
 
-const PERIODS = ['four', 'twelve', 'all'] as const;
-const DAYS = { four: 28, twelve: 84 };
+const PERIODS = ['month', 'quarter', 'all'] as const;
+const LOWEST_SHOWN = 5;
+
+const Breakdown = ({ slips }: { slips: Slips }): ReactElement => {
+  const { t } = useTranslation();
+  const { byItem, bySlot, byWeekday, byKind } = slips;
+  return (
+    <>
+      <Findings slips={slips} />
+      <ItemSlips
+        title={t('progress.slips.byTask')}
+        items={byItem.filter(({ subject }) => subject.standing === 'active')}
+        first={LOWEST_SHOWN}
+      />
+      <ShareTable
+        title={t('progress.slips.bySlot')}
+        slips={bySlot}
+        order={SLOTS}
+        nameOf={(slot) => t(`tasks.slots.${slot}`)}
+      />
+      <ShareTable
+        title={t('progress.slips.byWeekday')}
+        slips={byWeekday}
+        order={MONDAY_FIRST}
+        nameOf={formatWeekdayNumber}
+      />
+      <ShareTable
+        title={t('progress.slips.byKind')}
+        slips={byKind}
+        order={TASK_KINDS}
+        nameOf={(kind) => t(`tasks.kinds.${kind}`)}
+      />
+      <ItemSlips
+        title={t('progress.slips.ended')}
+        items={byItem.filter(({ subject }) => subject.standing !== 'active')}
+        first={LOWEST_SHOWN}
+      />
+    </>
+  );
+};
 
 const WhatSlips = (): ReactElement => {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const [period, setPeriod] = useState<(typeof PERIODS)[number]>('four');
+  const [period, setPeriod] = useState<(typeof PERIODS)[number]>('month');
   const today = useToday();
   const start = usePlanStart();
-  const from = period === 'all' ? start : laterDate(start, shiftDate(today, 1 - DAYS[period]));
-  const slips = useFigure({ from, to: today }, slipsIn);
+  const from = period === 'all' ? start : laterDate(start, periodStart(period, today));
+  const plan = usePlan();
+  const absences = useAbsences();
+  const marks = useMarks(wholeWeeksOf({ from, to: today }));
+  const slips = useMemo(
+    () => marks && absences && slipsIn({ plan, marks, absences, today }, { from, to: today }),
+    [plan, marks, absences, from, today],
+  );
   return (
     <Screen title={t('progress.slips.title')}>
       <TextTabs
@@ -29,37 +77,19 @@ const WhatSlips = (): ReactElement => {
         onChange={setPeriod}
       />
       {!slips && <Loading />}
-      {slips?.byTask.length === 0 && <EmptyState icon="calendar-blank-outline" message={t('progress.slips.empty')} />}
-      {!!slips?.byTask.length && (
+      {slips?.total.due === 0 && (
+        <EmptyState
+          icon="calendar-blank-outline"
+          message={t('progress.slips.empty')}
+          hint={t('progress.slips.emptyHint')}
+        />
+      )}
+      {!!slips?.total.due && (
         <>
           <Text variant="detail" color="secondary">
-            {t('progress.slips.order', { from: formatMediumDate(from) })}
+            {t('progress.slips.counted', { from: formatMediumDate(from), count: slips.daysAway })}
           </Text>
-          <Section title={t('progress.slips.byTask')}>
-            {slips.byTask.map(({ subject: { taskId, title }, ...share }) => (
-              <ShareRow
-                key={taskId}
-                title={title}
-                share={share}
-                onPress={() => navigation.push('TaskProgress', { taskId })}
-              />
-            ))}
-          </Section>
-          <Section title={t('progress.slips.bySlot')}>
-            {slips.bySlot.map((slip) => (
-              <ShareRow key={slip.subject} title={t(`tasks.slots.${slip.subject}`)} share={slip} />
-            ))}
-          </Section>
-          <Section title={t('progress.slips.byKind')}>
-            {slips.byKind.map((slip) => (
-              <ShareRow key={slip.subject} title={t(`tasks.kinds.${slip.subject}`)} share={slip} />
-            ))}
-          </Section>
-          <Section title={t('progress.slips.byWeekday')}>
-            {slips.byWeekday.map((slip) => (
-              <ShareRow key={slip.subject} title={formatWeekdayNumber(slip.subject)} share={slip} />
-            ))}
-          </Section>
+          <Breakdown slips={slips} />
         </>
       )}
     </Screen>

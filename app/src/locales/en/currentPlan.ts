@@ -1,0 +1,18 @@
+export const currentPlan = {
+  title: 'Current plan',
+  hint: 'For a pharmacist, a hospital or your pill box',
+  alone: 'Only the current plan',
+  aloneHint: 'It works without a connection',
+  asOf: 'The plan as it stands on {{date}}',
+  empty: 'There is nothing in your plan',
+  emptyHint: 'Tasks that you or your care team add will be listed here.',
+  routines: 'Routines',
+  upcoming: 'Starting later',
+  paused: 'Paused, not being taken',
+  next: 'Next on {{date}}',
+  since: { assigned: 'From the clinic, since {{date}}', custom: 'Added by the patient, since {{date}}' },
+  step: 'From {{date}}. {{change}}',
+  item: 'Item',
+  when: 'When',
+  share: 'Share the plan',
+} as const;
