@@ -36,6 +36,3 @@ export const likelyContext = (time: ClockTime, sinceMeal: number): ReadingContex
   const minutes = minutesOfDay(time);
   return sinceMeal >= FASTING_MS && minutes >= MORNING.from && minutes < MORNING.until ? 'fasting' : 'random';
 };
-
-export const isFromWearable = ({ source }: Pick<Reading, 'source'>): boolean =>
-  source !== 'manual' && source !== 'import';

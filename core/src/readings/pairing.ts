@@ -1,7 +1,6 @@
 import { instantOf, MINUTE_MS } from '../calendar';
 import { compareText } from '../order';
 import type { Reading } from '../records';
-import { isFromWearable } from './entry';
 import { levelIn, roundHalfUp } from './units';
 
 const PAIR_WINDOW_MS = 15 * MINUTE_MS;
@@ -23,7 +22,6 @@ interface Timed {
 /** Pairs the nearest finger-stick readings first, each once. Oldest first; HI, LO and ketones of 0 give no index. */
 export const glucoseKetoneIndexes = (readings: readonly Reading[]): IndexPair[] => {
   const timed: Timed[] = readings
-    .filter((reading) => !isFromWearable(reading))
     .map((reading) => ({ reading, at: instantOf(reading.measuredAt) }))
     .sort((a, b) => a.at - b.at || compareText(a.reading.id, b.reading.id));
 
