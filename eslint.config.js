@@ -2,7 +2,7 @@ import { builtinModules } from 'node:module';
 import reactNative from '@react-native/eslint-config/flat';
 import tseslint from 'typescript-eslint';
 
-const SOURCE = ['core/src/**/*.ts', 'server/src/**/*.ts', 'app/src/**/*.{ts,tsx}'];
+const SOURCE = ['core/src/**/*.ts', 'server/src/**/*.ts', 'app/{src,office}/**/*.{ts,tsx}'];
 const TESTS = ['**/*.test.{ts,tsx}'];
 
 const NODE = {
@@ -22,6 +22,10 @@ const LIVE_CODE = {
   message: 'A migration never changes, so it imports nothing that may.',
 };
 const VIEWS = { group: ['**/components', '**/components/**', '**/hooks/**'], message: 'The store knows no views.' };
+const PATIENTS_APP = {
+  regex: '/src/(?!constants/theme$)',
+  message: "The clinic's page shares only the theme with the app.",
+};
 const STORAGE = { group: ['@react-native-async-storage/*'], message: 'Only the store touches storage.' };
 
 const forbid = (files, ...patterns) => ({
@@ -98,6 +102,7 @@ export default [
 
   forbid(['core/src/**'], APP, SERVER, NODE, REACT),
   forbid(['server/src/**'], APP, REACT),
+  forbid(['app/office/**'], SERVER, NODE, PATIENTS_APP),
   forbid(['app/src/**'], SERVER, NODE, STORAGE, INSIDE_STORE, SCREENS),
   forbid(['app/src/{navigation,screens}/**'], SERVER, NODE, STORAGE, INSIDE_STORE),
   forbid(['app/src/{store,api}/**'], SERVER, NODE, SCREENS, VIEWS),

@@ -30,12 +30,16 @@ const install = (): void => {
   assert.deepEqual(forPhones, [], "The server must not pull in the phone app's packages");
 };
 
-const tryInBrowser = async (url: string, codeFor: () => string): Promise<void> => {
+const tryInBrowser = async (url: string, codeFor: () => string, staffKey: string): Promise<void> => {
   const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     const page = await browser.newPage();
     await signIn(page, { url, codeFor }, SAMPLE_EMAIL);
     await expect(page.getByRole('checkbox').first()).toBeVisible({ timeout: 60_000 });
+    await page.goto(`${url}/office/`);
+    await page.getByLabel('Staff key').fill(staffKey);
+    await page.keyboard.press('Enter');
+    await expect(page.getByRole('row').filter({ hasText: SAMPLE_EMAIL })).toContainText('Signed in');
   } finally {
     await browser.close();
   }
@@ -65,10 +69,10 @@ const serveAndTry = async (): Promise<void> => {
   const codeFor = (): string => [...output.matchAll(/Subject: \D*(\d{6})/g)].at(-1)?.[1] ?? '';
   const closed = once(server, 'close');
   try {
-    await until('the server is up', () => output.includes('is running') || server.exitCode !== null);
+    await until('the server is up', () => output.includes('/office/') || server.exitCode !== null);
     const url = /is running at (\S+)/.exec(output)?.[1];
     assert(url, output);
-    await tryInBrowser(url, codeFor);
+    await tryInBrowser(url, codeFor, /the key (\S+)/.exec(output)?.[1] ?? '');
     await tryOverHttp(url, codeFor);
   } finally {
     server.kill();
@@ -79,7 +83,7 @@ const serveAndTry = async (): Promise<void> => {
 try {
   install();
   await serveAndTry();
-  console.log('The installed package serves the app, its sample patient, a visit summary and a recording.');
+  console.log('The installed package serves the app, its sample patient, the office, a visit summary and a recording.');
 } finally {
   rmSync(folder, { recursive: true });
 }

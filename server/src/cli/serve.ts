@@ -1,8 +1,14 @@
 import { fileURLToPath } from 'node:url';
 import { Command } from 'commander';
+import type { Settings } from '../settings';
 
 // Every file of the bundle sits beside the browser build.
 const WEB_ROOT = fileURLToPath(new URL('web/', import.meta.url));
+
+const sampleKeyFor = async (settings: Settings): Promise<string> => {
+  const services = await (await import('../services')).openServices(settings);
+  return (await import('../clinic/staffKeys')).renewSampleKey(services).finally(() => services.db.destroy());
+};
 
 const serve = async ({ sample = false }: { sample?: boolean }): Promise<void> => {
   const settings = (await import('../settings')).readSettings(process.env, sample ? 'sample-data' : 'data');
@@ -20,7 +26,12 @@ const serve = async ({ sample = false }: { sample?: boolean }): Promise<void> =>
   }
   // Browsers refuse passkeys at an IP address.
   const shown = settings.isLocal ? address.replace('//127.0.0.1:', '//localhost:') : address;
-  console.log(`Patient Protocol is running at ${settings.publicUrl ?? shown}`);
+  const url = settings.publicUrl ?? shown;
+  const key = sample
+    ? `the key ${await sampleKeyFor(settings)}`
+    : 'a key from "patient-protocol staff-key create NAME"';
+  console.log(`Patient Protocol is running at ${url}`);
+  console.log(`The clinic's page is at ${url}/office/ and opens with ${key}`);
   if (sample) {
     console.log(`Sign in as ${(await import('../sample')).SAMPLE_EMAIL}. The six-digit code will appear here.`);
   }

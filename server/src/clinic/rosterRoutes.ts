@@ -31,12 +31,12 @@ export const addRosterRoutes = (api: Api): void => {
       schema: {
         summary: 'Add a patient, or find the one with this address',
         body: newPatientSchema,
-        response: { 200: z.object({ id: z.string() }) },
+        response: { 200: z.object({ id: z.string(), isNew: z.boolean() }) },
       },
     },
     async ({ office, body }) => {
-      await addPatients(office, [body]);
-      return { id: (await office.patient('email', body.email)).id };
+      const { added } = await addPatients(office, [body]);
+      return { id: (await office.patient('email', body.email)).id, isNew: added.length > 0 };
     },
   );
   api.post(

@@ -5,10 +5,12 @@ import { noteEnded } from '../operations/ledger';
 import { hashToken, randomToken } from '../secret';
 import type { Services } from '../services';
 
+const newKey = (): string => `staff_${randomToken()}`;
+
 /** A name is never used again, even after revoking, so that a name in the log means one key. */
 export const createStaffKey = async ({ db, now }: Services, typedName: string): Promise<string> => {
   const { name } = parseOrRefuse(z.object({ name: requiredText(80) }), { name: typedName });
-  const key = `staff_${randomToken()}`;
+  const key = newKey();
   const created = await db
     .insertInto('staff_keys')
     .values({ name, key_hash: hashToken(key), created_at: now() })
@@ -18,6 +20,18 @@ export const createStaffKey = async ({ db, now }: Services, typedName: string): 
   if (!created) {
     throw new HttpError(409, `name: "${name}" is taken. Choose another name`);
   }
+  return key;
+};
+
+/** Only a hash is stored, so the sample clinic gets a new key at each start, and the last one stops working. */
+export const renewSampleKey = async ({ db, now }: Services): Promise<string> => {
+  const key = newKey();
+  const fresh = { key_hash: hashToken(key), created_at: now(), revoked_at: null };
+  await db
+    .insertInto('staff_keys')
+    .values({ name: 'Sample clinic', ...fresh })
+    .onConflict((conflict) => conflict.column('name').doUpdateSet(fresh))
+    .execute();
   return key;
 };
 
