@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, FormTextField, IconButton, Notice, Section, SingleChoice } from '../../components';
 import { SLOT_ICONS } from '../../constants/symbols';
+import { useUser } from '../../hooks/useUser';
 import { usePlan } from '../../plan/usePlan';
 import { movedReminders, nextDose, splitDose, usualTimesIn, type UsualTimes } from './doseValues';
 import type { DoseValues, FormControl } from './formValues';
@@ -70,7 +71,13 @@ const DoseFields = ({ control }: { control: FormControl }): ReactElement => {
   const { t } = useTranslation();
   const { fields, append, remove, replace } = useFieldArray({ control, name: 'doses' });
   const [kind, repeat, doses] = useWatch({ control, name: ['kind', 'repeat', 'doses'] });
-  const usualTimes = usualTimesIn(usePlan());
+  const common = usualTimesIn(usePlan());
+  const { morningReminder, middayReminder, eveningReminder } = useUser();
+  const usualTimes: UsualTimes = {
+    morning: morningReminder ?? common.morning,
+    midday: middayReminder ?? common.midday,
+    evening: eveningReminder ?? common.evening,
+  };
   const shown = repeat === 'as-needed' ? fields.slice(0, 1) : fields;
   const split = (index: number): void =>
     replace(doses.flatMap((dose, at): DoseValues[] => (at === index ? splitDose(dose) : [dose])));
