@@ -81,8 +81,8 @@ test("a sensor's file gives the period's figures, and a day's curve with its mea
   await button(page, 'Add 4,032 sensor values').click();
   await button(page, 'See the sensor’s figures').click();
   await expect(page.getByText('105', { exact: true })).toBeVisible();
-  await expect(page.getByText('92%')).toBeVisible();
-  await expect(page.getByText('The sensor covered 100% of this time.')).toBeVisible();
+  await expect(page.getByText('92 %')).toBeVisible();
+  await expect(page.getByText('The sensor covered 100 % of this time.')).toBeVisible();
   await expectAccessible(page);
 
   await page.getByRole('tab', { name: 'One day' }).click();

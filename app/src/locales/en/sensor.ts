@@ -24,7 +24,7 @@ export const sensor = {
   timeIn: 'Time at each level',
   under: 'Under {{level}}',
   over: 'Over {{level}}',
-  underOne: 'Under 1%',
+  underOne: 'Under 1 %',
   typical: 'A typical day',
   typicalHint: 'The line is your usual level at each time of day. Half of your values lie in the shaded area.',
   curve: 'Through the day',
