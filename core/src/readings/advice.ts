@@ -7,7 +7,7 @@ import { classedLevel } from './units';
 const GLUCOSE = { urgentUnder: 54, retestUnder: 70, highFrom: 200, retestFrom: 250, urgentFrom: 400 };
 const KETONES = { retestAtRiskFrom: 1.6, urgentAtRiskFrom: 3, retestOver: 4, urgentFrom: 6 };
 
-export const ADVICE_WINDOW_MS = 2 * HOUR_MS;
+const ADVICE_WINDOW_MS = 2 * HOUR_MS;
 
 export interface Advice {
   level: 'urgent' | 'retest';

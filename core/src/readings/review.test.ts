@@ -114,7 +114,7 @@ describe('weeks on a chart', () => {
     fc.assert(
       fc.property(fc.array(level, { maxLength: 30 }), (values) =>
         weeklySpreads(week(values)).every(
-          ({ low, median, high }) => 20 <= low && low <= median && median <= high && high <= 600,
+          ({ low, median, high }) => low >= 20 && low <= median && median <= high && high <= 600,
         ),
       ),
       { seed: 1 },

@@ -4,7 +4,7 @@ import { mondayOf, type LocalDate } from '../calendar';
  * The level that `share` of the sorted levels lie under, between two neighbours if need be.
  * NaN between a LO and a HI, or for no levels.
  */
-export const quantileOf = (sorted: ArrayLike<number>, share: number): number => {
+const quantileOf = (sorted: ArrayLike<number>, share: number): number => {
   const place = (sorted.length - 1) * share;
   const [below, above] = [sorted[Math.floor(place)] ?? NaN, sorted[Math.ceil(place)] ?? NaN];
   return below === above ? below : below * (1 - (place % 1)) + above * (place % 1);
