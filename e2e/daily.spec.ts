@@ -151,7 +151,7 @@ test('bedtime and time zone can be changed', async ({ page, server }) => {
   await expectAccessible(page);
   await page.getByRole('button', { name: /Time zone/ }).click();
   await field(page, 'Search').fill('los angeles');
-  await page.getByRole('button', { name: /Los Angeles/ }).click();
+  await page.getByRole('button', { name: /^Los Angeles\s*California/ }).click();
   await expect(page.getByRole('button', { name: /Time zone.*Los Angeles/ })).toBeVisible();
   await openTab(page, 'Today');
   await expect(page.getByText(/Finish eating by 8:30\sPM/)).toBeVisible();

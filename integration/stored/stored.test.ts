@@ -94,7 +94,13 @@ test('old copies of reports go without being read, and drafts are listed', async
     .set('local/report/f#1', '"JVBERi0x"]]');
   const storage = memoryStorage(values);
   const read = [];
-  const phone = await opened({ ...storage, getMany: (keys) => (read.push(...keys), storage.getMany(keys)) });
+  const phone = await opened({
+    ...storage,
+    getMany: (keys) => {
+      read.push(...keys);
+      return storage.getMany(keys);
+    },
+  });
   expect([...read, ...storage.values.keys()].filter((key) => key.startsWith('local/report'))).toEqual([]);
   const drafts = Object.keys(LOCAL_VALUES).filter((name) => name.startsWith('journal-draft/'));
   expect(await phone.replica.getLocal('journal-drafts')).toEqual(drafts);

@@ -20,11 +20,14 @@ export type ContentSearch = (query: string) => ContentItem[];
 
 /** Matches in the title come first. The index is built a few items at a time, so that typing goes on meanwhile. */
 export const indexContent = async (items: readonly ContentItem[]): Promise<ContentSearch> => {
+  // The same few thousand words recur throughout a library.
+  const stems = new Map<string, string>();
+  const stemOf = (word: string): string => stems.get(word) ?? (stems.set(word, stemmer(word)).get(word) as string);
   const index = new MiniSearch({
     fields: ['title', 'about', 'body'],
     tokenize: (text) => {
       const words = [...new Set(wordsOf(text))];
-      return [...new Set([...words, ...words.map(stemmer)])];
+      return [...new Set([...words, ...words.map(stemOf)])];
     },
     searchOptions: { tokenize: (word) => [word], boost: { title: 5, about: 2 } },
   });
