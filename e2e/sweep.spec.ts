@@ -78,7 +78,7 @@ test('the tours reach every route and every sheet', () => {
     .map((member) => member.name.text);
   // The date wheel's sheet exists only on iOS.
   const sheets = sourcesIn('.')
-    .filter(({ name, text }) => /<Sheet\b/.test(text) && name !== 'PickerField')
+    .filter(({ name, text }) => /<(Sheet|Modal)\b/.test(text) && !['PickerField', 'Sheet'].includes(name))
     .map(({ name }) => name);
   const stops = tours.flatMap(([, [, ...rest]]) => rest);
 

@@ -53,7 +53,7 @@ export const otherTours = {
     stop('Journal, empty', tab('Journal')),
     stop('JournalEditor, new', 'Write an entry', 'Save'),
     stop('NewVideoEntry, empty', 'Back', 'Add a video'),
-    stop('NewVideoEntry, recording', 'Record a video', 'Start recording'),
+    stop('NewVideoEntry + CameraCapture, recording', 'Record a video', 'Start recording'),
     stop(
       'NewVideoEntry, chosen',
       'Stop recording',
