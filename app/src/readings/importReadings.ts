@@ -98,7 +98,7 @@ const rememberAnswers = async (replica: Replica, { layout, answers }: ImportPrev
   const earlier = new Map(known).get(layout);
   const kept: MeterFileAnswers = {
     columns: answers.columns,
-    times: answers.times,
+    times: answers.times ? { ...earlier?.times, ...answers.times } : earlier?.times,
     dateOrder: answers.dateOrder ?? earlier?.dateOrder,
     unit: answers.unit ?? earlier?.unit,
   };

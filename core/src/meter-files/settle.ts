@@ -40,8 +40,7 @@ const slotsOf = (entries: readonly Entry[]): TimeSlot[] => {
 const timeFor = (slot: TimeSlot, slots: readonly TimeSlot[], times: Record<string, ClockTime>): string | undefined => {
   const byName = new Map(Object.entries(times).map(([name, time]) => [plainName(name), time]));
   const own = slot.columns.filter((name) => slots.every((other) => other === slot || !other.columns.includes(name)));
-  const names = [slot.name, ...own, ...(slots.length === 1 ? [''] : [])];
-  return names.map((name) => byName.get(plainName(name))).find(Boolean);
+  return [slot.name, ...own].map((name) => byName.get(plainName(name))).find(Boolean);
 };
 
 /** An answer comes before the file's proof, and that before an answer recalled from another file. */
@@ -72,7 +71,8 @@ export const settle = (
 
   const slots = slotsOf(entries);
   if (slots.length > 0) {
-    const times = slots.map((slot) => [slot.name, timeFor(slot, slots, given.times ?? recalled.times ?? {})]);
+    const forAll = slots.length === 1 ? given.times?.[''] : undefined;
+    const times = slots.map((slot) => [slot.name, timeFor(slot, slots, given.times ?? recalled.times ?? {}) ?? forAll]);
     if (times.some(([, time]) => !time)) {
       return { about: 'times', slots };
     }

@@ -159,6 +159,11 @@ test('what a file proves comes before what was answered for an earlier one', () 
   });
 });
 
+test('a time that was given for the morning is not recalled for an evening column', () => {
+  const recall = () => ({ times: { '': '07:00' } });
+  expect(found('Date,Ketones,Evening glucose\n2026-11-23,,104', { recall })).toBe('times');
+});
+
 describe('workbooks', () => {
   const sample = unzipSync(readFileSync(new URL('samples/harder/workbook.xlsx', import.meta.url)));
   const cell = (value, address) => `<c r="${address}" t="inlineStr"><is><t>${value}</t></is></c>`;

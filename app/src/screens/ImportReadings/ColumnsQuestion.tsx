@@ -46,7 +46,9 @@ const ColumnsQuestion = ({ columns: found, lacks, another, onAnswer }: ColumnsQu
   };
   const proceed = (): void => {
     setHasTried(true);
-    if (!lack) onAnswer({ columns: Object.fromEntries(columns.map(({ name, role }) => [name, role])) });
+    const chosen = Object.fromEntries(columns.map(({ name, role }) => [name, role]));
+    // A time or a unit that was given for other columns need not suit these.
+    if (!lack) onAnswer({ columns: chosen, times: {}, unit: undefined });
   };
 
   return (

@@ -2,7 +2,7 @@ import { dateOf } from '@protocol/core/calendar';
 import type { FileReading, SkippedEntry } from '@protocol/core/meter-files';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ListScreen, Notice, SingleChoice, Text } from '../../components';
+import { Button, ListScreen, Notice, Section, SingleChoice, Text } from '../../components';
 import { formatNumber } from '../../locales/format';
 import { formatRange } from '../../locales/formatRange';
 import type { ImportPreview } from '../../readings/importReadings';
@@ -62,7 +62,8 @@ const PreviewList = ({ fileName, another, onAdd, ...howRead }: PreviewListProps)
         <Notice title={t('importing.nothing.title')} message={t(`importing.nothing.${whyNothing(preview)}`)} />
       )}
       <HowRead {...howRead} />
-      {groups.length > 0 && (
+      {options.length === 1 && <Section title={options[0]?.label ?? ''} />}
+      {options.length > 1 && (
         <SingleChoice label={t('importing.show')} options={options} value={group} onChange={setGroup} />
       )}
       {(group === 'duplicates' || group === 'removed') && (
