@@ -19,7 +19,7 @@ test('a supplement that a restore lost and the clinic assigned again is on the p
   await phone.syncLoop.syncNow();
 
   await server.services.db.deleteFrom('records').where('id', 'in', ['lost:2026-01-05', 'own:2026-01-05']).execute();
-  await afterRestore(server.services, false);
+  await afterRestore(server.services);
   await records.writeAll('server', [saving('tasks', assigned('again'))]);
   await phone.syncLoop.syncNow();
 

@@ -13,6 +13,20 @@ const YEAR = { from: '2026-01-01', to: '2026-12-31' };
 
 const contentOf = ({ value, status }) => value ?? status;
 
+const requireSaved = async (holder, { email, saved }, list) => {
+  const records = (await Promise.all(COLLECTIONS.map(list))).flat();
+  const held = new Map(records.map((record) => [record.id, contentOf(record)]));
+  assert.deepEqual(
+    {
+      lost: [...saved].filter(([id, content]) => held.get(id) !== content).length,
+      extra: [...held.keys()].filter((id) => !saved.has(id)).length,
+      twice: records.length - held.size,
+    },
+    { lost: 0, extra: 0, twice: 0 },
+    `${holder} does not hold what ${email} saved`,
+  );
+};
+
 export class Crowd {
   patients = [];
   counts = { saved: 0, notSaved: 0, answered: 0, inFlight: 0, cut: 0, serverErrors: 0, timedOut: 0, resent: 0 };
@@ -61,26 +75,28 @@ export class Crowd {
     for (const phone of [...this.phones, ...this.phones]) {
       await until('a phone has synced', () => phone.syncLoop.syncNow());
     }
-    for (const { email, phones, saved } of this.patients) {
-      const holders = [
-        (collection) => listAll((path) => phones[0].api.request('GET', path), collection),
-        ...phones.map((phone) => (collection) => phone.replica.range(collection, YEAR)),
-      ];
-      for (const [index, list] of holders.entries()) {
-        const records = (await Promise.all(COLLECTIONS.map(list))).flat();
-        const held = new Map(records.map((record) => [record.id, contentOf(record)]));
-        assert.deepEqual(
-          {
-            lost: [...saved].filter(([id, content]) => held.get(id) !== content).length,
-            extra: [...held.keys()].filter((id) => !saved.has(id)).length,
-            twice: records.length - held.size,
-          },
-          { lost: 0, extra: 0, twice: 0 },
-          `${index ? `Phone ${index}` : 'The server'} does not hold what ${email} saved`,
-        );
+    await this.checkServer();
+    for (const patient of this.patients) {
+      for (const [index, phone] of patient.phones.entries()) {
+        await requireSaved(`Phone ${index + 1}`, patient, (collection) => phone.replica.range(collection, YEAR));
       }
     }
     return this.patients.reduce((sum, { saved }) => sum + saved.size, 0);
+  }
+
+  async checkServer() {
+    for (const patient of this.patients) {
+      const get = (path) => patient.phones[0].api.request('GET', path);
+      await requireSaved('The server', patient, (collection) => listAll(get, collection));
+    }
+  }
+
+  async signInAgain() {
+    for (const { email, phones } of this.patients) {
+      for (const phone of phones) {
+        await phone.session.signIn((await this.servers[0].signIn(email)).grant);
+      }
+    }
   }
 
   stop() {

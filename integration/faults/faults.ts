@@ -1,6 +1,7 @@
 // Each fault strikes while the crowd writes, and gives the proof that it struck.
 import assert from 'node:assert/strict';
 import { randomInt } from 'node:crypto';
+import { rmSync } from 'node:fs';
 import { setTimeout as wait } from 'node:timers/promises';
 import { meal } from '../../server/test/support/records';
 import { runSql } from '../../server/test/support/testDatabase';
@@ -99,17 +100,37 @@ const slowReplies = ({ server, crowd }) =>
     return `${crowd.counts.timedOut} requests timed out`;
   });
 
-const olderBackup = async ({ server, crowd, installation }) => {
-  assert.equal(crowd.counts.resent, 0, 'The server went back in time before any restore');
+/** Makes a backup during writes, then more writes and a new account, and stops the server. */
+const outgrowBackup = async ({ server, crowd, installation }) => {
+  rmSync(installation.backup, { recursive: true, force: true });
   await crowd.writeDuring(installation.backUp);
   const { saved } = crowd.counts;
   await crowd.addPatient(2);
   await crowd.writeDuring(() => crowd.untilMore('answered', 20 * crowd.phones.length));
   await crowd.check();
   await server.stop();
-  await installation.restore();
-  await server.start();
   return `${crowd.counts.saved - saved} changes and one account were newer than the backup`;
+};
+
+const olderBackup = async (run) => {
+  assert.equal(run.crowd.counts.resent, 0, 'The server went back in time before any restore');
+  // Phones that are silent, as signed-out ones are, cannot make up for what the restore failed to carry over.
+  const proof = await outgrowBackup(run);
+  await run.crowd.stop();
+  await run.installation.restore();
+  await run.server.start();
+  await run.crowd.checkServer();
+  run.crowd.phones.forEach((phone) => phone.syncLoop.start());
+  return proof;
+};
+
+const lostDatabase = async (run) => {
+  const proof = await outgrowBackup(run);
+  run.installation.loseDatabase();
+  await run.installation.restore();
+  await run.server.start();
+  await run.crowd.signInAgain();
+  return proof;
 };
 
 export const faultsFor = (hasCluster) => ({
@@ -120,4 +141,5 @@ export const faultsFor = (hasCluster) => ({
   "The phone's disk write fails": failedPhoneWrites,
   'Replies take over 10 s': slowReplies,
   'An older backup is restored': olderBackup,
+  'The database is lost, and an older backup is restored': lostDatabase,
 });

@@ -6,12 +6,13 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
+import { DATABASE_FILE } from '../../server/src/db/sqlite';
 import { atProcessEnd } from '../../server/test/support/atProcessEnd';
 import { callerOf } from '../../server/test/support/callerOf';
 import { underFileLimit } from '../../server/test/support/fileLimit';
 import { freePort } from '../../server/test/support/freePort';
 import { findPostgres } from '../../server/test/support/postgresCluster';
-import { newTestDatabase } from '../../server/test/support/testDatabase';
+import { newTestDatabase, runSql } from '../../server/test/support/testDatabase';
 import { until } from './until';
 
 export const BUNDLE = fileURLToPath(new URL('../../dist/patient-protocol.mjs', import.meta.url));
@@ -85,6 +86,19 @@ export const newInstallation = async (clusterUrl = process.env.TEST_CLUSTER_URL,
   const postgresTool = (name, ...args) => run(join(findPostgres(), name), [`--dbname=${database.url}`, ...args]);
   const backup = join(folder, 'backup');
   const loadDump = () => postgresTool('pg_restore', '--clean', '--if-exists', '--single-transaction', backup);
+  const name = database.url && new URL(database.url).pathname.slice(1);
+  const replacedName = `${name}_replaced`;
+  // As the manual does it, but under a name of its own, since tests share a cluster.
+  const restoreDump = async (options) => {
+    await runSql(clusterUrl, `drop database if exists ${replacedName} with (force)`);
+    await runSql(clusterUrl, `alter database ${name} rename to ${replacedName}`);
+    await runSql(clusterUrl, `create database ${name}`);
+    await loadDump();
+    const replaced = isLost ? [] : ['--replaced', new URL(replacedName, clusterUrl).href];
+    isLost = false;
+    return command(['after-restore', ...replaced, ...options]);
+  };
+  let isLost = false;
 
   return {
     folder,
@@ -98,14 +112,19 @@ export const newInstallation = async (clusterUrl = process.env.TEST_CLUSTER_URL,
     backUp: () =>
       database.url ? postgresTool('pg_dump', '--format=custom', `--file=${backup}`) : command(['backup', backup]),
     /** Gives what the operator is told. */
-    restore: async (...options) =>
-      database.url
-        ? loadDump().then(() => command(['after-restore', ...options]))
-        : command(['restore', backup, ...options]),
+    restore: (...options) => (database.url ? restoreDump(options) : command(['restore', backup, ...options])),
+    /** The next restore finds nothing of the database that it replaces. */
+    loseDatabase: () => {
+      isLost = true;
+      ['', '-wal', '-shm'].forEach((end) => rmSync(join(environment.DATA_DIR, DATABASE_FILE + end), { force: true }));
+    },
     remove: async () => {
       await Promise.all(instances.map((instance) => instance.stop('SIGKILL')));
       rmSync(folder, { recursive: true, force: true });
       await database.drop();
+      if (database.url) {
+        await runSql(clusterUrl, `drop database if exists ${replacedName} with (force)`);
+      }
     },
   };
 };

@@ -5,7 +5,6 @@ import { sql } from 'kysely';
 import type { Db } from '../db/database';
 import { isSqlite, truncateLog } from '../db/sqlite';
 import { FileStore, namesIn } from '../media/fileStore';
-import { forgetSessions } from '../operations/keptSessions';
 import { noteEnded } from '../operations/ledger';
 import { hashToken } from '../secret';
 import type { Services } from '../services';
@@ -84,7 +83,6 @@ export const eraseAccount = async (services: Services, userId: string): Promise<
       .execute();
     return user?.email;
   });
-  await forgetSessions(settings, userId);
   await new FileStore(settings, userId).removeAll();
   if (email) {
     await removeSavedMail(join(settings.dataDir, 'mail'), email);

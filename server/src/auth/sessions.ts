@@ -2,8 +2,7 @@ import { DAY_MS, HOUR_MS } from '@protocol/core/calendar';
 import type { Grant } from '@protocol/core/records';
 import type { Tables } from '../db/tables';
 import { accountDeleted, HttpError } from '../http/httpError';
-import { keepSession } from '../operations/keptSessions';
-import { noteEnded } from '../operations/ledger';
+import { noteEnded, noteInUse } from '../operations/ledger';
 import { hashToken, randomToken } from '../secret';
 import type { Services } from '../services';
 import { readUser } from './accounts';
@@ -56,7 +55,8 @@ export const startSession = async (services: Services, userId: string): Promise<
     .values({ ...session, ...hashesOf(pair), refreshed_at: services.now() })
     .execute();
   await services.db.updateTable('users').set({ has_signed_in: 1 }).where('id', '=', userId).execute();
-  await keepSession(services, session.id);
+  // A ledger on a failing disk must not keep patients out. The next start tries again.
+  await noteInUse(services.settings).catch(() => undefined);
   return pair;
 };
 
@@ -96,7 +96,6 @@ export const refreshSession = async (services: Services, refreshToken: string): 
   if (numUpdatedRows === 0n) {
     throw signInAgain();
   }
-  await keepSession(services, session.id);
   return pair;
 };
 

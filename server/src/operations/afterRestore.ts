@@ -1,28 +1,49 @@
 import { existsSync } from 'node:fs';
+import { rename } from 'node:fs/promises';
 import { join } from 'node:path';
-import { findOrCreateAccount } from '../auth/accounts';
+import { sql } from 'kysely';
+import type { Db } from '../db/database';
 import { newEpoch } from '../records/feeds';
 import type { Services } from '../services';
 import type { Settings } from '../settings';
-import { endAllAccess, repeatEndings, type EndedAgain } from './endings';
+import { carryOver, carryTable, type Carried } from './carryOver';
+import { listDropped } from './droppedData';
+import { endAllAccess, eraseDeletedAccounts, repeatEndings, type EndedAgain } from './endings';
 import { adoptLedger, hasAccounts, readFact, readLedgerId } from './installation';
-import { readKeptSessions } from './keptSessions';
-import { ledgerFolder, noteNameOf, readNotes } from './ledger';
+import { ledgerFolder } from './ledger';
+import { copyWithChecksum } from './manifest';
 import { namedFiles } from './namedFiles';
-import { setAsideOwnerlessMedia } from './replacedData';
+import { newReplacedFolder, setAsideOwnerlessMedia } from './replacedData';
+import { holdsDatabase, isDatabaseUrl, withReplacedDatabase, type ReplacedDatabase } from './replacedDatabase';
 
-export interface Recovery {
+export interface RestoreOptions {
+  withoutLedger?: boolean;
+  rollBack?: boolean;
+  /** Where the replaced data is: a data folder or a PostgreSQL address. */
+  replaced?: string;
+}
+
+/** What became of the changes since the backup. Without `carried` or `dropped`, nothing is known of them. */
+interface Outcome {
+  carried?: Carried;
+  dropped?: string[];
+  isOfAnotherServer?: boolean;
+  /** The parts of the replaced database that could not be read whole. */
+  damaged?: string[];
+}
+
+export interface Recovery extends Outcome {
   hasLedger: boolean;
   endedAgain: EndedAgain;
-  /** The addresses of accounts that the backup lacked and the ledger knew. */
-  remadeAccounts: string[];
   missingFiles: string[];
   /** The folder that holds what the backup replaced. */
   replaced?: string;
 }
 
+const USUAL_NAME = 'replaced';
+
 /** Whether the ledger is the one that the backup belongs to. If it is not, the operator has to say so. */
-export const checkLedger = async (settings: Settings, id: string | undefined, mayBeLost: boolean): Promise<boolean> => {
+export const checkLedger = async (settings: Settings, id: string | undefined, mayBeLost = false): Promise<boolean> => {
   const hasLedger = id !== undefined && (await readLedgerId(settings)) === id;
   if (!hasLedger && !mayBeLost) {
     throw new Error(
@@ -32,55 +53,64 @@ export const checkLedger = async (settings: Settings, id: string | undefined, ma
   return hasLedger;
 };
 
-/** Gives each phone the session that it holds now, and its account if that was made after the backup. */
-const bringBackSessions = async (services: Services): Promise<string[]> => {
-  const { db, settings } = services;
-  const [deleted, signedOut] = [await readNotes(settings, 'account'), await readNotes(settings, 'session')];
-  const known = new Set((await db.selectFrom('users').select('id').execute()).map(({ id }) => id));
-  const remade: string[] = [];
-  for (const { user, session } of await readKeptSessions(settings)) {
-    if (deleted.has(noteNameOf(user.id))) {
-      continue;
-    }
-    if (!known.has(user.id)) {
-      // An earlier restore may have given the address to a new account, which then stands.
-      if ((await findOrCreateAccount(services, user, user.id)) !== user.id) {
-        continue;
-      }
-      await db.updateTable('users').set({ created_at: user.created_at }).where('id', '=', user.id).execute();
-      known.add(user.id);
-      remade.push(user.email);
-    }
-    if (!signedOut.has(noteNameOf(session.id))) {
-      await db
-        .insertInto('sessions')
-        .values(session)
-        .onConflict((conflict) =>
-          conflict.column('id').doUpdateSet(session).where('sessions.refreshed_at', '<=', session.refreshed_at),
-        )
-        .execute();
-    }
-  }
-  return remade.sort();
+const sharesNothingWith = async (replaced: ReplacedDatabase, db: Db): Promise<boolean> => {
+  const theirs = (await replaced.rows('installation')).filter(({ name }) => name !== 'origin');
+  const ours = await Promise.all(theirs.map(({ name }) => readFact(db, name)));
+  return theirs.length > 0 && theirs.every(({ value }, index) => ours[index] !== undefined && ours[index] !== value);
 };
 
-/** Makes a database that was rolled back fit to serve. It can be run again. */
-export const recover = async (services: Services, hasLedger: boolean): Promise<Recovery> => {
-  const { db, settings } = services;
-  // A new epoch makes every phone send all that it holds.
-  await db.updateTable('feeds').set({ epoch: newEpoch() }).execute();
-  // A code or challenge that was used since the backup must not work again.
-  await db.deleteFrom('sign_in_codes').execute();
-  await db.deleteFrom('passkey_challenges').execute();
-  await db.deleteFrom('device_consents').execute();
-  const endedAgain = await repeatEndings(services);
-  const remadeAccounts = hasLedger ? await bringBackSessions(services) : [];
-  if (!hasLedger) {
-    await endAllAccess(services);
+const takeOrDrop = async (replaced: ReplacedDatabase, services: Services, rollBack = false): Promise<Outcome> => {
+  const { db } = services;
+  const outcome = rollBack
+    ? { dropped: await listDropped(replaced, services) }
+    : { carried: await carryOver(replaced, services) };
+  if (rollBack) {
+    // Tokens change every hour, so with the backup's every patient would have to sign in again.
+    await carryTable(replaced, db, 'sessions');
   }
-  await adoptLedger(services);
-  const missingFiles = (await namedFiles(db)).filter((path) => !existsSync(join(settings.dataDir, path)));
-  return { hasLedger, endedAgain, remadeAccounts, missingFiles };
+  const users = await db.selectFrom('users').select(['id', 'email']).execute();
+  const names = new Map(users.map(({ id, email }) => [id, `the records of ${email}`]));
+  return { ...outcome, damaged: [...replaced.damaged].map((part) => names.get(part) ?? part) };
+};
+
+/** Copies in the files that only the replaced data has, and gives those that are nowhere. */
+const gatherFiles = async ({ db, settings: { dataDir } }: Services, place: string | undefined): Promise<string[]> => {
+  const missing: string[] = [];
+  for (const path of (await namedFiles(db)).filter((each) => !existsSync(join(dataDir, each)))) {
+    if (!place || isDatabaseUrl(place) || !(await copyWithChecksum(place, dataDir, path))) {
+      missing.push(path);
+    }
+  }
+  return missing;
+};
+
+/** Makes a database from a backup fit to serve. It can be run again. */
+export const recover = (services: Services, hasLedger: boolean, options: RestoreOptions): Promise<Recovery> => {
+  const { db, settings } = services;
+  const { replaced: place, rollBack = false } = options;
+  return withReplacedDatabase({ place, dataDir: settings.dataDir, isOptional: rollBack }, async (found) => {
+    const isOfAnotherServer = found && (await sharesNothingWith(found, db));
+    const replaced = isOfAnotherServer ? undefined : found;
+    if (replaced) {
+      await carryTable(replaced, db, 'deleted_accounts');
+    }
+    // First, since a deleted account's address may belong to a newer account.
+    const account = await eraseDeletedAccounts(services);
+    const outcome = replaced && (await takeOrDrop(replaced, services, rollBack));
+    // A new epoch makes every phone send all that it holds.
+    await db.updateTable('feeds').set({ epoch: newEpoch() }).execute();
+    // A code or challenge that was used since the backup must not work again.
+    await db.deleteFrom('sign_in_codes').execute();
+    await db.deleteFrom('passkey_challenges').execute();
+    await db.deleteFrom('device_consents').execute();
+    const endedAgain = { ...(await repeatEndings(services)), account };
+    if (!hasLedger) {
+      await endAllAccess(services);
+    }
+    const missingFiles = await gatherFiles(services, place);
+    await adoptLedger(services);
+    return { ...outcome, isOfAnotherServer, hasLedger, endedAgain, missingFiles };
+  });
 };
 
 /** A database from before there were ledgers belongs to the one that its upgrade began. */
@@ -92,8 +122,25 @@ const ledgerIdOf = async ({ db, settings }: Services): Promise<string | undefine
   return id ?? readLedgerId(settings);
 };
 
+/** The database, or the folder in DATA_DIR, that is named "replaced", if there is one. */
+const usualPlace = async ({ db, settings: { databaseUrl, dataDir } }: Services): Promise<string | undefined> => {
+  if (!databaseUrl) {
+    return [join(dataDir, USUAL_NAME)].find(holdsDatabase);
+  }
+  const { rows } = await sql`select 1 from pg_database where datname = ${USUAL_NAME}`.execute(db);
+  return rows.length > 0 ? Object.assign(new URL(databaseUrl), { pathname: USUAL_NAME }).href : undefined;
+};
+
 /** For a database that other tools have restored. */
-export const afterRestore = async (services: Services, withoutLedger: boolean): Promise<Recovery> => {
-  const hasLedger = await checkLedger(services.settings, await ledgerIdOf(services), withoutLedger);
-  return { ...(await recover(services, hasLedger)), replaced: await setAsideOwnerlessMedia(services) };
+export const afterRestore = async (services: Services, options: RestoreOptions = {}): Promise<Recovery> => {
+  const { dataDir } = services.settings;
+  const hasLedger = await checkLedger(services.settings, await ledgerIdOf(services), options.withoutLedger);
+  const place = options.replaced ?? (await usualPlace(services));
+  const recovery = await recover(services, hasLedger, { ...options, replaced: place });
+  const folder = newReplacedFolder(dataDir);
+  if (place === join(dataDir, USUAL_NAME)) {
+    await rename(place, folder);
+  }
+  await setAsideOwnerlessMedia(services, join(folder, 'media'));
+  return { ...recovery, replaced: existsSync(folder) ? folder : undefined };
 };

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { sql } from 'kysely';
-import type { Db } from '../db/database';
+import { inTransaction, type Db } from '../db/database';
 import { isSqlite } from '../db/sqlite';
 import type { Tables } from '../db/tables';
 import type { Secret } from '../secret';
@@ -11,8 +11,7 @@ import type { Services } from '../services';
 import type { Settings } from '../settings';
 import { requireWritable } from './dataFolder';
 import { ifMissing, writeWhole } from './disk';
-import { readKeptSessions } from './keptSessions';
-import { ledgerFolder } from './ledger';
+import { isInUse, ledgerFolder } from './ledger';
 
 type Fact = Tables['installation']['name'];
 
@@ -55,7 +54,7 @@ export const hasAccounts = async (db: Db): Promise<boolean> =>
 
 /** Makes the data folder, and the ledger that is there or a new one, this database's own. */
 export const adoptLedger = ({ db, settings, secret }: Services): Promise<void> =>
-  db.transaction().execute(async (trx) => {
+  inTransaction(db, async (trx) => {
     // This write comes first: it makes instances that start together take turns.
     await writeFact(trx, 'origin', await originOf(trx));
     await writeFact(trx, 'folder', markOf(secret));
@@ -68,7 +67,7 @@ export const requireLedger = async (services: Services): Promise<void> => {
   requireWritable('LEDGER_DIR', ledgerFolder(settings));
   const ledgerId = await readFact(db, 'ledger');
   if (!ledgerId) {
-    if ((await readKeptSessions(settings)).length > 0 && !(await hasAccounts(db))) {
+    if (isInUse(settings) && !(await hasAccounts(db))) {
       throw new Error(
         `This database is empty, but patients have signed in according to ${ledgerFolder(settings)}. Check DATA_DIR and DATABASE_URL, or restore a backup. To begin anew, give LEDGER_DIR an empty folder`,
       );

@@ -1,6 +1,7 @@
-// The ledger is a folder that a restore never rolls back. It holds what has ended for good, and who is signed in.
+// The ledger is a folder that a restore never rolls back. It holds what has ended for good.
 import { createHash } from 'node:crypto';
-import { readdir, stat } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { readdir, rm } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import type { Settings } from '../settings';
 import { ifMissing, writeWhole } from './disk';
@@ -22,8 +23,20 @@ export const writeNote = (settings: Settings, kind: Ending, name: string): Promi
 export const noteEnded = (settings: Settings, kind: Ending, id: string): Promise<void> =>
   writeNote(settings, kind, noteNameOf(id));
 
-export const hasEnded = async (settings: Settings, kind: Ending, id: string): Promise<boolean> =>
-  Boolean(await stat(join(folderOf(settings, kind), noteNameOf(id))).catch(ifMissing));
+const useMark = (settings: Settings): string => join(ledgerFolder(settings), 'in-use');
+
+// Where 1.1.0 kept each session, with its patient's name and address.
+const formerSessions = (settings: Settings): string => join(ledgerFolder(settings), 'sessions');
+
+/** Whether any patient has signed in. An empty database then means that data has gone missing. */
+export const isInUse = (settings: Settings): boolean => [useMark(settings), formerSessions(settings)].some(existsSync);
+
+export const noteInUse = async (settings: Settings): Promise<void> => {
+  if (!existsSync(useMark(settings))) {
+    await writeWhole(useMark(settings), '');
+  }
+  await rm(formerSessions(settings), { recursive: true, force: true });
+};
 
 export const readNotes = async (settings: Settings, kind: Ending): Promise<Set<string>> => {
   const names = (await readdir(folderOf(settings, kind)).catch(ifMissing)) ?? [];

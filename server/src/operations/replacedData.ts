@@ -10,20 +10,15 @@ export const REPLACED_DAYS = 21;
 
 export const newReplacedFolder = (dataDir: string): string => join(dataDir, `replaced-${Date.now()}`);
 
-/** No deletion would ever reach the files of an account that the database has lost. Gives the folder, if there were any. */
-export const setAsideOwnerlessMedia = async ({ db, settings }: Services): Promise<string | undefined> => {
+/** No deletion would ever reach the files of an account that the database has lost. */
+export const setAsideOwnerlessMedia = async ({ db, settings }: Services, to: string): Promise<void> => {
   const folders = await namesIn(mediaFolder(settings));
   const owners = new Set((await db.selectFrom('feeds').select('owner').execute()).map(({ owner }) => owner));
-  const ownerless = folders.filter((name) => !owners.has(name));
-  if (ownerless.length === 0) {
-    return undefined;
+  for (const name of folders.filter((each) => !owners.has(each))) {
+    await makePrivateFolder(to);
+    await rm(join(to, name), { recursive: true, force: true });
+    await rename(join(mediaFolder(settings), name), join(to, name));
   }
-  const replaced = newReplacedFolder(settings.dataDir);
-  await makePrivateFolder(join(replaced, 'media'));
-  for (const name of ownerless) {
-    await rename(join(mediaFolder(settings), name), join(replaced, 'media', name));
-  }
-  return replaced;
 };
 
 /** Deleting an account does not reach what a restore replaced, so that goes well within the promised 30 days. */

@@ -1,0 +1,217 @@
+import {
+  closeSync,
+  cpSync,
+  mkdirSync,
+  openSync,
+  readdirSync,
+  readFileSync,
+  renameSync,
+  writeFileSync,
+  writeSync,
+} from 'node:fs';
+import { join } from 'node:path';
+import { DEFAULT_TARGETS } from '@protocol/core/records';
+import { SYNC_PROTOCOL } from '@protocol/core/sync';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { DATABASE_FILE } from '../server/src/db/sqlite';
+import { meal, reading, taskVersion } from '../server/test/support/records';
+import { isOnPostgres, newTestDatabase, runSql } from '../server/test/support/testDatabase';
+import { newInstallation } from './support/builtServer';
+import { downloadFile, jpegOf, listAll, putPhoto } from './support/serverState';
+
+const EMAIL = 'pat@example.com';
+const zinc = (from, changes) =>
+  taskVersion('zinc', from, { source: 'assigned', kind: 'supplement', title: 'Zinc', dose: '15 mg', ...changes });
+const tick = { collection: 'completions', id: 'zinc:2026-01-05', stamp: 1000 };
+const ticked = { ...tick, fields: { completedAt: '2026-01-05T08:00:00-05:00', status: 'done' } };
+
+const send = (patient, writes) => patient.call('POST', '/sync', { protocol: SYNC_PROTOCOL, writes });
+const itemsOf = (patient, collection) => listAll(async (path) => (await patient.call('GET', path)).body, collection);
+const readings = (count, note) =>
+  Array.from({ length: count }, (_, index) => ({
+    collection: 'readings',
+    id: `r${index}`,
+    stamp: 2000,
+    fields: reading({ note: note?.(index) }),
+  }));
+
+/** After a backup: a stopped supplement, the higher-risk flag, 30 readings, a photo, an Undo, a delete and a sign-out. */
+const outgrownBackup = async (clusterUrl = undefined, newReadings = readings(30)) => {
+  const clinic = await newInstallation(clusterUrl);
+  onTestFinished(clinic.remove);
+  const { server } = clinic;
+  await server.start();
+  const key = await clinic.command(['staff-key', 'create', 'desk']);
+  const [patient, tablet] = [await server.signIn(EMAIL), await server.signIn(EMAIL)];
+  const publish = async (path, record) =>
+    expect((await server.call('PUT', `/clinic/patients/${patient.user.id}/${path}`, record, key)).status).toBe(200);
+  await publish('tasks/zinc:2099-01-01', zinc('2099-01-01'));
+  await patient.call('PUT', '/meals/deleted', meal({ id: 'deleted' }));
+  await send(patient, [ticked]);
+  await clinic.backUp();
+
+  await publish('tasks/zinc:2099-01-02', zinc('2099-01-02', { active: false }));
+  await publish('targets/current', { ...DEFAULT_TARGETS, id: 'current', higherRisk: true });
+  await send(patient, [...newReadings, { ...ticked, kind: 'withdraw' }]);
+  await patient.call('DELETE', '/meals/deleted');
+  await patient.call('PUT', '/meals/lunch', meal({ id: 'lunch' }));
+  const { fileId } = await putPhoto(server, patient, 'lunch', jpegOf(500));
+  await patient.call('POST', '/auth/sign-out');
+  const { body: renewed } = await server.call('POST', '/auth/refresh', { refreshToken: tablet.refreshToken });
+  const newKey = await clinic.command(['staff-key', 'create', 'nurse']);
+  await server.call('POST', '/clinic/patients', { email: 'new@example.com' }, newKey);
+  await server.stop();
+
+  const viewOf = async (instance) => {
+    await instance.start();
+    const caller = { ...renewed, call: (method, path) => instance.call(method, path, undefined, renewed.token) };
+    const view = {
+      active: (await itemsOf(caller, 'tasks')).map(({ active }) => active),
+      higherRisk: (await itemsOf(caller, 'targets'))[0]?.higherRisk ?? false,
+      readings: (await itemsOf(caller, 'readings')).length,
+      ticks: (await itemsOf(caller, 'completions')).length,
+      meals: (await itemsOf(caller, 'meals')).map(({ id }) => id),
+      hasPhoto:
+        (await itemsOf(caller, 'attachments')).length > 0 &&
+        jpegOf(500).equals(await downloadFile(instance, caller, fileId)),
+      newKey: (await instance.call('GET', '/clinic/content', undefined, newKey)).status,
+      signedOut: (await instance.call('GET', '/me', undefined, patient.token)).status,
+    };
+    await instance.stop();
+    return view;
+  };
+  return { clinic, viewOf, view: () => viewOf(server) };
+};
+
+const WHOLE = {
+  active: [true, false],
+  higherRisk: true,
+  readings: 30,
+  ticks: 0,
+  meals: ['lunch'],
+  hasPhoto: true,
+  newKey: 200,
+  signedOut: 401,
+};
+
+test('a restore carries over everything newer, and the ledger names nobody', async () => {
+  const { clinic, view } = await outgrownBackup();
+  expect(await clinic.restore()).toContain('newer than the backup:\n  - new@example.com');
+  expect(await view()).toEqual(WHOLE);
+  expect(await clinic.command(['accounts', 'list'])).toMatch(
+    /^new@\S+\t\S+\tnever signed in\npat@\S+\t\S+\thas signed in$/,
+  );
+  const ledger = readdirSync(join(clinic.dataDir, 'ledger'), { recursive: true }).sort();
+  expect(ledger).toEqual(['ended-sessions', expect.stringMatching(/^ended-sessions\/\w{64}$/), 'id', 'in-use']);
+
+  // The epochs differ now, so stamps decide.
+  await clinic.restore();
+  expect(await view()).toEqual(WHOLE);
+});
+
+test('a rollback names what it drops, and leaves phones signed in', async () => {
+  const { clinic, view } = await outgrownBackup();
+  const report = await clinic.restore('--roll-back');
+  for (const line of [
+    'new@example.com: the account',
+    `${EMAIL}: tasks "Zinc", from 2099-01-02, stopped`,
+    `${EMAIL}: targets "current", higher risk on`,
+    `${EMAIL}: readings (30, 2026-01-05)`,
+    `${EMAIL}: photos and videos (1)`,
+    `${EMAIL}: deletions of meals (1)`,
+    'The staff key "nurse"',
+  ]) {
+    expect(report).toContain(`  - ${line}\n`);
+  }
+  expect(await view()).toMatchObject({ active: [true], readings: 0, meals: ['deleted'], newKey: 401, signedOut: 401 });
+});
+
+test('an account that the operator removed is gone, after a restore too', async () => {
+  const { clinic } = await outgrownBackup();
+  await expect(clinic.command(['accounts', 'remove', 'typo@example.com'])).rejects.toThrow('There is no account');
+  await expect(clinic.command(['accounts', 'remove', EMAIL])).rejects.toThrow('Add --yes');
+  await clinic.command(['accounts', 'remove', 'Pat@example.com', '--yes']);
+  expect(readdirSync(join(clinic.dataDir, 'media'))).toEqual([]);
+  clinic.loseDatabase();
+  expect(await clinic.restore()).toContain('Deleted accounts: 1');
+  expect(await clinic.command(['accounts', 'list'])).toBe('');
+});
+
+describe.skipIf(isOnPostgres)('the embedded database', () => {
+  const moveLiveData = (clinic, name) => {
+    mkdirSync(join(clinic.dataDir, name));
+    for (const part of [DATABASE_FILE, 'secret', 'media']) {
+      renameSync(join(clinic.dataDir, part), join(clinic.dataDir, name, part));
+    }
+  };
+
+  test('a ruined page costs only the records on it', async () => {
+    const { clinic, view } = await outgrownBackup(
+      '',
+      readings(300, (index) => `Note ${index}.`),
+    );
+    const path = join(clinic.dataDir, DATABASE_FILE);
+    const page = Math.floor(readFileSync(path).indexOf('Note 150.') / 4096);
+    const file = openSync(path, 'r+');
+    writeSync(file, Buffer.alloc(4096, 255), 0, 4096, page * 4096);
+    closeSync(file);
+
+    expect(await clinic.restore()).toContain(`could not be read whole:\n  - the records of ${EMAIL}`);
+    expect(await view()).toEqual({ ...WHOLE, readings: expect.toSatisfy((count) => count > 270 && count < 300) });
+  });
+
+  test('a restore that was cut short still carries everything over when it is run again', async () => {
+    const { clinic, view } = await outgrownBackup();
+    moveLiveData(clinic, 'replaced-1');
+    cpSync(join(clinic.backup, DATABASE_FILE), join(clinic.dataDir, DATABASE_FILE));
+    writeFileSync(join(clinic.dataDir, 'restore-unfinished'), 'replaced-1');
+    await clinic.restore();
+    expect(await view()).toEqual(WHOLE);
+  });
+
+  test('after-restore carries over from the folder "replaced"', async () => {
+    const { clinic, view } = await outgrownBackup();
+    moveLiveData(clinic, 'replaced');
+    cpSync(clinic.backup, clinic.dataDir, { recursive: true });
+    await expect(clinic.command(['after-restore', '--replaced', 'typo'])).rejects.toThrow('no database in typo');
+    expect(await clinic.command(['after-restore'])).toMatch(/The replaced data is in \S+replaced-\d+\./);
+    expect(await view()).toEqual(WHOLE);
+  });
+
+  test("nothing is carried over from another server's data", async () => {
+    const [{ clinic }, { clinic: other }] = [await outgrownBackup(), await outgrownBackup()];
+    expect(await clinic.restore('--replaced', other.dataDir)).toContain("another server's");
+    expect(await clinic.command(['accounts', 'list'])).not.toContain('new@example.com');
+  });
+});
+
+describe.runIf(isOnPostgres)('PostgreSQL', () => {
+  test('a backup of the embedded database loads into an empty one, and phones stay signed in', async () => {
+    const { clinic, viewOf } = await outgrownBackup('');
+    const postgres = await newTestDatabase();
+    onTestFinished(postgres.drop);
+    const move = () => clinic.command(['restore', clinic.backup], { DATABASE_URL: postgres.url });
+    expect(await move()).toContain("Each table's count and checksum match");
+    expect(await viewOf(await clinic.addInstance({ DATABASE_URL: postgres.url }))).toEqual(WHOLE);
+    await expect(move()).rejects.toThrow('is not empty');
+    await expect(clinic.server.start()).rejects.toThrow('This database is empty');
+  });
+
+  test('a copy that reads back differently changes nothing', async () => {
+    const { clinic, view } = await outgrownBackup('');
+    const postgres = await newTestDatabase();
+    onTestFinished(postgres.drop);
+    const environment = { DATABASE_URL: postgres.url };
+    await clinic.command(['accounts', 'list'], environment);
+    await runSql(
+      postgres.url,
+      `create function spoil() returns trigger language plpgsql as 'begin new.stamp = 7; return new; end';
+       create trigger spoil before insert on records for each row execute function spoil()`,
+    );
+    await expect(clinic.command(['restore', clinic.backup], environment)).rejects.toThrow(
+      'records did not arrive whole',
+    );
+    expect(await clinic.command(['accounts', 'list'], environment)).toBe('');
+    expect(await view()).toEqual(WHOLE);
+  });
+});
