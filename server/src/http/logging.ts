@@ -1,4 +1,5 @@
 import type { FastifyBaseLogger, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { HttpError } from './httpError';
 import type { Api } from './routes';
 
 export interface LogStream {
@@ -77,7 +78,9 @@ export const loggingOptions = (log?: LogStream): object => {
     // An address that the router refuses meets no hook.
     frameworkErrors: ({ statusCode = 400 }: FastifyError, request: FastifyRequest, reply: FastifyReply): void => {
       logger?.follow(request, reply);
-      void reply.code(statusCode).send({ message: `The address is ${statusCode === 414 ? 'too long' : 'malformed'}` });
+      void reply
+        .code(statusCode)
+        .send(new HttpError(statusCode, `The address is ${statusCode === 414 ? 'too long' : 'malformed'}`).body);
     },
   };
 };
