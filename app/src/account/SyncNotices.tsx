@@ -10,6 +10,7 @@ import { useFromClock } from '../hooks/useToday';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { clock, queries, syncLoop } from '../store';
 import OverruledNotice from './OverruledNotice';
+import SetbackNotice from './SetbackNotice';
 
 /** Whatever stops a sync and needs the patient. Usually nothing. */
 const SyncNotices = (): ReactElement => {
@@ -23,6 +24,7 @@ const SyncNotices = (): ReactElement => {
   const count = useRefusals().length;
   return (
     <>
+      <SetbackNotice />
       {isExpired && (
         <Notice
           tone="fair"

@@ -1,10 +1,10 @@
 import { fromChanges, keyOfRow, type SyncReply, type Write } from '@protocol/core/sync';
-import { heldRows } from './heldRows';
 import { compareOwnEdits } from './ownEdits';
 import { PAGE_KEYS } from './pageKeys';
 import { placeRows } from './placeRows';
 import { dequeue, queuedKeys } from './queue';
 import { noteAnswers } from './refusals';
+import { followRestore } from './restoredPlan';
 import { readSyncState, type SyncState } from './syncState';
 import type { Transaction } from './transaction';
 
@@ -13,6 +13,7 @@ const saveSyncState = async (tx: Transaction, reply: SyncReply): Promise<void> =
   const after: SyncState = {
     cursor: reply.cursor,
     hasDownloaded: (before.hasDownloaded && !reply.restarted) || !reply.more,
+    isRestarting: (reply.more && (reply.restarted || before.isRestarting)) || undefined,
   };
   if (JSON.stringify(after) !== JSON.stringify(before)) {
     await tx.writeCell(PAGE_KEYS.syncState, after);
@@ -24,16 +25,7 @@ export const applyReply = async (tx: Transaction, sent: readonly Write[], reply:
   const answered = reply.restarted ? [] : sent;
   const unsent = await dequeue(tx, answered.length);
   await noteAnswers(tx, answered, reply.refused);
-  if (reply.restarted) {
-    const { published } = await heldRows(tx);
-    // The download brings back what the server has. The clinic could never stop a task that only this phone knew.
-    await placeRows(
-      tx,
-      published.map((row) => ({ ...row, stamp: 0, fields: null })),
-      'keep',
-    );
-  }
-  const rows = fromChanges(reply.changes);
+  const rows = await followRestore(tx, reply, fromChanges(reply.changes));
   if (rows.length > 0) {
     // A record with a write still to send keeps this device's copy. That write's reply brings the one that stands.
     const kept = new Set([...(await queuedKeys(tx)), ...tx.page(PAGE_KEYS.refusals).keys()]);

@@ -9,6 +9,8 @@ export const PAGE_KEYS = {
   ownEdits: 'own-edits',
   queueEnds: 'queue',
   refusals: 'refusals',
+  restoredPlan: 'restored-plan',
+  setbacks: 'setbacks',
   queueSegment: (segment: number): string => `queue/${segment}`,
   records: (series: string, period: string): string => `${RECORDS_PREFIX}${series}/${period}`,
   locations: (collection: string, shard: number): string => `${LOCATIONS_PREFIX}${collection}/${shard}`,

@@ -1,6 +1,7 @@
 import { buildPlan, type Marks, type Plan, type YearMarks } from '@protocol/core/adherence';
 import { yearOf, yearsIn, type DateRange } from '@protocol/core/calendar';
 import type { Collection, RecordOf } from '@protocol/core/records';
+import type { Setback } from '@protocol/core/setbacks';
 import { dayCountsIn, type CountedSeries, type DayCounts } from './digests';
 import { firstPageOf, pageFromIndex } from './locations';
 import type { OwnEdit } from './ownEdits';
@@ -105,6 +106,11 @@ const overruled = overOne('overruled', PAGE_KEYS.ownEdits, (page) =>
   ([...page.values()] as OwnEdit[]).filter((edit) => edit.overruled),
 );
 
+/** What a restore took back in time, until the patient has read it. Whatever is due again comes first. */
+const setbacks = overOne('setbacks', PAGE_KEYS.setbacks, (page) =>
+  ([...page.values()] as Setback[]).sort((a, b) => Number(!a.after) - Number(!b.after)),
+);
+
 /** When a sign-in code was last sent to each address, the latest last. It is kept while nobody is signed in. */
 const codesSent = overOne('codesSent', PAGE_KEYS.signIn, (page) => [...page] as [email: string, at: number][]);
 
@@ -118,6 +124,7 @@ export const queries = {
   queued,
   refusals,
   overruled,
+  setbacks,
   hasDownloaded,
   codesSent,
 };

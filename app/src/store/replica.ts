@@ -114,6 +114,13 @@ export class Replica {
     return this.database.transact((tx) => forgetEdits(tx, [key]));
   }
 
+  dismissSetbacks(): Promise<void> {
+    return this.database.transact(async (tx) => {
+      await tx.load([PAGE_KEYS.setbacks]);
+      tx.edit(PAGE_KEYS.setbacks).clear();
+    });
+  }
+
   private async queueing<T>(work: (tx: Transaction) => Promise<T>): Promise<T> {
     const result = await this.database.transact(async (tx) => {
       if (!(await tx.readCell(PAGE_KEYS.account))) {

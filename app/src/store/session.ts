@@ -37,6 +37,7 @@ const FIRST_PAGES = [
   PAGE_KEYS.queueEnds,
   PAGE_KEYS.refusals,
   PAGE_KEYS.ownEdits,
+  PAGE_KEYS.setbacks,
   PAGE_KEYS.signIn,
   PAGE_KEYS.clock,
   ...pagesOfSeries('profile'),

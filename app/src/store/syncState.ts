@@ -5,6 +5,8 @@ export interface SyncState {
   cursor: string | null;
   /** False until the first download is whole. Before that, a missing record does not mean that there is none. */
   hasDownloaded: boolean;
+  /** The download that follows a restore is under way. */
+  isRestarting?: boolean;
 }
 
 const NEVER_SYNCED: SyncState = { cursor: null, hasDownloaded: false };

@@ -15,6 +15,19 @@ export const sync = {
   notDownloadedHint: 'This opens once they have, so that nothing in it is wrong. Stay online for a moment.',
   wrongClock:
     'This device’s date or time is wrong, so the app follows your clinic’s clock. You can correct it in the device’s settings.',
+  setback: {
+    title: 'Please check your plan with your clinic',
+    message:
+      'Your clinic’s computer lost its latest changes, so your plan has gone back to an older one. Ask your clinic which is right before you follow what changed.',
+    before: 'Before: {{words}}',
+    after: 'Now: {{words}}',
+    from: '{{title}}, from {{date}}',
+    notInPlan: 'Not in your plan',
+    targets: 'Your targets',
+    ranges: 'Ketones {{ketone}}, fasting glucose {{glucose}}',
+    rangesHigherRisk: 'Ketones {{ketone}}, fasting glucose {{glucose}}, with the advice for higher risk',
+    dismiss: 'I will ask my clinic',
+  },
   overruled: {
     changed: '{{subject}} was also changed on another device',
     deleted: '{{subject}} was deleted on another device',
