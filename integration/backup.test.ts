@@ -116,7 +116,10 @@ describe.skipIf(isOnPostgres)('what 1.1.0 left', () => {
     const clinic = await newInstallation();
     onTestFinished(clinic.remove);
     cpSync(kept('server/ledger'), join(clinic.dataDir, 'ledger'), { recursive: true });
+    writeFileSync(join(clinic.dataDir, 'ledger/id'), readKept('1.1.0', 'backup/manifest.json').ledgerId);
     await clinic.command(['restore', kept('backup')]);
+    // Its ledger held each session's name and address.
+    expect(readdirSync(join(clinic.dataDir, 'ledger')).sort()).toEqual(['id', 'in-use']);
     await clinic.server.start();
     const { grant, server: lists } = readKept('1.1.0', 'expected.json');
     const patient = await clinic.server.signIn(grant.user.email);

@@ -18,6 +18,8 @@ export interface CollectionRules {
   schema: z.ZodObject;
   /** The server may write to any collection. */
   writers: readonly Writer[];
+  /** The most records of one patient, deleted ones included. Each is well above 25 years of heavy use. */
+  cap: number;
   /** The field whose first ten characters are the day that the record belongs to. */
   dayField?: string;
   /** The field that holds a time that the patient lived. */
@@ -32,16 +34,17 @@ export interface CollectionRules {
   fieldsOfId?: (id: string) => Record<string, string>;
 }
 
-const byPatient = (livedField: string): Omit<CollectionRules, 'schema'> => ({
+const byPatient = (livedField: string): Omit<CollectionRules, 'schema' | 'cap'> => ({
   writers: ['patient'],
   dayField: livedField,
   livedField,
 });
 
 const table = {
-  profile: { schema: profileSchema, writers: ['patient'] },
+  profile: { schema: profileSchema, cap: 1, writers: ['patient'] },
   tasks: {
     schema: taskSchema,
+    cap: 50_000,
     writers: ['patient', 'clinic'],
     linkedFields: [
       ['kind', 'dose'],
@@ -52,27 +55,50 @@ const table = {
       return { taskId, from: date };
     },
   },
-  completions: { schema: completionSchema, ...byPatient('completedAt'), dayField: 'date', fieldsOfId: splitDatedId },
-  takings: { schema: takingSchema, ...byPatient('takenAt') },
-  absences: { schema: absenceSchema, writers: ['patient'], linkedFields: [['from', 'to', 'silenceReminders']] },
+  completions: {
+    schema: completionSchema,
+    cap: 2_500_000,
+    ...byPatient('completedAt'),
+    dayField: 'date',
+    fieldsOfId: splitDatedId,
+  },
+  takings: { schema: takingSchema, cap: 250_000, ...byPatient('takenAt') },
+  absences: {
+    schema: absenceSchema,
+    cap: 10_000,
+    writers: ['patient'],
+    linkedFields: [['from', 'to', 'silenceReminders']],
+  },
   readings: {
     schema: readingSchema,
+    cap: 500_000,
     ...byPatient('measuredAt'),
     linkedFields: [['type', 'value', 'unit', 'qualifier']],
   },
-  'sensor-days': { schema: sensorDaySchema, writers: ['patient'], dayField: 'date', unsentField: 'labels' },
-  imports: { schema: importPartSchema, writers: ['patient'] },
-  meals: { schema: mealSchema, ...byPatient('eatenAt') },
-  'journal-entries': { schema: journalEntrySchema, ...byPatient('createdAt'), keptFields: ['title', 'body'] },
-  acknowledgements: { schema: acknowledgementSchema, writers: ['patient'] },
-  attachments: { schema: attachmentSchema, writers: [] },
-  reports: { schema: reportSchema, writers: ['clinic'] },
-  assessments: { schema: assessmentSchema, writers: ['clinic'] },
-  'care-team': { schema: careTeamMemberSchema, writers: ['clinic'] },
-  targets: { schema: targetsSchema, writers: ['clinic'] },
-  content: { schema: contentSchema, writers: ['clinic'] },
-  'wearable-days': { schema: wearableDaySchema, writers: [], dayField: 'date' },
-  devices: { schema: deviceSchema, writers: [] },
+  'sensor-days': {
+    schema: sensorDaySchema,
+    cap: 100_000,
+    writers: ['patient'],
+    dayField: 'date',
+    unsentField: 'labels',
+  },
+  imports: { schema: importPartSchema, cap: 100_000, writers: ['patient'] },
+  meals: { schema: mealSchema, cap: 100_000, ...byPatient('eatenAt') },
+  'journal-entries': {
+    schema: journalEntrySchema,
+    cap: 100_000,
+    ...byPatient('createdAt'),
+    keptFields: ['title', 'body'],
+  },
+  acknowledgements: { schema: acknowledgementSchema, cap: 100_000, writers: ['patient'] },
+  attachments: { schema: attachmentSchema, cap: 100_000, writers: [] },
+  reports: { schema: reportSchema, cap: 100_000, writers: ['clinic'] },
+  assessments: { schema: assessmentSchema, cap: 100_000, writers: ['clinic'] },
+  'care-team': { schema: careTeamMemberSchema, cap: 100_000, writers: ['clinic'] },
+  targets: { schema: targetsSchema, cap: 100_000, writers: ['clinic'] },
+  content: { schema: contentSchema, cap: 100_000, writers: ['clinic'] },
+  'wearable-days': { schema: wearableDaySchema, cap: 100_000, writers: [], dayField: 'date' },
+  devices: { schema: deviceSchema, cap: 100_000, writers: [] },
 } satisfies Record<string, CollectionRules>;
 
 export type Collection = keyof typeof table;

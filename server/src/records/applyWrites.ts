@@ -2,6 +2,7 @@ import { idField, type Collection, type Writer } from '@protocol/core/records';
 import { keyOfRow, type RowKey } from '@protocol/core/sync';
 import type { Db } from '../db/database';
 import { HttpError } from '../http/httpError';
+import { roomLeft } from './caps';
 import { checkWrite, type CheckedWrite, type Write } from './checkWrite';
 import { applyEdit, keepUnseenWriting, type Batch } from './edits';
 import { reservePlaces } from './feeds';
@@ -79,7 +80,8 @@ export const applyWrites = async (context: Context, writes: readonly Write[]): P
   const keys = [...accepted, ...refused];
 
   const { seq: seqBefore } = await reservePlaces(db, owner, writes.length);
-  const rows = new WorkingSet(await loadRows(db, owner, keys, LOADED_WHOLE), now);
+  const stored = await loadRows(db, owner, keys, LOADED_WHOLE);
+  const rows = new WorkingSet(stored, await roomLeft(db, owner, seqBefore, accepted, stored), now);
   const hasTasks = keys.some(({ collection }) => collection === 'tasks');
   const zone = hasTasks || accepted.some(({ kind, saw }) => kind === 'edit' || saw) ? await context.timeZone() : 'UTC';
   const taskRules = hasTasks ? new TaskRules(rows, zone, now) : undefined;
@@ -124,7 +126,8 @@ export const applyWrites = async (context: Context, writes: readonly Write[]): P
   });
   taskRules?.removeSuperseded();
   if (hasTasks && writer === 'patient') {
-    alignItems(rows, accepted);
+    // At the cap of versions this stops short, which must not undo the writes.
+    orRefusal(() => alignItems(rows, accepted));
   }
 
   const changed = [...rows.changed.values()];

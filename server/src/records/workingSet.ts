@@ -1,5 +1,6 @@
-import { LIMITS, type Collection, type RecordOf } from '@protocol/core/records';
+import { COLLECTIONS, LIMITS, type Collection, type RecordOf } from '@protocol/core/records';
 import { isTooFarAhead, stampAfter } from '@protocol/core/sync';
+import { HttpError } from '../http/httpError';
 import type { CheckedWrite } from './checkWrite';
 import { recordOfRow, type StoredRow } from './storedRows';
 
@@ -40,6 +41,8 @@ export class WorkingSet {
 
   constructor(
     private readonly rows: Map<string, StoredRow>,
+    /** How many more rows fit, for the collections that are near their caps. */
+    private readonly room: Map<Collection, number>,
     readonly now: number,
   ) {}
 
@@ -69,6 +72,9 @@ export class WorkingSet {
   /** `edited` is given when the write is the outcome of an edit. */
   put(write: CheckedWrite, edited?: Pick<MergeNotes, 'whole' | 'stamps'>): StoredRow {
     const stored = this.get(write.key);
+    if (!stored) {
+      this.takeRoom(write.collection);
+    }
     const { stamp } = write;
     const isLowered = stamp !== null && !edited && isTooFarAhead(stamp, this.now);
     const { seen, rivals } = notesOf(stored);
@@ -128,6 +134,15 @@ export class WorkingSet {
     if (stored) {
       this.set(key, { ...stored, merge_notes: asText({ ...notesOf(stored), ...changes }) });
     }
+  }
+
+  private takeRoom(collection: Collection): void {
+    const left = this.room.get(collection) ?? Infinity;
+    if (left <= 0) {
+      const cap = COLLECTIONS[collection].cap.toLocaleString('en');
+      throw new HttpError(400, `${collection}: The server keeps at most ${cap} of these. Tell your clinic`);
+    }
+    this.room.set(collection, left - 1);
   }
 
   private set(key: string, row: StoredRow): StoredRow {
