@@ -83,7 +83,7 @@ const table = {
     unsentField: 'labels',
   },
   imports: { schema: importPartSchema, cap: 100_000, writers: ['patient'] },
-  meals: { schema: mealSchema, cap: 100_000, ...byPatient('eatenAt') },
+  meals: { schema: mealSchema, cap: 200_000, ...byPatient('eatenAt') },
   'journal-entries': {
     schema: journalEntrySchema,
     cap: 100_000,
@@ -91,14 +91,14 @@ const table = {
     keptFields: ['title', 'body'],
   },
   acknowledgements: { schema: acknowledgementSchema, cap: 100_000, writers: ['patient'] },
-  attachments: { schema: attachmentSchema, cap: 100_000, writers: [] },
-  reports: { schema: reportSchema, cap: 100_000, writers: ['clinic'] },
-  assessments: { schema: assessmentSchema, cap: 100_000, writers: ['clinic'] },
-  'care-team': { schema: careTeamMemberSchema, cap: 100_000, writers: ['clinic'] },
-  targets: { schema: targetsSchema, cap: 100_000, writers: ['clinic'] },
+  attachments: { schema: attachmentSchema, cap: 300_000, writers: [] },
+  reports: { schema: reportSchema, cap: 10_000, writers: ['clinic'] },
+  assessments: { schema: assessmentSchema, cap: 10_000, writers: ['clinic'] },
+  'care-team': { schema: careTeamMemberSchema, cap: 10_000, writers: ['clinic'] },
+  targets: { schema: targetsSchema, cap: 1, writers: ['clinic'] },
   content: { schema: contentSchema, cap: 100_000, writers: ['clinic'] },
   'wearable-days': { schema: wearableDaySchema, cap: 100_000, writers: [], dayField: 'date' },
-  devices: { schema: deviceSchema, cap: 100_000, writers: [] },
+  devices: { schema: deviceSchema, cap: 100, writers: [] },
 } satisfies Record<string, CollectionRules>;
 
 export type Collection = keyof typeof table;
