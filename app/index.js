@@ -5,9 +5,9 @@ import { name } from './app.json';
 import App from './src/App';
 import { playbackService } from './src/device/audioPlayer';
 import { startCrashReports } from './src/device/crashReports';
-import { listenInBackground } from './src/device/notifications';
+import { answerReminders } from './src/reminders/answering';
 
 startCrashReports();
-listenInBackground();
+answerReminders();
 TrackPlayer.registerPlaybackService(() => playbackService);
 AppRegistry.registerComponent(name, () => App);

@@ -4,8 +4,10 @@ import { createRoot } from 'react-dom/client';
 import { enableScreens } from 'react-native-screens';
 import App from '../src/App';
 import { rootOptions, startCrashReports } from '../src/device/crashReports.web';
+import { answerReminders } from '../src/reminders/answering';
 
 startCrashReports();
+answerReminders();
 
 // Off by default in a browser, where the Tab key would then reach the controls of hidden tabs.
 enableScreens();

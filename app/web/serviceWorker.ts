@@ -4,6 +4,8 @@ export {};
 interface WorkerEvent {
   request: Request;
   notification: Notification;
+  /** The button's name. Empty for a tap on the notification itself. */
+  action: string;
   waitUntil(work: Promise<unknown>): void;
   respondWith(response: Promise<Response>): void;
 }
@@ -21,7 +23,7 @@ declare const self: {
   clients: {
     claim(): Promise<void>;
     matchAll(): Promise<Tab[]>;
-    openWindow(url: string): Promise<unknown>;
+    openWindow(url: string): Promise<Tab | null>;
   };
   skipWaiting(): Promise<void>;
   addEventListener(
@@ -35,6 +37,10 @@ const CACHE_NAME = CACHE_PREFIX + SHELL.version;
 const PAGE_TIMEOUT_MS = 3000;
 const ANSWER_TIMEOUT_MS = 3000;
 
+/** The clinic's page is on the same origin. */
+const appTabs = async (): Promise<Tab[]> =>
+  (await self.clients.matchAll()).filter(({ url }) => new URL(url).pathname === '/');
+
 const storeShell = async (): Promise<void> => {
   const cache = await caches.open(CACHE_NAME);
   await cache.addAll(SHELL.files);
@@ -45,8 +51,7 @@ const dropOlderShells = async (): Promise<void> => {
   const older = (await caches.keys()).filter((name) => name.startsWith(CACHE_PREFIX) && name !== CACHE_NAME);
   await Promise.all(older.map((name) => caches.delete(name)));
   await self.clients.claim();
-  const tabs = older.length > 0 ? await self.clients.matchAll() : [];
-  tabs.filter(({ url }) => new URL(url).pathname === '/').forEach(reloadIfOlder);
+  if (older.length > 0) (await appTabs()).forEach(reloadIfOlder);
 };
 
 /** A tab of an older build has lost its files, and may no longer sync. A form with unsaved input asks before it goes. */
@@ -66,17 +71,18 @@ const newestPage = async (): Promise<Response> => {
   return response?.ok ? response : storedFile('/');
 };
 
-/** Every tab is told, since only one of them has the app open and the others wait for it to close. */
-const openDay = async (date: string): Promise<unknown> => {
-  const tabs = await self.clients.matchAll();
-  tabs.forEach((tab) => tab.postMessage(date));
-  return tabs[0] ? tabs[0].focus() : self.clients.openWindow(`/?day=${date}`);
+/**
+ * The page holds the records, so it does the work, and closes the notification once a tick is stored. Every tab is
+ * told, since only one of them has the app open and the others wait for it to close.
+ */
+const passOnPress = async ({ action, notification }: WorkerEvent): Promise<void> => {
+  const open = await appTabs();
+  const tabs = open.length > 0 ? open : [await self.clients.openWindow('/')];
+  tabs.forEach((tab) => tab?.postMessage({ action, reminder: notification.data }));
+  if (!action) await open[0]?.focus();
 };
 
-self.addEventListener('notificationclick', (event) => {
-  event.notification.close();
-  event.waitUntil(openDay(event.notification.data));
-});
+self.addEventListener('notificationclick', (event) => event.waitUntil(passOnPress(event)));
 self.addEventListener('install', (event) => event.waitUntil(storeShell()));
 self.addEventListener('activate', (event) => event.waitUntil(dropOlderShells()));
 self.addEventListener('fetch', (event) => {

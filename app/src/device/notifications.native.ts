@@ -2,113 +2,105 @@ import notifee, {
   AlarmType,
   AndroidImportance,
   AndroidNotificationSetting,
-  AndroidStyle,
   AuthorizationStatus,
   EventType,
   TriggerType,
   type Event,
-  type Notification,
 } from '@notifee/react-native';
-import type { LocalDate } from '@protocol/core/calendar';
 import { Linking, Platform } from 'react-native';
 import { i18n } from '../locales';
 import { takeTurns } from '../utils/takeTurns';
-import type { NotificationAccess, Notifications, PendingNotification } from './notifications.types';
+import { CHANNEL, dateIn, fromNotifee, iosCategory, isButton, toNotifee } from './notifeeContent.native';
+import type {
+  NotificationAccess,
+  Notifications,
+  ReminderListener,
+  ReminderNotification,
+  WantedNotifications,
+} from './notifications.types';
+import { reviewShown } from './shownNotifications';
 
-const CHANNEL = 'reminders';
-
-/** Each pending notification's signature. Those of an earlier run have none, since a forced stop drops their alarms. */
-let scheduled: Map<string, string | null> | undefined;
-let tapListener: ((date: LocalDate) => void) | undefined;
-/** A tap that came while the app was still opening. */
-let unheardTap: LocalDate | undefined;
+/** What this run has scheduled. An earlier run's are made again, since a forced stop drops their alarms. */
+const signatures = new Map<string, string>();
+/** The keys of alarms that have just gone off. Android reports even one that it drops because too many are on show. */
+const arrivals = new Set<string>();
+let isPrepared = false;
 
 /** One job at a time, so that a sign-out's cancelling comes after any scheduling that is under way. */
 const inTurn = takeTurns();
 
-const asHtml = (character: string): string => (character === '\n' ? '<br>' : `&#${character.charCodeAt(0)};`);
-
-// Android reads a notification's text as HTML.
-const systemText = (body: string): string => (Platform.OS === 'android' ? body.replace(/[&<>\n]/g, asHtml) : body);
-
-const create = ({ id, instant, title, body, date }: PendingNotification, isExact: boolean): Promise<string> => {
-  const text = systemText(body);
-  return notifee.createTriggerNotification(
-    {
-      id,
-      title,
-      body: text,
-      data: { date },
-      android: {
-        channelId: CHANNEL,
-        smallIcon: 'ic_reminder',
-        pressAction: { id: 'default' },
-        style: { type: AndroidStyle.BIGTEXT, text },
-      },
-      ios: { sound: 'default' },
-    },
-    {
-      type: TriggerType.TIMESTAMP,
-      timestamp: instant,
-      alarmManager: { type: isExact ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE : AlarmType.SET_AND_ALLOW_WHILE_IDLE },
-    },
-  );
+const prepare = async (): Promise<void> => {
+  if (isPrepared) return;
+  const name = i18n.t('reminders.channel');
+  await notifee.createChannel({ id: CHANNEL, name, importance: AndroidImportance.HIGH, sound: 'default' });
+  await notifee.setNotificationCategories([iosCategory()]);
+  isPrepared = true;
 };
 
-const replacePending = async (wanted: readonly PendingNotification[], access: NotificationAccess): Promise<void> => {
-  if (!scheduled) {
-    await notifee.createChannel({
-      id: CHANNEL,
-      name: i18n.t('reminders.channel'),
-      importance: AndroidImportance.HIGH,
-      sound: 'default',
-    });
-    scheduled = new Map((await notifee.getTriggerNotificationIds()).map((id) => [id, null]));
-  }
-  const held = scheduled;
-  const signatureOf = (notification: PendingNotification): string => JSON.stringify([notification, access]);
-  const isHeld = (notification: PendingNotification): boolean =>
-    held.get(notification.id) === signatureOf(notification);
-  const isAhead = ({ instant }: PendingNotification): boolean => instant > Date.now();
+const setAlarm = async (reminder: ReminderNotification, access: NotificationAccess): Promise<void> => {
+  const signature = JSON.stringify([reminder, access]);
+  if (signatures.get(reminder.id) === signature) return;
+  await notifee.createTriggerNotification(toNotifee(reminder, 'alarm'), {
+    type: TriggerType.TIMESTAMP,
+    timestamp: Math.max(reminder.instant, Date.now() + 1000),
+    alarmManager: {
+      type: access === 'granted' ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE : AlarmType.SET_AND_ALLOW_WHILE_IDLE,
+    },
+  });
+  signatures.set(reminder.id, signature);
+};
 
+/** Returns the ids that it cancelled. */
+const cancelAlarmsBut = async (pending: WantedNotifications['pending']): Promise<string[]> => {
   // On Android a cancel goes on after it has resolved, and would take a new copy too. So a changed one is overwritten.
-  const kept = new Set(wanted.filter((each) => isAhead(each) || isHeld(each)).map(({ id }) => id));
-  const outdated = [...held.keys()].filter((id) => !kept.has(id));
+  const kept = new Set(pending.map(({ id }) => id));
+  const held = new Set(await notifee.getTriggerNotificationIds());
+  const outdated = [...held].filter((id) => !kept.has(id));
   if (outdated.length > 0) await notifee.cancelTriggerNotifications(outdated);
-  outdated.forEach((id) => held.delete(id));
-
-  for (const notification of wanted) {
-    if (isAhead(notification) && !isHeld(notification)) {
-      await create(notification, access === 'granted');
-      held.set(notification.id, signatureOf(notification));
-    }
-  }
+  [...signatures.keys()].filter((id) => !kept.has(id) || !held.has(id)).forEach((id) => signatures.delete(id));
+  return outdated;
 };
 
-const withdrawOutdated = async (wanted: readonly PendingNotification[]): Promise<void> => {
-  const texts = new Map(wanted.map(({ id, body }) => [id, systemText(body)]));
-  // A player's notification is listed too, and has no date.
-  const outdated = (await notifee.getDisplayedNotifications()).flatMap(({ id, notification: { data, body } }) =>
-    id && data?.date && body !== texts.get(id) ? [id] : [],
+/** `overdue` are the ids of alarms that never went off, as when inexact ones run late. */
+const updateShown = async (standing: WantedNotifications['standing'], overdue: readonly string[]): Promise<void> => {
+  const arrived = [...arrivals];
+  const ours = (await notifee.getDisplayedNotifications()).filter(({ notification }) => dateIn(notification));
+  const shown = ours.flatMap(({ notification }) => fromNotifee(notification) ?? []);
+  const unheard = standing.filter(
+    ({ id, key }) =>
+      (overdue.includes(id) || arrived.includes(key)) && !shown.some((each) => each.id === id && each.key === key),
   );
-  if (outdated.length > 0) await notifee.cancelDisplayedNotifications(outdated);
+  const { withdrawn, reworded } = reviewShown([...unheard, ...shown], standing);
+  const unreadable = ours.flatMap(({ id, notification }) => (id && !fromNotifee(notification) ? [id] : []));
+  if (withdrawn.length + unreadable.length > 0) {
+    await notifee.cancelDisplayedNotifications([...withdrawn, ...unreadable]);
+  }
+  for (const each of reworded) await notifee.displayNotification(toNotifee(each, 'quiet'));
+  for (const each of unheard.filter(({ id }) => !withdrawn.includes(id))) {
+    await notifee.displayNotification(toNotifee(each, 'aloud'));
+  }
+  arrived.forEach((key) => arrivals.delete(key));
 };
 
-const reportTap = (notification: Notification | undefined): void => {
-  const date = notification?.data?.date;
-  if (typeof date === 'string') unheardTap = date;
-  if (unheardTap && tapListener) {
-    tapListener(unheardTap);
-    unheardTap = undefined;
+const schedule = async ({ pending, standing }: WantedNotifications, access: NotificationAccess): Promise<void> => {
+  await prepare();
+  await updateShown(standing, await cancelAlarmsBut(pending));
+  for (const reminder of pending) await setAlarm(reminder, access);
+};
+
+const report = async ({ type, detail }: Event, listener: ReminderListener): Promise<void> => {
+  const { notification, pressAction } = detail;
+  const [date, reminder] = [dateIn(notification), fromNotifee(notification)];
+  if (type === EventType.PRESS && date) {
+    listener.onTap(date);
+  } else if (type === EventType.ACTION_PRESS && reminder && isButton(pressAction?.id)) {
+    await listener.onButton(pressAction.id, reminder);
+  } else if (type === EventType.DELIVERED && date && (notification?.data?.delivery ?? 'alarm') === 'alarm') {
+    // Android also reports what the app itself shows, which would start this over.
+    if (reminder && Platform.OS === 'android') arrivals.add(reminder.key);
+    await listener.onDelivery();
   }
 };
-
-const onEvent = ({ type, detail }: Event): void => {
-  if (type === EventType.PRESS) reportTap(detail.notification);
-};
-
-/** Notifee wants this before the first component. It hears a tap while the app is behind another. */
-export const listenInBackground = (): void => notifee.onBackgroundEvent(async (event) => onEvent(event));
 
 const readAccess = async (): Promise<NotificationAccess> => {
   const { authorizationStatus, android } = await notifee.getNotificationSettings();
@@ -127,19 +119,20 @@ export const notifications: Notifications = {
     if ((await readAccess()) !== 'denied') return;
     await (Platform.OS === 'android' ? notifee.openNotificationSettings() : Linking.openSettings());
   },
-  schedule: (wanted, access) => inTurn(() => replacePending(wanted, access).then(() => withdrawOutdated(wanted))),
+  schedule: (wanted, access) => inTurn(() => schedule(wanted, access)),
+  show: (reminder) => inTurn(async () => void (await notifee.displayNotification(toNotifee(reminder, 'aloud')))),
   cancelAll: () =>
     inTurn(async () => {
-      scheduled = undefined;
+      signatures.clear();
       await notifee.cancelAllNotifications();
     }),
-  onTap: (listener) => {
-    tapListener = listener;
-    void notifee.getInitialNotification().then((initial) => reportTap(initial?.notification));
-    const stop = notifee.onForegroundEvent(onEvent);
-    return () => {
-      tapListener = undefined;
-      stop();
-    };
+  listen: (listener) => {
+    notifee.onBackgroundEvent((event) => report(event, listener));
+    notifee.onForegroundEvent((event) => void report(event, listener));
+  },
+  readOpeningTap: async () => {
+    // Notifee also keeps the last press of a button here, though that opened nothing.
+    const initial = await notifee.getInitialNotification();
+    return isButton(initial?.pressAction.id) ? undefined : dateIn(initial?.notification);
   },
 };

@@ -1,12 +1,38 @@
 import type { LocalDate } from '@protocol/core/calendar';
+import type { Task } from '@protocol/core/records';
 
-export interface PendingNotification {
+export type NamedDose = Pick<Task, 'taskId' | 'title' | 'dose'>;
+
+/** Its times are by the device's clock. */
+export interface ReminderNotification {
   id: string;
+  /** The same for a reminder and its repeats, of which only the newest stays on show. */
+  key: string;
   instant: number;
+  expiresAt: number;
   title: string;
   body: string;
-  /** The day that a tap opens. */
+  /** The day that a tap opens and that the button ticks. */
   date: LocalDate;
+  /** With none it has no buttons. */
+  doses: NamedDose[];
+}
+
+export interface WantedNotifications {
+  /** Soonest first. */
+  pending: readonly ReminderNotification[];
+  /** Those whose time has come and that may stay, as they read now. One that was swiped away does not return. */
+  standing: readonly ReminderNotification[];
+}
+
+export type ReminderButton = 'done' | 'later';
+
+export interface ReminderListener {
+  /** A tap on the notification itself. */
+  onTap: (date: LocalDate) => void;
+  /** The system may stop the app once this or `onDelivery` has resolved. */
+  onButton: (button: ReminderButton, notification: ReminderNotification) => Promise<void>;
+  onDelivery: () => Promise<void>;
 }
 
 /** `inexact` is Android without its alarm permission. `blocked` is a browser that will not ask again. */
@@ -18,13 +44,14 @@ export interface Notifications {
   requestAccess: () => Promise<void>;
   /** Leads to wherever the patient can give what is missing. */
   repairAccess: (access: NotificationAccess) => Promise<void>;
-  /**
-   * Makes these the only ones. One whose time has come is never sent anew. It stays, on show or late, only while its
-   * words hold, so that nobody is prompted to take a dose twice.
-   */
-  schedule: (wanted: readonly PendingNotification[], access: NotificationAccess) => Promise<void>;
+  /** Makes these the only ones. One on show is reworded without a sound, so that no dose is taken twice. */
+  schedule: (wanted: WantedNotifications, access: NotificationAccess) => Promise<void>;
+  /** Shows it at once, in place of the one with its id. */
+  show: (notification: ReminderNotification) => Promise<void>;
   /** Removes the pending ones and those on show. */
   cancelAll: () => Promise<void>;
-  /** Also reports the tap that started the app. */
-  onTap: (listener: (date: LocalDate) => void) => () => void;
+  /** Call it once, before the first component, since the system may start the app for an event alone. */
+  listen: (listener: ReminderListener) => void;
+  /** Reports the tap that started the app, if one did. */
+  readOpeningTap: () => Promise<LocalDate | undefined>;
 }

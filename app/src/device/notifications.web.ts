@@ -1,47 +1,70 @@
-import type { LocalDate } from '@protocol/core/calendar';
-import { dateField } from '@protocol/core/records';
-import type { Notifications, PendingNotification } from './notifications.types';
+import { i18n } from '../locales';
+import { takeTurns } from '../utils/takeTurns';
+import type {
+  Notifications,
+  ReminderButton,
+  ReminderListener,
+  ReminderNotification,
+  WantedNotifications,
+} from './notifications.types';
+import { reviewShown } from './shownNotifications';
 
 // A browser has no alarms, so this reminds only while the page is open.
 
 /** Timers stand still while a computer sleeps, so the clock is read again at least this often. */
 const LONGEST_WAIT_MS = 30_000;
+const BUTTONS: ReminderButton[] = ['done', 'later'];
 
-let pending: readonly PendingNotification[] = [];
+let pending: readonly ReminderNotification[] = [];
 let timer: ReturnType<typeof setTimeout> | undefined;
-let tapListener: ((date: LocalDate) => void) | undefined;
-const onShow = new Set<Notification>();
+let listener: ReminderListener | undefined;
+const shownByPage = new Set<Notification>();
+const inTurn = takeTurns();
 
-const show = ({ id, title, body, date }: PendingNotification): void => {
-  const options = { body, tag: id, requireInteraction: true, data: date };
-  try {
-    const notification = new Notification(title, options);
-    onShow.add(notification);
-    notification.onclose = (): void => void onShow.delete(notification);
-    notification.onclick = (): void => {
-      window.focus();
-      notification.close();
-      tapListener?.(date);
-    };
-  } catch {
-    // Chrome on Android shows notifications only through a service worker.
-    void navigator.serviceWorker.ready.then((worker) => worker.showNotification(title, options));
+const showFromPage = ({ title, date }: ReminderNotification, options: NotificationOptions): void => {
+  const notification = new Notification(title, options);
+  shownByPage.add(notification);
+  notification.onclose = (): void => void shownByPage.delete(notification);
+  notification.onclick = (): void => {
+    window.focus();
+    listener?.onTap(date);
+  };
+};
+
+/** Only a service worker's notification can have buttons, and only in a browser that has `maxActions`. */
+const show = async (reminder: ReminderNotification, silent = false): Promise<void> => {
+  const options = { body: reminder.body, tag: reminder.id, requireInteraction: true, silent, data: reminder };
+  const worker = 'maxActions' in Notification ? await navigator.serviceWorker?.getRegistration() : undefined;
+  if (!worker?.active) return showFromPage(reminder, options);
+  const buttons = reminder.doses.length > 0 ? BUTTONS : [];
+  const actions = buttons.map((action) => ({ action, title: i18n.t(`reminders.buttons.${action}`) }));
+  return worker.showNotification(reminder.title, { ...options, actions } as NotificationOptions);
+};
+
+const updateShown = async (standing: WantedNotifications['standing']): Promise<void> => {
+  const worker = await navigator.serviceWorker?.getRegistration();
+  const all = [...shownByPage, ...((await worker?.getNotifications?.()) ?? [])];
+  const shown = all.flatMap(({ data }): ReminderNotification[] => (data?.key ? [data] : []));
+  const { withdrawn, reworded } = reviewShown([...new Map(shown.map((each) => [each.id, each])).values()], standing);
+  for (const notification of all) {
+    const isWithdrawn = !notification.data?.key || withdrawn.includes(notification.tag);
+    if (isWithdrawn) notification.close();
+    if (isWithdrawn || reworded.some(({ id }) => id === notification.tag)) shownByPage.delete(notification);
   }
+  await Promise.all(reworded.map((each) => show(each, true)));
 };
 
 const showDue = (): void => {
   clearTimeout(timer);
   const now = Date.now();
-  pending.filter(({ instant }) => instant <= now).forEach(show);
+  // After a sleep, only the newest of each reminder that still holds.
+  const due = new Map(
+    pending.filter(({ instant, expiresAt }) => instant <= now && now < expiresAt).map((each) => [each.key, each]),
+  );
+  const isPassed = pending.some(({ instant }) => instant <= now);
   pending = pending.filter(({ instant }) => instant > now);
   if (pending[0]) timer = setTimeout(showDue, Math.min(pending[0].instant - now, LONGEST_WAIT_MS));
-};
-
-const closeAllBut = async (wanted: readonly PendingNotification[]): Promise<void> => {
-  const worker = await navigator.serviceWorker?.getRegistration();
-  [...onShow, ...((await worker?.getNotifications?.()) ?? [])]
-    .filter((shown) => !wanted.some(({ id, body }) => id === shown.tag && body === shown.body))
-    .forEach((shown) => shown.close());
+  if (isPassed) void Promise.allSettled([...due.values()].map((each) => show(each))).then(listener?.onDelivery);
 };
 
 const ACCESS = { granted: 'granted', default: 'denied', denied: 'blocked' } as const;
@@ -57,32 +80,27 @@ export const notifications: Notifications = {
   readAccess: async () => (isSupported() ? ACCESS[Notification.permission] : 'blocked'),
   requestAccess,
   repairAccess: requestAccess,
-  schedule: async (wanted, access) => {
+  schedule: (wanted, access) => {
+    // A timer may run late. What it still owes is shown as it reads now.
+    const overdue = wanted.standing.filter(({ id }) => pending.some((each) => each.id === id));
+    pending = access === 'granted' ? [...overdue, ...wanted.pending] : [];
     showDue();
-    pending = access === 'granted' ? wanted.filter(({ instant }) => instant > Date.now()) : [];
-    showDue();
-    await closeAllBut(wanted);
+    return inTurn(() => updateShown(wanted.standing));
   },
-  cancelAll: async () => {
+  show,
+  cancelAll: () => {
     pending = [];
-    await closeAllBut([]);
+    return inTurn(() => updateShown([]));
   },
-  onTap: (listener) => {
-    tapListener = listener;
-    const openDay = ({ data }: { data: unknown }): void => {
-      const date = dateField.safeParse(data).data;
-      if (date) listener(date);
-    };
-    // The service worker tells an open page of a tap, or else opens one with the day in its address.
-    navigator.serviceWorker?.addEventListener('message', openDay);
-    const asked = new URLSearchParams(location.search).get('day');
-    if (asked) {
-      history.replaceState(null, '', location.pathname);
-      queueMicrotask(() => openDay({ data: asked }));
-    }
-    return () => {
-      navigator.serviceWorker?.removeEventListener('message', openDay);
-      tapListener = undefined;
-    };
+  listen: (heard) => {
+    listener = heard;
+    // The service worker passes each press on, to a page that it opens if there is none.
+    navigator.serviceWorker?.addEventListener('message', ({ data }) => {
+      const reminder: ReminderNotification | undefined = data?.reminder;
+      if (!reminder?.date) return;
+      if (BUTTONS.includes(data.action)) void heard.onButton(data.action, reminder);
+      else heard.onTap(reminder.date);
+    });
   },
+  readOpeningTap: async () => undefined,
 };

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../components';
 import { useReminderProblem } from './useReminders';
 
-/** Says so when reminders are wanted but would not come, or not on time. */
-const ReminderNotice = (): ReactElement | null => {
+/** Says so when reminders would not come, or not on time. `isWanted` is for a form whose reminder is not saved yet. */
+const ReminderNotice = ({ isWanted }: { isWanted?: boolean }): ReactElement | null => {
   const { t } = useTranslation();
-  const found = useReminderProblem();
+  const found = useReminderProblem(isWanted);
   if (!found) return null;
   const { problem, repair } = found;
   return (

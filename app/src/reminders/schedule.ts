@@ -1,17 +1,17 @@
-import { dateAt } from '@protocol/core/calendar';
+import { MOST_DAYS_LIVED_AHEAD, type Marks } from '@protocol/core/adherence';
+import { dateAt, DAY_MS, mondayOf, shiftDate, type LocalDate } from '@protocol/core/calendar';
 import { PROFILE_ID } from '@protocol/core/records';
-import { pendingReminders, remindingPlan, standingReminders, type Reminder } from '@protocol/core/reminders';
+import { PUT_OFF_MS, remindersAt, type ReminderSources } from '@protocol/core/reminders';
 import { createStore } from 'zustand/vanilla';
 import { notifications } from '../device/notifications';
-import type { NotificationAccess, PendingNotification } from '../device/notifications.types';
-import { i18n } from '../locales';
-import { formatTime } from '../locales/format';
-import { marksFrom } from '../plan/editing';
-import { clock, queries, replica, session } from '../store';
+import type { NotificationAccess } from '../device/notifications.types';
+import { clock, queries, replica, session, type Query } from '../store';
 import { takeTurns } from '../utils/takeTurns';
+import { toNotifications } from './wording';
 
 const REMINDERS_OFF = 'reminders-off';
 const HAS_ASKED = 'reminders-asked';
+const PUT_OFF = 'reminders-put-off';
 
 /** This phone's own switch. */
 export const remindersOff = queries.local<boolean>(REMINDERS_OFF);
@@ -24,17 +24,17 @@ export const reminderStatus = createStore<{ access?: NotificationAccess; hasFail
 
 export const reportReminderFailure = (): void => reminderStatus.setState({ hasFailed: true });
 
-const toNotification = ({ date, time, instant, tasks, isLastThatFits }: Reminder): PendingNotification => ({
-  id: `${date}T${time}`,
-  // The device fires it by its own clock.
-  instant: instant - clock.shift(),
-  date,
-  title: i18n.t('reminders.title', { time: formatTime(time) }),
-  body: [
-    ...(isLastThatFits ? [i18n.t('reminders.lastOne')] : []),
-    ...tasks.map(({ title, dose }) => (dose ? `${title}, ${dose}` : title)),
-  ].join('\n'),
-});
+export const marksAround = (today: LocalDate): Query<Marks> =>
+  queries.marks({ from: mondayOf(shiftDate(today, -1)), to: shiftDate(today, MOST_DAYS_LIVED_AHEAD) });
+
+const readPutOff = async (): Promise<ReminderSources['putOff']> =>
+  (await replica.getLocal<ReminderSources['putOff']>(PUT_OFF)) ?? {};
+
+export const putOffReminder = async (key: string): Promise<void> => {
+  const now = clock.now();
+  const recent = Object.entries(await readPutOff()).filter(([, until]) => until > now - 2 * DAY_MS);
+  await replica.setLocal(PUT_OFF, { ...Object.fromEntries(recent), [key]: now + PUT_OFF_MS });
+};
 
 /** Android cannot tell "never asked" from "refused", so the device remembers that it has asked. */
 const askOnce = async (): Promise<void> => {
@@ -46,23 +46,35 @@ const askOnce = async (): Promise<void> => {
 
 const schedule = async (): Promise<void> => {
   const access = reminderStatus.getState().access ?? (await notifications.readAccess());
-  const profile = await replica.find('profile', PROFILE_ID);
-  if (!profile || (await replica.read(remindersOff))) return notifications.cancelAll();
-  const [now, zone] = [clock.now(), profile.timezone];
-  const today = dateAt(now, zone);
-  const [plan, marks] = [await replica.read(queries.plan), await replica.read(marksFrom(today))];
+  const settings = await replica.find('profile', PROFILE_ID);
+  if (!settings || (await replica.read(remindersOff))) return notifications.cancelAll();
+  const sources = {
+    settings,
+    plan: await replica.read(queries.plan),
+    marks: await replica.read(marksAround(dateAt(clock.now(), settings.timezone))),
+    absences: await replica.range('absences'),
+    putOff: await readPutOff(),
+  };
   // A sign-out may have cancelled everything while these were read.
   if (!session.state.getState().account) return undefined;
+  const reminders = remindersAt(sources, clock.now());
   // The question stays open for as long as the patient likes, and must hold up nothing.
-  if (access === 'denied' && remindingPlan(plan, today).size > 0) askOnce().catch(reportReminderFailure);
-  const wanted = [...standingReminders(plan, marks, zone, now), ...pendingReminders(plan, marks, zone, now)];
-  return notifications.schedule(wanted.map(toNotification), access);
+  if (access === 'denied' && reminders.pending.length > 0) askOnce().catch(reportReminderFailure);
+  return notifications.schedule(toNotifications(reminders, clock.shift()), access);
 };
 
 const inTurn = takeTurns();
+let waiting: Promise<void> | undefined;
 
-/** Makes the device's notifications what the plan, the ticks and the settings call for. A failure shows as a notice. */
-export const rescheduleReminders = (): Promise<void> => inTurn(schedule).catch(reportReminderFailure);
+/**
+ * Makes the device's notifications what the plan, the ticks and the settings call for. A failure shows as a notice.
+ * Calls that wait for their turn share it, as when every missed alarm goes off at a restart.
+ */
+export const rescheduleReminders = (): Promise<void> =>
+  (waiting ??= inTurn(() => {
+    waiting = undefined;
+    return schedule();
+  }).catch(reportReminderFailure));
 
 /** Looks at the permissions again, then reschedules. */
 export const checkReminders = (): Promise<void> =>

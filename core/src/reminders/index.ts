@@ -1,1 +1,3 @@
+export * from './doseTimes';
+export { remindingPlan } from './dueReminders';
 export * from './pendingReminders';

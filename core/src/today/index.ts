@@ -1,0 +1,2 @@
+export * from './clinicChanges';
+export * from './routines';

@@ -1,0 +1,77 @@
+import type { DayTask } from '../adherence';
+import { instantOf, minutesOfDay, NIGHT_ENDS, type ClockTime, type LivedTime } from '../calendar';
+import { SLOTS, type Slot, type Task } from '../records';
+import { DAY_MINUTES, firstReminderOf, FOLLOW_UP_MINUTES, minutesIntoDay, type RoutineTimes } from '../reminders';
+
+const ROUTINE_ENDS: Record<Slot, ClockTime> = { morning: '11:00', midday: '17:00', evening: NIGHT_ENDS };
+
+/** A day with no more rows than this is seen at a glance, so nothing in it folds. */
+const MOST_ROWS_OF_SHORT_DAY = 8;
+
+/** Before 04:00 that is the evening of the day before. */
+export const routineAt = (time: ClockTime): Slot =>
+  (time >= NIGHT_ENDS && SLOTS.find((slot) => time < ROUTINE_ENDS[slot])) || 'evening';
+
+/** As `minutesIntoDay`. A dose that is reminded only after its routine is over is not late before that. */
+const minuteOfLateness = (task: Task, routineTimes: RoutineTimes): number => {
+  const end = minutesOfDay(ROUTINE_ENDS[task.slot]) + (task.slot === 'evening' ? DAY_MINUTES : 0);
+  const time = firstReminderOf(task, routineTimes);
+  if (!time) return end;
+  const reminded = minutesIntoDay(task.slot, time);
+  return reminded < end ? Math.min(end, reminded + FOLLOW_UP_MINUTES) : reminded + FOLLOW_UP_MINUTES;
+};
+
+export interface TaskTiming {
+  /** Its first reminder. */
+  time?: ClockTime;
+  /** Its place in the routine. Doses with no time come last. */
+  order: number;
+  lateFrom: number;
+}
+
+export const timingOf = (task: Task, routineTimes: RoutineTimes): TaskTiming => {
+  const time = firstReminderOf(task, routineTimes);
+  const order = time ? minutesIntoDay(task.slot, time) : 2 * DAY_MINUTES;
+  return { time, order, lateFrom: minuteOfLateness(task, routineTimes) };
+};
+
+/** A times-a-week task is listed in its routine also when it is not due. */
+export const isInRoutine = ({ status, week }: DayTask): boolean => status !== 'notScheduled' || week !== undefined;
+
+/** When the last of them was ticked, leaving out ticks that were entered on a later day. */
+export const lastTickOf = (items: readonly DayTask[]): LivedTime | undefined =>
+  items
+    .flatMap(({ status, completion, isEnteredLater }) =>
+      status === 'done' && completion && !isEnteredLater ? completion.completedAt : [],
+    )
+    .sort((a, b) => instantOf(a) - instantOf(b))
+    .at(-1);
+
+export const isLongDay = (items: readonly DayTask[]): boolean => items.length > MOST_ROWS_OF_SHORT_DAY;
+
+export type RoutinePlace = 'earlier' | 'current' | 'later';
+
+/** `current` is undefined before 04:00, when all of the day's routines are still to come. */
+export const placeOf = (slot: Slot, current: Slot | undefined): RoutinePlace => {
+  if (slot === current) return 'current';
+  return current && SLOTS.indexOf(slot) < SLOTS.indexOf(current) ? 'earlier' : 'later';
+};
+
+/** How a routine of a long day first looks, so that the dose to take now is near the top. */
+export interface RoutineOpening {
+  isFolded: boolean;
+  /** The recorded doses ahead of the current routine's first open one. */
+  tuckedIds: ReadonlySet<string>;
+  firstOpenId?: string;
+}
+
+export const openingOf = (items: readonly DayTask[], place: RoutinePlace): RoutineOpening => {
+  const firstOpen = items.findIndex(({ status }) => status === 'open');
+  const isFinished = firstOpen < 0 && items.some(({ status }) => status !== 'notScheduled');
+  const ahead = place === 'current' && firstOpen > 1 ? items.slice(0, firstOpen) : [];
+  return {
+    isFolded: isFinished || place === 'earlier',
+    tuckedIds: new Set(ahead.filter(({ outcome }) => outcome !== 'open').map(({ task }) => task.taskId)),
+    firstOpenId: place === 'current' ? items[firstOpen]?.task.taskId : undefined,
+  };
+};
