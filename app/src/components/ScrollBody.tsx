@@ -22,7 +22,7 @@ interface ScrollBodyProps extends Pick<ScrollViewProps, 'children' | 'contentCon
   ref?: Ref<ScrollView | null>;
 }
 
-const edgesOf = (
+export const edgesOf = (
   view: Pick<View, 'measureInWindow'> | null | undefined,
 ): Promise<{ y: number; height: number } | undefined> =>
   new Promise((resolve) =>

@@ -68,7 +68,7 @@ const updateShown = async (standing: WantedNotifications['standing'], overdue: r
   const shown = ours.flatMap(({ notification }) => fromNotifee(notification) ?? []);
   const unheard = standing.filter(
     ({ id, key }) =>
-      (overdue.includes(id) || arrived.includes(key)) && !shown.some((each) => each.id === id && each.key === key),
+      (overdue.includes(id) || arrived.includes(key)) && !shown.some((each) => each.id === id),
   );
   const { withdrawn, reworded } = reviewShown([...unheard, ...shown], standing);
   const unreadable = ours.flatMap(({ id, notification }) => (id && !fromNotifee(notification) ? [id] : []));

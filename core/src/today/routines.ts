@@ -8,32 +8,35 @@ const ROUTINE_ENDS: Record<Slot, ClockTime> = { morning: '11:00', midday: '17:00
 /** A day with no more rows than this is seen at a glance, so nothing in it folds. */
 const MOST_ROWS_OF_SHORT_DAY = 8;
 
-/** Before 04:00 that is the evening of the day before. */
-export const routineAt = (time: ClockTime): Slot =>
-  (time >= NIGHT_ENDS && SLOTS.find((slot) => time < ROUTINE_ENDS[slot])) || 'evening';
+/** In the night, from midnight to 04:00, the current routine is the evening of the day before. */
+export type Period = Slot | 'night';
+
+export const periodAt = (time: ClockTime): Period =>
+  time < NIGHT_ENDS ? 'night' : (SLOTS.find((slot) => time < ROUTINE_ENDS[slot]) ?? 'evening');
 
 /** As `minutesIntoDay`. A dose that is reminded only after its routine is over is not late before that. */
-const minuteOfLateness = (task: Task, routineTimes: RoutineTimes): number => {
-  const end = minutesOfDay(ROUTINE_ENDS[task.slot]) + (task.slot === 'evening' ? DAY_MINUTES : 0);
-  const time = firstReminderOf(task, routineTimes);
+const minuteOfLateness = (slot: Slot, time: ClockTime | undefined): number => {
+  const end = minutesOfDay(ROUTINE_ENDS[slot]) + (slot === 'evening' ? DAY_MINUTES : 0);
   if (!time) return end;
-  const reminded = minutesIntoDay(task.slot, time);
+  const reminded = minutesIntoDay(slot, time);
   return reminded < end ? Math.min(end, reminded + FOLLOW_UP_MINUTES) : reminded + FOLLOW_UP_MINUTES;
 };
 
-export interface TaskTiming {
-  /** Its first reminder. */
-  time?: ClockTime;
-  /** Its place in the routine. Doses with no time come last. */
-  order: number;
-  lateFrom: number;
-}
-
-export const timingOf = (task: Task, routineTimes: RoutineTimes): TaskTiming => {
+/** `time` is the dose's first reminder. */
+export const timingOf = (task: Task, routineTimes: RoutineTimes): { time?: ClockTime; lateFrom: number } => {
   const time = firstReminderOf(task, routineTimes);
-  const order = time ? minutesIntoDay(task.slot, time) : 2 * DAY_MINUTES;
-  return { time, order, lateFrom: minuteOfLateness(task, routineTimes) };
+  return { time, lateFrom: minuteOfLateness(task.slot, time) };
 };
+
+/** Doses with no time come last, and those with the same time keep their order. */
+export const inOrderOfTime = (items: readonly DayTask[], routineTimes: RoutineTimes): DayTask[] =>
+  items
+    .map((item) => {
+      const time = firstReminderOf(item.task, routineTimes);
+      return { item, minute: time ? minutesIntoDay(item.task.slot, time) : 2 * DAY_MINUTES };
+    })
+    .sort((a, b) => a.minute - b.minute)
+    .map(({ item }) => item);
 
 /** A times-a-week task is listed in its routine also when it is not due. */
 export const isInRoutine = ({ status, week }: DayTask): boolean => status !== 'notScheduled' || week !== undefined;

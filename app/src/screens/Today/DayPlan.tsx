@@ -1,69 +1,66 @@
-import { lastNightAt, leftFromEvening } from '@protocol/core/adherence';
-import { livedTimeAt } from '@protocol/core/calendar';
-import { SLOTS } from '@protocol/core/records';
-import type { ReactElement } from 'react';
+import { shiftDate, type LocalDate } from '@protocol/core/calendar';
+import { isInRoutine } from '@protocol/core/today';
+import { useCallback, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { View } from 'react-native';
 import { PartlyDownloaded } from '../../account/Download';
 import { useIsDownloading } from '../../account/useIsDownloading';
 import { Button, EmptyState, Loading } from '../../components';
-import { SLOT_ICONS } from '../../constants/symbols';
 import { useHasDownloaded } from '../../hooks/useSyncStatus';
-import { useFromClock } from '../../hooks/useToday';
-import { useUser } from '../../hooks/useUser';
-import { formatLongDate } from '../../locales/format';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useDayTasks, usePlan } from '../../plan/usePlan';
-import Routine from './Routine';
+import AsNeeded from './AsNeeded';
+import Routines from './Routines';
 import type { ShownDay } from './shownDay';
+import TaskOptions from './TaskOptions';
+import type { Visit } from './useVisit';
 
-const LastNight = (day: ShownDay): ReactElement => {
-  const { t } = useTranslation();
-  const items = leftFromEvening(useDayTasks(day.date) ?? []);
-  const hint = t('today.lastNightHint', { date: formatLongDate(day.date) });
-  return <Routine {...day} title={t('today.lastNight')} icon="sleep" hint={hint} items={items} />;
+interface Chosen {
+  date: LocalDate;
+  taskId: string;
+}
+
+/** Apart from the row, so that what is typed in it outlasts a routine that folds. */
+const OptionsOf = ({ taskId, ...rest }: Chosen & ShownDay & { onClose: () => void }): ReactElement | null => {
+  const item = useDayTasks(rest.date)?.find(({ task }) => task.taskId === taskId);
+  return item ? <TaskOptions {...item} {...rest} /> : null;
 };
 
-const DayPlan = (day: ShownDay): ReactElement => {
+const DayPlan = ({ visit, firstOpenRef, ...day }: ShownDay & { visit: Visit; firstOpenRef: Ref<View> }): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { timezone } = useUser();
   const items = useDayTasks(day.date);
   const hasTasks = [...usePlan().values()].some((versions) => !versions.at(-1)?.deleted);
   const hasDownloaded = useHasDownloaded();
   const isDownloading = useIsDownloading();
-  const lastNight = useFromClock((now) => lastNightAt(livedTimeAt(now, timezone)) ?? false);
-  const addTask = { label: t('tasks.add'), onPress: (): void => navigation.navigate('TaskEditor') };
+  const [chosen, setChosen] = useState<Chosen>();
+  const onOptions = useCallback((date: LocalDate, taskId: string) => setChosen({ date, taskId }), []);
+  const addTask = { label: t('tasks.add'), onPress: (): void => navigation.navigate('TaskEditor', { date: day.date }) };
 
   if (isDownloading) return <Loading message={t('sync.downloading')} />;
   if (!items) return <Loading />;
-  const due = items.filter(({ status }) => status !== 'notScheduled');
+  const isEmpty = hasDownloaded && !items.some(isInRoutine);
+  const isToday = day.date === day.today;
   return (
     <>
       <PartlyDownloaded />
-      {lastNight && day.date === day.today && <LastNight date={lastNight} today={day.today} />}
-      {SLOTS.map((slot) => (
-        <Routine
-          key={slot}
-          {...day}
-          title={t(`tasks.slots.${slot}`)}
-          icon={SLOT_ICONS[slot]}
-          items={due.filter(({ task }) => task.slot === slot)}
-        />
-      ))}
-      {due.length === 0 && hasDownloaded && (
+      <Routines
+        key={`${day.date} ${visit.id} ${hasDownloaded}`}
+        {...day}
+        {...{ items, onOptions, firstOpenRef }}
+        lastNight={isToday && visit.period === 'night' ? shiftDate(day.today, -1) : undefined}
+        current={visit.period === 'night' ? undefined : visit.period}
+      />
+      {isEmpty && (
         <EmptyState
           icon="clipboard-check-outline"
           message={t(hasTasks ? 'today.nothingDue' : 'today.empty')}
           action={addTask}
         />
       )}
-      <Routine
-        {...day}
-        title={t('today.notScheduled')}
-        icon="calendar-blank-outline"
-        items={items.filter(({ status }) => status === 'notScheduled')}
-      />
-      {(due.length > 0 || !hasDownloaded) && <Button variant="secondary" icon="plus" {...addTask} />}
+      <AsNeeded {...day} />
+      {!isEmpty && <Button variant="secondary" icon="plus" {...addTask} />}
+      {chosen && <OptionsOf {...chosen} today={day.today} onClose={() => setChosen(undefined)} />}
     </>
   );
 };

@@ -1,24 +1,25 @@
-import { countDayTasks, percentOf } from '@protocol/core/adherence';
+import { absenceOn, percentOf } from '@protocol/core/adherence';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Pill, Ring, Text, useHasLargeText } from '../../components';
+import { Card, Ring, Text, useHasLargeText } from '../../components';
 import { GRADES } from '../../constants/grades';
 import { colors } from '../../constants/theme';
 import { useHasDownloaded } from '../../hooks/useSyncStatus';
 import { formatLongDate, formatPercent } from '../../locales/format';
-import { useDayTasks } from '../../plan/usePlan';
-import LookPill from '../../progress/LookPill';
+import { useAbsences } from '../../plan/usePlan';
 import { lookOfShare } from '../../progress/tally';
+import { useAdherenceIn } from '../../progress/useProgress';
 import type { ShownDay } from './shownDay';
 import { styles } from './styles';
 
 const DaySummary = ({ date, today }: ShownDay): ReactElement | null => {
   const { t } = useTranslation();
-  const counts = countDayTasks(useDayTasks(date) ?? []);
+  const { due = 0, done = 0, skipped = 0 } = useAdherenceIn({ from: date, to: date })?.days[0] ?? {};
+  const away = absenceOn(useAbsences() ?? [], date);
   const hasDownloaded = useHasDownloaded();
   const hasLargeText = useHasLargeText();
-  const { due, done, skipped } = counts;
+  const counts = { due, done, skipped, open: due - done - skipped };
 
   if (due === 0 || !hasDownloaded) {
     // Any other day is already named by its banner.
@@ -30,14 +31,20 @@ const DaySummary = ({ date, today }: ShownDay): ReactElement | null => {
   }
   if (date > today)
     return (
-      <Text variant="heading" centered>
-        {t('today.planned', counts)}
-      </Text>
+      <View>
+        <Text variant="heading" centered>
+          {t('today.planned', counts)}
+        </Text>
+        <Text variant="detail" color="secondary" centered>
+          {t('today.futureDay')}
+        </Text>
+      </View>
     );
 
   const percent = percentOf(done, due);
   const toDo = date === today ? counts.open : 0;
-  const look = lookOfShare({ due, done, percent, toDo }) ?? GRADES.underWay;
+  const look = lookOfShare({ due, done, percent, toDo, away }) ?? GRADES.underWay;
+  const verdict = toDo > 0 ? t('today.toGo', counts) : t(done === due && !away ? 'today.allDone' : look.labelKey);
   // The ring gives way to large text, so that no line wraps as a count changes and moves the rows below.
   return (
     <Card
@@ -45,7 +52,7 @@ const DaySummary = ({ date, today }: ShownDay): ReactElement | null => {
       aria-label={formatLongDate(date)}
       style={styles.summary}
     >
-      <View style={styles.summaryWords}>
+      <View style={styles.grow}>
         <Text variant="label" color="secondary">
           {formatLongDate(date)}
         </Text>
@@ -57,16 +64,11 @@ const DaySummary = ({ date, today }: ShownDay): ReactElement | null => {
             {formatPercent(percent)}
           </Text>
         )}
-        <View style={styles.wrap}>
-          {toDo > 0 ? (
-            <Pill icon={GRADES.underWay.icon} label={t('today.toGo', counts)} />
-          ) : (
-            <LookPill look={done === due ? { ...look, labelKey: 'today.allDone' } : look} />
-          )}
-          {skipped > 0 && <Pill label={t('today.skippedCount', counts)} />}
-        </View>
+        <Text variant="label" color={toDo > 0 ? 'cyan' : look.color}>
+          {skipped > 0 ? `${verdict} · ${t('today.skippedCount', counts)}` : verdict}
+        </Text>
       </View>
-      {!hasLargeText && <Ring size={80} percent={percent} label={formatPercent(percent)} color={colors[look.color]} />}
+      {!hasLargeText && <Ring size={72} percent={percent} label={formatPercent(percent)} color={colors[look.color]} />}
     </Card>
   );
 };

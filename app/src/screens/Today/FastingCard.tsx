@@ -1,14 +1,15 @@
-import { dateAt, dateOf, MINUTE_MS, type LocalDate } from '@protocol/core/calendar';
-import { overnightFastMinutes, runningFast, stopEatingTime, type RunningFast } from '@protocol/core/meals';
+import { dateOf, type LocalDate } from '@protocol/core/calendar';
+import { overnightFastMinutes, stopEatingTime, type RunningFast } from '@protocol/core/meals';
 import type { Meal } from '@protocol/core/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Icon, Text, useHasLargeText } from '../../components';
 import { colors, space } from '../../constants/theme';
-import { useFromClock } from '../../hooks/useToday';
+import { useToday } from '../../hooks/useToday';
 import { useUser } from '../../hooks/useUser';
 import { formatLivedTime, formatTime } from '../../locales/format';
+import { describeMinutes, useRunningFast } from './fasting';
 
 interface FastingCardProps {
   date: LocalDate;
@@ -18,27 +19,22 @@ interface FastingCardProps {
 
 const FastingCard = ({ date, meals }: FastingCardProps): ReactElement => {
   const { t } = useTranslation();
-  const { timezone, bedtime } = useUser();
+  const { bedtime } = useUser();
   const hasLargeText = useHasLargeText();
-  const minute = useFromClock((now) => now);
-  const isToday = date === dateAt(minute, timezone);
-  // Counted to the end of this minute, so that a meal with seconds in its time is never "still to come".
-  const running = isToday ? runningFast(meals, minute + MINUTE_MS - 1, timezone) : undefined;
+  const isToday = date === useToday();
+  const running = useRunningFast(isToday ? meals : undefined);
   const overnight = overnightFastMinutes(meals, date);
   const isUnknown = overnight === undefined && !meals.some(({ eatenAt }) => dateOf(eatenAt) < date);
 
-  const duration = (minutes: number): string =>
-    minutes < 60
-      ? t('today.minutes', { minutes })
-      : t('meals.fast.duration', { hours: Math.floor(minutes / 60), minutes: minutes % 60 });
   const goal = ({ isComplete, completeAt }: RunningFast): string => {
+    if (dateOf(completeAt) < date) return t('today.fast.reachedYesterdayAt', { time: formatLivedTime(completeAt) });
     const ahead = dateOf(completeAt) > date ? 'reachesTomorrowAt' : 'reachesAt';
     return t(`meals.fast.${isComplete ? 'reachedAt' : ahead}`, { time: formatLivedTime(completeAt) });
   };
   const details = [
     running && goal(running),
     isToday && t('meals.fast.stopEating', { time: formatTime(stopEatingTime(bedtime)) }),
-    overnight !== undefined && t('meals.fast.overnight', { duration: duration(overnight) }),
+    overnight !== undefined && t('meals.fast.overnight', { duration: describeMinutes(overnight) }),
     isUnknown && t('meals.fast.unknown'),
     !isToday && !isUnknown && overnight === undefined && t('meals.fast.noMeals'),
   ].filter((line) => typeof line === 'string');
@@ -51,7 +47,7 @@ const FastingCard = ({ date, meals }: FastingCardProps): ReactElement => {
           {t('meals.fast.title')}
         </Text>
         {running && (
-          <Text variant="strong">{t('meals.fast.sinceLastMeal', { duration: duration(running.minutes) })}</Text>
+          <Text variant="strong">{t('meals.fast.sinceLastMeal', { duration: describeMinutes(running.minutes) })}</Text>
         )}
         {details.map((line) => (
           <Text key={line} variant="detail" color="secondary">

@@ -9,7 +9,7 @@ import { colors } from '../../constants/theme';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { styles } from './styles';
 
-/** On a past day, meals and readings start with its date. */
+/** On a past day, each record starts with its date. */
 const QuickAdd = ({ pastDay }: { pastDay?: LocalDate }): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -30,7 +30,7 @@ const QuickAdd = ({ pastDay }: { pastDay?: LocalDate }): ReactElement => {
       label: t('today.journal'),
       icon: 'notebook-outline',
       color: colors.action,
-      onPress: () => navigation.navigate('JournalEditor'),
+      onPress: () => navigation.navigate('JournalEditor', { date: pastDay }),
     },
   ];
   return (

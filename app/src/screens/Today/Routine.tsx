@@ -1,76 +1,100 @@
 import { countDayTasks, type DayTask } from '@protocol/core/adherence';
-import type { ReactElement } from 'react';
+import { openingOf, type RoutinePlace } from '@protocol/core/today';
+import { useMemo, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Section, showBanner, Text, trySaving, useHasLargeText, type IconName } from '../../components';
+import { View } from 'react-native';
+import { Button, Text, trySaving, type IconName } from '../../components';
 import { useHasDownloaded } from '../../hooks/useSyncStatus';
 import { tick } from '../../plan/ticking';
 import { replica } from '../../store';
+import FoldLine from './FoldLine';
+import { offerUndo } from './offerUndo';
+import RoutineHeading from './RoutineHeading';
 import type { ShownDay } from './shownDay';
 import { styles } from './styles';
-import TaskRow from './TaskRow';
+import type { OpenOptions } from './TaskRow';
+import TaskRows from './TaskRows';
 
 interface RoutineProps extends ShownDay {
   title: string;
   icon: IconName;
   hint?: string;
-  items: DayTask[];
+  items: readonly DayTask[];
+  /** Only on today. */
+  place?: RoutinePlace;
+  mayFold?: boolean;
+  onOptions: OpenOptions;
+  /** Is given the current routine's first open row. */
+  firstOpenRef?: Ref<View>;
 }
 
-const Routine = ({ title, icon, hint, items, date, today }: RoutineProps): ReactElement | null => {
+/** What folds is decided once, when it first shows, so that nothing folds under a finger. */
+const Routine = ({ title, icon, hint, items, place, mayFold, firstOpenRef, ...shared }: RoutineProps): ReactElement => {
   const { t } = useTranslation();
-  const hasLargeText = useHasLargeText();
+  const { date, today } = shared;
   const hasDownloaded = useHasDownloaded();
-  if (items.length === 0) return null;
+  const [opening] = useState(() => (place && mayFold ? openingOf(items, place) : undefined));
+  const [firstCount] = useState(items.length);
+  const [chosen, setChosen] = useState<boolean>();
+  // A task that has just been added is never out of sight.
+  const isUnfolded = chosen ?? (!opening?.isFolded || items.length > firstCount);
+  const tuckedIds = chosen ? undefined : opening?.tuckedIds;
+  const shown = useMemo(
+    () => items.filter(({ task, outcome }) => outcome === 'open' || !tuckedIds?.has(task.taskId)),
+    [items, tuckedIds],
+  );
   const counts = countDayTasks(items);
   const isCounted = counts.due > 0 && date <= today;
 
   // A skip was a decision, so it is left as it is.
   const markAll = async (): Promise<void> => {
     const open = items.filter(({ status }) => status === 'open').map(({ task }) => task);
-    const undo = await tick(replica, date, open);
-    showBanner({
-      message: t('today.markedAll', { count: open.length }),
-      action: { label: t('common.undo'), onPress: () => trySaving(undo) },
-    });
+    offerUndo(t('today.markedAll', { count: open.length }), await tick(replica, date, open));
   };
+  // It stays, dimmed, when nothing is open, so that the rows below do not move.
+  const markAllButton = date <= today && items.length > 1 && (counts.due > 0 || items.some(({ week }) => week)) && (
+    <Button
+      variant={place === 'current' ? 'primary' : 'secondary'}
+      label={t('today.markAll')}
+      spokenLabel={t('today.markAllIn', { routine: title })}
+      disabled={counts.open === 0}
+      style={styles.markAll}
+      onPress={() => trySaving(markAll)}
+    />
+  );
 
   return (
-    <Section
-      title={title}
-      icon={icon}
-      trailing={
-        isCounted &&
-        hasDownloaded && (
-          <Text
-            variant="label"
-            color={counts.done === counts.due ? 'good' : 'secondary'}
-            style={hasLargeText && styles.ownLine}
-          >
-            {t('today.doneOfDue', counts)}
-          </Text>
-        )
-      }
-    >
-      {!!hint && (
+    <View role="group" aria-label={title} style={styles.stack}>
+      {opening?.isFolded ? (
+        <>
+          <FoldLine title={title} items={items} isUnfolded={isUnfolded} onPress={() => setChosen(!isUnfolded)} />
+          {isUnfolded && markAllButton}
+        </>
+      ) : (
+        <RoutineHeading
+          title={title}
+          icon={icon}
+          isCurrent={place === 'current'}
+          counts={isCounted && hasDownloaded ? counts : undefined}
+        >
+          {markAllButton}
+        </RoutineHeading>
+      )}
+      {!!hint && isUnfolded && (
         <Text variant="detail" color="secondary">
           {hint}
         </Text>
       )}
-      {items.map((item) => (
-        <TaskRow key={`${item.task.taskId}:${date}`} {...item} date={date} today={today} />
-      ))}
-      {/* It stays, dimmed, when nothing is open, so that the rows below do not move. */}
-      {isCounted && counts.due > 1 && (
+      {shown.length < items.length && (
         <Button
           variant="link"
-          icon="check-all"
-          label={t('today.markAll')}
-          spokenLabel={t('today.markAllIn', { routine: title })}
-          disabled={counts.open === 0}
-          onPress={() => trySaving(markAll)}
+          icon="chevron-down"
+          label={t('today.showRecorded', { count: items.length - shown.length })}
+          onPress={() => setChosen(true)}
         />
       )}
-    </Section>
+      {isUnfolded && <TaskRows {...shared} items={shown} markedId={opening?.firstOpenId} markedRef={firstOpenRef} />}
+    </View>
   );
 };
 

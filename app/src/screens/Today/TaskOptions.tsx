@@ -7,12 +7,12 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button, confirm, FormTextField, Notice, Sheet, showBanner, Text, trySaving } from '../../components';
 import { formatLongDate } from '../../locales/format';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { reopen, restore, skip } from '../../plan/ticking';
-import { usePlan } from '../../plan/usePlan';
 import { replica } from '../../store';
 import { describeStatus } from './describeStatus';
 import type { ShownDay } from './shownDay';
+import TaskLinks from './TaskLinks';
+import TimeForm from './TimeForm';
 
 const skipForm = z.object({ reason: completionSchema.shape.reason });
 
@@ -20,9 +20,7 @@ type TaskOptionsProps = DayTask & ShownDay & { onClose: () => void };
 
 const TaskOptions = ({ onClose, ...row }: TaskOptionsProps): ReactElement => {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const { task, status, completion, date, today } = row;
-  const isDeleted = usePlan().get(task.taskId)?.at(-1)?.deleted;
+  const { task, status, outcome, completion, date, today } = row;
   const { control, handleSubmit, getValues, setError, formState } = useForm({
     resolver: zodResolver(skipForm),
     defaultValues: { reason: '' },
@@ -44,9 +42,6 @@ const TaskOptions = ({ onClose, ...row }: TaskOptionsProps): ReactElement => {
     if (mayClose) onClose();
     return mayClose;
   };
-  const open = async (screen: 'TaskEditor' | 'TaskProgress'): Promise<void> => {
-    if (await close()) navigation.navigate(screen, { taskId: task.taskId });
-  };
   const offerToSkipAgain = (): void =>
     completion &&
     showBanner({
@@ -57,7 +52,7 @@ const TaskOptions = ({ onClose, ...row }: TaskOptionsProps): ReactElement => {
 
   return (
     <Sheet visible title={task.title} onClose={close}>
-      <Text color="secondary">{[task.dose, formatLongDate(date), describeStatus(row)].filter(Boolean).join('\n')}</Text>
+      <Text color="secondary">{[task.dose, task.instructions, formatLongDate(date), describeStatus(row)].filter(Boolean).join('\n')}</Text>
       {!!failure && <Notice tone="danger" message={failure} />}
       {status === 'open' && date <= today && (
         <>
@@ -71,22 +66,19 @@ const TaskOptions = ({ onClose, ...row }: TaskOptionsProps): ReactElement => {
           <Button label={t('today.skip')} busy={formState.isSubmitting} onPress={submit} />
         </>
       )}
-      {status === 'skipped' && (
-        <Button label={t('today.unskip')} onPress={() => apply(reopen(replica, date, [task]).then(offerToSkipAgain))} />
-      )}
-      {!isDeleted && (
-        <Button
-          variant="secondary"
-          label={t(task.source === 'custom' ? 'tasks.editTitle' : 'today.about')}
-          onPress={() => open('TaskEditor')}
+      {completion && outcome === 'done' && (
+        <TimeForm
+          task={task}
+          date={date}
+          stored={completion.completedAt}
+          action={t('today.time.save')}
+          onSave={(completedAt) => apply(replica.edit('completions', completion, { completedAt }))}
         />
       )}
-      <Button
-        variant="link"
-        icon="calendar-check"
-        label={t('today.taskCalendar')}
-        onPress={() => open('TaskProgress')}
-      />
+      {outcome === 'skipped' && (
+        <Button label={t('today.unskip')} onPress={() => apply(reopen(replica, date, [task]).then(offerToSkipAgain))} />
+      )}
+      <TaskLinks task={task} date={date} close={close} />
     </Sheet>
   );
 };

@@ -1,31 +1,46 @@
-import type { DayTask } from '@protocol/core/adherence';
-import { memo, useState, type ReactElement } from 'react';
+import { mayBeSeveralDoses, type DayTask } from '@protocol/core/adherence';
+import type { ClockTime, LocalDate } from '@protocol/core/calendar';
+import { memo, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton, showBanner, Tappable, trySaving, useHasLargeText } from '../../components';
+import { IconButton, Tappable, trySaving, useHasLargeText } from '../../components';
 import { OUTCOMES } from '../../constants/grades';
 import { colors } from '../../constants/theme';
+import { formatTime } from '../../locales/format';
 import { reopen, restore, tick } from '../../plan/ticking';
-import { replica, type Undo } from '../../store';
+import { describeWeekCount } from '../../plan/wording';
+import { replica } from '../../store';
 import { describeStatus } from './describeStatus';
+import { offerUndo } from './offerUndo';
 import type { ShownDay } from './shownDay';
 import { styles } from './styles';
-import TaskOptions from './TaskOptions';
 import TaskWords from './TaskWords';
 
-const TaskRow = (row: DayTask & ShownDay): ReactElement => {
-  const { t } = useTranslation();
-  const [showsOptions, setShowsOptions] = useState(false);
-  const { task, status, completion, date } = row;
-  const hasLargeText = useHasLargeText();
-  const isTicked = completion?.status === 'done';
-  const assigned = task.source === 'assigned' && t('tasks.assigned');
-  const statusLine = describeStatus(row);
+export type OpenOptions = (date: LocalDate, taskId: string) => void;
 
-  const offerUndo = (message: string, undo: Undo): void =>
-    showBanner({ message, action: { label: t('common.undo'), onPress: () => trySaving(undo) } });
+interface TaskRowProps extends DayTask, ShownDay {
+  time?: ClockTime;
+  isLate: boolean;
+  isAmongTimed: boolean;
+  onOptions: OpenOptions;
+  ref?: Ref<View>;
+}
+
+const TaskRow = ({ ref, onOptions, isAmongTimed, ...row }: TaskRowProps): ReactElement => {
+  const { t } = useTranslation();
+  const { task, status, outcome, completion, week, date, isLate } = row;
+  const hasLargeText = useHasLargeText();
+  const isTicked = outcome === 'done';
+  const look = OUTCOMES[isTicked && !week ? status : outcome];
+  const time = row.time && formatTime(row.time);
+  const statusLine = describeStatus(row);
+  const notes = [
+    week && describeWeekCount(week),
+    task.source === 'assigned' && date >= row.today && mayBeSeveralDoses(task) && t('today.askClinic'),
+  ].filter((note) => typeof note === 'string');
+
   const toggle = async (): Promise<void> => {
-    if (isTicked) {
+    if (completion && isTicked) {
       await reopen(replica, date, [task]);
       offerUndo(t('today.unticked', { title: task.title }), () => restore(replica, completion));
     } else {
@@ -34,18 +49,20 @@ const TaskRow = (row: DayTask & ShownDay): ReactElement => {
     }
   };
 
+  const assigned = task.source === 'assigned' && t('tasks.assigned');
+  const statusColor = isLate ? 'fair' : look.color === 'good' ? 'good' : 'secondary';
   const checkbox = {
     role: 'checkbox',
     'aria-label': task.title,
     'aria-checked': isTicked,
-    accessibilityHint: [task.dose, assigned, statusLine].filter(Boolean).join(', '),
+    accessibilityHint: [task.dose, time, task.instructions, ...notes, assigned, statusLine].filter(Boolean).join(', '),
     style: styles.checkbox,
-    children: <TaskWords task={task} status={status} statusLine={statusLine} />,
+    children: <TaskWords {...{ task, look, statusLine, statusColor, time, isAmongTimed, notes }} />,
   } as const;
 
   return (
-    <View style={styles.row}>
-      <View style={[styles.stripe, { backgroundColor: colors[OUTCOMES[status].color] }]} />
+    <View ref={ref} style={styles.row}>
+      <View style={[styles.stripe, { backgroundColor: colors[isLate ? 'fair' : look.color] }]} />
       {/* A day to come is there to be read, so its rows are not dimmed. */}
       {date > row.today ? (
         <View accessible aria-disabled {...checkbox} />
@@ -57,10 +74,9 @@ const TaskRow = (row: DayTask & ShownDay): ReactElement => {
           icon="dots-vertical"
           color="secondary"
           label={t('today.options', { title: task.title })}
-          onPress={() => setShowsOptions(true)}
+          onPress={() => onOptions(date, task.taskId)}
         />
       </View>
-      {showsOptions && <TaskOptions {...row} onClose={() => setShowsOptions(false)} />}
     </View>
   );
 };

@@ -3,34 +3,42 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Text, useHasLargeText } from '../../components';
-import { OUTCOMES } from '../../constants/grades';
-import { colors, typeScale } from '../../constants/theme';
+import type { Look } from '../../constants/grades';
+import { colors, typeScale, type ColorName } from '../../constants/theme';
 import { useTextScale } from '../../device/textSize';
 import { styles } from './styles';
+import TaskTitle from './TaskTitle';
 
 // The status keeps room for "Done at 12:45 PM" whatever it says, so a tick never moves the rows below.
-const STATUS = { width: 140, largeTextLines: 2, maxScale: 2 };
+const STATUS = { width: 136, largeTextLines: 2, maxScale: 2 };
+
+interface TaskWordsProps extends Pick<DayTask, 'task'> {
+  look: Look;
+  statusLine: string;
+  statusColor: ColorName;
+  time?: string;
+  /** Some row of the routine has a time, so every row leaves room for one. */
+  isAmongTimed: boolean;
+  notes: readonly string[];
+}
 
 /** The inside of a task's checkbox. With large text the mark moves down beside the status, to leave the title room. */
-const TaskWords = ({
-  task,
-  status,
-  statusLine,
-}: Pick<DayTask, 'task' | 'status'> & { statusLine: string }): ReactElement => {
+const TaskWords = ({ task, look, statusLine, statusColor, time, isAmongTimed, notes }: TaskWordsProps): ReactElement => {
   const { t } = useTranslation();
   const hasLargeText = useHasLargeText();
   const scale = Math.min(useTextScale(), STATUS.maxScale);
-  const { icon, color } = OUTCOMES[status];
 
-  const mark = <Icon name={icon} size={30} color={colors[color]} />;
-  const title = (
-    <View style={styles.wrap}>
-      <Text variant="strong" style={styles.shrink}>
-        {task.title}
-      </Text>
-      {!!task.dose && <Text style={styles.shrink}>{task.dose}</Text>}
-    </View>
+  const mark = <Icon name={look.icon} size={30} color={colors[look.color]} />;
+  const when = !!time && (
+    <Text variant="captionStrong" color="secondary">
+      {time}
+    </Text>
   );
+  const remarks = notes.map((note) => (
+    <Text key={note} variant="detail" color="secondary">
+      {note}
+    </Text>
+  ));
   const assigned = task.source === 'assigned' && (
     <Text variant="caption" color="muted">
       {t('tasks.assigned')}
@@ -40,7 +48,7 @@ const TaskWords = ({
     <Text
       variant="detail"
       maxScale={STATUS.maxScale}
-      color={status === 'done' ? 'good' : 'secondary'}
+      color={statusColor}
       style={hasLargeText ? styles.grow : [styles.status, { flexBasis: STATUS.width * scale }]}
     >
       {statusLine}
@@ -51,7 +59,9 @@ const TaskWords = ({
     return (
       <View style={styles.grow}>
         <View style={styles.besideOptions}>
-          {title}
+          {when}
+          <TaskTitle task={task} />
+          {remarks}
           {assigned}
         </View>
         <View style={[styles.largeStatus, { minHeight: STATUS.largeTextLines * typeScale.detail.lineHeight * scale }]}>
@@ -63,9 +73,13 @@ const TaskWords = ({
   }
   return (
     <>
-      {mark}
+      <View style={isAmongTimed ? styles.timeColumn : styles.markColumn}>
+        {mark}
+        {when}
+      </View>
       <View style={styles.grow}>
-        {title}
+        <TaskTitle task={task} />
+        {remarks}
         <View style={styles.wrap}>
           {state}
           {assigned}

@@ -1,5 +1,6 @@
-import { withToDo, type DayAdherence } from '@protocol/core/adherence';
+import { absenceOn, withToDo, type DayAdherence } from '@protocol/core/adherence';
 import { datesIn, dayOfMonth, weekOf, type LocalDate } from '@protocol/core/calendar';
+import type { Absence } from '@protocol/core/records';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,19 +8,20 @@ import { Icon, Tappable, Text } from '../../components';
 import { colors } from '../../constants/theme';
 import { useHasDownloaded } from '../../hooks/useSyncStatus';
 import { formatLongDate, formatNumber, formatWeekday } from '../../locales/format';
+import { useAbsences } from '../../plan/usePlan';
 import { lookOfShare } from '../../progress/tally';
 import { useAdherenceIn } from '../../progress/useProgress';
 import type { ShownDay } from './shownDay';
 import { styles } from './styles';
 
 type Choose = (date: LocalDate) => void;
-type DayCellProps = ShownDay & Partial<DayAdherence> & { isChosen: boolean; onChoose: Choose };
+type DayCellProps = ShownDay & Partial<DayAdherence> & { away?: Absence; isChosen: boolean; onChoose: Choose };
 
-const DayCell = ({ today, isChosen, onChoose, ...day }: DayCellProps): ReactElement => {
+const DayCell = ({ today, away, isChosen, onChoose, ...day }: DayCellProps): ReactElement => {
   const { t } = useTranslation();
   const { date, due, done = 0, skipped = 0, percent = null } = day;
   const counts = { date, due: due ?? 0, done, skipped, percent };
-  const look = lookOfShare(withToDo(counts, [counts], today));
+  const look = lookOfShare({ ...withToDo(counts, [counts], today), away });
   const hasFigures = due !== undefined && date <= today;
   const spoken = [
     formatLongDate(date),
@@ -41,7 +43,7 @@ const DayCell = ({ today, isChosen, onChoose, ...day }: DayCellProps): ReactElem
         {formatNumber(dayOfMonth(date))}
       </Text>
       <View style={styles.dayMark}>
-        {hasFigures && <Icon name={look?.icon ?? 'minus'} size={18} color={colors[look?.color ?? 'muted']} />}
+        {(hasFigures || away) && <Icon name={look?.icon ?? 'minus'} size={18} color={colors[look?.color ?? 'muted']} />}
       </View>
     </Tappable>
   );
@@ -54,6 +56,7 @@ const WeekRow = ({ date, today, onChoose }: ShownDay & { onChoose: Choose }): Re
   const week = weekOf(date);
   const days = useAdherenceIn(week)?.days;
   const hasDownloaded = useHasDownloaded();
+  const absences = useAbsences() ?? [];
   return (
     <View role="radiogroup" aria-label={t('today.week')} style={styles.line}>
       {datesIn(week).map((day, index) => (
@@ -62,6 +65,7 @@ const WeekRow = ({ date, today, onChoose }: ShownDay & { onChoose: Choose }): Re
           {...(hasDownloaded && days?.[index])}
           date={day}
           today={today}
+          away={absenceOn(absences, day)}
           isChosen={day === date}
           onChoose={onChoose}
         />

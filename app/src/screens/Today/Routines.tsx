@@ -1,0 +1,71 @@
+import { leftFromEvening, type DayTask } from '@protocol/core/adherence';
+import type { LocalDate } from '@protocol/core/calendar';
+import { SLOTS, type Slot } from '@protocol/core/records';
+import { inOrderOfTime, isInRoutine, isLongDay, placeOf } from '@protocol/core/today';
+import { useMemo, type ReactElement, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { View } from 'react-native';
+import { SLOT_ICONS } from '../../constants/symbols';
+import { useUser } from '../../hooks/useUser';
+import { formatLongDate } from '../../locales/format';
+import { useDayTasks } from '../../plan/usePlan';
+import Routine from './Routine';
+import type { ShownDay } from './shownDay';
+import type { OpenOptions } from './TaskRow';
+
+interface RoutinesProps extends ShownDay {
+  items: readonly DayTask[];
+  /** Until 04:00, the day whose evening is still going on. */
+  lastNight?: LocalDate;
+  /** Undefined on another day, and before 04:00. */
+  current?: Slot;
+  onOptions: OpenOptions;
+  firstOpenRef: Ref<View>;
+}
+
+const LastNight = ({ mayFold, ...rest }: Omit<RoutinesProps, 'items'> & { mayFold: boolean }): ReactElement | null => {
+  const { t } = useTranslation();
+  const [ofDay, user] = [useDayTasks(rest.date), useUser()];
+  const items = useMemo(() => inOrderOfTime(leftFromEvening(ofDay ?? []), user), [ofDay, user]);
+  if (items.length === 0) return null;
+  const hint = t('today.lastNightHint', { date: formatLongDate(rest.date) });
+  return <Routine {...rest} {...{ hint, items, mayFold }} title={t('today.lastNight')} icon="sleep" place="current" />;
+};
+
+const Routines = ({ items, lastNight, current, ...shared }: RoutinesProps): ReactElement => {
+  const { t } = useTranslation();
+  const user = useUser();
+  const isToday = shared.date === shared.today;
+  const mayFold = isLongDay(items);
+  const { routines, others } = useMemo(() => {
+    const listed = inOrderOfTime(items.filter(isInRoutine), user);
+    return {
+      routines: SLOTS.map((slot) => ({ slot, ofSlot: listed.filter(({ task }) => task.slot === slot) })),
+      others: items.filter((item) => !isInRoutine(item)),
+    };
+  }, [items, user]);
+  return (
+    <>
+      {lastNight && <LastNight {...shared} date={lastNight} mayFold={mayFold} />}
+      {routines.map(
+        ({ slot, ofSlot }) =>
+          ofSlot.length > 0 && (
+            <Routine
+              key={slot}
+              {...shared}
+              title={t(`tasks.slots.${slot}`)}
+              icon={SLOT_ICONS[slot]}
+              items={ofSlot}
+              place={isToday ? placeOf(slot, current) : undefined}
+              mayFold={mayFold}
+            />
+          ),
+      )}
+      {others.length > 0 && (
+        <Routine {...shared} title={t('today.notScheduled')} icon="calendar-blank-outline" items={others} />
+      )}
+    </>
+  );
+};
+
+export default Routines;
