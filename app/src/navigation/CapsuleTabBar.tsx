@@ -3,6 +3,7 @@ import { useContext, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+import { useClinicNews } from '../clinic/clinicNews';
 import { Icon, Tappable, Text } from '../components';
 import { colors, motion, radii, space } from '../constants/theme';
 import { GlassBackground } from '../device/blur';
@@ -41,6 +42,7 @@ const CapsuleTabBar = ({
   const isTight = width / Math.min(useTextScale(), labelScale) < ROOMY_SCREEN;
   const below = Math.max(insets.bottom, space.md);
   const [layouts, setLayouts] = useState<Record<number, LayoutRectangle>>({});
+  const hasNews = Object.values(useClinicNews()).some(Boolean);
   const active = layouts[state.index];
 
   const open = (index: number): void => {
@@ -65,7 +67,8 @@ const CapsuleTabBar = ({
         <View>
           {active && <ActivePill tab={active} isTight={isTight} />}
           <View role="tablist" style={styles.tabs}>
-            {tabs.map(({ label, icon }, index) => {
+            {tabs.map(({ firstPage, label, icon }, index) => {
+              const isMarked = hasNews && firstPage === 'More';
               const color = index === state.index ? 'text' : 'secondary';
               return (
                 <Tappable
@@ -73,13 +76,17 @@ const CapsuleTabBar = ({
                   role="tab"
                   aria-label={t(label)}
                   aria-selected={index === state.index}
+                  accessibilityHint={isMarked ? t('more.hasNews') : undefined}
                   accessibilityShowsLargeContentViewer
                   accessibilityLargeContentTitle={t(label)}
                   onPress={() => open(index)}
                   onLayout={({ nativeEvent: { layout } }) => setLayouts((known) => ({ ...known, [index]: layout }))}
                   style={styles.tab}
                 >
-                  <Icon name={icon} size={26} color={colors[color]} />
+                  <View>
+<Icon name={icon} size={26} color={colors[color]} />
+{isMarked && <View testID="news-mark" style={styles.mark} />}
+</View>
                   <Text variant="captionStrong" color={color} maxScale={labelScale} numberOfLines={1}>
                     {t(label)}
                   </Text>
@@ -113,6 +120,7 @@ const styles = StyleSheet.create({
     minHeight: 60,
     paddingHorizontal: space.xs,
   },
+  mark: { position: 'absolute', top: 0, right: -10, width: 12, height: 12, borderRadius: 6, backgroundColor: colors.fair },
   pill: {
     position: 'absolute',
     left: 0,

@@ -4,6 +4,8 @@ export const more = {
   records: 'Your records',
   readings: 'Readings',
   readingsDetail: 'Ketones and glucose',
+  visitSummary: 'Visit summary',
+  visitSummaryDetail: 'A PDF to take to your appointment',
   daysAway: 'Days away',
   daysAwayDetail: 'Unwell, in hospital or travelling',
   isNew: 'New',

@@ -6,8 +6,6 @@ export const settings = {
   glucoseUnitHint: 'Choose the unit that your meter shows. Ketones are always in mmol/L.',
   bedtime: 'Bedtime',
   bedtimeHint: 'Meals within 3 h of it get a warning. Meals already logged keep their result.',
-  reminders: 'Reminders',
-  remindersHint: 'For this device only.',
   zone: {
     title: 'Time zone',
     search: 'Search',

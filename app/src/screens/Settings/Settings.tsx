@@ -3,13 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { changeProfile } from '../../account/profile';
 import { cityOf } from '../../account/zone';
-import { Card, MenuRow, Screen, Section, SingleChoice, SwitchRow, Text, TimeField, trySaving } from '../../components';
+import { Card, MenuRow, Screen, Section, SingleChoice, Text, TimeField, trySaving } from '../../components';
 import { useSession } from '../../hooks/useSession';
 import { useUser } from '../../hooks/useUser';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import ReminderNotice from '../../reminders/ReminderNotice';
-import { setRemindersOn } from '../../reminders/schedule';
-import { useRemindersOn } from '../../reminders/useReminders';
+import ReminderSettings from '../../reminders/ReminderSettings';
 import { replica } from '../../store';
 import DeleteAccountButton from './DeleteAccountButton';
 import NameField from './NameField';
@@ -22,7 +20,6 @@ const Settings = (): ReactElement => {
   const { account } = useSession();
   const user = useUser();
   const navigation = useAppNavigation();
-  const remindersOn = useRemindersOn();
   return (
     <Screen title={t('settings.title')}>
       <Card>
@@ -52,14 +49,7 @@ const Settings = (): ReactElement => {
         detail={cityOf(user.timezone)}
         onPress={() => navigation.navigate('TimeZone')}
       />
-      <SwitchRow
-        label={t('settings.reminders')}
-        detail={t('settings.remindersHint')}
-        value={remindersOn ?? true}
-        disabled={remindersOn === undefined}
-        onChange={(isOn) => trySaving(() => setRemindersOn(isOn))}
-      />
-      <ReminderNotice />
+      <ReminderSettings />
       <Section title={t('settings.account')}>
         <MenuRow
           icon="fingerprint"

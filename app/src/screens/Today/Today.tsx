@@ -40,7 +40,7 @@ const Today = ({ route }: RouteProps<'Today'>): ReactElement => {
   const today = useToday();
   const [date, show] = useShownDate(route.params, today);
   const [isJumping, setIsJumping] = useState(false);
-  const visit = useVisit();
+  const visit = useVisit(today);
   const { scrollRef, overviewRef, noticesRef, firstOpenRef, reveal } = useOpeningScroll(`${date} ${visit.id}`);
   const isToday = date === today;
   const mayAsk = useHasDownloaded() && isToday;
