@@ -67,8 +67,7 @@ const updateShown = async (standing: WantedNotifications['standing'], overdue: r
   const ours = (await notifee.getDisplayedNotifications()).filter(({ notification }) => dateIn(notification));
   const shown = ours.flatMap(({ notification }) => fromNotifee(notification) ?? []);
   const unheard = standing.filter(
-    ({ id, key }) =>
-      (overdue.includes(id) || arrived.includes(key)) && !shown.some((each) => each.id === id),
+    ({ id, key }) => (overdue.includes(id) || arrived.includes(key)) && !shown.some((each) => each.id === id),
   );
   const { withdrawn, reworded } = reviewShown([...unheard, ...shown], standing);
   const unreadable = ours.flatMap(({ id, notification }) => (id && !fromNotifee(notification) ? [id] : []));

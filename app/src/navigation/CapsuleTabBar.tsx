@@ -84,9 +84,9 @@ const CapsuleTabBar = ({
                   style={styles.tab}
                 >
                   <View>
-<Icon name={icon} size={26} color={colors[color]} />
-{isMarked && <View testID="news-mark" style={styles.mark} />}
-</View>
+                    <Icon name={icon} size={26} color={colors[color]} />
+                    {isMarked && <View testID="news-mark" style={styles.mark} />}
+                  </View>
                   <Text variant="captionStrong" color={color} maxScale={labelScale} numberOfLines={1}>
                     {t(label)}
                   </Text>
@@ -120,7 +120,15 @@ const styles = StyleSheet.create({
     minHeight: 60,
     paddingHorizontal: space.xs,
   },
-  mark: { position: 'absolute', top: 0, right: -10, width: 12, height: 12, borderRadius: 6, backgroundColor: colors.fair },
+  mark: {
+    position: 'absolute',
+    top: 0,
+    right: -10,
+    width: 12,
+    height: 12,
+    borderRadius: 6,
+    backgroundColor: colors.fair,
+  },
   pill: {
     position: 'absolute',
     left: 0,

@@ -27,7 +27,9 @@ const ASPECTS = {
 export type TaskAspect = keyof typeof ASPECTS;
 
 export type ClinicChange = { task: Task } & (
-  { type: 'added' } | { type: 'stopped'; before: SeenTask } | { type: 'changed'; before: SeenTask; aspects: TaskAspect[] }
+  | { type: 'added' }
+  | { type: 'stopped'; before: SeenTask }
+  | { type: 'changed'; before: SeenTask; aspects: TaskAspect[] }
 );
 
 const changeFrom = (before: SeenTask | undefined, task: Task): ClinicChange | undefined => {

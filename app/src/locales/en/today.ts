@@ -56,7 +56,12 @@ export const today = {
     fillIn: 'Fill in',
     decline: 'Leave yesterday as it is',
   },
-  away: { add: 'Unwell or away?', line: '{{reason}} on this day', silent: '{{reason}}. Reminders are silenced.', edit: 'Change' },
+  away: {
+    add: 'Unwell or away?',
+    line: '{{reason}} on this day',
+    silent: '{{reason}}. Reminders are silenced.',
+    edit: 'Change',
+  },
   changes: {
     title: 'Your clinic changed your plan',
     added: 'New: {{details}}',

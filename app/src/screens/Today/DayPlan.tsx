@@ -26,7 +26,11 @@ const OptionsOf = ({ taskId, ...rest }: Chosen & ShownDay & { onClose: () => voi
   return item ? <TaskOptions {...item} {...rest} /> : null;
 };
 
-const DayPlan = ({ visit, firstOpenRef, ...day }: ShownDay & { visit: Visit; firstOpenRef: Ref<View> }): ReactElement => {
+const DayPlan = ({
+  visit,
+  firstOpenRef,
+  ...day
+}: ShownDay & { visit: Visit; firstOpenRef: Ref<View> }): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const items = useDayTasks(day.date);

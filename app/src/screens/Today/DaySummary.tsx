@@ -16,7 +16,7 @@ import { styles } from './styles';
 const DaySummary = ({ date, today }: ShownDay): ReactElement | null => {
   const { t } = useTranslation();
   const { due = 0, done = 0, skipped = 0 } = useAdherenceIn({ from: date, to: date })?.days[0] ?? {};
-  const away = absenceOn(useAbsences() ?? [], date);
+  const away = absenceOn(useAbsences() ?? [], date)?.reason;
   const hasDownloaded = useHasDownloaded();
   const hasLargeText = useHasLargeText();
   const counts = { due, done, skipped, open: due - done - skipped };

@@ -20,7 +20,9 @@ const FastingLine = ({ today }: { today: LocalDate }): ReactElement | null => {
       <Icon name="timer-sand" size={20} color={fast?.isComplete ? colors.good : colors.mint} />
       <Text variant="detail" color={fast?.isComplete ? 'good' : 'secondary'} style={styles.grow}>
         {fast
-          ? t(fast.isComplete ? 'today.fast.complete' : 'today.fast.running', { duration: describeMinutes(fast.minutes) })
+          ? t(fast.isComplete ? 'today.fast.complete' : 'today.fast.running', {
+              duration: describeMinutes(fast.minutes),
+            })
           : t('today.fast.unknown')}
       </Text>
     </View>

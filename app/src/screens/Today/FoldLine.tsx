@@ -35,7 +35,11 @@ const FoldLine = ({ title, items, isUnfolded, onPress }: FoldLineProps): ReactEl
       : t('today.fold.finished', counts);
   };
   return (
-    <Tappable aria-expanded={isUnfolded} onPress={onPress} style={[cardSurface, styles.foldLine, isOpen && tinted('fair')]}>
+    <Tappable
+      aria-expanded={isUnfolded}
+      onPress={onPress}
+      style={[cardSurface, styles.foldLine, isOpen && tinted('fair')]}
+    >
       {!hasLargeText && (
         <Icon name={isOpen ? 'clock-alert-outline' : 'check-circle'} color={isOpen ? colors.fair : colors.good} />
       )}

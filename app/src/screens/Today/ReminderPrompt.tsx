@@ -12,7 +12,11 @@ const ReminderPrompt = (): ReactElement | null => {
   if (!found) return null;
   const { problem, repair } = found;
   return (
-    <Prompt tone={problem === 'off' ? 'neutral' : 'fair'} icon="bell-off-outline" message={t(`reminders.${problem}.line`)}>
+    <Prompt
+      tone={problem === 'off' ? 'neutral' : 'fair'}
+      icon="bell-off-outline"
+      message={t(`reminders.${problem}.line`)}
+    >
       <Button
         variant="link"
         label={t(`reminders.${problem}.shortAction`)}

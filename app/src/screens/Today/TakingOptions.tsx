@@ -56,7 +56,9 @@ const TakingOptions = ({ task, takings, canBeTaken, date, today, onClose }: Taki
           task={task}
           date={date}
           action={t('today.asNeeded.recordAt')}
-          onSave={(at) => apply(takeAsNeeded(replica, id, task, at), t('today.asNeeded.recorded', { title: task.title }))}
+          onSave={(at) =>
+            apply(takeAsNeeded(replica, id, task, at), t('today.asNeeded.recorded', { title: task.title }))
+          }
         />
       )}
       <TaskLinks task={task} date={date} close={close} />

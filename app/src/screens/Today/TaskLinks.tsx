@@ -29,7 +29,12 @@ const TaskLinks = ({ task: { taskId, source }, date, close }: TaskLinksProps): R
           onPress={() => open('TaskEditor')}
         />
       )}
-      <Button variant="link" icon="calendar-check" label={t('today.taskCalendar')} onPress={() => open('TaskProgress')} />
+      <Button
+        variant="link"
+        icon="calendar-check"
+        label={t('today.taskCalendar')}
+        onPress={() => open('TaskProgress')}
+      />
     </>
   );
 };

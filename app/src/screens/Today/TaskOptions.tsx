@@ -52,7 +52,9 @@ const TaskOptions = ({ onClose, ...row }: TaskOptionsProps): ReactElement => {
 
   return (
     <Sheet visible title={task.title} onClose={close}>
-      <Text color="secondary">{[task.dose, task.instructions, formatLongDate(date), describeStatus(row)].filter(Boolean).join('\n')}</Text>
+      <Text color="secondary">
+        {[task.dose, task.instructions, formatLongDate(date), describeStatus(row)].filter(Boolean).join('\n')}
+      </Text>
       {!!failure && <Notice tone="danger" message={failure} />}
       {status === 'open' && date <= today && (
         <>

@@ -23,7 +23,15 @@ interface TaskWordsProps extends Pick<DayTask, 'task'> {
 }
 
 /** The inside of a task's checkbox. With large text the mark moves down beside the status, to leave the title room. */
-const TaskWords = ({ task, look, statusLine, statusColor, time, isAmongTimed, notes }: TaskWordsProps): ReactElement => {
+const TaskWords = ({
+  task,
+  look,
+  statusLine,
+  statusColor,
+  time,
+  isAmongTimed,
+  notes,
+}: TaskWordsProps): ReactElement => {
   const { t } = useTranslation();
   const hasLargeText = useHasLargeText();
   const scale = Math.min(useTextScale(), STATUS.maxScale);

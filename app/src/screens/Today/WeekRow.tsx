@@ -15,7 +15,7 @@ import type { ShownDay } from './shownDay';
 import { styles } from './styles';
 
 type Choose = (date: LocalDate) => void;
-type DayCellProps = ShownDay & Partial<DayAdherence> & { away?: Absence; isChosen: boolean; onChoose: Choose };
+type DayCellProps = ShownDay & Partial<DayAdherence> & { away?: Absence['reason']; isChosen: boolean; onChoose: Choose };
 
 const DayCell = ({ today, away, isChosen, onChoose, ...day }: DayCellProps): ReactElement => {
   const { t } = useTranslation();
@@ -65,7 +65,7 @@ const WeekRow = ({ date, today, onChoose }: ShownDay & { onChoose: Choose }): Re
           {...(hasDownloaded && days?.[index])}
           date={day}
           today={today}
-          away={absenceOn(absences, day)}
+          away={absenceOn(absences, day)?.reason}
           isChosen={day === date}
           onChoose={onChoose}
         />

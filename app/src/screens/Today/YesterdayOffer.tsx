@@ -12,7 +12,13 @@ import Prompt from './Prompt';
 const ID = 'yesterday';
 
 /** Either answer ends the offer, on every device. */
-const YesterdayOffer = ({ today, onShow }: { today: LocalDate; onShow: (date: LocalDate) => void }): ReactElement | null => {
+const YesterdayOffer = ({
+  today,
+  onShow,
+}: {
+  today: LocalDate;
+  onShow: (date: LocalDate) => void;
+}): ReactElement | null => {
   const { t } = useTranslation();
   const date = shiftDate(today, -1);
   const [answered, absences] = [useRecord('acknowledgements', ID), useAbsences()];

@@ -24,8 +24,8 @@ export const describeChange = (change: ClinicChange): string[] => {
     return [before.dose ? i18n.t('today.changes.stoppedDose', { dose: before.dose }) : i18n.t('today.changes.stopped')];
   }
   return change.aspects.map((aspect) => {
-    const [was, is] = [before, task].map((each) => WORDS[aspect](each) || i18n.t('today.changes.none'));
+    const wordsOf = (each: SeenTask): string => WORDS[aspect](each) || i18n.t('today.changes.none');
     const key = aspect === 'instructions' || aspect === 'reminderTimes' ? aspect : 'changed';
-    return i18n.t(`today.changes.${key}`, { before: was, after: is });
+    return i18n.t(`today.changes.${key}`, { before: wordsOf(before), after: wordsOf(task) });
   });
 };

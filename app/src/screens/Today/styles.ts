@@ -43,7 +43,14 @@ export const styles = StyleSheet.create({
     paddingLeft: space.md,
     paddingRight: space.xs,
   },
-  promptWords: { flexDirection: 'row', alignItems: 'center', gap: space.sm, flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  promptWords: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 150,
+  },
   ownLine: { flexBasis: '100%', paddingTop: space.sm },
   foldLine: {
     flexDirection: 'row',
