@@ -16,8 +16,8 @@ const recordNotifications = (page, permission) =>
       static permission = 'default';
       static requestPermission = async () => (Recorder.permission = answer);
       close = () => withdrawn.push(this.body);
-      constructor(title, { body, tag }) {
-        Object.assign(this, { body, tag });
+      constructor(title, { body, tag, data }) {
+        Object.assign(this, { body, tag, data });
         shown.push({ title, body, at: Date.now() });
       }
     }
@@ -59,7 +59,7 @@ test('acceptance check 2: a supplement appears under morning and is announced at
   await page.clock.runFor(1000);
   expect(await page.evaluate('shown')).toEqual([
     {
-      title: expect.stringMatching(/^Your 8:00\sAM reminder$/),
+      title: expect.stringMatching(/^Your Wednesday 8:00\sAM reminder$/),
       body: 'Vitamin D3, 2000 IU',
       at: Date.parse('2027-01-06T08:00:00-05:00'),
     },
@@ -75,8 +75,10 @@ test('denied notifications show a notice, and the tasks stay', async ({ page, se
   await recordNotifications(page, 'denied');
   await signIn(page, server);
   await addVitamin(page);
-  await expect(page.getByText('This browser blocks notifications.')).toBeVisible();
+  await expect(page.getByText('This browser blocks reminders.')).toBeInViewport();
   await expect(task(page, 'Vitamin D3')).toBeVisible();
+  await button(page, 'Help').click();
+  await expect(page.getByText('This browser blocks notifications.')).toBeVisible();
 });
 
 test('acceptance check 4: breakfast at 07:00 after dinner at 21:00 is a short fast', async ({ page, server }) => {

@@ -62,18 +62,22 @@ export const placeOf = (slot: Slot, current: Slot | undefined): RoutinePlace => 
 
 /** How a routine of a long day first looks, so that the dose to take now is near the top. */
 export interface RoutineOpening {
+  /** It is headed by a line that sums it up, and folds it. */
+  canFold: boolean;
   isFolded: boolean;
   /** The recorded doses ahead of the current routine's first open one. */
   tuckedIds: ReadonlySet<string>;
   firstOpenId?: string;
 }
 
-export const openingOf = (items: readonly DayTask[], place: RoutinePlace): RoutineOpening => {
+/** An earlier routine with open doses folds only to make room for those of the current one. */
+export const openingOf = (items: readonly DayTask[], place: RoutinePlace, hasCurrentDoses: boolean): RoutineOpening => {
   const firstOpen = items.findIndex(({ status }) => status === 'open');
   const isFinished = firstOpen < 0 && items.some(({ status }) => status !== 'notScheduled');
   const ahead = place === 'current' && firstOpen > 1 ? items.slice(0, firstOpen) : [];
   return {
-    isFolded: isFinished || place === 'earlier',
+    canFold: isFinished || place === 'earlier',
+    isFolded: isFinished || (place === 'earlier' && hasCurrentDoses),
     tuckedIds: new Set(ahead.filter(({ outcome }) => outcome !== 'open').map(({ task }) => task.taskId)),
     firstOpenId: place === 'current' ? items[firstOpen]?.task.taskId : undefined,
   };

@@ -1,4 +1,4 @@
-import { absenceOn, percentOf } from '@protocol/core/adherence';
+import { absenceOn, countDayTasks, percentOf } from '@protocol/core/adherence';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,11 +7,27 @@ import { GRADES } from '../../constants/grades';
 import { colors } from '../../constants/theme';
 import { useHasDownloaded } from '../../hooks/useSyncStatus';
 import { formatLongDate, formatPercent } from '../../locales/format';
-import { useAbsences } from '../../plan/usePlan';
+import { useAbsences, useDayTasks } from '../../plan/usePlan';
 import { lookOfShare } from '../../progress/tally';
 import { useAdherenceIn } from '../../progress/useProgress';
 import type { ShownDay } from './shownDay';
 import { styles } from './styles';
+
+const Planned = ({ date }: Pick<ShownDay, 'date'>): ReactElement | null => {
+  const { t } = useTranslation();
+  const counts = countDayTasks(useDayTasks(date) ?? []);
+  if (counts.due === 0) return null;
+  return (
+    <View>
+      <Text variant="heading" centered>
+        {t('today.planned', counts)}
+      </Text>
+      <Text variant="detail" color="secondary" centered>
+        {t('today.futureDay')}
+      </Text>
+    </View>
+  );
+};
 
 const DaySummary = ({ date, today }: ShownDay): ReactElement | null => {
   const { t } = useTranslation();
@@ -21,6 +37,7 @@ const DaySummary = ({ date, today }: ShownDay): ReactElement | null => {
   const hasLargeText = useHasLargeText();
   const counts = { due, done, skipped, open: due - done - skipped };
 
+  if (date > today) return <Planned date={date} />;
   if (due === 0 || !hasDownloaded) {
     // Any other day is already named by its banner.
     return date === today ? (
@@ -29,17 +46,6 @@ const DaySummary = ({ date, today }: ShownDay): ReactElement | null => {
       </Text>
     ) : null;
   }
-  if (date > today)
-    return (
-      <View>
-        <Text variant="heading" centered>
-          {t('today.planned', counts)}
-        </Text>
-        <Text variant="detail" color="secondary" centered>
-          {t('today.futureDay')}
-        </Text>
-      </View>
-    );
 
   const percent = percentOf(done, due);
   const toDo = date === today ? counts.open : 0;

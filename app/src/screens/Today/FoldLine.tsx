@@ -16,7 +16,7 @@ interface FoldLineProps {
   onPress: () => void;
 }
 
-/** A whole routine in a line. Unfolded, it keeps to its counts, so that no tick changes its height. */
+/** A whole routine in a line. Unfolded, it stays short, so that no tick changes its height. */
 const FoldLine = ({ title, items, isUnfolded, onPress }: FoldLineProps): ReactElement => {
   const { t } = useTranslation();
   const hasLargeText = useHasLargeText();
@@ -29,7 +29,7 @@ const FoldLine = ({ title, items, isUnfolded, onPress }: FoldLineProps): ReactEl
     optional.length > 0 && t('today.fold.optional', { titles: optional.map(({ task }) => task.title).join(', ') }),
   ].filter(Boolean);
   const describe = (): string => {
-    if (isOpen && !isUnfolded) return t('today.fold.open', counts);
+    if (isOpen && !(isUnfolded && hasLargeText)) return t('today.fold.open', counts);
     return lastTick && !isUnfolded
       ? t('today.fold.finishedAt', { ...counts, time: formatLivedTime(lastTick) })
       : t('today.fold.finished', counts);

@@ -23,17 +23,19 @@ interface RoutineProps extends ShownDay {
   /** Only on today. */
   place?: RoutinePlace;
   mayFold?: boolean;
+  hasCurrentDoses?: boolean;
   onOptions: OpenOptions;
   /** Is given the current routine's first open row. */
   firstOpenRef?: Ref<View>;
 }
 
 /** What folds is decided once, when it first shows, so that nothing folds under a finger. */
-const Routine = ({ title, icon, hint, items, place, mayFold, firstOpenRef, ...shared }: RoutineProps): ReactElement => {
+const Routine = (props: RoutineProps): ReactElement => {
+  const { title, icon, hint, items, place, mayFold, hasCurrentDoses = true, firstOpenRef, ...shared } = props;
   const { t } = useTranslation();
   const { date, today } = shared;
   const hasDownloaded = useHasDownloaded();
-  const [opening] = useState(() => (place && mayFold ? openingOf(items, place) : undefined));
+  const [opening] = useState(() => (place && mayFold ? openingOf(items, place, hasCurrentDoses) : undefined));
   const [firstCount] = useState(items.length);
   const [chosen, setChosen] = useState<boolean>();
   // A task that has just been added is never out of sight.
@@ -65,7 +67,7 @@ const Routine = ({ title, icon, hint, items, place, mayFold, firstOpenRef, ...sh
 
   return (
     <View role="group" aria-label={title} style={styles.stack}>
-      {opening?.isFolded ? (
+      {opening?.canFold ? (
         <>
           <FoldLine title={title} items={items} isUnfolded={isUnfolded} onPress={() => setChosen(!isUnfolded)} />
           {isUnfolded && markAllButton}

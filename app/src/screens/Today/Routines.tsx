@@ -58,6 +58,7 @@ const Routines = ({ items, lastNight, current, ...shared }: RoutinesProps): Reac
               items={ofSlot}
               place={isToday ? placeOf(slot, current) : undefined}
               mayFold={mayFold}
+              hasCurrentDoses={routines.some((each) => each.slot === current && each.ofSlot.length > 0)}
             />
           ),
       )}

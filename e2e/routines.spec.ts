@@ -1,0 +1,183 @@
+import { saving } from '../server/src/records/recordStore';
+import { completion, meal, taskVersion } from '../server/test/support/records';
+import { button, expectAccessible, openTab } from './steps/controls';
+import { task, tick } from './steps/day';
+import { openToday, setClocks } from './steps/plan';
+import { expect, signIn, test } from './support/fixtures';
+
+const [MONDAY, TODAY] = ['2027-01-04', '2027-01-06'];
+const at = (time, date = TODAY) => `${date}T${time}:00-05:00`;
+const group = (page, name) => page.getByRole('group', { name, exact: true });
+
+const routine = (slot, count, time) =>
+  Array.from({ length: count }, (_, index) =>
+    taskVersion(`${slot}${index}`, MONDAY, {
+      title: `Sample ${slot} ${index + 10}`,
+      kind: index % 4 === 3 ? 'routine' : 'supplement',
+      dose: index % 4 === 3 ? undefined : '200 mg',
+      instructions: index % 3 === 0 ? 'With food' : undefined,
+      source: 'assigned',
+      slot,
+      reminderTimes: [time],
+    }),
+  );
+const [morning, midday, evening] = [routine('morning', 16, '08:00'), routine('midday', 10, '12:30'), routine('evening', 14, '20:00')];
+const forty = [...morning, ...midday, ...evening];
+const ticked = (tasks, time) => tasks.map(({ taskId }) => completion(taskId, TODAY, { completedAt: at(time) }));
+
+const expectAboveTabs = async (page, control) => {
+  const floor = (await page.getByRole('tablist').boundingBox()).y;
+  await expect(control).toBeInViewport({ ratio: 1 });
+  await expect.poll(() => control.boundingBox().then(({ y, height }) => y + height)).toBeLessThanOrEqual(floor);
+};
+
+for (const [time, ticks, name, first, lines] of [
+  [at('08:10'), ticked(morning.slice(0, 9), '08:02'), 'Morning', 'morning 19', ['Show 9 already recorded']],
+  [at('13:10'), ticked(morning, '08:07'), 'Midday', 'midday 10', [/^Morning: 16 of 16, 8:07\sAM$/]],
+  [at('20:17'), ticked([...morning, ...evening.slice(0, 5)], '08:07'), 'Evening', 'evening 15', ['Midday: 10 still open']],
+  [at('00:40', '2027-01-07'), [], 'Last night', 'evening 10', []],
+]) {
+  test(`with 40 doses at ${time.slice(11, 16)}, what is due now is in view`, async ({ page, server }) => {
+    await openToday(page, server, { time, tasks: forty, ticks });
+    await expectAboveTabs(page, task(group(page, name), `Sample ${first}`));
+    await expectAboveTabs(page, button(page, `Mark all done: ${name}`));
+    for (const line of lines) await expect(button(page, line)).toBeInViewport();
+    await page.screenshot({ path: `/tmp/team/shots/today/${name}.png` }); // SHOT
+  });
+}
+
+test('nothing folds under a finger; the next routine comes up once hands are off', async ({ page, server }) => {
+  const early = taskVersion('thyroid', MONDAY, { title: 'Thyroid', reminderTimes: ['06:30'] });
+  await openToday(page, server, { time: at('08:10'), tasks: [...forty, early] });
+  await expect(page.getByRole('checkbox').first()).toContainText(/6:30\sAM.*Thyroid.*Late, still to do/);
+  await expect(task(page, 'Sample morning 10')).toContainText(/With food.*To do/);
+  const place = await task(page, 'Sample midday 10').boundingBox();
+  await button(page, 'Mark all done: Morning').click();
+  await expect(task(page, 'Sample morning 25')).toBeChecked();
+  expect(await task(page, 'Sample midday 10').boundingBox()).toEqual(place);
+
+  await setClocks(page, server, at('11:00'));
+  await page.clock.fastForward(60_000);
+  await button(page, /^Morning: 17 of 17/).click();
+  await expect(task(page, 'Thyroid')).toBeChecked();
+  await expectAccessible(page);
+  await page.screenshot({ path: `/tmp/team/shots/today/unfolded.png` }); // SHOT
+});
+
+test('the clinic’s changes stay until read on any one device, and a new score marks More', async ({ page, server, browser }) => {
+  const assigned = (id, from, fields) => taskVersion(id, from, { source: 'assigned', kind: 'supplement', ...fields });
+  const tasks = [
+    ...forty,
+    assigned('d3', MONDAY, { title: 'Vitamin D3', dose: '5000 IU' }),
+    assigned('d3', TODAY, { title: 'Vitamin D3', dose: '2000 IU' }),
+    assigned('m', MONDAY, { title: 'Melatonin', dose: '3 mg' }),
+    assigned('m', TODAY, { title: 'Melatonin', dose: '3 mg', active: false, deleted: true }),
+    assigned('zinc', TODAY, { title: 'Zinc', dose: '15 mg' }),
+  ];
+  const { email, records } = await openToday(page, server, { time: at('13:00'), tasks });
+  const card = (on) => group(on, 'Your clinic changed your plan');
+  await expect(card(page)).toContainText(/Melatonin.*Stopped.*Vitamin D3From Jan 6Was 5000 IU, now 2000 IU.*Zinc.*New: 15 mg/);
+  await expectAboveTabs(page, task(page, 'Sample midday 10'));
+  await expect(card(page)).toBeInViewport({ ratio: 0.99 });
+  await page.screenshot({ path: `/tmp/team/shots/today/changes.png` }); // SHOT
+  await button(page, 'I have read this').click();
+  await expect.poll(() => records.all('acknowledgements')).toHaveLength(3);
+
+  await records.writeAll('server', [saving('assessments', { id: 'a', test: 'moca', score: 26, takenAt: TODAY })]);
+  server.advanceClock(60_000);
+  const other = await browser.newPage();
+  await other.clock.install({ time: new Date(at('13:01')) });
+  await signIn(other, server, email);
+  await expect(task(other, 'Sample midday 10')).toBeVisible();
+  await expect(other.getByTestId('news-mark')).toBeVisible();
+  await expect(card(other)).toBeHidden();
+  await openTab(other, 'More');
+  await expect(other.getByText('There is a new score.')).toBeVisible();
+  await other.screenshot({ path: `/tmp/team/shots/today/more.png` }); // SHOT
+  await button(other, 'Assessments').click();
+  await expect(other.getByTestId('news-mark')).toBeHidden();
+  await other.close();
+});
+
+test('yesterday is offered once, its name stays in view, and a tick’s time can be corrected', async ({ page, server }) => {
+  await openToday(page, server, { time: at('09:00'), tasks: forty });
+  await expect(page.getByText('Yesterday: 40 not recorded')).toBeVisible();
+  await button(page, 'Fill in').click();
+  await tick(page, 'Sample evening 23');
+  await expect(page.getByText('You are looking at Tuesday, January 5.')).toBeInViewport();
+  await page.screenshot({ path: `/tmp/team/shots/today/yesterday.png` }); // SHOT
+  await button(page, 'Back to today').click();
+  await expect(button(page, 'Fill in')).toBeHidden();
+  await expect(task(page, 'Sample morning 10')).toBeInViewport();
+
+  await tick(page, 'Sample morning 10');
+  await button(page, 'Options for Sample morning 10').click();
+  await page.getByLabel('Time it was done').fill('10:00');
+  await button(page, 'Save this time').click();
+  await expect(page.getByText('That time has not come yet.')).toBeVisible();
+  await page.screenshot({ path: `/tmp/team/shots/today/time.png` }); // SHOT
+  await page.getByLabel('Time it was done').fill('07:45');
+  await button(page, 'Save this time').click();
+  await expect(task(page, 'Sample morning 10')).toContainText('Done at 7:45');
+});
+
+test('times-a-week and as-needed items are left out of “Mark all done”', async ({ page, server }) => {
+  const tasks = [
+    taskVersion('swim', MONDAY, { title: 'Swim', schedule: { type: 'weekly', times: 3 } }),
+    taskVersion('pain', MONDAY, { title: 'Paracetamol', kind: 'supplement', dose: '500 mg', schedule: { type: 'as-needed' } }),
+    taskVersion('nac', MONDAY, { title: 'NAC', source: 'assigned', reminderTimes: ['08:00', '20:00'] }),
+  ];
+  const { records } = await openToday(page, server, { time: at('09:00'), tasks, ticks: [completion('swim', MONDAY)] });
+  await expect(task(page, 'NAC')).toContainText('Ask your clinic whether this is one dose or two.');
+  await button(page, 'Mark all done: Morning').click();
+  await expect(task(page, 'NAC')).toBeChecked();
+  await expect(task(page, 'Swim')).toContainText('1 of 3 this week');
+  await tick(page, 'Swim');
+  await expect(task(page, 'Swim')).toContainText('2 of 3 this week');
+
+  await button(page, 'Record Paracetamol').click();
+  await expect(group(page, 'Paracetamol')).toContainText('Last taken today at 9:0');
+  await expect.poll(() => records.all('takings')).toHaveLength(1);
+  await page.screenshot({ path: `/tmp/team/shots/today/needed.png` }); // SHOT
+  await button(page, 'Options for Paracetamol').click();
+  await button(page, /^Remove the one at/).click();
+  await expect(group(page, 'Paracetamol')).toContainText('Not taken lately');
+});
+
+test('a fast that reached 12 h yesterday says so', async ({ page, server }) => {
+  const { records } = await openToday(page, server, { time: at('09:00') });
+  await records.writeAll('server', [saving('meals', meal({ eatenAt: at('08:00', '2027-01-05') }))]);
+  await page.reload();
+  await expect(page.getByText(/^Fasting: 25 h \d min, goal reached/)).toBeInViewport();
+  await expect(page.getByText(/You reached 12 h yesterday at 8:00\sPM/)).toBeVisible();
+});
+
+test('a reminder from the service worker has two buttons, and the first ticks its doses', async ({ page, server, context }) => {
+  await context.grantPermissions(['notifications']);
+  await openToday(page, server, { time: at('07:50'), tasks: morning.slice(0, 3) });
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  const worker = context.serviceWorkers()[0];
+  const shown = () =>
+    worker.evaluate(async () =>
+      (await self.registration.getNotifications()).map(({ body, actions }) => [
+        body.split('\n').length,
+        ...actions.map(({ title }) => title),
+      ]),
+    );
+  await expect(task(page, 'Sample morning 10')).toBeVisible();
+  await page.clock.runFor(1000);
+  await setClocks(page, server, at('08:00'));
+  await page.clock.fastForward(30_000);
+  await expect.poll(shown).toEqual([[3, 'All done', 'Remind me in 15 minutes']]);
+  await tick(page, 'Sample morning 10');
+  await expect.poll(shown).toEqual([[2, 'All done', 'Remind me in 15 minutes']]);
+
+  await worker.evaluate(async () => {
+    const [notification] = await self.registration.getNotifications();
+    const press = new NotificationEvent('notificationclick', { notification, action: 'done' });
+    // Only the browser's own events may ask the worker to stay alive.
+    self.dispatchEvent(Object.assign(press, { waitUntil: () => undefined }));
+  });
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(3);
+  await expect.poll(shown).toEqual([]);
+});
