@@ -51,6 +51,7 @@ test('nothing folds under a finger; the next routine comes up once hands are off
   await openToday(page, server, { time: at('08:10'), tasks: [...forty, early] });
   await expect(page.getByRole('checkbox').first()).toContainText(/6:30\sAM.*Thyroid.*Late, still to do/);
   await expect(task(page, 'Sample morning 10')).toContainText(/With food.*To do/);
+  await expect(page.getByRole('checkbox')).toHaveCount(41);
   const place = await task(page, 'Sample midday 10').boundingBox();
   await button(page, 'Mark all done: Morning').click();
   await expect(task(page, 'Sample morning 25')).toBeChecked();

@@ -1,5 +1,5 @@
 import type { DayTask } from '../adherence';
-import { instantOf, minutesOfDay, NIGHT_ENDS, type ClockTime, type LivedTime } from '../calendar';
+import { clockTimeOf, dateOf, daysBetween, instantOf, minutesOfDay, NIGHT_ENDS, type ClockTime, type LivedTime, type LocalDate } from '../calendar';
 import { SLOTS, type Slot, type Task } from '../records';
 import { DAY_MINUTES, firstReminderOf, FOLLOW_UP_MINUTES, minutesIntoDay, type RoutineTimes } from '../reminders';
 
@@ -21,6 +21,10 @@ const minuteOfLateness = (slot: Slot, time: ClockTime | undefined): number => {
   const reminded = minutesIntoDay(slot, time);
   return reminded < end ? Math.min(end, reminded + FOLLOW_UP_MINUTES) : reminded + FOLLOW_UP_MINUTES;
 };
+
+/** By the wall clock, from the midnight at which `date` began. */
+export const minutesSince = (date: LocalDate, now: LivedTime): number =>
+  daysBetween(date, dateOf(now)) * DAY_MINUTES + minutesOfDay(clockTimeOf(now));
 
 /** `time` is the dose's first reminder. */
 export const timingOf = (task: Task, routineTimes: RoutineTimes): { time?: ClockTime; lateFrom: number } => {

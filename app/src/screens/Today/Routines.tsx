@@ -46,7 +46,8 @@ const Routines = ({ items, lastNight, current, ...shared }: RoutinesProps): Reac
   }, [items, user]);
   return (
     <>
-      {lastNight && <LastNight {...shared} date={lastNight} mayFold={mayFold} />}
+      {/* For those doses that day is not over, so they are still to do. */}
+      {lastNight && <LastNight {...shared} date={lastNight} today={lastNight} mayFold={mayFold} />}
       {routines.map(
         ({ slot, ofSlot }) =>
           ofSlot.length > 0 && (

@@ -1,6 +1,6 @@
 import type { DayTask } from '@protocol/core/adherence';
-import { clockTimeOf, livedTimeAt, minutesOfDay } from '@protocol/core/calendar';
-import { timingOf } from '@protocol/core/today';
+import { livedTimeAt } from '@protocol/core/calendar';
+import { minutesSince, timingOf } from '@protocol/core/today';
 import { memo, useDeferredValue, useMemo, type ReactElement, type Ref } from 'react';
 import type { View } from 'react-native';
 import { useFromClock } from '../../hooks/useToday';
@@ -23,7 +23,7 @@ interface TaskRowsProps extends ShownDay {
 const Rows = ({ items, markedId, markedRef, ...shared }: TaskRowsProps & { isAmongTimed: boolean }): ReactElement => {
   const user = useUser();
   const minute = useFromClock((now) =>
-    shared.date === shared.today ? minutesOfDay(clockTimeOf(livedTimeAt(now, user.timezone))) : -1,
+    shared.date === shared.today ? minutesSince(shared.date, livedTimeAt(now, user.timezone)) : -1,
   );
   return (
     <>

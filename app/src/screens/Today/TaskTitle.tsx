@@ -10,22 +10,24 @@ const KIND_COLORS: Record<Task['kind'], string> = { supplement: colors.cyan, rou
 
 /** What to take or do, and how. */
 const TaskTitle = ({ task: { kind, title, dose, instructions } }: { task: Task }): ReactElement => (
-  <>
+  <View style={styles.wrap}>
     <View style={styles.titleLine}>
       {!useHasLargeText() && (
         <View style={styles.kind}>
           <Icon name={TASK_KIND_ICONS[kind]} size={20} color={KIND_COLORS[kind]} />
         </View>
       )}
-      <View style={[styles.wrap, styles.grow]}>
-        <Text variant="strong" style={styles.shrink}>
-          {title}
-        </Text>
-        {!!dose && <Text style={styles.shrink}>{dose}</Text>}
-      </View>
+      <Text variant="strong" style={styles.shrink}>
+        {title}
+      </Text>
     </View>
-    {!!instructions && <Text variant="detail">{instructions}</Text>}
-  </>
+    {!!dose && <Text style={styles.shrink}>{dose}</Text>}
+    {!!instructions && (
+      <Text variant="detail" color="secondary" style={styles.shrink}>
+        {instructions}
+      </Text>
+    )}
+  </View>
 );
 
 export default TaskTitle;
