@@ -66,7 +66,10 @@ export const dailyTours = {
   'an ordinary day': [
     fullPatient,
     stop('Today, full and offline', see('Fasting window'), offline, see('Offline — will sync')),
-    stop('Today + TaskOptions', /^Options for Phosphatidylcholine/),
+    stop('Today, unfolded', /^Morning: /),
+    stop('Today + TaskOptions, ticked', 'Options for Vitamin D3'),
+    stop('Today + TakingOptions', 'Close', 'Options for Acetaminophen'),
+    stop('Today + TaskOptions', 'Close', /^Options for Phosphatidylcholine/),
     stop('TaskEditor, full', 'Edit task'),
     stop('Today + DateSheet', 'Back', 'Go to a date'),
     stop('Today, an earlier day', 'Close', 'Previous week'),

@@ -98,6 +98,7 @@ export const otherTours = {
     stop(
       'Today, a banner over the mini player',
       tab('Today'),
+      /^Morning: /,
       choose('Vitamin D3', 'checkbox'),
       see('no longer ticked'),
     ),

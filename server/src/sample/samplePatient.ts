@@ -1,6 +1,7 @@
 import { buildPlan } from '@protocol/core/adherence';
 import { dateAt, datesIn, earlierDate, instantAt, shiftDate } from '@protocol/core/calendar';
 import { TARGETS_ID } from '@protocol/core/records';
+import { acknowledgementOf, unreadClinicChanges } from '@protocol/core/today';
 import { findOrCreateAccount, readUser } from '../auth/accounts';
 import type { Write } from '../records/checkWrite';
 import { RecordStore, saving } from '../records/recordStore';
@@ -76,9 +77,14 @@ export const addSamplePatient = async (services: Services, timezone: string): Pr
     to: shiftDate(start, 153),
     note: 'Visiting family',
   };
+  const today = dateAt(services.now(), zone);
+  const changesRead = unreadClinicChanges(life.plan, [], today)
+    .filter(({ task }) => task.from < today)
+    .map((change): Write => ({ ...saving('acknowledgements', acknowledgementOf(change)), stamp: instantAt(change.task.from, '06:00', zone) }));
   const records = new RecordStore(services, id);
   await records.writeAll('server', [
     ...plan,
+    ...changesRead,
     ...CLINIC_RECORDS,
     { collection: 'absences', id: trip.id, stamp: instantAt(trip.from, '06:00', zone), record: trip },
     ...history.filter(({ stamp }) => (stamp ?? 0) <= services.now()),

@@ -49,7 +49,8 @@ const DaySummary = ({ date, today }: ShownDay): ReactElement | null => {
 
   const percent = percentOf(done, due);
   const toDo = date === today ? counts.open : 0;
-  const look = lookOfShare({ due, done, percent, toDo, away }) ?? GRADES.underWay;
+  const share = { due, done, percent, toDo, away };
+  const look = lookOfShare(share) ?? GRADES.underWay;
   const verdict = toDo > 0 ? t('today.toGo', counts) : t(done === due && !away ? 'today.allDone' : look.labelKey);
   // The ring gives way to large text, so that no line wraps as a count changes and moves the rows below.
   return (

@@ -17,8 +17,9 @@ const TaskLinks = ({ task: { taskId, source }, date, close }: TaskLinksProps): R
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isDeleted = usePlan().get(taskId)?.at(-1)?.deleted;
+  const params = { taskId, date };
   const open = async (screen: 'TaskEditor' | 'TaskProgress'): Promise<void> => {
-    if (await close()) navigation.navigate(screen, { taskId, date });
+    if (await close()) navigation.navigate(screen, params);
   };
   return (
     <>

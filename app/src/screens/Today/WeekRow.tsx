@@ -20,8 +20,8 @@ type DayCellProps = ShownDay & Partial<DayAdherence> & { away?: Absence['reason'
 const DayCell = ({ today, away, isChosen, onChoose, ...day }: DayCellProps): ReactElement => {
   const { t } = useTranslation();
   const { date, due, done = 0, skipped = 0, percent = null } = day;
-  const counts = { date, due: due ?? 0, done, skipped, percent };
-  const look = lookOfShare({ ...withToDo(counts, [counts], today), away });
+  const counts = { date, due: due ?? 0, done, skipped, percent, away };
+  const look = lookOfShare(withToDo(counts, [counts], today));
   const hasFigures = due !== undefined && date <= today;
   const spoken = [
     formatLongDate(date),
