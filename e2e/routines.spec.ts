@@ -21,7 +21,11 @@ const routine = (slot, count, time) =>
       reminderTimes: [time],
     }),
   );
-const [morning, midday, evening] = [routine('morning', 16, '08:00'), routine('midday', 10, '12:30'), routine('evening', 14, '20:00')];
+const [morning, midday, evening] = [
+  routine('morning', 16, '08:00'),
+  routine('midday', 10, '12:30'),
+  routine('evening', 14, '20:00'),
+];
 const forty = [...morning, ...midday, ...evening];
 const ticked = (tasks, time) => tasks.map(({ taskId }) => completion(taskId, TODAY, { completedAt: at(time) }));
 
@@ -34,7 +38,13 @@ const expectAboveTabs = async (page, control) => {
 for (const [time, ticks, name, first, lines] of [
   [at('08:10'), ticked(morning.slice(0, 9), '08:02'), 'Morning', 'morning 19', ['Show 9 already recorded']],
   [at('13:10'), ticked(morning, '08:07'), 'Midday', 'midday 10', [/^Morning: 16 of 16, 8:07\sAM$/]],
-  [at('20:17'), ticked([...morning, ...evening.slice(0, 5)], '08:07'), 'Evening', 'evening 15', ['Midday: 10 still open']],
+  [
+    at('20:17'),
+    ticked([...morning, ...evening.slice(0, 5)], '08:07'),
+    'Evening',
+    'evening 15',
+    ['Midday: 10 still open'],
+  ],
   [at('00:40', '2027-01-07'), [], 'Last night', 'evening 10', []],
 ]) {
   test(`with 40 doses at ${time.slice(11, 16)}, what is due now is in view`, async ({ page, server }) => {
@@ -63,7 +73,11 @@ test('nothing folds under a finger; the next routine comes up once hands are off
   await expectAccessible(page);
 });
 
-test('the clinic’s changes stay until read on any one device, and a new score marks More', async ({ page, server, browser }) => {
+test('the clinic’s changes stay until read on any one device, and a new score marks More', async ({
+  page,
+  server,
+  browser,
+}) => {
   const assigned = (id, from, fields) => taskVersion(id, from, { source: 'assigned', kind: 'supplement', ...fields });
   const tasks = [
     ...forty,
@@ -75,7 +89,9 @@ test('the clinic’s changes stay until read on any one device, and a new score 
   ];
   const { email, records } = await openToday(page, server, { time: at('13:00'), tasks });
   const card = (on) => group(on, 'Your clinic changed your plan');
-  await expect(card(page)).toContainText(/Melatonin.*Stopped.*Vitamin D3From Jan 6Was 5000 IU, now 2000 IU.*Zinc.*New: 15 mg/);
+  await expect(card(page)).toContainText(
+    /Melatonin.*Stopped.*Vitamin D3From Jan 6Was 5000 IU, now 2000 IU.*Zinc.*New: 15 mg/,
+  );
   await expectAboveTabs(page, task(page, 'Sample midday 10'));
   await expect(card(page)).toBeInViewport({ ratio: 0.99 });
   await button(page, 'I have read this').click();
@@ -96,7 +112,10 @@ test('the clinic’s changes stay until read on any one device, and a new score 
   await other.close();
 });
 
-test('yesterday is offered once, its name stays in view, and a tick’s time can be corrected', async ({ page, server }) => {
+test('yesterday is offered once, its name stays in view, and a tick’s time can be corrected', async ({
+  page,
+  server,
+}) => {
   await openToday(page, server, { time: at('09:00'), tasks: forty });
   await expect(page.getByText('Yesterday: 40 not recorded')).toBeVisible();
   await button(page, 'Fill in').click();
@@ -119,7 +138,12 @@ test('yesterday is offered once, its name stays in view, and a tick’s time can
 test('times-a-week and as-needed items are left out of “Mark all done”', async ({ page, server }) => {
   const tasks = [
     taskVersion('swim', MONDAY, { title: 'Swim', schedule: { type: 'weekly', times: 3 } }),
-    taskVersion('pain', MONDAY, { title: 'Paracetamol', kind: 'supplement', dose: '500 mg', schedule: { type: 'as-needed' } }),
+    taskVersion('pain', MONDAY, {
+      title: 'Paracetamol',
+      kind: 'supplement',
+      dose: '500 mg',
+      schedule: { type: 'as-needed' },
+    }),
     taskVersion('nac', MONDAY, { title: 'NAC', source: 'assigned', reminderTimes: ['08:00', '20:00'] }),
   ];
   const { records } = await openToday(page, server, { time: at('09:00'), tasks, ticks: [completion('swim', MONDAY)] });
@@ -146,7 +170,11 @@ test('a fast that reached 12 h yesterday says so', async ({ page, server }) => {
   await expect(page.getByText(/You reached 12 h yesterday at 8:00\sPM/)).toBeVisible();
 });
 
-test('a reminder from the service worker has two buttons, and the first ticks its doses', async ({ page, server, context }) => {
+test('a reminder from the service worker has two buttons, and the first ticks its doses', async ({
+  page,
+  server,
+  context,
+}) => {
   await context.grantPermissions(['notifications']);
   await openToday(page, server, { time: at('07:50'), tasks: morning.slice(0, 3) });
   await page.evaluate(() => navigator.serviceWorker.ready);

@@ -151,7 +151,9 @@ if (isAndroid) {
     await start([three[0]]);
     await syncLoop.syncNow();
     const fields = { completedAt: [-5 * 3600, '-05:00'], status: 'done' };
-    const changes = [{ collection: 'completions', ...toTable([{ id: `A:${TODAY}`, stamp: Date.parse(at('07:50')), fields }]) }];
+    const changes = [
+      { collection: 'completions', ...toTable([{ id: `A:${TODAY}`, stamp: Date.parse(at('07:50')), fields }]) },
+    ];
     const reply = { cursor: 'a.1.b.0', more: false, restarted: false, refused: [], changes };
     jest.mocked(fetch).mockImplementation(async () => serverReply({ ...reply, now: Date.now() }));
     await phone.runUntil(at('12:00'));

@@ -29,7 +29,8 @@ const shownUntil = new Map<string, number>();
 const emit = async (type: Notifee.EventType, detail: Notifee.EventDetail): Promise<unknown> =>
   (phone.isAppInFront ? inFront : inBackground)?.({ type, detail });
 
-const soonestFirst = (): Alarm[] => [...phone.pending.values()].sort((a, b) => a.trigger.timestamp - b.trigger.timestamp);
+const soonestFirst = (): Alarm[] =>
+  [...phone.pending.values()].sort((a, b) => a.trigger.timestamp - b.trigger.timestamp);
 
 const dropTimedOut = (): void =>
   [...phone.shown.keys()].forEach((id) => (shownUntil.get(id) ?? Infinity) <= Date.now() && phone.shown.delete(id));
@@ -43,7 +44,8 @@ const post = (notification: Notifee.Notification): void => {
   phone.shown.set(id, notification);
   phone.mostShown = Math.max(phone.mostShown, phone.shown.size);
   shownUntil.set(id, isAndroid ? Date.now() + (android?.timeoutAfter ?? Infinity) : Infinity);
-  if (isAndroid ? !(isUpdate && android?.onlyAlertOnce) : ios?.sound) phone.heard.push({ ...notification, at: Date.now() });
+  if (isAndroid ? !(isUpdate && android?.onlyAlertOnce) : ios?.sound)
+    phone.heard.push({ ...notification, at: Date.now() });
 };
 
 /** iOS runs no code for a delivery unless the app is in front. */

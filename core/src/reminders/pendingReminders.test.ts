@@ -23,7 +23,8 @@ const all = (tasks, now, { ticks = [], absences = [], putOff = {}, ...settings }
     { plan: buildPlan(tasks), marks: buildMarks(ticks), settings: { timezone: ZONE, ...settings }, absences, putOff },
     new Date(now).getTime(),
   );
-const pending = (tasks, now, ticks = [], timezone = ZONE) => all(tasks, now, { ticks, timezone, remindOnce: true }).pending;
+const pending = (tasks, now, ticks = [], timezone = ZONE) =>
+  all(tasks, now, { ticks, timezone, remindOnce: true }).pending;
 const done = (taskId, date = '2027-01-06') => ({ taskId, date, status: 'done' });
 const on = (date, reminders) => reminders.filter((reminder) => reminder.date === date);
 const instants = (reminders) => reminders.map(({ instant }) => new Date(instant).toISOString().slice(0, 16));
@@ -50,7 +51,9 @@ it('reminds once at a time that is skipped or repeated', () => {
 it('lets earlier reminders stand with the tasks that are still open, until 04:00', () => {
   const tasks = [task('a', ['07:00', '08:00']), task('b', ['08:00'])];
   const standing = (now) => all(tasks, now, { ticks: [done('a')] }).standing;
-  expect(standing('2027-01-06T08:00-05:00')).toMatchObject([{ time: '08:00', isRepeat: false, tasks: [{ taskId: 'b' }] }]);
+  expect(standing('2027-01-06T08:00-05:00')).toMatchObject([
+    { time: '08:00', isRepeat: false, tasks: [{ taskId: 'b' }] },
+  ]);
   expect(standing('2027-01-07T03:59-05:00')).toMatchObject([{ date: '2027-01-06', isRepeat: true }]);
   expect(standing('2027-01-07T04:00-05:00')).toEqual([]);
 });

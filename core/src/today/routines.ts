@@ -1,5 +1,15 @@
 import type { DayTask } from '../adherence';
-import { clockTimeOf, dateOf, daysBetween, instantOf, minutesOfDay, NIGHT_ENDS, type ClockTime, type LivedTime, type LocalDate } from '../calendar';
+import {
+  clockTimeOf,
+  dateOf,
+  daysBetween,
+  instantOf,
+  minutesOfDay,
+  NIGHT_ENDS,
+  type ClockTime,
+  type LivedTime,
+  type LocalDate,
+} from '../calendar';
 import { SLOTS, type Slot, type Task } from '../records';
 import { DAY_MINUTES, firstReminderOf, FOLLOW_UP_MINUTES, minutesIntoDay, type RoutineTimes } from '../reminders';
 

@@ -47,7 +47,8 @@ describe('the routines', () => {
   });
 
   it('fold when finished or over, and the current one opens on its first open dose', () => {
-    const rows = (...outcomes) => outcomes.map((outcome, index) => ({ task: { taskId: `t${index}` }, outcome, status: outcome }));
+    const rows = (...outcomes) =>
+      outcomes.map((outcome, index) => ({ task: { taskId: `t${index}` }, outcome, status: outcome }));
     expect(openingOf(rows('done', 'skipped'), 'later', false).isFolded).toBe(true);
     expect(openingOf(rows('done', 'open'), 'earlier', true).isFolded).toBe(true);
     expect(openingOf(rows('done', 'open'), 'earlier', false)).toMatchObject({ canFold: true, isFolded: false });
@@ -64,7 +65,9 @@ describe('the clinic’s changes', () => {
   const first = [task('d3', '2027-01-01', { dose: '5000 IU' }), task('melatonin', '2027-01-01')];
   const unread = (tasks, read = []) => unreadClinicChanges(buildPlan([...first, ...tasks]), read, TODAY);
   const reading = (changes) =>
-    changes.map((change) => acknowledgementSchema.parse({ ...acknowledgementOf(change), updatedAt: `${TODAY}T13:00:00Z` }));
+    changes.map((change) =>
+      acknowledgementSchema.parse({ ...acknowledgementOf(change), updatedAt: `${TODAY}T13:00:00Z` }),
+    );
 
   it('are a new dose, a stop and an addition, but not the first plan or the patient’s own', () => {
     const tasks = [

@@ -80,7 +80,10 @@ export const addSamplePatient = async (services: Services, timezone: string): Pr
   const today = dateAt(services.now(), zone);
   const changesRead = unreadClinicChanges(life.plan, [], today)
     .filter(({ task }) => task.from < today)
-    .map((change): Write => ({ ...saving('acknowledgements', acknowledgementOf(change)), stamp: instantAt(change.task.from, '06:00', zone) }));
+    .map((change): Write => ({
+      ...saving('acknowledgements', acknowledgementOf(change)),
+      stamp: instantAt(change.task.from, '06:00', zone),
+    }));
   const records = new RecordStore(services, id);
   await records.writeAll('server', [
     ...plan,

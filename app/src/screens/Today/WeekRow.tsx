@@ -15,7 +15,8 @@ import type { ShownDay } from './shownDay';
 import { styles } from './styles';
 
 type Choose = (date: LocalDate) => void;
-type DayCellProps = ShownDay & Partial<DayAdherence> & { away?: Absence['reason']; isChosen: boolean; onChoose: Choose };
+type DayCellProps = ShownDay &
+  Partial<DayAdherence> & { away?: Absence['reason']; isChosen: boolean; onChoose: Choose };
 
 const DayCell = ({ today, away, isChosen, onChoose, ...day }: DayCellProps): ReactElement => {
   const { t } = useTranslation();
