@@ -14,6 +14,7 @@ const CLINIC_ROWS = [
 ] as const;
 
 const RECORD_ROWS = [
+  { route: 'CurrentPlan', icon: 'clipboard-list-outline', label: 'currentPlan.title', detail: 'currentPlan.hint' },
   { route: 'ReadingHistory', icon: 'water-outline', label: 'more.readings', detail: 'more.readingsDetail' },
   { route: 'VisitSummary', icon: 'file-chart-outline', label: 'more.visitSummary', detail: 'more.visitSummaryDetail' },
   { route: 'DaysAway', icon: 'bag-suitcase-outline', label: 'more.daysAway', detail: 'more.daysAwayDetail' },
