@@ -35,6 +35,12 @@ export const dailyTours = {
     stop('ReadingEntry + AdviceSheet', fill('Blood glucose', '45'), 'Save'),
     stop('ReadingEntry, saved', 'I understand'),
   ],
+  'days away': [
+    newPatient,
+    stop('DaysAway, empty', tab('More'), /^Days away/),
+    stop('DaysAwayEditor, with an error', 'Add days away', 'Save', see('Choose a reason')),
+    stop('DaysAway, full', choose('Hospital'), 'Save'),
+  ],
   'progress with no records': [
     newPatient,
     stop('Progress, empty', tab('Progress')),

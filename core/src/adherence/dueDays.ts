@@ -1,5 +1,5 @@
 import { DAY_MS, fromDayNumber, toDayNumber, weekdayOfDayNumber, type DateRange, type LocalDate } from '../calendar';
-import { MOST_CYCLE_DAYS, type Task, type TaskDetails } from '../records';
+import { EVERY_DAY, MOST_CYCLE_DAYS, type Task, type TaskDetails } from '../records';
 import { outcomeIn, type Marks, type Outcome } from './marks';
 import type { Plan } from './plan';
 
@@ -17,8 +17,9 @@ const fixedDaysOf = ({ repeatDays, schedule }: Timing): ((dayNumber: number) => 
     const [anchor, length] = [toDayNumber(schedule.anchor), schedule.onDays + schedule.offDays];
     return (day) => placeInCycle(day, anchor, length) < schedule.onDays;
   }
-  const weekdays = schedule ? 0 : repeatDays.reduce((mask, weekday) => mask | (1 << weekday), 0);
-  return (day) => ((weekdays >> weekdayOfDayNumber(day)) & 1) === 1;
+  // Indexed by the day number's remainder, since this is asked for every task on every day.
+  const isDue = EVERY_DAY.map((day) => !schedule && repeatDays.includes(weekdayOfDayNumber(day)));
+  return (day) => isDue[day % 7] as boolean;
 };
 
 /** The first few dates that the calendar makes due, from a date on. */

@@ -41,6 +41,8 @@ const AwayForm = ({ opened, date }: { opened?: Absence; date?: LocalDate }): Rea
   const from = useController({ control, name: 'from' }).field;
   const to = useController({ control, name: 'to' }).field;
   const silence = useController({ control, name: 'silenceReminders' }).field;
+  // The last day gives way to a later first day, and comes back if that was only a date half typed.
+  const [pickedLast, setPickedLast] = useState(to.value ?? today);
   const leave = useLeaveGuard(formState.isDirty);
   const { errors } = formState;
 
@@ -87,19 +89,19 @@ const AwayForm = ({ opened, date }: { opened?: Absence; date?: LocalDate }): Rea
         label={t('tasks.firstDay')}
         value={from.value}
         onChange={(first) => {
-          if (to.value && first > to.value) to.onChange(first);
+          if (to.value) to.onChange(laterDate(first, pickedLast));
           from.onChange(first);
         }}
       />
       {!!to.value && (
-        <DateField label={t('tasks.lastDay')} error={errors.to?.message} value={to.value} onChange={to.onChange} />
+        <DateField label={t('tasks.lastDay')} error={errors.to?.message} value={to.value} onChange={(last) => {setPickedLast(last); to.onChange(last);}} />
       )}
       <SwitchRow
         label={t('tasks.away.isOpen')}
         value={!to.value}
         onChange={(isOpen) => {
           if (isOpen) silence.onChange(null);
-          to.onChange(isOpen ? null : laterDate(from.value, today));
+          to.onChange(isOpen ? null : laterDate(from.value, pickedLast));
         }}
       />
       <SwitchRow

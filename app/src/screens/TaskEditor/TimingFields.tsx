@@ -11,6 +11,7 @@ import { choicesOf, ENDINGS, REPEATS, startOf, timingProblems, type FormControl,
 
 const TIMES_A_WEEK = [1, 2, 3, 4, 5, 6];
 const DATES_SHOWN = 5;
+const NO_BREAK_SPACE = '\u00a0';
 const COUNT = { inputMode: 'numeric', selectTextOnFocus: true } as const;
 
 /** The choice as a sentence, with the dates that it leads to. */
@@ -20,7 +21,7 @@ const Summary = ({ values, today }: { values: FormValues; today: LocalDate }): R
   if ((repeat === 'daily' && ending === 'none') || timingProblems(values, today).length > 0) return null;
   const timing = choicesOf(values, today);
   const dates = nextDueDates(timing, startOf(values, today), DATES_SHOWN)
-    .map((date) => `${formatWeekday(date, 'short')} ${formatShortDate(date)}`)
+    .map((date) => `${formatWeekday(date, 'short')} ${formatShortDate(date)}`.replace(/ /g, NO_BREAK_SPACE))
     .join(', ');
   const undated: Partial<Record<typeof repeat, string>> = {
     weekly: t('tasks.summary.weekly'),

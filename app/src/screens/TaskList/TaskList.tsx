@@ -42,14 +42,8 @@ const TaskList = (): ReactElement => {
   const describe = (entry: TaskStanding): string => {
     const { task, standing } = entry;
     const isOver = standing === 'stopped' || standing === 'finished';
-    return [
-      describeStanding(entry),
-      task.dose,
-      !isOver && describeTiming(task),
-      task.source === 'assigned' && t('tasks.assigned'),
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    const facts = [task.dose, !isOver && describeTiming(task), task.source === 'assigned' && t('tasks.assigned')];
+    return [facts.filter(Boolean).join(' · '), describeStanding(entry)].filter(Boolean).join('\n');
   };
 
   return (
