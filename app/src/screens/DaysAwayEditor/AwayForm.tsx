@@ -94,7 +94,15 @@ const AwayForm = ({ opened, date }: { opened?: Absence; date?: LocalDate }): Rea
         }}
       />
       {!!to.value && (
-        <DateField label={t('tasks.lastDay')} error={errors.to?.message} value={to.value} onChange={(last) => {setPickedLast(last); to.onChange(last);}} />
+        <DateField
+          label={t('tasks.lastDay')}
+          error={errors.to?.message}
+          value={to.value}
+          onChange={(last) => {
+            setPickedLast(last);
+            to.onChange(last);
+          }}
+        />
       )}
       <SwitchRow
         label={t('tasks.away.isOpen')}
