@@ -97,6 +97,8 @@ export default [
       'no-restricted-properties': ['error', { object: 'Date', property: 'now', message: "Use the store's clock." }],
     },
   },
+  // The office's tables call the functions that they are given, and never mount them.
+  { files: ['app/office/**'], rules: { 'react/no-unstable-nested-components': ['warn', { allowAsProps: true }] } },
   // Health data must never reach a log.
   { files: SOURCE, ignores: ['server/src/cli/**'], rules: { 'no-console': 'error' } },
 

@@ -78,7 +78,7 @@ export default function Office(): ReactElement {
         )}
         <div role="status" className="report">
           {report && (
-            <div className="notice good row">
+            <div className="notice info row">
               <span className="grow">{report}</span>
               <button onClick={() => useSession.setState({ report: undefined })}>Dismiss</button>
             </div>

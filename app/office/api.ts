@@ -29,7 +29,8 @@ const replyOf = <T>(status: number, text: string): T => {
   if (refusal.code === 'not-accepted') {
     lock();
   } else if (refusal.code === 'conflict') {
-    reload();
+    // The reload may take away the row whose form is open, and its message with it.
+    reload(/^\w+: /.test(refusal.message ?? '') ? undefined : refusal.message);
   }
   throw new Error(refusal.message ?? UNREACHABLE);
 };

@@ -262,9 +262,10 @@ test.each([
   ['Title,Slot,Until\nZinc,am,10 days\nZinc,pm,', 'Line 3: until'],
   ['Title,Notes\nZinc,Stop 7 days before surgery', /"Instructions".*"Staff notes"/],
   ['Title,Slot,Reminders\nZinc,am/pm,08:00', 'Line 2: reminders: 2 doses take one reminder each'],
+  [`Title${'\nZinc'.repeat(201)}`, 'over 200 doses and steps'],
   ['Title,Doses\nZinc,2', 'Name a slot for each dose'],
   ['Title,Reminders\nZinc,08:00 20:00', /Line 2: reminders: Zinc.*"morning, evening".*Doses to 1/],
-])('a bad plan names its cause, and saves nothing: %j', async (text, message) => {
+])('a bad plan names its cause, and saves nothing: %#', async (text, message) => {
   await expect(pat.load(text)).rejects.toThrow(message);
   expect(await doses()).toEqual([]);
 });

@@ -42,6 +42,12 @@ test('a list adds and invites only those who are new', async () => {
   ]);
 });
 
+test('a name with control characters is logged on one line', async () => {
+  const { body } = await desk.staff('POST', '/patients', { email: 'odd@example.com', displayName: 'A\0\nB' });
+  const { items } = (await desk.staff('GET', `/log?patientId=${body.id}`)).body;
+  expect(items).toMatchObject([{ keyName: 'desk', summary: 'Patient: none → odd@example.com, A  B' }]);
+});
+
 test('patients stay on the list when their invitations cannot be sent', async () => {
   const mailer = vi.spyOn(desk.server.services, 'mailer').mockRejectedValue(new Error('down'));
   const csv = ['Email', ...'abcde'.split('').map((name) => `${name}@mail.example.com`)].join('\n');

@@ -23,6 +23,7 @@ export default function ItemForm({ item }: { item?: ContentItem }): ReactElement
       durationSec: length === minutes ? item?.durationSec : Number(length) * 60 || undefined,
     };
     await put('/content', {
+      ...item,
       id,
       category,
       title,

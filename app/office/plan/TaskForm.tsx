@@ -62,7 +62,7 @@ const DoseFields = ({ row: { key, slot, task }, number, hasAmount, onRemove }: D
         <Choice
           name={`doses${key}`}
           value="1"
-          label="These reminders are all for one dose"
+          label="Doses is 1: these reminders are all for the same dose"
           defaultChecked={Boolean(task?.isOneDose)}
         />
       )}

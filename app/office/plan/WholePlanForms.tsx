@@ -7,7 +7,7 @@ import { Choice, Field, textOf } from '../parts/fields';
 import Loaded from '../parts/Loaded';
 import { PlanDialog, type PlanProps } from './PlanDialog';
 
-const DATE_ORDERS = { '': 'Ask if it is unclear', mdy: 'Month first: March 4', dmy: 'Day first: 3 April' };
+const DATE_ORDERS = { '': 'Refuse any that is unclear', mdy: 'Month first: March 4', dmy: 'Day first: 3 April' };
 const MOST_MATCHES = 6;
 
 const StopOthers = (): ReactElement => (

@@ -18,8 +18,9 @@ export const subscoresText = (subscores: Assessment['subscores']): string =>
     .map(([name, value]) => `${name} ${value}`)
     .join(', ');
 
+/** One line, safe for a terminal and for the log's table. */
 export const changeLine = ({ subject, before, after }: Change): string =>
-  `${subject}: ${before ?? 'none'} → ${after ?? 'none'}`;
+  `${subject}: ${before ?? 'none'} → ${after ?? 'none'}`.replace(/\p{Cc}/gu, ' ');
 
 /** All that a version says of a dose, but its title. */
 export const stepText = (task: Task): string => {

@@ -33,11 +33,15 @@ export const invitePatients = async (office: BackOffice, ids: readonly string[],
   const failures: string[] = [];
   let [sent, failedInARow] = [0, 0];
   for (const id of ids) {
-    if (failedInARow < FAILURES_IN_A_ROW) {
-      await invitePatient(office, id, appUrl).then(
-        () => ([sent, failedInARow] = [sent + 1, 0]),
-        ({ message }: Error) => (failures.push(message), (failedInARow += 1)),
-      );
+    if (failedInARow === FAILURES_IN_A_ROW) {
+      break;
+    }
+    try {
+      await invitePatient(office, id, appUrl);
+      [sent, failedInARow] = [sent + 1, 0];
+    } catch (error) {
+      failures.push((error as Error).message);
+      failedInARow += 1;
     }
   }
   const unsent = ids.length - sent;

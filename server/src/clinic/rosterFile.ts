@@ -19,7 +19,7 @@ export const readRosterFile = (text: string): NewAccount[] => {
     at(`Line ${line}`, () => {
       const account = parseOrRefuse(newPatientSchema, {
         email: get('email'),
-        displayName: (get('name') || `${get('first')} ${get('last')}`).replace(/\s+/g, ' '),
+        displayName: (get('name') || `${get('first')} ${get('last')}`).replace(/[\s\p{Cc}]+/gu, ' '),
         timezone: get('zone') || undefined,
       });
       // Two patients on one address would share one account, and each other's supplements.

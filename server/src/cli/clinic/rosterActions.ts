@@ -6,6 +6,7 @@ import { invitePatient, invitePatients } from '../../clinic/invitations';
 import * as roster from '../../clinic/roster';
 import { readRosterFile } from '../../clinic/rosterFile';
 import { parseOrRefuse } from '../../http/httpError';
+import { requireLedger } from '../../operations/installation';
 import { openPatient, outcome, type PatientContext } from './context';
 
 interface PatientOptions {
@@ -65,8 +66,10 @@ export const correctPatient = async ({ office, id }: PatientContext, options: Pa
   return outcome(office, (await roster.correctPatient(office, id, wanted)).changes);
 };
 
-export const removePatient = async ({ office, id }: PatientContext): Promise<string> =>
-  outcome(office, (await roster.removePatient(office, id)).changes);
+export const removePatient = async ({ office, id }: PatientContext): Promise<string> => {
+  await requireLedger(office.services);
+  return outcome(office, (await roster.removePatient(office, id)).changes);
+};
 
 export const showLog = async ({ services: { db } }: BackOffice): Promise<string> =>
   (await allOf((cursor) => readLog(db, { cursor })))

@@ -1,9 +1,10 @@
 import { readFile } from 'node:fs/promises';
-import { buildPlan } from '@protocol/core/adherence';
+import { buildPlan, mayBeSeveralDoses, splitReminders } from '@protocol/core/adherence';
 import type { DateOrder } from '@protocol/core/csv';
 import { ANSWERS, planRequestSchema, type PlanRequest, type Question, type TypedTask } from '@protocol/core/office';
 import type { Published } from '../../clinic/published';
-import { changePlan, openDoseQuestions } from '../../clinic/plan/changePlan';
+import { changePlan } from '../../clinic/plan/changePlan';
+import { liveVersion } from '../../clinic/plan/draft';
 import { parseOrRefuse } from '../../http/httpError';
 import { openPatient, outcome, type PatientContext } from './context';
 
@@ -21,13 +22,23 @@ const answersIn = (options: Answers): PlanRequest['answers'] =>
 const questionText = ({ title, text, choices }: Question): string =>
   [text, ...choices.map(({ answer, label }) => `  ${label}: add --${answer} "${title}"`)].join('\n');
 
-const send = async ({ office, id }: PatientContext, request: PlanRequest, options: Answers = {}): Promise<string> => {
+/** One dose or several, for each stored task that still leaves it open. */
+const openDoseQuestions = async ({ office, id, today }: PatientContext): Promise<string[]> =>
+  [...buildPlan(await office.published(id, 'tasks')).values()]
+    .flatMap((versions) => liveVersion(versions, today) ?? [])
+    .filter(mayBeSeveralDoses)
+    .map(({ title, reminderTimes }) => {
+      const slots = splitReminders(reminderTimes).map(({ slot }) => slot);
+      return `${title} has reminders at ${reminderTimes.join(' and ')}, which could be one dose or several. Answer with "change", and either --doses 1 or --slot ${slots.join()}`;
+    });
+
+const send = async (patient: PatientContext, request: PlanRequest, options: Answers = {}): Promise<string> => {
   const checked = parseOrRefuse(planRequestSchema, { ...request, answers: answersIn(options) });
-  const { changes, notes, questions = [] } = await changePlan(office, id, checked);
+  const { changes, notes, questions = [] } = await changePlan(patient.office, patient.id, checked);
   if (questions.length > 0) {
     throw new Error(['Nothing was saved. Say what is meant:', ...questions.map(questionText)].join('\n'));
   }
-  return outcome(office, changes, notes);
+  return outcome(patient.office, changes, [...notes, ...(await openDoseQuestions(patient))]);
 };
 
 const typedIn = ({ title, kind, dose, slot, days, reminders, doses, until, instructions }: TaskOptions): TypedTask => ({
@@ -54,9 +65,9 @@ export const copyPlan = async (patient: PatientContext, email: string, options: 
   return send(patient, { action: 'copy', patientId, stopOthers: options.stopOthers }, options);
 };
 
-export const listPublished = async ({ office, id, today }: PatientContext, collection: Published): Promise<string> => {
+export const listPublished = async (patient: PatientContext, collection: Published): Promise<string> => {
   if (collection === 'tasks') {
-    openDoseQuestions(buildPlan(await office.published(id, 'tasks')), today).forEach((note) => console.error(note));
+    (await openDoseQuestions(patient)).forEach((question) => console.error(question));
   }
-  return JSON.stringify(await office.published(id, collection), null, 2);
+  return JSON.stringify(await patient.office.published(patient.id, collection), null, 2);
 };

@@ -1,10 +1,12 @@
 import { standingOf, versionOn } from '@protocol/core/adherence';
 import type { LocalDate } from '@protocol/core/calendar';
 import type { Task, TaskDetails } from '@protocol/core/records';
-import { at } from '../staffFile';
+import { at, refusal } from '../staffFile';
 import { liveVersion } from './draft';
 import { daysText, matchRows, type Assigning, type Row } from './matchRows';
 import { detailsOf, titleKey } from './typedTask';
+
+const MOST_STEPS = 200;
 
 const groupBy = <T>(items: Iterable<T>, keyOf: (item: T) => string): Map<string, T[]> => {
   const groups = new Map<string, T[]>();
@@ -52,9 +54,10 @@ const applyRows = (job: Assigning, taskId: string, rows: readonly Row[], namesak
     const exact = versionOn(stored, from);
     const own = exact?.from === from && exact.active ? exact : (previous ?? liveVersion(stored, from));
     const sibling = own ? undefined : siblingOf(job, row, from, namesakes);
-    const begunOn = draft.begunOn(sibling?.taskId ?? taskId, from);
+    const modelId = sibling?.taskId ?? taskId;
     // A file that is loaded again does not make a course of "10 days" longer.
-    const dates = { from, countFrom: row.from ?? (isWhole ? begunOn : from) ?? from, isUnderWay: Boolean(begunOn) };
+    const countFrom = row.from ?? (isWhole ? draft.begunOn(modelId, from) : undefined) ?? from;
+    const dates = { from, countFrom, isUnderWay: Boolean(draft.runningOn(modelId, from)) };
     const title = (isWhole ? undefined : (own ?? sibling)?.title) ?? row.title;
     previous = at(row.place, () => {
       const details = detailsOf({ ...row, title }, own ?? sibling, dates);
@@ -80,6 +83,9 @@ export const assignRows = (job: Assigning, rows: readonly Row[]): void => {
   const named = new Set<string>();
 
   for (const [key, titled] of groupBy(rows, ({ title }) => titleKey(title))) {
+    if (titled.length > MOST_STEPS) {
+      throw refusal(`title: ${titled[0]?.title} has over ${MOST_STEPS} doses and steps in all`);
+    }
     const storedIds = storedByTitle.get(key)?.map(({ taskId }) => taskId) ?? [];
     const spelledAlike = titled.map((row) => ({ ...row, title: titled[0]?.title ?? row.title }));
     const { rowsOf, stops } = matchRows(job, spelledAlike, storedIds);

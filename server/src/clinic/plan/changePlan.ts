@@ -1,4 +1,4 @@
-import { buildPlan, isRunningOn, mayBeSeveralDoses, type Plan } from '@protocol/core/adherence';
+import { buildPlan, isRunningOn } from '@protocol/core/adherence';
 import { earlierDate, shiftDate, type LocalDate } from '@protocol/core/calendar';
 import { typedOf, type AssignedPlan, type Outcome, type PlanRequest, type TypedTask } from '@protocol/core/office';
 import type { Task } from '@protocol/core/records';
@@ -10,11 +10,11 @@ import { refusal } from '../staffFile';
 import { assignRows } from './assign';
 import { changeItem, stopItem } from './change';
 import { Dialogue } from './dialogue';
-import { liveVersion, PlanDraft } from './draft';
+import { PlanDraft } from './draft';
 import type { Row } from './matchRows';
 import { readPlanFile } from './planFile';
 import { parseDate } from './spellings';
-import { readTypedTask, severalDosesAdvice } from './typedTask';
+import { readTypedTask } from './typedTask';
 
 const revisionOf = (tasks: readonly Task[]): string =>
   hashToken(
@@ -29,13 +29,6 @@ export const readPlan = async (office: BackOffice, patientId: string): Promise<A
   const tasks = await office.published(patientId, 'tasks');
   return { today, revision: revisionOf(tasks), tasks };
 };
-
-/** The question of one dose or several, for each stored task that still leaves it open. */
-export const openDoseQuestions = (plan: Plan, today: LocalDate): string[] =>
-  [...plan.values()]
-    .flatMap((versions) => liveVersion(versions, today) ?? [])
-    .filter(mayBeSeveralDoses)
-    .map((task) => `To be answered with "change": ${severalDosesAdvice(task)} (--doses 1)`);
 
 const rowsOf = (typed: TypedTask, from?: LocalDate, place?: string): Row[] =>
   readTypedTask(typed).map((named) => ({ ...named, title: named.title ?? '', from, place }));
@@ -90,7 +83,6 @@ export const changePlan = async (office: BackOffice, patientId: string, request:
       const stopOthers = request.action !== 'assign' && request.stopOthers;
       assignRows({ draft, dialogue, isWhole: request.action !== 'assign', stopOthers }, rows);
     }
-    openDoseQuestions(draft.plan, today).forEach((note) => dialogue.notes.add(note));
     return dialogue.questions.length > 0 ? [] : draft.writes();
   });
   if (timezone === null && changes.length > 0) {

@@ -114,9 +114,9 @@ export const matchRows = (job: Assigning, allRows: readonly Row[], taskIds: read
       const answer =
         job.stopOthers && lastRows.size === 0
           ? 'move'
-          : dialogue.ask(title, `${title} runs in the ${was}, and is now given for the ${is}${when}.`, {
-              move: `It moves to the ${is}`,
-              'second-dose': `It is another dose, and the ${was} goes on`,
+          : dialogue.ask(title, `${title} is in the ${was} routine, and is now given for the ${is} routine${when}.`, {
+              move: `It moves to the ${is} routine`,
+              'second-dose': `It is another dose, and the ${was} dose goes on`,
             });
       if (answer !== 'second-dose') {
         claimWhere((_row, id) => leftOut.includes(id));

@@ -60,7 +60,7 @@ export const readTypedTask = (typed: TypedTask, dateOrder?: DateOrder): Named[] 
   return slots.map((slot, index) => ({ ...shared, slot, reminderTimes: inOrder?.slice(index, index + 1) }));
 };
 
-export const severalDosesAdvice = ({ title, reminderTimes }: TaskDetails): string => {
+const severalDosesAdvice = ({ title, reminderTimes }: TaskDetails): string => {
   const slots = splitReminders(reminderTimes).map(({ slot }) => slot);
   return `${title} has reminders at ${reminderTimes.join(' and ')}, which could be one dose or several. For several, name a slot for each: "${slots.join(', ')}". For one, set Doses to 1`;
 };
