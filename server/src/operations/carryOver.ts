@@ -1,6 +1,6 @@
 // Brings into a restored database what the replaced one got after the backup.
 import type { Kysely } from 'kysely';
-import { findOrCreateAccount } from '../auth/accounts';
+import { accountIdOf, findOrCreateAccount } from '../auth/accounts';
 import type { Db } from '../db/database';
 import type { Tables } from '../db/tables';
 import { LIBRARY, reservePlaces } from '../records/feeds';
@@ -71,17 +71,25 @@ const carryAccounts = async (
   added: string[],
 ): Promise<Map<string, string>> => {
   const { db } = services;
-  const known = await db.selectFrom('users').select('id').execute();
-  const heirs = new Map([LIBRARY, ...known.map(({ id }) => id)].map((id) => [id, id]));
-  for (const { id, email, created_at, has_signed_in } of await livingAccounts(replaced, services)) {
+  const known = new Map((await db.selectFrom('users').selectAll().execute()).map(({ id, email }) => [id, email]));
+  const heirs = new Map([LIBRARY, ...known.keys()].map((id) => [id, id]));
+  const accounts = await livingAccounts(replaced, services);
+  // The clinic may have corrected an address, and given the old one to a newer account.
+  for (const { id, email } of accounts.filter((user) => known.has(user.id) && known.get(user.id) !== user.email)) {
+    if (!(await accountIdOf(services, email))) {
+      await db.updateTable('users').set({ email }).where('id', '=', id).execute();
+    }
+  }
+  for (const { id, email, created_at, has_signed_in } of accounts) {
+    // A new account gets a profile here, should its own be unreadable.
+    const heir = heirs.get(id) ?? (await findOrCreateAccount(services, { email, timezone: 'UTC' }, id));
     if (!heirs.has(id)) {
-      // This gives it a profile, should its own be unreadable.
-      heirs.set(id, await findOrCreateAccount(services, { email, timezone: 'UTC' }, id));
       await db.updateTable('users').set({ created_at }).where('id', '=', id).execute();
+      heirs.set(id, heir);
       added.push(email);
     }
     if (has_signed_in) {
-      await db.updateTable('users').set({ has_signed_in }).where('email', '=', email).execute();
+      await db.updateTable('users').set({ has_signed_in }).where('id', '=', heir).execute();
     }
   }
   return heirs;

@@ -10,7 +10,7 @@ import { migrated, type Db } from '../db/database';
 import { migrate, NewerFormatError } from '../db/migrate';
 import { connectForReading } from '../db/reading';
 import { DATABASE_FILE } from '../db/sqlite';
-import type { Tables } from '../db/tables';
+import type { RecordsTable, Tables } from '../db/tables';
 import { fieldsIn, loadRows, type StoredRow } from '../records/storedRows';
 import { ifMissing, makePrivateFolder } from './disk';
 
@@ -26,6 +26,18 @@ const isDamage = (error: unknown): boolean =>
 /** A tick that was undone has the stamp 0. Should the rival be a later tick, its phone sends it again. */
 const isLater = (row: StoredRow, rival: StoredRow | undefined): boolean =>
   !rival || row.stamp > rival.stamp || ([rival.stamp, 0].includes(row.stamp) && row.data !== rival.data);
+
+const identityOf = (row: RecordsTable): string => `${row.seq} ${row.stamp} ${keyOfRow(row)}`;
+
+const placesIn = (db: Db, owner: string, after: number, through: number): Promise<RecordsTable[]> =>
+  db
+    .selectFrom('records')
+    .selectAll()
+    .where('owner', '=', owner)
+    .where('seq', '>', after)
+    .where('seq', '<=', through)
+    .orderBy('seq')
+    .execute();
 
 export const isDatabaseUrl = (place: string): boolean => /^postgres(ql)?:\/\//.test(place);
 
@@ -46,13 +58,28 @@ export class ReplacedDatabase {
       db.selectFrom('feeds').selectAll().where('owner', '=', name).executeTakeFirst();
     const [own, other] = [await this.attempt('feeds', () => feedIn(this.db, owner)), await feedIn(restored, heir)];
     // Places say exactly what came later, even where an Undo lowered a stamp. But they hold only within an epoch.
-    const sharedUpTo = other && own?.epoch === other.epoch ? other.seq : undefined;
+    const restoredEnd = other && own?.epoch === other.epoch ? other.seq : undefined;
     const end = own?.seq ?? (await this.lastPlaceOf(owner));
-    for (let after = sharedUpTo ?? 0; after < end; after += PLACES_AT_ONCE) {
+    const start = await this.lastSharedPlace(owner, restored, Math.min(end, restoredEnd ?? 0));
+    for (let after = start; after < end; after += PLACES_AT_ONCE) {
       const rows = await this.recordsBetween(owner, after, Math.min(end, after + PLACES_AT_ONCE));
-      const held = sharedUpTo === undefined ? await loadRows(restored, heir, rows, []) : undefined;
-      yield rows.filter((row) => isLater(row, held?.get(keyOfRow(row))));
+      const doubtful = rows.filter(({ seq }) => seq <= (restoredEnd ?? Infinity));
+      const held = await loadRows(restored, heir, doubtful, []);
+      yield rows.filter((row) => isLater(row, held.get(keyOfRow(row))));
     }
+  }
+
+  /** Not simply the end of the backup's feed: upgrading an older backup gives places to rows of its own. */
+  private async lastSharedPlace(owner: string, restored: Db, end: number): Promise<number> {
+    for (let through = end; through > 0; through -= PLACES_AT_ONCE) {
+      const after = Math.max(0, through - PLACES_AT_ONCE);
+      const held = new Set((await placesIn(restored, owner, after, through)).map(identityOf));
+      const shared = (await this.recordsBetween(owner, after, through)).filter((row) => held.has(identityOf(row)));
+      if (shared.length > 0) {
+        return (shared.at(-1) as RecordsTable).seq;
+      }
+    }
+    return 0;
   }
 
   private async lastPlaceOf(owner: string): Promise<number> {
@@ -61,10 +88,9 @@ export class ReplacedDatabase {
   }
 
   /** A range that cannot be read is halved, until only the damaged rows are left out. */
-  private async recordsBetween(owner: string, after: number, through: number): Promise<StoredRow[]> {
+  private async recordsBetween(owner: string, after: number, through: number): Promise<RecordsTable[]> {
     const rows = await this.attempt(owner, async () => {
-      const owned = this.db.selectFrom('records').selectAll().where('owner', '=', owner);
-      const found = await owned.where('seq', '>', after).where('seq', '<=', through).orderBy('seq').execute();
+      const found = await placesIn(this.db, owner, after, through);
       found.forEach(fieldsIn);
       return found.filter(({ collection }) => isCollection(collection));
     });
