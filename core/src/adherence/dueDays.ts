@@ -98,9 +98,7 @@ export const forEachDue = (plan: Plan, marks: Marks, range: DateRange, visit: Du
   }
 };
 
-const NO_MARKS: Marks = new Map();
-
-export const tasksDueOn = (plan: Plan, date: LocalDate, marks: Marks = NO_MARKS): Task[] => {
+export const tasksDueOn = (plan: Plan, date: LocalDate, marks: Marks): Task[] => {
   const due: Task[] = [];
   forEachDue(plan, marks, { from: date, to: date }, (task) => due.push(task));
   return due;

@@ -8,6 +8,7 @@ import { Button, FormTextField, IconButton, Notice, Section, SingleChoice } from
 import { SLOT_ICONS } from '../../constants/symbols';
 import { useUser } from '../../hooks/useUser';
 import { usePlan } from '../../plan/usePlan';
+import ReminderNotice from '../../reminders/ReminderNotice';
 import { movedReminders, nextDose, splitDose, usualTimesIn, type UsualTimes } from './doseValues';
 import type { DoseValues, FormControl } from './formValues';
 import ReminderTimes from './ReminderTimes';
@@ -107,6 +108,9 @@ const DoseFields = ({ control }: { control: FormControl }): ReactElement => {
           </Section>
         );
       })}
+      {repeat !== 'as-needed' && doses.some(({ reminderTimes }) => reminderTimes.length > 0) && (
+        <ReminderNotice isWanted />
+      )}
       {fields.length > MOST_DOSES && <Notice tone="danger" message={t('tasks.tooManyDoses', { most: MOST_DOSES })} />}
       {repeat !== 'as-needed' && fields.length < MOST_DOSES && (
         <Button
