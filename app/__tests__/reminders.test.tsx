@@ -175,6 +175,7 @@ test('the meal form saves a meal with its result, and the time zone can be searc
   await openScreen('TimeZone');
   fireEvent.changeText(screen.getByLabelText('Search'), 'são paulo');
   await settle();
-  await press('button', /Sao Paulo/);
+  fireEvent.press(screen.getAllByRole('button', { name: /S[aã]o Paulo/ })[0]);
+  await settle();
   expect(await replica.find('profile', 'me')).toMatchObject({ timezone: 'America/Sao_Paulo' });
 });

@@ -41,10 +41,9 @@ const Routine = (props: RoutineProps): ReactElement => {
   // A task that has just been added is never out of sight.
   const isUnfolded = chosen ?? (!opening?.isFolded || items.length > firstCount);
   const tuckedIds = chosen ? undefined : opening?.tuckedIds;
-  const shown = useMemo(
-    () => items.filter(({ task, outcome }) => outcome === 'open' || !tuckedIds?.has(task.taskId)),
-    [items, tuckedIds],
-  );
+  // Another device has unticked one of them.
+  if (items.some(({ task, outcome }) => outcome === 'open' && tuckedIds?.has(task.taskId))) setChosen(true);
+  const shown = useMemo(() => items.filter(({ task }) => !tuckedIds?.has(task.taskId)), [items, tuckedIds]);
   const counts = countDayTasks(items);
   const isCounted = counts.due > 0 && date <= today;
 
