@@ -4,7 +4,7 @@ import { saving } from '../server/src/records/recordStore';
 import { addSampleData, SAMPLE_EMAIL } from '../server/src/sample';
 import { button, expectAccessible, openTab } from './steps/controls';
 import { task, tick } from './steps/day';
-import { expect, signIn, test } from './support/fixtures';
+import { expect, signIn, test, VISIBLE_REQUESTS } from './support/fixtures';
 
 const ZONE = 'America/New_York';
 const NOW = '2027-01-13T12:00:00-05:00';
@@ -234,6 +234,8 @@ test('the current plan is shown and shared offline, with text kept as text', asy
   await expect(shared.getByRole('row').last()).toContainText('Zinc<b>With food</b>15 mg');
 });
 
+test.describe(() => {
+test.use(VISIBLE_REQUESTS);
 test('a summary that fails names its cause, for as long as that holds', async ({ page, server, context }) => {
   await openProgressWith(page, server, tenDays);
   await row(page, /^Visit summary/).click();
@@ -253,4 +255,5 @@ test('a summary that fails names its cause, for as long as that holds', async ({
   await button(page, 'Share PDF').click();
   await expect(page.getByText('Sign in again, then make the summary')).toBeVisible();
   await expect(button(page, 'Sign in again')).toBeVisible();
+});
 });

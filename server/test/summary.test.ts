@@ -69,7 +69,7 @@ test('gives adherence, medians, flags and plan changes, in Greek and Cyrillic to
   ]);
   const text = (await pagesFor(patient)).join(' ');
   expect(text).toContain('75 % (3 of 4)');
-  expect(text).toContain('Fasting glucose 95 mg/dL Median of 3 From 90 to 210 67 % in 70–99');
+  expect(text).toContain('Fasting glucose 95 mg/dL Median, 3 readings Range 90 to 210 67 % in target Target 70–99');
   expect(text).toContain('Ketones 3.2 mmol/L Urgent: ketones with high glucose');
   expect(text).toContain(`${title}, 2 g (morning) Dose: 1 g → 2 g`);
   expect(text).not.toContain('Glucose 40');
@@ -164,6 +164,14 @@ test('prints Chinese, Hindi, Arabic and Hebrew, the last two from the right', as
   const fromTheRight = (text) => [...text].reverse().join('');
   for (const text of ['维生素 陳', 'दवा', fromTheRight('زنك'), fromTheRight('שמן דגים 3 בערב'), '🙂'])
     expect(drawn).toContain(text);
+});
+
+test('gives a sensor’s figures, and says when they cover too little', async () => {
+  const patient = await server.signIn();
+  const runs = [{ from: '2024-01-02T00:00:00-05:00', gaps: Array(95).fill(900), values: Array(96).fill(100) }];
+  await patient.records.writeAll('server', [saving('sensor-days', { id: 'oura:2024-01-02', date: '2024-01-02', runs })]);
+  const [page] = await pagesFor(patient);
+  expect(page).toContain('Covered 100 100 0 % 0 % 0 % 100 % 100 % 0 % 25 % The sensor covers under 70 %');
 });
 
 test('refuses a bad range and a caller with no token', async () => {

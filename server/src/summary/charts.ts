@@ -79,7 +79,7 @@ export const drawAdherence = (sheet: Sheet, { tasks: { days, absences }, range }
       const height = Math.max(1, plot.bottom - plot.y(percent));
       sheet.pdf.rect(left, plot.bottom - height, width, height).fill(daysAway > 0 ? INK.away : INK.data);
       if (bars.size <= MOST_DAILY_BARS) {
-        sheet.write(String(percent), { ...box, y: plot.y(percent) - 11, size: 7.5, align: 'center' });
+        sheet.write(String(percent), { ...box, y: plot.y(100) - 11, size: 7.5, align: 'center' });
       }
     }
     if (daysAway > 0) sheet.pdf.rect(left, plot.bottom + 2, width, 2).fill(INK.text);
@@ -89,7 +89,7 @@ export const drawAdherence = (sheet: Sheet, { tasks: { days, absences }, range }
   });
   if (bars.size > MOST_DATED_BARS) labelEnds(sheet, plot, { from: range.from, to: days.at(-1)?.date ?? range.to });
   sheet.y += CHART_HEIGHT;
-  const unit = isDaily ? 'a day' : 'the period’s days of one week, Monday to Sunday';
+  const unit = isDaily ? 'a day' : 'a week, Monday to Sunday, as far as it lies in the period';
   sheet.remark(`Each bar is ${unit}.${away.size > 0 ? ' Grey and underlined: with days away.' : ''}`);
 };
 
@@ -124,7 +124,7 @@ export const drawReadings = (sheet: Sheet, summary: Summary, type: ReadingType, 
     const x = plot.left + ((time / DAY_MS - first) / days) * plot.width;
     if (Number.isFinite(value)) {
       const isSparse = shown.length <= MOST_ROUND_DOTS;
-      (isSparse ? pdf.circle(x, y(value), 1.4) : pdf.rect(x - 0.5, y(value) - 0.5, 1, 1)).fill(INK.data);
+      (isSparse ? pdf.circle(x, y(value), 1.6) : pdf.rect(x - 0.5, y(value) - 0.5, 1, 1)).fill(INK.data);
     } else {
       const box = { x: x - 10, y: y(value) - 9, width: 20, align: 'center' } as const;
       sheet.write(levelText(value, glucoseUnit), { ...box, size: 7, color: INK.alert, isBold: true });

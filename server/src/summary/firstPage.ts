@@ -56,9 +56,10 @@ const levelTile = (summary: Summary, title: string, type: ReadingType, group: Gr
   return tile(
     title,
     `${levelText(medianOf(levels), unit)} ${unit}`,
-    `Median of ${countText(levels.length)}`,
-    `From ${spreadText(levels, unit)}`,
-    `${percentText(percentOf(inTarget, levels.length))} in ${targetText(summary, type)}`,
+    `Median, ${countText(levels.length, 'reading')}`,
+    `Range ${spreadText(levels, unit)}`,
+    `${percentText(percentOf(inTarget, levels.length))} in target`,
+    `Target ${targetText(summary, type)}`,
   );
 };
 
@@ -69,8 +70,8 @@ const indexTile = ({ readings: { indexes } }: Summary): Cell =>
     : tile(
         'Index (GKI)',
         levelText(medianOf(indexes), 'mmol/L'),
-        `Median of ${countText(indexes.length)}`,
-        `From ${spreadText(indexes, 'mmol/L')}`,
+        `Median, ${countText(indexes.length, 'pair')}`,
+        `Range ${spreadText(indexes, 'mmol/L')}`,
       );
 
 const nightsTile = ({ nights: { kept, known } }: Summary): Cell =>
@@ -155,7 +156,7 @@ const addReadings = (sheet: Sheet, summary: Summary): void => {
   if (levels.length > 0) {
     const median = levelText(medianOf(levels), glucoseUnit);
     sheet.paragraph(
-      `Glucose when not fasting: median ${median} ${glucoseUnit} of ${countText(levels.length)}, from ${spreadText(levels, glucoseUnit)}.`,
+      `Glucose when not fasting: ${countText(levels.length, 'reading')}, median ${median} ${glucoseUnit}, range ${spreadText(levels, glucoseUnit)}.`,
     );
   }
 };

@@ -1,6 +1,6 @@
 import { dateAt, livedTimeAt, shiftDate, type DateRange } from '@protocol/core/calendar';
 import { fastingNightsIn, type FastingNights } from '@protocol/core/progress';
-import { DEFAULT_TARGETS, TARGETS_ID, type Targets, type Unit } from '@protocol/core/records';
+import { DEFAULT_TARGETS, TARGETS_ID, type SensorDay, type Targets, type Unit } from '@protocol/core/records';
 import { sensorFigures } from '@protocol/core/sensor';
 import type { RecordStore } from '../records/recordStore';
 import { gatherReadings, type ReadingFigures } from './gatherReadings';
@@ -30,6 +30,15 @@ const gatherNights = async (records: RecordStore, range: DateRange): Promise<Fas
   return nights;
 };
 
+/** A wearable's labels are most of a day's size, and enter no figure. */
+const readSensorDays = async (records: RecordStore, range: DateRange): Promise<SensorDay[]> => {
+  const days: SensorDay[] = [];
+  for (const piece of piecesOf(range)) {
+    for (const day of await records.all('sensor-days', piece)) days.push({ ...day, labels: undefined });
+  }
+  return days;
+};
+
 export const gatherSummary = async (
   records: RecordStore,
   email: string,
@@ -47,6 +56,6 @@ export const gatherSummary = async (
     tasks: await gatherTasks(records, range, dateAt(now, timezone)),
     readings: await gatherReadings(records, range, targets, glucoseUnit),
     nights: await gatherNights(records, range),
-    sensor: sensorFigures(await records.all('sensor-days', range), range, livedTimeAt(now, timezone)),
+    sensor: sensorFigures(await readSensorDays(records, range), range, livedTimeAt(now, timezone)),
   };
 };

@@ -1,5 +1,5 @@
 import { earlierDate, yearOf, type LocalDate } from '@protocol/core/calendar';
-import { compareText } from '@protocol/core/order';
+import { compareText, compareWords } from '@protocol/core/order';
 import { planChangesIn } from '@protocol/core/progress';
 import { levelIn, shownUnit } from '@protocol/core/readings';
 import type { Absence, Task, Unit } from '@protocol/core/records';
@@ -110,7 +110,7 @@ export const addLists = (sheet: Sheet, summary: Summary): void => {
   ]);
 
   // A reason says more than a bare skip does.
-  const skips = [...tasks.skips].sort((a, b) => Number(!a.reason) - Number(!b.reason));
+  const skips = [...tasks.skips].sort((a, b) => Number(!a.reason) - Number(!b.reason) || compareWords(a.task.title, b.task.title));
   addList('Skips and their reasons', { Item: 170, Reason: 126, Times: 40, When: 164 }, skips, (skip) => [
     taskCell(skip.task),
     skip.reason || quiet('None given'),

@@ -86,7 +86,7 @@ const addEnded = (sheet: Sheet, { tasks, range }: Summary): void => {
   if (ended.length === 0) return;
   sheet.heading('Paused, stopped or finished');
   sheet.table(
-    { Item: 140, 'Last dose and time': 98, Status: 158, 'Done in this period': 104 },
+    { Item: 140, 'Dose and time': 98, Status: 158, 'Done in this period': 104 },
     byTitle(ended).flatMap((doses) =>
       doses.map((dose, index) => [
         nameCell(dose.task, index, doses),

@@ -24,7 +24,7 @@ export const progress = {
     title: '12/3 fasting',
     kept_one: '12/3 kept on {{kept}} of {{count}} night',
     kept_other: '12/3 kept on {{kept}} of {{count}} nights',
-    rule: 'A 12-hour fast, begun 3 hours before bed.',
+    rule: 'A 12-hour fast, begun at least 3 hours before bed.',
     counted_zero: 'These are the last 7 nights.',
     counted_one: 'Of the last 7 nights, 1 is not known.',
     counted_other: 'Of the last 7 nights, {{count}} are not known.',
@@ -33,11 +33,11 @@ export const progress = {
   findings: {
     title: 'What stands out',
     routine: {
-      morning: 'Mornings are the hardest',
-      midday: 'Midday is the hardest',
-      evening: 'Evenings are the hardest',
+      morning: 'Mornings are harder',
+      midday: 'Midday is harder',
+      evening: 'Evenings are harder',
     },
-    weekday: '{{weekday}} is the hardest day',
+    weekday: '{{weekday}} is a harder day',
     item: '“{{title}}” often slips',
     against: {
       routine: '{{percent}} done ({{done}} of {{due}}). The rest of the day is at {{others}}.',
