@@ -69,9 +69,10 @@ test('gives adherence, medians, flags and plan changes, in Greek and Cyrillic to
   ]);
   const text = (await pagesFor(patient)).join(' ');
   expect(text).toContain('75 % (3 of 4)');
-  expect(text).toContain('Fasting glucose 95 mg/dL Median, 3 readings Range 90 to 210 67 % in target Target 70–99');
+  expect(text).toContain('Fasting glucose 95 mg/dL Median, 3 readings Range 90 to 210 67 % in target');
   expect(text).toContain('Ketones 3.2 mmol/L Urgent: ketones with high glucose');
   expect(text).toContain(`${title}, 2 g (morning) Dose: 1 g → 2 g`);
+  expect(text).toContain('fasting target, 70–99');
   expect(text).not.toContain('Glucose 40');
 });
 
@@ -169,7 +170,9 @@ test('prints Chinese, Hindi, Arabic and Hebrew, the last two from the right', as
 test('gives a sensor’s figures, and says when they cover too little', async () => {
   const patient = await server.signIn();
   const runs = [{ from: '2024-01-02T00:00:00-05:00', gaps: Array(95).fill(900), values: Array(96).fill(100) }];
-  await patient.records.writeAll('server', [saving('sensor-days', { id: 'oura:2024-01-02', date: '2024-01-02', runs })]);
+  await patient.records.writeAll('server', [
+    saving('sensor-days', { id: 'oura:2024-01-02', date: '2024-01-02', runs }),
+  ]);
   const [page] = await pagesFor(patient);
   expect(page).toContain('Covered 100 100 0 % 0 % 0 % 100 % 100 % 0 % 25 % The sensor covers under 70 %');
 });

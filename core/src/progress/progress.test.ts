@@ -311,6 +311,7 @@ test('the doses of an item are one row, which leads to the dose that slips', () 
   expect(slipsIn(record, { from: START, to: day(3) }).byItem).toMatchObject([
     { done: 4, due: 7, subject: { task: { taskId: 'pm' } }, doses: [{ done: 4 }, { due: 3 }] },
   ]);
+  expect(currentPlanOn(plan, START).map(({ place, places }) => `${place}/${places}`)).toEqual(['1/2', '2/2']);
 });
 
 test('a task’s last day with data may be a tick that was not due', () => {

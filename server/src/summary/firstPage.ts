@@ -59,7 +59,6 @@ const levelTile = (summary: Summary, title: string, type: ReadingType, group: Gr
     `Median, ${countText(levels.length, 'reading')}`,
     `Range ${spreadText(levels, unit)}`,
     `${percentText(percentOf(inTarget, levels.length))} in target`,
-    `Target ${targetText(summary, type)}`,
   );
 };
 

@@ -110,7 +110,9 @@ export const addLists = (sheet: Sheet, summary: Summary): void => {
   ]);
 
   // A reason says more than a bare skip does.
-  const skips = [...tasks.skips].sort((a, b) => Number(!a.reason) - Number(!b.reason) || compareWords(a.task.title, b.task.title));
+  const skips = [...tasks.skips].sort(
+    (a, b) => Number(!a.reason) - Number(!b.reason) || compareWords(a.task.title, b.task.title),
+  );
   addList('Skips and their reasons', { Item: 170, Reason: 126, Times: 40, When: 164 }, skips, (skip) => [
     taskCell(skip.task),
     skip.reason || quiet('None given'),

@@ -23,8 +23,11 @@ const COLUMNS = { Item: 140, 'Dose and time': 98, Schedule: 88, Started: 70, 'Do
 
 const KINDS = { supplement: 'Supplements', routine: 'Routines' };
 
-const timeText = (task: Task): string =>
-  isAsNeeded(task) ? '' : [capitalised(task.slot), ...task.reminderTimes].join(', ');
+/** Several times are named as reminders, so that they do not read as several doses. */
+const timeText = (task: Task): string => {
+  const times = `${task.reminderTimes.length > 1 ? 'reminders at ' : ''}${task.reminderTimes.join(', ')}`;
+  return isAsNeeded(task) ? '' : [capitalised(task.slot), times].filter(Boolean).join(', ');
+};
 
 /** Each title and amount that the task had in the period has its own count. */
 const doneCell = (task: Task, { amounts, takings }: TaskFigures): Words[] => {

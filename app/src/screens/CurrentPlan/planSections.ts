@@ -22,7 +22,8 @@ export interface PlanSection {
 }
 
 const entryOf = (t: TFunction, planned: PlannedDose, namesRoutine: boolean): PlanEntry => {
-  const { task, startedOn, steps, nextDue } = planned;
+  const { task, startedOn, steps, nextDue, place, places } = planned;
+  const times = task.reminderTimes.map(formatTime).join(', ');
   return {
     taskId: task.taskId,
     title: task.title,
@@ -30,7 +31,9 @@ const entryOf = (t: TFunction, planned: PlannedDose, namesRoutine: boolean): Pla
     when: [
       namesRoutine && routineInWords(t, task),
       describeTiming(task),
-      task.reminderTimes.map(formatTime).join(', '),
+      // Several times must not read as several doses.
+      task.reminderTimes.length > 1 ? t('currentPlan.reminders', { times }) : times,
+      places > 1 && t('currentPlan.place', { place, places }),
       nextDue && planned.standing === 'active' && t('currentPlan.next', { date: formatMediumDate(nextDue) }),
     ]
       .filter(Boolean)
