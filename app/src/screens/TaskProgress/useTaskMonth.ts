@@ -26,7 +26,9 @@ export const useOpeningMonth = (versions: Versions, date: LocalDate | undefined)
   const today = useToday();
   const from = date ? today : earlierDate(versions[0].from, today);
   const marks = useMarks(wholeWeeksOf({ from, to: today }));
-  const takings = useQuery(takingsIn({ from, to: today }));
+  // Years of takings are read only for a task that can have some.
+  const isAsNeeded = versions.some(({ schedule }) => schedule?.type === 'as-needed');
+  const takings = useQuery(takingsIn({ from: isAsNeeded ? from : today, to: today }));
   return useMemo(() => {
     if (date) return monthOf(earlierDate(date, today));
     return marks && takings && monthOf(lastDayOfTask(versions, marks, takings, { from, to: today }) ?? today);
