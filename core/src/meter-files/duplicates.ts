@@ -38,7 +38,7 @@ class NearInTime<Item> {
   }
 
   find(at: number, wall: number, test: (item: Item) => boolean): Item | undefined {
-    for (const slot of this.slotsOf(at, wall)) {
+    for (const slot of this.slots.size > 0 ? this.slotsOf(at, wall) : []) {
       const found =
         this.slots.get(slot)?.find(test) ??
         this.slots.get(slot - 1)?.find(test) ??

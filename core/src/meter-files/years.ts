@@ -19,7 +19,7 @@ const directionOf = (dates: readonly LocalDate[]): number => {
     const shortest = step - YEAR_DAYS * Math.round(step / YEAR_DAYS);
     votes += Math.abs(shortest) <= LONGEST_TELLING_STEP ? Math.sign(shortest) : 0;
   });
-  return votes < 0 ? -1 : 1;
+  return Math.sign(votes) || 1;
 };
 
 /** The date of each row. One with no year continues from the row above, and the first is in `firstYear`. */

@@ -1,4 +1,5 @@
 import { dateOf, DAY_MS, MINUTE_MS, type LocalDate } from '../calendar';
+import { compareText } from '../order';
 import type { SensorDay, SensorLevel } from '../records';
 import { unpackRuns, type Moment, type Timed } from './runs';
 
@@ -44,7 +45,7 @@ const joinOrigins = (days: readonly Day[]): SensorValue[] =>
 /** Every origin's values as one series, oldest first. Only one day is unpacked at a time. */
 export function* sensorValues(days: readonly Day[]): Generator<SensorValue> {
   const byDate = groupBy(
-    [...days].sort((a, b) => (a.id < b.id ? -1 : 1)),
+    [...days].sort((a, b) => compareText(a.id, b.id)),
     ({ date }) => date,
   );
   for (const date of [...byDate.keys()].sort()) {
