@@ -42,6 +42,9 @@ const knownFor = async (name, { port, patient, fileId }) => {
   const particular = {
     '/(tasks|completions)/': { id: dated, taskId: 'walk', from: dated.slice(5), dose: null, deleted: false },
     'PUT /tasks': { source: 'custom', id: 'own:2099-01-05', taskId: 'own' },
+    '/tasks/': { schedule: null, until: null },
+    '/sensor-days/': { id: 'sample:2026-01-05', gaps: [] },
+    '/imports/': { id: 'sample.0', gaps: [] },
     '/readings/': { unit: 'mmol/L' },
     '/targets/': { id: 'current' },
     '/media/meals/': { id: 'lunch', file: JPEG },

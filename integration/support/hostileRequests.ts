@@ -63,7 +63,7 @@ const exampleOf = (schema, name, known) => {
     return (schema.prefixItems ?? [schema.items ?? {}]).map((item) => exampleOf(item, '', known));
   }
   if (schema.type === 'string') return schema.pattern?.includes('[0-5]') ? '08:00' : 'sample';
-  return schema.type === 'boolean' ? true : Math.max(1, schema.minimum ?? 1);
+  return [schema.type].flat().includes('boolean') ? true : Math.max(1, schema.minimum ?? 1);
 };
 
 const HOLE = '<hole>';
