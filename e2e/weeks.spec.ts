@@ -96,7 +96,7 @@ test('through three weeks of changes, every screen and the server give the same 
 
   await openTab(abroad, 'Progress');
   await expect(group(abroad, 'Today')).toContainText('1 of 2 done');
-  for (const text of ['2 of 6 done', '33 %', '29 % (2 of 7)', '(2 of 14)'])
+  for (const text of ['2 of 6 done', '33 %', 'Ahead of last week.', '(2 of 14)'])
     await expect(group(abroad, 'This week so far')).toContainText(text);
   await abroad.getByRole('button', { name: 'Whole history' }).click();
   await abroad.setViewportSize({ width: 390, height: 2400 });
