@@ -1,4 +1,5 @@
-import { DEFAULT_TARGETS, type Targets, type Task } from '@protocol/core/records';
+import { targetRangeIn } from '@protocol/core/readings';
+import { DEFAULT_TARGETS, type Targets, type Task, type Unit } from '@protocol/core/records';
 import type { Setback } from '@protocol/core/setbacks';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import { Button, Notice, Text, trySaving } from '../components';
 import { space } from '../constants/theme';
 import { useQuery } from '../hooks/useRecords';
 import { useToday } from '../hooks/useToday';
+import { useUser } from '../hooks/useUser';
 import { i18n } from '../locales';
 import { formatMediumDate, formatTime } from '../locales/format';
 import { formatLevelRange } from '../locales/formatReading';
@@ -28,18 +30,18 @@ const describeTask = (task: Task | null, other: Task | null): string => {
     .join(', ');
 };
 
-const describeTargets = (targets: Targets | null): string => {
-  const { ketone, fastingGlucose, higherRisk } = targets ?? DEFAULT_TARGETS;
-  return i18n.t(higherRisk ? 'sync.setback.rangesHigherRisk' : 'sync.setback.ranges', {
-    ketone: formatLevelRange(ketone, 'mmol/L'),
-    glucose: formatLevelRange(fastingGlucose, 'mg/dL'),
+const describeTargets = (published: Targets | null, unit: Unit): string => {
+  const targets = published ?? DEFAULT_TARGETS;
+  return i18n.t(targets.higherRisk ? 'sync.setback.rangesHigherRisk' : 'sync.setback.ranges', {
+    ketone: formatLevelRange(targets.ketone, 'mmol/L'),
+    glucose: formatLevelRange(targetRangeIn('glucose', targets, unit), unit),
   });
 };
 
-const wordsFor = (setback: Setback, today: string): { name: string; before: string; after: string } => {
+const wordsFor = (setback: Setback, today: string, unit: Unit): { name: string; before: string; after: string } => {
   if (setback.type === 'targets') {
     const name = i18n.t('sync.setback.targets');
-    return { name, before: describeTargets(setback.before), after: describeTargets(setback.after) };
+    return { name, before: describeTargets(setback.before, unit), after: describeTargets(setback.after, unit) };
   }
   const { before, after, from } = setback;
   const title = (before ?? after)?.title ?? '';
@@ -54,12 +56,13 @@ const wordsFor = (setback: Setback, today: string): { name: string; before: stri
 const SetbackNotice = (): ReactElement | null => {
   const { t } = useTranslation();
   const today = useToday();
+  const { glucoseUnit } = useUser();
   const setbacks = useQuery(queries.setbacks);
   if (!setbacks?.length) return null;
   return (
     <Notice tone="danger" icon="history" title={t('sync.setback.title')} message={t('sync.setback.message')}>
       {setbacks.map((setback) => {
-        const { name, before, after } = wordsFor(setback, today);
+        const { name, before, after } = wordsFor(setback, today, glucoseUnit);
         return (
           <View key={setback.type === 'task' ? setback.taskId : ''} style={styles.change}>
             <Text variant="strong">{name}</Text>

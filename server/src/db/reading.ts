@@ -11,19 +11,19 @@ export type DatabaseAddress = { url: string } | { file: string };
 
 export const withDatabaseAddress = async <T>(
   { db, settings }: Pick<Services, 'db' | 'settings'>,
-  use: (address: DatabaseAddress) => Promise<T>,
+  work: (address: DatabaseAddress) => Promise<T>,
 ): Promise<T> => {
   if (settings.databaseUrl) {
-    return use({ url: settings.databaseUrl });
+    return work({ url: settings.databaseUrl });
   }
   const { rows } = await sql<{ file: string }>`pragma database_list`.execute(db);
   if (rows[0]?.file) {
-    return use({ file: rows[0].file });
+    return work({ file: rows[0].file });
   }
   // Threads cannot share a database that is in memory.
   const file = join(settings.dataDir, `copy-${randomToken(6)}.sqlite`);
   await sql`vacuum into ${file}`.execute(db);
-  return use({ file }).finally(() => rm(file, { force: true }));
+  return work({ file }).finally(() => rm(file, { force: true }));
 };
 
 export const connectForReading = async (address: DatabaseAddress): Promise<Db> =>

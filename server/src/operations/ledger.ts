@@ -23,17 +23,18 @@ export const writeNote = (settings: Settings, kind: Ending, name: string): Promi
 export const noteEnded = (settings: Settings, kind: Ending, id: string): Promise<void> =>
   writeNote(settings, kind, noteNameOf(id));
 
-const useMark = (settings: Settings): string => join(ledgerFolder(settings), 'in-use');
+const inUseMark = (settings: Settings): string => join(ledgerFolder(settings), 'in-use');
 
 // Where 1.1.0 kept each session, with its patient's name and address.
 const formerSessions = (settings: Settings): string => join(ledgerFolder(settings), 'sessions');
 
 /** Whether any patient has signed in. An empty database then means that data has gone missing. */
-export const isInUse = (settings: Settings): boolean => [useMark(settings), formerSessions(settings)].some(existsSync);
+export const isInUse = (settings: Settings): boolean =>
+  [inUseMark(settings), formerSessions(settings)].some(existsSync);
 
 export const noteInUse = async (settings: Settings): Promise<void> => {
-  if (!existsSync(useMark(settings))) {
-    await writeWhole(useMark(settings), '');
+  if (!existsSync(inUseMark(settings))) {
+    await writeWhole(inUseMark(settings), '');
   }
   await rm(formerSessions(settings), { recursive: true, force: true });
 };

@@ -142,10 +142,10 @@ const openOnPostgres = async (url: string): Promise<Db> => {
 
 export const holdsDatabase = (folder: string): boolean => existsSync(join(folder, DATABASE_FILE));
 
-/** `place` is a data folder or a PostgreSQL address. `use` gets nothing if there is none, or it cannot be read at all. */
+/** `place` is a data folder or a PostgreSQL address. `work` gets nothing if there is none, or it cannot be read at all. */
 export const withReplacedDatabase = async <T>(
   { place, dataDir, isOptional }: { place: string | undefined; dataDir: string; isOptional: boolean },
-  use: (replaced: ReplacedDatabase | undefined) => Promise<T>,
+  work: (replaced: ReplacedDatabase | undefined) => Promise<T>,
 ): Promise<T> => {
   const scratch = join(dataDir, 'reading-replaced');
   const clearScratch = (): Promise<void> => rm(scratch, { recursive: true, force: true });
@@ -161,7 +161,7 @@ export const withReplacedDatabase = async <T>(
     if (place) {
       db = await (isDatabaseUrl(place) ? openOnPostgres(place) : openCopy(place, scratch)).catch(explain);
     }
-    return await use(db && new ReplacedDatabase(db));
+    return await work(db && new ReplacedDatabase(db));
   } finally {
     await db?.destroy();
     await clearScratch();
