@@ -8,9 +8,9 @@ const item = (title, summary = '', items = [], tags = []) => ({
   bodyBlocks: [{ type: 'list', items }],
 });
 
-const search = await indexContent([
-  item('Sautéed greens', 'Helps sleep, sleep and more sleep', ['Olive oil', '1 tomato']),
-  item('Sleep through the whole of a long night', 'Rest well', [], ['evening']),
+const search = indexContent([
+  item('Sautéed greens', 'Helps sleep, sleep and more sleep', ['Olive oil', '1 tomato', 'Steak', 'Making stock']),
+  item('Sleep through the whole of a long night', 'Rest well', ['No blueberries late', 'An event'], ['evening']),
   item("Understanding Alzheimer's", 'Omega-3 and B12', ['Berries']),
 ]);
 
@@ -22,7 +22,12 @@ test.each([
   ['rest oil', []],
   ['.*', []],
   ['tomatoes', ['Sautéed']],
-  ...['Alzheimer’s', 'alzheimers', 'alzheimer', 'alzhimers', 'omega3', 'omega 3', 'b-12', 'berry'].map((query) => [
+  ['berry', ['Sleep', 'Understanding']],
+  ['tea', []],
+  ['make', ['Sautéed']],
+  ['greens tomato', ['Sautéed']],
+  ['2', []],
+  ...['Alzheimer’s', 'alzheimers', 'alzheimer', 'alzhimers', 'omega3', 'omega 3', 'b-12'].map((query) => [
     query,
     ['Understanding'],
   ]),

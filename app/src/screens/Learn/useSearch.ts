@@ -2,7 +2,7 @@ import type { ContentItem } from '@protocol/core/records';
 import type { ContentSearch } from '@protocol/core/search';
 import { useEffect, useMemo, useState } from 'react';
 
-/** The matches in every section, best first. Undefined while the index is built, and null if search cannot load. */
+/** The matches in every section, best first. Undefined while search loads, and null if search cannot load. */
 export const useSearch = (library: ContentItem[] | undefined, query: string): ContentItem[] | null | undefined => {
   const [index, setIndex] = useState<{ library: ContentItem[]; search: ContentSearch | null }>();
   const isNeeded = query.trim() !== '' && index?.library !== library;
