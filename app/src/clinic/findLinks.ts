@@ -2,7 +2,7 @@ import { find } from 'linkifyjs';
 
 export interface FoundLink {
   kind: 'web' | 'mail' | 'phone';
-  /** As the clinic wrote it. */
+  /** As the clinic wrote it, but a long web address ends after its site. */
   text: string;
   target: string;
 }
@@ -13,11 +13,22 @@ const PHONE =
 
 const FEWEST_DIGITS = 8;
 
+// Many words are domain endings, so "Drink water.It helps" would lead to a stranger's site.
+const RUN_ON_SENTENCE = /^(?![Ww]ww\.)[^/]*\.(?!(?:Com|Org|Net|Gov|Edu)$)[A-Z][a-z]+$/;
+
+const LONGEST_SHOWN = 32;
+
+const shortened = (address: string): string => {
+  const bare = address.replace(/^https?:\/\//i, '');
+  return bare.length > LONGEST_SHOWN ? bare.replace(/[/?#].+/, '/…') : bare;
+};
+
 /** The web and e-mail addresses and the phone numbers in a text, each once. */
 export const findLinks = (text: string): FoundLink[] => {
   const addresses = find(text, { defaultProtocol: 'https' }).flatMap(({ type, value, href }): FoundLink[] => {
     if (type === 'email') return [{ kind: 'mail', text: value, target: value }];
-    return /^https?:/i.test(href) ? [{ kind: 'web', text: value.replace(/^https?:\/\//i, ''), target: href }] : [];
+    const isSite = /^https?:/i.test(href) && !RUN_ON_SENTENCE.test(value);
+    return isSite ? [{ kind: 'web', text: shortened(value), target: href }] : [];
   });
   const phones = (text.match(PHONE) ?? [])
     .filter((number) => number.replace(/\D/g, '').length >= FEWEST_DIGITS)

@@ -84,7 +84,7 @@ const MiniPlayer = (): ReactElement | null => {
 
 const styles = StyleSheet.create({
   player: { ...cardSurface, backgroundColor: colors.raised, padding: space.sm, paddingTop: 0, marginBottom: space.sm },
-  title: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  title: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', paddingLeft: space.sm },
   words: { flexShrink: 1 },
   position: { minWidth: sizes.target, alignItems: 'center' },
   figures: { fontVariant: ['tabular-nums'] },
