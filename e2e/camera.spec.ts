@@ -1,3 +1,4 @@
+import { addSampleData, SAMPLE_EMAIL } from '../server/src/sample';
 import { button, field, offlineBadge, openTab } from './steps/controls';
 import { findChromium } from './support/chromium';
 import { expect, signIn, test } from './support/fixtures';
@@ -50,4 +51,21 @@ test('a recorded video is uploaded, and writing that was left on purpose does no
 
   await button(page, 'Write an entry').click();
   await expect(field(page, 'Title')).toHaveValue('');
+});
+
+test('a town hall stops when the camera opens for a video', async ({ page, server }) => {
+  await addSampleData(server.services, 'America/New_York');
+  const { records } = await server.signIn(await signIn(page, server, SAMPLE_EMAIL));
+  const { title } = (await records.all('content')).find(({ category }) => category === 'townhall');
+  await openTab(page, 'Learn');
+  await openTab(page, 'Town Halls');
+  await page.getByRole('button', { name: title }).click();
+  await page.getByRole('switch', { name: 'Audio only' }).click();
+  const playingTitle = () => page.evaluate(() => navigator.mediaSession.metadata?.title);
+  await expect.poll(playingTitle).toBe(title);
+  await openTab(page, 'Journal');
+  await button(page, 'Add a video').click();
+  await button(page, 'Record a video').click();
+  await expect(button(page, 'Start recording')).toBeVisible();
+  expect(await playingTitle()).toBeUndefined();
 });

@@ -4,7 +4,7 @@ import { saving } from '../server/src/records/recordStore';
 import { connect, startStandIns } from '../server/test/support/wearables';
 import { glucosePoint } from '../server/test/support/wearables/googleStandIn';
 import { button, expectAccessible, openTab } from './steps/controls';
-import { test as base, expect, signIn } from './support/fixtures';
+import { test as base, expect, signIn, VISIBLE_REQUESTS } from './support/fixtures';
 
 const test = base.extend({
   // Playwright reads a fixture's needs from this pattern, so it must name one.
@@ -99,6 +99,32 @@ test('a second device is told when its figures will come, and they come by thems
   await expect(page.getByText('321', { exact: true })).toBeVisible({ timeout: 20_000 });
   await expect(page.getByText('7 h 25 min')).toBeVisible();
   await expect(notice).toBeHidden();
+});
+
+test.describe('when linking', () => {
+  test.use(VISIBLE_REQUESTS);
+
+  test('an exchange of 13 s is waited for', async ({ page, server }) => {
+    await page.clock.install();
+    await openDevices(page, server);
+    await page.route('**/devices/oura/complete', async (route) => {
+      await page.clock.fastForward(13_000);
+      await route.continue();
+    });
+    const reply = page.waitForResponse('**/devices/oura/complete');
+    await connectOnScreen(page, 'Oura Ring');
+    expect((await reply).ok()).toBe(true);
+  });
+
+  test('a lost reply is not reported as a failure', async ({ page, server }) => {
+    await openDevices(page, server);
+    await page.route('**/devices/oura/complete', async (route) => {
+      await route.fetch();
+      await route.abort('connectionreset');
+    });
+    await connectOnScreen(page, 'Oura Ring');
+    await expect(page.getByText(/could not reach the server/)).toHaveCount(0);
+  });
 });
 
 test('declining on the consent page connects nothing and says so', async ({ page, server, standIns }) => {

@@ -86,7 +86,7 @@ describe('linking', () => {
     expect(await unread()).toEqual([]);
   });
 
-  test('disconnecting can remove all that one provider sent, and nothing else', async () => {
+  test('disconnecting can remove all that one provider sent and nothing else, and a new link brings it again', async () => {
     oura.data.daily_activity = walk(TODAY, TODAY, 10);
     fitbit.data.steps = { [TODAY]: 20 };
     fitbit.data['blood-glucose'] = [glucosePoint('a', `${TODAY}T12:00:00Z`, 95)];
@@ -100,6 +100,12 @@ describe('linking', () => {
     expect((await patient.call('DELETE', '/devices/fitbit?figures=remove')).status).toBe(204);
     expect(await sources()).toEqual(['manual']);
     expect(await days()).toMatchObject([{ provider: 'oura' }]);
+
+    await connect(patient, 'fitbit');
+    await wait();
+    await sync();
+    expect(await sources()).toEqual(['fitbit', 'manual']);
+    expect(await days()).toHaveLength(2);
   });
 
   test('a provider without credentials is not on offer', async () => {

@@ -5,7 +5,7 @@ import { hasCode, isUnreachable } from '../api/apiError';
 import type { Tone } from '../constants/theme';
 import { askConsent } from '../device/consentBrowser';
 import { formatLivedTime } from '../locales/format';
-import { api, syncLoop } from '../store';
+import { api, replica, syncLoop } from '../store';
 import { syncDevices, syncDevicesAfresh } from './useWearableSync';
 
 /** The server may wait 30 s for each of two calls to the device's maker. */
@@ -70,7 +70,14 @@ export const useDeviceActions = (): DeviceActions => {
     const body = { state: query.get('state'), code: query.get('code') };
     if (!body.code) return { message: t('devices.failure.declined'), tone: 'info' };
     setIsBusy(true);
-    await api.request('POST', `/devices/${provider}/complete`, { body, timeoutMs: LINKING_TIMEOUT_MS });
+    try {
+      await api.request('POST', `/devices/${provider}/complete`, { body, timeoutMs: LINKING_TIMEOUT_MS });
+    } catch (error) {
+      // Only the reply may have been lost.
+      const isAsked = isUnreachable(error) && (await syncLoop.syncNow());
+      const devices = isAsked ? await replica.range('devices') : [];
+      if (!devices.some((device) => device.provider === provider && device.status === 'connected')) throw error;
+    }
     // The link is made, whatever becomes of these.
     await Promise.all([syncDevicesAfresh().catch(() => undefined), syncLoop.syncNow()]);
     return undefined;
