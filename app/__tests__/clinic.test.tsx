@@ -1,3 +1,4 @@
+import CookieManager from '@preeternal/react-native-cookie-manager';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { cookies } from 'react-native-webview';
 import TrackPlayer, { Event } from 'react-native-track-player';
@@ -77,6 +78,14 @@ test('signing out signs out of the forum', async () => {
   expect(cookies.size).toBe(0);
 });
 
+test('a phone whose cookies cannot be cleared still signs out', async () => {
+  await renderApp();
+  jest.spyOn(CookieManager, 'clearAllStores').mockRejectedValueOnce(new Error('The web view is being updated'));
+  screen.unmount();
+  await session.signOut();
+  expect(session.state.getState().status).toBe('signed-out');
+});
+
 test('audio starts at the position given, and the lock screen controls it', async () => {
   await playbackService();
   await audioPlayer.start({ url: 'https://example.com/a.m4a', title: 'Questions', startSeconds: 42 }, () => {});
@@ -128,7 +137,7 @@ test('a headset’s one button pauses, and then plays', async () => {
   }
 });
 
-test('the forum starts with empty storage, gets only its address, and stays open when the connection drops', async () => {
+test('the forum starts with no cookies or storage, gets only its address, and stays open when the connection drops', async () => {
   jest
     .mocked(fetch)
     .mockImplementation(async (url) =>
@@ -139,6 +148,7 @@ test('the forum starts with empty storage, gets only its address, and stays open
       ),
     );
   await renderApp();
+  cookies.add('left-by-the-last-person');
   await openScreen('Forums');
   const { source, onMessage } = screen.getByTestId('web-view').props;
   expect(source).toEqual({
@@ -146,6 +156,7 @@ test('the forum starts with empty storage, gets only its address, and stays open
     html: expect.stringContaining('localStorage.clear()'),
   });
   await act(async () => onMessage());
+  expect(cookies.size).toBe(0);
   expect(screen.getByTestId('web-view').props.onMessage).toBeUndefined();
   act(() => netInfoFake.setConnected(false));
 

@@ -6,7 +6,8 @@ import { keepOnlyReports } from './useClinicFiles';
 import { stopListening, useListening } from './useListening';
 
 // Outside the hook, which is unmounted as a wipe begins.
-session.onWipe(signOutOfSites);
+// A failure must not stop the wipe: the forum is erased again before the next person's first visit.
+session.onWipe(() => signOutOfSites().catch(() => undefined));
 
 /** What the clinic removes does not live on as a file or in the mini player. */
 export const useClinicUpkeep = (): void => {

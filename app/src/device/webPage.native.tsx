@@ -17,8 +17,28 @@ const ERASER = `<script>
   localStorage.clear();
   for (const { name } of await indexedDB.databases()) indexedDB.deleteDatabase(name);
   for (const name of await caches.keys()) await caches.delete(name);
+  for (const worker of await navigator.serviceWorker.getRegistrations()) await worker.unregister();
 })().finally(() => ReactNativeWebView.postMessage('erased'));
 </script>`;
+
+/** The cookies go here too, since a sign-out may have failed to clear them, or come before the app did so. */
+const Eraser = ({ url, onErased }: Pick<WebPageProps, 'url' | 'onErased'>): ReactElement => {
+  const { t } = useTranslation();
+  const [hasFailed, setHasFailed] = useState(false);
+  const fail = (): void => setHasFailed(true);
+  return hasFailed ? (
+    <View style={styles.failure}>
+      <LoadFailure hint={t('common.loadFailedHint')} onRetry={() => setHasFailed(false)} />
+    </View>
+  ) : (
+    <WebView
+      source={{ html: ERASER, baseUrl: url }}
+      style={styles.blank}
+      onMessage={() => void signOutOfSites().then(onErased, fail)}
+      onError={fail}
+    />
+  );
+};
 
 /** Another site, inside the app. It is given its address and nothing else. */
 const WebPage = ({ url, title, mustErase, onErased }: WebPageProps): ReactElement => {
@@ -37,9 +57,7 @@ const WebPage = ({ url, title, mustErase, onErased }: WebPageProps): ReactElemen
     return () => listener.remove();
   }, [canGoBack]);
 
-  if (mustErase) {
-    return <WebView key="eraser" source={{ html: ERASER, baseUrl: url }} style={styles.blank} onMessage={onErased} />;
-  }
+  if (mustErase) return <Eraser url={url} onErased={onErased} />;
   return (
     <WebView
       ref={site}
@@ -65,6 +83,7 @@ const WebPage = ({ url, title, mustErase, onErased }: WebPageProps): ReactElemen
 
 const styles = StyleSheet.create({
   blank: { backgroundColor: colors.page },
+  failure: { padding: space.gutter },
   cover: { position: 'absolute', inset: 0, padding: space.gutter, backgroundColor: colors.page },
 });
 
