@@ -2,13 +2,14 @@ import { defineConfig } from 'vite';
 import { emptyExpoDeclarations } from './web/build/emptyExpoDeclarations.mts';
 import { offlineShell } from './web/build/offlineShell.mts';
 import { scriptHashes } from './web/build/scriptHashes.mts';
+import { trimmedFonts } from './web/build/trimmedFonts.mts';
 import { worklets } from './web/build/worklets.mts';
 
 const extensions = ['.web.tsx', '.web.ts', '.web.mjs', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.jsx', '.json'];
 
 export default defineConfig({
   root: 'web',
-  plugins: [emptyExpoDeclarations(), worklets(), offlineShell(), scriptHashes()],
+  plugins: [emptyExpoDeclarations(), worklets(), trimmedFonts(), offlineShell(), scriptHashes()],
   resolve: {
     alias: [
       { find: /^react-native$/, replacement: 'react-native-web' },

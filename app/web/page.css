@@ -1,7 +1,15 @@
+/* Of two faces with one name the later is tried first, so the whole font is fetched only for a rarer letter. */
 @font-face {
   font-family: Inter-Regular;
   src: url('../assets/fonts/Inter-Regular.ttf');
   font-display: swap;
+}
+
+@font-face {
+  font-family: Inter-Regular;
+  src: url('trimmed-fonts/Inter-Regular.woff2');
+  font-display: swap;
+  unicode-range: U+20-17F, U+2000-206F, U+2190-22FF;
 }
 
 @font-face {
@@ -11,14 +19,28 @@
 }
 
 @font-face {
+  font-family: Inter-SemiBold;
+  src: url('trimmed-fonts/Inter-SemiBold.woff2');
+  font-display: swap;
+  unicode-range: U+20-17F, U+2000-206F, U+2190-22FF;
+}
+
+@font-face {
   font-family: Inter-Bold;
   src: url('../assets/fonts/Inter-Bold.ttf');
   font-display: swap;
 }
 
 @font-face {
+  font-family: Inter-Bold;
+  src: url('trimmed-fonts/Inter-Bold.woff2');
+  font-display: swap;
+  unicode-range: U+20-17F, U+2000-206F, U+2190-22FF;
+}
+
+@font-face {
   font-family: MaterialDesignIcons;
-  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+  src: url('trimmed-fonts/icons.woff2');
   font-display: block;
 }
 

@@ -7,8 +7,8 @@ import { transformWithOxc, type Plugin } from 'vite';
 export const offlineShell = (): Plugin => ({
   name: 'offline-shell',
   async generateBundle(_options, bundle): Promise<void> {
-    // The list of the world's cities is large, and most patients never open it.
-    const assets = Object.keys(bundle).filter((name) => name.startsWith('assets/') && !name.includes('zoneSearch'));
+    // The list of the world's cities and the whole fonts are large, and most patients never need them.
+    const assets = Object.keys(bundle).filter((name) => name.startsWith('assets/') && !/zoneSearch|\.ttf$/.test(name));
     const files = ['/', ...assets.sort().map((name) => `/${name}`)];
     const version = createHash('sha256').update(files.join()).digest('hex').slice(0, 16);
     const path = join(this.environment.config.root, 'serviceWorker.ts');
