@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Alert } from 'react-native';
+import { Alert, DeviceEventEmitter } from 'react-native';
 import { replica } from '../src/store';
 import { openScreen, renderApp, settle, task, TODAY } from './support';
 
@@ -38,4 +38,20 @@ test('a second tap on Save does not close urgent advice', async () => {
   await tap('button', 'Save', 700);
   await tap('button', 'I understand', 700);
   expect(screen.getByText('Get medical help now')).toBeVisible();
+});
+
+test("a second tap on the keyboard's return key does not close urgent advice either", async () => {
+  await renderApp();
+  await openScreen('ReadingEntry', { type: 'glucose' });
+  const keyboard = (...names) =>
+    act(() => names.forEach((name) => DeviceEventEmitter.emit(name, { endCoordinates: { height: 300 } })));
+  await keyboard('keyboardWillShow', 'keyboardDidShow');
+  fireEvent.changeText(screen.getByLabelText('Blood glucose'), '46');
+  fireEvent(screen.getByLabelText('Blood glucose'), 'submitEditing');
+  await keyboard('keyboardWillHide', 'keyboardDidHide');
+  await settle(200);
+  await tap('button', 'I understand', 800, 600);
+  expect(screen.getByText('Get medical help now')).toBeVisible();
+  await tap('button', 'I understand', 800);
+  expect(screen.queryByText('Get medical help now')).toBeNull();
 });

@@ -1,9 +1,11 @@
 import { useContext, useId, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colors, space } from '../constants/theme';
+import { useKeyboardHeight } from '../device/keyboard';
 import Field, { frameStyles, type FieldProps } from './Field';
 import Icon, { type IconName } from './Icon';
 import { RevealContext } from './ScrollBody';
+import { noteUnseenTap } from './taps';
 import Text, { variantStyle } from './Text';
 import { useHasUnfinishedField } from './unfinishedFields';
 
@@ -34,6 +36,12 @@ const TextField = ({
 }: TextFieldProps): ReactElement => {
   const [focused, setFocused] = useState(false);
   const isHeldUp = useHasUnfinishedField();
+  const isKeyboardOnScreen = useKeyboardHeight() > 0;
+  // The keyboard leaves, and a second tap on its return key would fall on whatever takes its place.
+  const submit: TextInputProps['onSubmitEditing'] = (event) => {
+    if (isKeyboardOnScreen) noteUnseenTap();
+    if (!isHeldUp) onSubmitEditing?.(event);
+  };
   const notesId = useId();
   const room = useContext(RevealContext)?.room;
   // Long writing scrolls inside the field, where the system keeps the cursor in view.
@@ -60,7 +68,7 @@ const TextField = ({
             setFocused(false);
             onBlur?.(event);
           }}
-          onSubmitEditing={isHeldUp ? undefined : onSubmitEditing}
+          onSubmitEditing={onSubmitEditing && submit}
           {...input}
         />
         {!!suffix && (

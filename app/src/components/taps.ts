@@ -55,7 +55,7 @@ export const afterTap = (open: () => void): void => {
   else open();
 };
 
-/** For the tap that closed a system dialog. Where it fell is unknown, so for a moment no tap counts. */
+/** For a tap on a system dialog or the keyboard. Where it fell is unknown, so for a moment no tap counts. */
 export const noteUnseenTap = (): void => {
   unseenTapAt = performance.now();
 };
