@@ -350,6 +350,50 @@ describe('a wrong clock', () => {
     ]);
   });
 
+  describe.each([DAY, 3 * DAY, 365 * DAY])('that is set %i ms ahead while offline', (skew) => {
+    const misdate = async (phone, work) => {
+      Object.assign(phone.link, { network: 'down', skew });
+      await work();
+    };
+
+    test('still pauses a task from today, on the device too', async () => {
+      const { a, sync, zincOn, records } = await begin();
+      await misdate(a, () => switchTask(a.replica, 'zinc', 'paused'));
+      await sync();
+      expect(await zincOn(today())).toMatchObject({ from: today(), active: false });
+      expect((await a.replica.read(queries.plan)).get('zinc')).toEqual(
+        buildPlan(await records.all('tasks')).get('zinc'),
+      );
+      expect(await a.told()).toEqual([]);
+    });
+
+    test('starts a new dose tomorrow if today is ticked', async () => {
+      const { a, sync, zincOn } = await begin();
+      await tick(a.replica, today(), TASKS);
+      await sync();
+      await misdate(a, () => change(a, { dose: '15 mg' }));
+      await sync();
+      for (const find of [zincOn, async (date) => versionOn((await a.replica.read(queries.plan)).get('zinc'), date)]) {
+        expect([await find(today()), await find(shiftDate(today(), 1))]).toMatchObject([
+          { dose: '50 mg' },
+          { dose: '15 mg' },
+        ]);
+      }
+    });
+
+    test('starts a new task today, unless its first day was chosen', async () => {
+      const { a, sync } = await begin();
+      const firstDay = shiftDate(today(), 400);
+      await misdate(a, async () => {
+        await addItem(a.replica, 'iron', asItem('iron', ZINC));
+        await addItem(a.replica, 'swim', { ...asItem('swim', ZINC), firstDay });
+      });
+      await sync();
+      const plan = await a.replica.read(queries.plan);
+      expect([plan.get('iron'), plan.get('swim')]).toMatchObject([[{ from: today() }], [{ from: firstDay }]]);
+    });
+  });
+
   test('that goes back an hour after a tick still starts a new dose tomorrow', async () => {
     const { a, sync, zincOn } = await begin();
     await tick(a.replica, today(), TASKS);

@@ -3,6 +3,7 @@ import { draftOf, toChanges, type Row, type SyncReply, type SyncRequest, type Wi
 import { HttpError } from '../http/httpError';
 import type { Write } from './checkWrite';
 import type { Feed } from './feeds';
+import { redateTasks } from './misdatedTasks';
 import type { RecordStore } from './recordStore';
 import { fieldsIn, type SentRow } from './storedRows';
 
@@ -70,7 +71,8 @@ export const sync = async (records: RecordStore, request: SyncRequest, now: () =
   const ownPlace = placeIn(feeds.own, cursor[1], cursor[2]);
   const restarted = Boolean(request.cursor) && ownPlace === undefined;
   // An edit must wait for the record that it changes, which the restore may have lost.
-  const { writes, indexes, refused } = sortWrites(restarted ? [] : request.writes);
+  const redated = await redateTasks(records, restarted ? [] : request.writes, now());
+  const { writes, indexes, refused } = sortWrites(redated.writes);
   const written = writes.length > 0 ? await records.write('patient', writes) : undefined;
   written?.refusals.forEach(({ index, error }) =>
     refused.push({ index: indexes[index] ?? index, message: error.message }),
@@ -90,6 +92,8 @@ export const sync = async (records: RecordStore, request: SyncRequest, now: () =
     more: library.more,
     restarted,
     refused,
-    changes: toChanges([...own.rows, ...(written?.corrections ?? []), ...library.rows].map(rowOf)),
+    changes: toChanges(
+      [...own.rows, ...redated.corrections, ...(written?.corrections ?? []), ...library.rows].map(rowOf),
+    ),
   };
 };
