@@ -1,6 +1,5 @@
 import { dateOf, DAY_MS, MINUTE_MS, type LocalDate } from '../calendar';
 import { compareText } from '../order';
-import { compareText } from '../order';
 import type { SensorDay, SensorLevel } from '../records';
 import { unpackRuns, type Moment, type Timed } from './runs';
 
