@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { loggedImports } from '@protocol/core/meter-files';
+import { loggedImports, readingsToCsv } from '@protocol/core/meter-files';
 import { countSensorValues } from '@protocol/core/sensor';
 import { expect, onTestFinished, test } from 'vitest';
 import { previewImport, storeImport, undoImport } from '../app/src/readings/importReadings';
@@ -136,6 +136,57 @@ test.each(['first', 'second'])(
     expect((await phones.first.preview()).fresh).toHaveLength(4);
   },
 );
+
+test.each([
+  ['without offsets', FILE],
+  ['in UTC, near midnight', FILE.replaceAll('07:00,', '05:30Z,')],
+])('a file %s, imported in two zones before a sync, is held once and undone at once', async (_kind, file) => {
+  const { first, second, syncAll } = await twoPhones();
+  await first.add(file);
+  await second.add(file, { timezone: 'America/Chicago' });
+  await syncAll();
+  for (const phone of [first, second]) expect(await phone.values()).toEqual([1.2, 91, 137, 137]);
+  expect((await second.preview(file, { timezone: 'America/Chicago' })).fresh).toEqual([]);
+  await undoImport(second.replica, (await second.imports())[0]);
+  await syncAll();
+  expect([await first.values(), await first.imports()]).toEqual([[], []]);
+});
+
+test.each(['first', 'second'])('a correction on the %s of two importing phones leaves one reading', async (who) => {
+  const { syncAll, ...phones } = await twoPhones();
+  await phones.first.add();
+  await phones.second.add(FILE, { timezone: 'America/Chicago' });
+  const mistyped = (await phones[who].readings()).find(({ value }) => value === 91);
+  await phones[who].replica.edit('readings', mistyped, { ...mistyped, value: 97 });
+  await syncAll();
+  for (const phone of [phones.first, phones.second]) expect(await phone.values()).toEqual([1.2, 97, 137, 137]);
+});
+
+test('a reading that another phone typed and sent is not imported beside it', async () => {
+  const { first, second, syncAll } = await twoPhones();
+  const measuredAt = '2020-03-01T07:00:00-05:00';
+  await first.replica.save('readings', { id: 'typed', type: 'glucose', value: 5.6, unit: 'mmol/L', measuredAt });
+  await second.add('Date,Glucose\n2020-03-01 07:00:20,100');
+  await syncAll();
+  expect(await second.values()).toEqual([5.6]);
+});
+
+test("the app's own export adds nothing, in either unit and another zone", async () => {
+  const phone = await phoneOf(await server.signIn());
+  const levels = [
+    ...Array.from({ length: 581 }, (_, step) => ({ value: 20 + step, unit: 'mg/dL' })),
+    ...Array.from({ length: 461 }, (_, step) => ({ value: (110 + step * 7) / 100, unit: 'mmol/L' })),
+  ];
+  const saves = levels.map((level, hour) => {
+    const measuredAt = new Date(Date.UTC(2020, 1, 1, hour)).toISOString();
+    return { collection: 'readings', save: { id: `r${hour}`, type: 'glucose', measuredAt, ...level } };
+  });
+  await phone.replica.commit(saves);
+  for (const unit of ['mg/dL', 'mmol/L', undefined]) {
+    const again = await phone.preview(readingsToCsv(await phone.readings(), unit), { timezone: 'Asia/Tokyo' });
+    expect([again.fresh, again.skipped, again.duplicates.length]).toEqual([[], [], levels.length]);
+  }
+});
 
 test('a file that is undone and imported again before a sync is kept', async () => {
   const patient = await server.signIn();

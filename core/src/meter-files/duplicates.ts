@@ -55,6 +55,34 @@ class NearInTime<Item> {
   }
 }
 
+/** A file's row as it was imported, by instant and by wall clock, whatever was corrected since. */
+const rowKeysOf = ({ externalId, measuredAt }: Reading): string[] => {
+  const [, row, at] = (externalId?.startsWith(FILE_ROW_PREFIX) && /^(.*) (\d+)$/.exec(externalId)) || [];
+  const offset = wallInstantOf(measuredAt) - instantOf(measuredAt);
+  return row ? [`${row} at ${at}`, `${row} wall ${Number(at) + offset}`] : [];
+};
+
+/** Finds the held readings that an imported one repeats, among them those that came from its row and were corrected. */
+export const copyFinder = (
+  held: readonly Reading[],
+): ((imported: Reading, test: (copy: Reading) => boolean) => Reading | undefined) => {
+  const near = new NearInTime<Reading>();
+  const byRow = new Map<string, Reading>();
+  for (const reading of held) {
+    near.add(reading, instantOf(reading.measuredAt), wallInstantOf(reading.measuredAt));
+    rowKeysOf(reading).forEach((key) => byRow.set(key, reading));
+  }
+  return (imported, test) =>
+    rowKeysOf(imported)
+      .flatMap((key) => byRow.get(key) ?? [])
+      .find(test) ??
+    near.find(
+      instantOf(imported.measuredAt),
+      wallInstantOf(imported.measuredAt),
+      (other) => isRepeatOf(imported, other) && test(other),
+    );
+};
+
 /** A row of an earlier import that no longer stands as the file had it. Only its type and time are known. */
 interface Vacancy {
   type: Reading['type'];

@@ -17,13 +17,13 @@ type TimedMeasurement = Measurement & Pick<Reading, 'measuredAt'>;
 
 /**
  * Whether the two are one measurement. The wall clock counts too, because a file without offsets gets those of the
- * zone that it is imported in. A tenth of a mmol/L is coarser than a whole mg/dL, so mixed units compare in mmol/L.
+ * zone that it is imported in. A tenth of a mmol/L is coarser than a whole mg/dL, so mixed units compare in mmol/L,
+ * and also in mg/dL, where 5.54 is exported as 100 and that is 5.6.
  */
 export const isRepeatOf = (a: TimedMeasurement, b: TimedMeasurement): boolean => {
-  const unit = a.unit === b.unit ? a.unit : 'mmol/L';
   return (
     a.type === b.type &&
-    shownLevel(a, unit) === shownLevel(b, unit) &&
+    [a.unit, b.unit].some((unit) => shownLevel(a, unit) === shownLevel(b, unit)) &&
     [instantOf, wallInstantOf].some((at) => Math.abs(at(a.measuredAt) - at(b.measuredAt)) <= REPEAT_WINDOW_MS)
   );
 };
