@@ -60,6 +60,12 @@ test('unknown headings are asked about, can be changed, and are remembered', asy
   await expect.poll(async () => (await records.all('readings')).map(({ value }) => value)).toEqual([5.8]);
 });
 
+test('a file with nothing usable says why at the top', async ({ page, server }) => {
+  await begin(page, server);
+  await choose(page, 'old.csv', 'Date,Glucose\n1961-04-12 07:00,95');
+  await expect(page.getByText(/line 2 says “1961-04-12 07:00”\. The date is/)).toBeInViewport();
+});
+
 test('a workbook is read offline', async ({ page, server, context }) => {
   await begin(page, server);
   await page.evaluate(() => navigator.serviceWorker.ready);

@@ -24,6 +24,8 @@ export interface TableRow<Column extends string> {
   get: (column: Column) => string;
   /** There is text beyond the last heading, so the cells may have slipped, as after an unquoted comma. */
   hasExtraCells: boolean;
+  /** The header stands just above it, for the first time or again. */
+  isUnderHeader: boolean;
   /** How much of the file has been read, from 0 to 1. */
   progress: number;
 }
@@ -112,25 +114,30 @@ export const readTable = <Column extends string>(
   const isData = (cells: string[]): boolean => {
     const isAlone = cells.every((cell, place) => place === 0 || cell === '');
     const isComment = cells[0]?.startsWith('#') && (isAlone || cells.length < headings.length);
-    const isHeader = headings.every(({ title }, place) => title === cells[place]);
-    return !(isAlone && !cells[0]) && !isComment && !isHeader;
+    return !(isAlone && !cells[0]) && !isComment;
   };
+  const isHeader = (cells: string[]): boolean => headings.every(({ title }, place) => title === cells[place]);
 
   function* rows(): Generator<TableRow<Column>> {
     if (!header) {
       return;
     }
     const start = isBare ? 0 : header.row.end;
+    let isUnderHeader = true;
     for (const row of splitRows(text, header.separator, start, text.slice(0, start).split('\n').length)) {
       const cells = row.cells.map((cell) => unescapeFormula(cell.trim()));
-      if (isData(cells)) {
+      if (isHeader(cells)) {
+        isUnderHeader = true;
+      } else if (isData(cells)) {
         yield {
           line: row.line,
           cells,
           get: (column) => cells[places.get(column) ?? -1] ?? '',
           hasExtraCells: cells.some((cell, place) => place >= headings.length && cell !== ''),
+          isUnderHeader,
           progress: Math.min(1, row.end / text.length),
         };
+        isUnderHeader = false;
       }
     }
   }

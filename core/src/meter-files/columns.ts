@@ -17,6 +17,8 @@ export interface Column extends FileColumn {
   isChosen: boolean;
   /** Whether any of its first values gives a time of day. */
   hasTimes: boolean;
+  /** The kind of clock that they prove. */
+  clock: 12 | 24 | undefined;
 }
 
 export interface SheetColumns {
@@ -26,7 +28,7 @@ export interface SheetColumns {
   layout: string;
 }
 
-export const noteSample = ({ samples }: FileColumn, cell: string | undefined): void => {
+export const noteSample = ({ samples }: Pick<FileColumn, 'samples'>, cell: string | undefined): void => {
   if (cell && samples.length < SAMPLES_SHOWN && !samples.includes(cell.slice(0, LONGEST_SAMPLE))) {
     samples.push(cell.slice(0, LONGEST_SAMPLE));
   }
@@ -40,6 +42,13 @@ const isTime = (cell: string): boolean => Boolean(readTimeSpelling(cell));
 const givesTime = (cell: string): boolean => {
   const { time, offset } = readCellDate(cell) ?? {};
   return time ? time !== '00:00:00' || offset !== undefined : isTime(cell);
+};
+
+const clockOf = (cells: readonly string[]): Column['clock'] => {
+  if (cells.some((cell) => /\d\s?[ap]\.? ?m\b/i.test(cell))) {
+    return 12;
+  }
+  return cells.some((cell) => /(^|[ T])(0\d|1[3-9]|2[0-3]):\d\d/.test(cell)) ? 24 : undefined;
 };
 
 const most = (cells: readonly string[], test: (cell: string) => boolean): boolean =>
@@ -108,6 +117,7 @@ export const readColumns = (text: string, named: readonly string[]): SheetColumn
       words,
       isChosen: false,
       hasTimes: cells.some(givesTime),
+      clock: clockOf(cells),
     };
     cells.forEach((cell) => noteSample(column, cell));
     return column;

@@ -1,4 +1,4 @@
-import type { TableRow } from '../csv';
+import { plainName, type TableRow } from '../csv';
 import { parseTypedNumber } from '../readings';
 import type { ReadingContext, Unit } from '../records';
 import type { Column } from './columns';
@@ -7,12 +7,15 @@ import type { ColumnRole, FileReading, SkippedEntry, SkipReason } from './types'
 import type { ValueColumn } from './valueColumns';
 import {
   contextIn,
+  isLibreView,
   kindIn,
   MARK,
   NO_MARK,
   NO_VALUE,
   qualifierIn,
   remembering,
+  roleOfHeading,
+  STRIP_SHADE,
   unitIn,
   type Measure,
 } from './vocabulary';
@@ -75,12 +78,23 @@ const isSameInOtherUnit = (first: Entry, source: ValueColumn, unit: Unit | undef
   );
 };
 
+const isHeadingOver = (date: Column, cells: readonly string[]): boolean => {
+  const cell = (cells[date.place] ?? '').slice(0, LONGEST_QUOTE);
+  const words = /^\d/.test(cell) ? '' : plainName(cell);
+  return words !== '' && (words === date.words || roleOfHeading(words) === 'date');
+};
+
 /** Turns a sheet's rows, in order, into entries and skipped values. */
 export class EntryReader {
   readonly entries: Entry[] = [];
   readonly skipped: SkippedEntry[] = [];
   readonly times: RowTimes;
   private readonly places: Map<ColumnRole, number>;
+  /** Columns that a second table, further down the sheet, uses for something else. */
+  private displaced: readonly ValueColumn[] = [];
+  /** Units that stand in a row of their own, under the headings. */
+  private readonly unitsAbove = new Map<ValueColumn, Unit | 'unknown'>();
+  private readonly hasNumberedTypes: boolean;
   private readonly kindIn = remembering(kindIn);
   private readonly unitIn = remembering(unitIn);
   private readonly contextIn = remembering(contextIn);
@@ -91,10 +105,20 @@ export class EntryReader {
     private readonly values: readonly ValueColumn[],
   ) {
     this.places = new Map(columns.map(({ role, place }) => [role, place] as const).reverse());
-    this.times = new RowTimes(values, this.places.get('offset') ?? -1);
+    this.times = new RowTimes(values, this.places.get('offset') ?? -1, this.places.get('context') ?? -1);
+    this.hasNumberedTypes = isLibreView(columns.map(({ words }) => words));
   }
 
   read(row: TableRow<string>): void {
+    if (row.isUnderHeader) {
+      this.displaced = [];
+    }
+    if (this.values.some(({ date }) => isHeadingOver(date, row.cells))) {
+      const differs = (column?: Column): boolean =>
+        !!column && plainName(row.cells[column.place] ?? '') !== column.words;
+      this.displaced = this.values.filter(({ column, date, time }) => [column, date, time].some(differs));
+      return;
+    }
     this.times.beginRow(row.cells);
     const ofRow: Entry[] = [];
     for (const source of this.values) {
@@ -112,9 +136,16 @@ export class EntryReader {
     return cells[this.places.get(role) ?? -1] ?? '';
   }
 
+  private kindOf(cells: readonly string[], { role, isChosen }: Column): ReturnType<typeof kindIn> {
+    const text = this.cell(cells, 'kind');
+    const kind = this.hasNumberedTypes || !/^\d+$/.test(text) ? this.kindIn(text) : undefined;
+    // Under its own heading, a glucose beside "Exercise" is a reading. Only an alert's level is not.
+    return kind === 'none' && role !== 'value' && !isChosen && !/^alert/i.test(text) ? undefined : kind;
+  }
+
   /** The row's own type decides wherever it says more than the heading does. */
   private meaningOf(cells: readonly string[], { meaning, column }: ValueColumn): Measure | SkipReason | 'none' {
-    const [kind, sample] = [this.kindIn(this.cell(cells, 'kind')), this.kindIn(this.cell(cells, 'sample'))];
+    const [kind, sample] = [this.kindOf(cells, column), this.kindIn(this.cell(cells, 'sample'))];
     const other = [kind, sample].find((each) => each && !isMeasure(each));
     if (other || !NO_MARK.test(this.cell(cells, 'controlMark'))) {
       return other ?? 'not-blood';
@@ -141,18 +172,34 @@ export class EntryReader {
     if (measure === 'none') {
       return undefined;
     }
+    if (this.displaced.includes(source)) {
+      return skipping(line, 'other-headings', text);
+    }
     if (row.hasExtraCells) {
       return skipping(line, 'extra-cells', cells.join(' | '));
     }
     if (!isMeasure(measure)) {
       return skipping(line, measure, measure === 'unknown-type' ? this.cell(cells, 'kind') : text);
     }
+    if (measure === 'ketone' && STRIP_SHADE.test(text) && source.column.role !== 'value') {
+      return skipping(line, 'not-blood', text);
+    }
+    const ownUnit = /\d/.test(text) ? undefined : this.unitIn(text);
+    if (ownUnit) {
+      this.unitsAbove.set(source, ownUnit);
+      return undefined;
+    }
     const isValueColumn = source.column.role === 'value';
     // Beside a glucose column, a unit column does not speak for the ketones.
     const unitText = isValueColumn || measure !== 'ketone' ? cells[source.unitColumn?.place ?? -1] : '';
     const { level, unit: cellUnit } = this.readCell(text);
     const rowUnit = unitText ? (this.unitIn(unitText) ?? 'unknown') : undefined;
-    const unit = cellUnit ?? source.unit ?? rowUnit ?? (measure === 'ketone' ? 'mmol/L' : undefined);
+    const unit =
+      cellUnit ??
+      source.unit ??
+      rowUnit ??
+      this.unitsAbove.get(source) ??
+      (measure === 'ketone' ? 'mmol/L' : undefined);
     if (unit === 'unknown' || (measure === 'ketone' && unit !== 'mmol/L')) {
       return skipping(line, 'unknown-unit', `${text} ${unitText ?? ''}`.trim());
     }

@@ -2,6 +2,7 @@ import { dateOf } from '../calendar';
 import { plainName } from '../csv';
 import { allowedRange, isInRange } from '../records';
 import { lackOf, noteSample, readColumns, withChoices, type Column, type SheetColumns } from './columns';
+import { doubtsAbout } from './doubts';
 import { EntryReader, skipping, type Entry } from './entries';
 import { timePlacer } from './livedTimes';
 import { isSupportedDate, settle, type Settled } from './settle';
@@ -52,7 +53,7 @@ const oldestFirst = <Item extends FileSensorValue>(timed: { at: number; item: It
 function* placeEntries(
   entries: readonly Entry[],
   { order, units, answers }: Settled,
-  { timezone, now = Infinity }: MeterFileOptions,
+  { timezone, now = Infinity, unit: givenUnit }: MeterFileOptions,
 ): Steps<Pick<MeterFileContents, 'readings' | 'sensor' | 'skipped'>> {
   const place = timePlacer(timezone);
   const dates = datesOfRows(
@@ -60,6 +61,7 @@ function* placeEntries(
     order,
     answers.year,
   );
+  const doubtOf = doubtsAbout(entries, dates, Boolean(givenUnit));
   const readings: { at: number; item: FileReading }[] = [];
   const sensor: { at: number; item: FileSensorValue }[] = [];
   const skipped: SkippedEntry[] = [];
@@ -72,7 +74,10 @@ function* placeEntries(
     const time = when.slot === undefined ? when.time : { time: `${answers.times?.[when.slot]}:00` };
     const near = measure === 'sensor' ? lastTimes.get(source) : undefined;
     const placed = isSupportedDate(date) && time && place(date, time, near);
-    if (!placed || !isSupportedDate(dateOf(placed.measuredAt))) {
+    const doubt = doubtOf(entry);
+    if (doubt) {
+      skipped.push(skipping(line, doubt, doubt === 'bad-time' ? when.text : entry.text));
+    } else if (!placed || !isSupportedDate(dateOf(placed.measuredAt))) {
       skipped.push(skipping(line, isSupportedDate(date) && !time ? 'bad-time' : 'bad-date', when.text));
     } else if (placed.at > now) {
       skipped.push(skipping(line, 'future', when.text));
@@ -135,14 +140,24 @@ export function* readMeterFileInSteps(sheets: readonly FileSheet[], options: Met
   }
 
   const reader = new EntryReader(columns, values);
+  const used = columns.filter(({ role }) => role !== 'ignored');
+  // Rows above the readings, such as a sensor's alert levels, would make misleading samples.
+  const ofReadings = used.map((): Pick<FileColumn, 'samples'> => ({ samples: [] }));
   let count = 0;
   for (const row of table.rows()) {
+    const before = reader.entries.length;
     reader.read(row);
-    values.forEach(({ column }) => noteSample(column, row.cells[column.place]));
+    if (reader.entries.length > before) {
+      ofReadings.forEach((each, index) => noteSample(each, row.cells[used[index]?.place ?? -1]));
+    }
     if (++count % ROWS_PER_STEP === 0) {
       yield row.progress * FIRST_PASS_SHARE;
     }
   }
+  used.forEach((column, index) => {
+    const samples = ofReadings[index]?.samples ?? [];
+    column.samples = samples.length > 0 ? samples : column.samples;
+  });
   const settled = settle(reader.entries, [...reader.times.dates.values()], options, recalled);
   if ('about' in settled) {
     return asking(settled, columns);

@@ -1,6 +1,6 @@
 import { plainName, readDateSpelling, readTimeSpelling, type SpelledDate, type SpelledTime } from '../csv';
 import type { ValueColumn } from './valueColumns';
-import { halfOfDayIn, remembering, saysUtc } from './vocabulary';
+import { halfOfDayIn, hoursOfOccasion, remembering, saysUtc } from './vocabulary';
 
 /** A date with no year stands in this one, a leap year, until its own is known. */
 export const STAND_IN_YEAR = '2000';
@@ -33,6 +33,8 @@ export interface RowTime {
   time: SpelledTime | undefined;
   /** If the sheet gives the value no time of day, the name under which to ask for one. */
   slot: string | undefined;
+  /** Nothing says whether it is before noon or after, so it was read as written. */
+  isEitherHalf?: boolean;
   text: string;
 }
 
@@ -42,6 +44,11 @@ const hourOf = (time: SpelledTime): number => Number(time.time.slice(0, 2));
 const EITHER_HALF = /^([1-9]|1[012])([:.]\d\d){1,2}$/;
 const LATEST_MORNING_HOUR = 13;
 
+type Hours = NonNullable<ReturnType<typeof hoursOfOccasion>>;
+
+const isWithin = (time: SpelledTime, { from, to }: Hours): boolean =>
+  [hourOf(time), hourOf(time) + 24].some((hour) => hour >= from && hour <= to);
+
 /** Reads when each value was measured. It must see every row in order, since a row may take the date above it. */
 export class RowTimes {
   /** Each different date, of skipped rows too, which still help to prove the order of day and month. */
@@ -49,11 +56,13 @@ export class RowTimes {
   private readonly datesAbove = new Map<number, string>();
   private readonly readTime = remembering(readTimeSpelling);
   private readonly halfIn = remembering(halfOfDayIn);
+  private readonly hoursOf = remembering(hoursOfOccasion);
   private readonly datePlaces: number[];
 
   constructor(
     private readonly values: readonly ValueColumn[],
     private readonly offsetPlace: number,
+    private readonly contextPlace: number,
   ) {
     this.datePlaces = [...new Set(values.map(({ date }) => date.place))];
   }
@@ -87,13 +96,35 @@ export class RowTimes {
       : date?.time
         ? (date as SpelledTime)
         : undefined;
-    const isOthers =
-      time && value.half && (value.half === 'pm' ? hourOf(time) < 12 : hourOf(time) > LATEST_MORNING_HOUR);
-    if (value.time && !isOthers && !isTimeTaken) {
-      return { date, time, slot: undefined, text: `${dateText || dateCell} ${timeText}`.trim() };
+    if (value.time && !(time && this.isOthers(time, value)) && !isTimeTaken) {
+      const isAsWritten = !value.time.clock && !dayPart && !value.half && time?.time === this.readTime(timeText)?.time;
+      const isEitherHalf = isAsWritten && !this.hoursIn(cells, value) && EITHER_HALF.test(timeText);
+      return { date, time, slot: undefined, isEitherHalf, text: `${dateText || dateCell} ${timeText}`.trim() };
     }
     const slot = [value.slot || (isTimeTaken ? value.column.name : ''), plainName(dayPart)].filter(Boolean).join(' ');
     return { date, time: undefined, slot, text: dateText };
+  }
+
+  /** The row's time cannot be that of this column's reading. */
+  private isOthers(time: SpelledTime, { half, occasion, time: column }: ValueColumn): boolean {
+    if (half) {
+      return half === 'pm' ? hourOf(time) < 12 : hourOf(time) > LATEST_MORNING_HOUR;
+    }
+    const hours = this.hoursOf(occasion);
+    const isShared = (other: ValueColumn): boolean => other.time === column && other.occasion !== occasion;
+    return Boolean(hours && !isWithin(time, hours) && this.values.some(isShared));
+  }
+
+  /** The hours that the row or the heading names. A heading says nothing of a time that another reading shares. */
+  private hoursIn(cells: readonly string[], value: ValueColumn): Hours | undefined {
+    const ofHeading = this.hoursOf(value.occasion);
+    const isAlone = (other: ValueColumn): boolean =>
+      other.time !== value.time || other.occasion === value.occasion || !cells[other.column.place];
+    return (
+      (ofHeading && this.values.every(isAlone) ? ofHeading : undefined) ??
+      this.hoursOf(cells[value.dayPart?.place ?? -1] ?? '') ??
+      this.hoursOf(cells[this.contextPlace] ?? '')
+    );
   }
 
   private isTimeAlone(cell: string): boolean {
@@ -126,7 +157,12 @@ export class RowTimes {
     if (value.half === 'pm' && this.values.every(isAlone)) {
       return read(`${text} pm`);
     }
-    // Beside an AM/PM column, a time with neither is unclear.
-    return value.dayPart && !dayPart ? undefined : read(text);
+    const hours = value.time?.clock === 24 ? undefined : this.hoursIn(cells, value);
+    if (hours) {
+      return [read(`${text} am`), read(`${text} pm`)].find((time) => time && isWithin(time, hours));
+    }
+    // Where other rows say AM or PM, a time with neither is unclear.
+    const isUnclear = value.dayPart ? !dayPart : value.time?.clock === 12 && value.half !== 'am';
+    return isUnclear ? undefined : read(text);
   }
 }

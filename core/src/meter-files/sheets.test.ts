@@ -54,6 +54,11 @@ describe('headings', () => {
     });
   });
 
+  test("samples come from readings, and not from a sensor's alert levels", () => {
+    const { columns } = read('Timestamp,Event Type,Glucose\n,Alert,250\n2026-11-23 07:00,EGV,95');
+    expect(columns.map(({ samples }) => samples)).toEqual([['2026-11-23 07:00'], ['EGV'], ['95']]);
+  });
+
   test('a sheet with no headings keeps its first row', () => {
     const columns = { 'Column 1': 'date', 'Column 2': 'glucose' };
     expect(found('2026-11-23 07:00,95\n2026-11-24 07:00,96', { columns })).toHaveLength(2);
@@ -72,7 +77,89 @@ describe('headings', () => {
   });
 });
 
+describe('values that are possible, yet wrong', () => {
+  const column = (heading, cells) =>
+    [`Date;${heading}`, ...cells.map((cell, place) => `2026-11-2${place} 07:00;${cell}`)].join('\n');
+  const reasons = (text) => read(text).skipped.map(({ reason }) => reason);
+
+  test("a urine strip's shades are not a meter's HI and LO", () => {
+    const text = column('Ketones', ['trace', 'low', 'High', '0.8', 'HI']);
+    expect(found(text)).toEqual(['k 0.8 11-23 07:00', 'k high 11-24 07:00']);
+    expect(reasons(text)).toEqual(Array(3).fill('not-blood'));
+  });
+
+  test('ketones on another scale are all left out, but one slip spoils nothing', () => {
+    expect(reasons(column('Ketones', [5, 15, 40, 5]))).toEqual(Array(4).fill('other-scale'));
+    expect(found(column('Ketones', [0.5, 15]))).toEqual(['k 0.5 11-20 07:00']);
+  });
+
+  test('glucose in g/L is not read as severe lows', () => {
+    expect(reasons(column('Glycémie', ['1,12', '0,95', '1,25']))).toEqual(Array(3).fill('unknown-unit'));
+    expect(found(column('Glucose', [5.1, 2.2, 4.9]))).toHaveLength(3);
+    expect(found(column('Glucose (mmol/L)', [2.2]))).toHaveLength(1);
+  });
+
+  test('units in a row under the headings count', () => {
+    const text = 'Date,Glucose,Ketones\n,mmol/L,mg/dL\n2026-11-23 07:00,25,5';
+    expect(read(text)).toMatchObject({ readings: [{ unit: 'mmol/L' }], skipped: [{ reason: 'unknown-unit' }] });
+  });
+
+  test("a second table is not read under the first one's headings", () => {
+    const tables = ['Date,Glucose,Ketones', 'Date,Ketones,Glucose', 'Date,Glucose,Ketones', 'DATE,glucose,Sleep'];
+    const text = tables.map((headings, place) => `${headings}\n2026-11-2${place} 07:00,5.2,1.4`).join('\n\n');
+    expect(read(text).readings.map(({ measuredAt, type }) => measuredAt.slice(8, 10) + type[0])).toEqual([
+      '20g',
+      '20k',
+      '22g',
+      '22k',
+      '23g',
+    ]);
+    expect(reasons(text)).toEqual(Array(3).fill('other-headings'));
+  });
+
+  test("a diary's own Type column neither hides a glucose nor makes it a sensor's", () => {
+    expect(found('Date,Type,Glucose\n2026-11-23 07:00,1,92\n2026-11-23 10:00,Exercise,121')).toHaveLength(2);
+  });
+});
+
 describe('times', () => {
+  test.each([
+    ['Time,Glucose,Meal', '6:15,104,After dinner', '18:15'],
+    ['Time,Glucose,Meal', '1:30,104,After lunch', '13:30'],
+    ['Time,Glucose,Meal', '06:15,104,After dinner', '06:15'],
+    ['Time,Bedtime glucose', '10:00,104', '22:00'],
+    ['Time,Night glucose', '3:00,104', '03:00'],
+    ['Time,Fasting time,Fasting glucose', '7:00,14:30,104', '07:00'],
+  ])('%s with %s is at %s', (headings, row, time) => {
+    expect(found(`Date,${headings}\n2026-11-23,${row}`)).toEqual([`g 104 11-23 ${time}`]);
+  });
+
+  test.each([
+    ['Dinner time,Glucose 2h after dinner', '18:30,122'],
+    ['Time,Morning glucose,Bedtime ketones', '07:00,92,1.2'],
+  ])('under %s, the time is asked for', (headings, row) => {
+    expect(found(`Date,${headings}\n2026-11-23,${row}`)).toBe('times');
+  });
+
+  test.each([
+    [
+      ['7:00', '12:30', '6:15', '9:30'],
+      ['07:00', '12:30'],
+    ],
+    [
+      ['7:00 AM', '9:30', '6:15 PM'],
+      ['07:00', '18:15'],
+    ],
+    [
+      ['19:00', '6:15'],
+      ['06:15', '19:00'],
+    ],
+  ])('of %j, only %j are clear', (times, clear) => {
+    const text = ['Date,Time,Ketones', ...times.map((time) => `2026-11-23,${time},1`)].join('\n');
+    expect(found(text)).toEqual(clear.map((time) => `k 1 11-23 ${time}`));
+    expect(read(text).skipped).toHaveLength(times.length - clear.length);
+  });
+
   test.each([
     ['Date,Glucose,Time,Ketones,Time', '95,7:00,1.2,20:30'],
     ['Date,Glucose time,Ketone time,Glucose,Ketones', '7:00,20:30,95,1.2'],

@@ -19,6 +19,8 @@ export type SkipReason =
   | 'not-a-number'
   | 'maybe-thousands'
   | 'out-of-range'
+  | 'other-scale'
+  | 'other-headings'
   | 'bad-date'
   | 'bad-time'
   | 'future'

@@ -24,6 +24,8 @@ const DATE = anyOf('date|timestamp|datetime|datum|fecha|data|measured at|geratez
 const TIME = anyOf('time(?: of day)?|uhrzeit|zeit|heure|hora|ora|tijd');
 const TIME_FILLER = anyOf('device|local|and|und|y|utc|gmt|[ymd]{1,4}|ddthh|hh|ss|(?:12|24) ?h|&');
 const DERIVED = /\b(ratio|index|average|avg|mean|median)\b/;
+// "Fasting time" is as likely the length of the fast, and "Dinner time" is when the meal was.
+const FAST_OR_MEAL = /fast|meal|lunch|dinner|supper/;
 const NOT_BLOOD = /urin|breath|\bcontrol\b/;
 
 const has = (words: string, pattern: RegExp): boolean => words.search(pattern) >= 0;
@@ -72,7 +74,8 @@ export const roleOfHeading = (words: string): ColumnRole | undefined => {
   if (known || without(words, DATE, TIME, TIME_FILLER, GLUCOSE, KETONE, FILLER, OCCASION) !== '') {
     return known;
   }
-  return has(words, DATE) ? 'date' : has(words, TIME) ? 'time' : undefined;
+  const isOfFastOrMeal = FAST_OR_MEAL.test(words) && ![GLUCOSE, KETONE, FILLER].some((each) => has(words, each));
+  return has(words, DATE) ? 'date' : has(words, TIME) && !isOfFastOrMeal ? 'time' : undefined;
 };
 
 /** What sets a column apart from others of its kind: `evening` for "Evening glucose (mg/dL)". */
@@ -88,8 +91,9 @@ export const ownerWordsIn = (words: string): string[] =>
 
 export const saysUtc = (words: string): boolean => /\b(utc|gmt)$/.test(words);
 
-/** Accu-Chek's "Result" is glucose, and SiDiary's values are in mg/dL. */
+/** Accu-Chek's "Result" is glucose, LibreView numbers its types, and SiDiary's values are in mg/dL. */
 export const isAccuChek = (headings: readonly string[]): boolean => headings.includes('temperature warning');
+export const isLibreView = (headings: readonly string[]): boolean => headings.includes('record type');
 export const isSiDiary = (headings: readonly string[]): boolean => headings.includes('udt cgms');
 
 const MOST_REMEMBERED = 5000;
@@ -120,7 +124,6 @@ export type Measure = ReadingType | 'sensor';
 const otherKindIn = lookUp<Measure | SkipReason | 'none'>([
   [/^(alert|insulin|carbs|weight|activity|exercise)\b/, 'none'],
   [NOT_BLOOD, 'not-blood'],
-  // LibreView numbers its record types.
   [/^([01]|scan|sensor|interstitial( fluid)?)$/, 'sensor'],
 ]);
 
@@ -145,6 +148,18 @@ export const contextIn = lookUp<ReadingContext>([
 export const qualifierIn = lookUp<'high' | 'low'>([
   [/^hi(gh)?$/, 'high'],
   [/^low?$/, 'low'],
+]);
+
+/** What a urine strip shows. A blood meter spells its own extremes HI and LO. */
+export const STRIP_SHADE = /^(neg(ative)?|trace|small|low|moderate|medium|large|high|\++)$/i;
+
+/** The hours in which an occasion falls. Those past midnight count on from 24. */
+export const hoursOfOccasion = lookUp<{ from: number; to: number } | undefined>([
+  [/\bfast(ing|ed)\b/, undefined],
+  [/\bbed(time)?\b/, { from: 19, to: 26 }],
+  [/\bnight\b/, { from: 19, to: 30 }],
+  [/\b(dinner|supper)\b/, { from: 16, to: 23 }],
+  [/\b(lunch|midday|noon)\b/, { from: 10, to: 17 }],
 ]);
 
 export const halfOfDayIn = lookUp<'am' | 'pm'>([

@@ -22,7 +22,7 @@ const HowRead = ({ preview: { columns, answers }, onColumns, onAnswers }: HowRea
     dateOrder && t(`importing.answers.${dateOrder}`),
     unit && t('importing.answers.unit', { unit }),
     year && t('importing.answers.year', { year: String(year) }),
-    times && t('importing.answers.times', { times: Object.values(times).map(formatTime).join(', ') }),
+    times && t('importing.answers.times', { times: [...new Set(Object.values(times))].map(formatTime).join(', ') }),
   ].filter(Boolean);
   return (
     <Card>

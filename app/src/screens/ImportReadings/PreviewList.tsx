@@ -1,5 +1,6 @@
 import { dateOf } from '@protocol/core/calendar';
 import type { FileReading, SkippedEntry } from '@protocol/core/meter-files';
+import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ListScreen, Notice, Section, SingleChoice, Text } from '../../components';
@@ -19,10 +20,15 @@ interface PreviewListProps extends HowReadProps {
   onAdd: () => void;
 }
 
-const whyNothing = (preview: ImportPreview): 'removed' | 'held' | 'skipped' | 'empty' => {
-  if (preview.removed.length > 0) return 'removed';
-  if (preview.duplicates.length + preview.heldSensorCount > 0) return 'held';
-  return preview.skipped.length > 0 ? 'skipped' : 'empty';
+const whyNothing = (
+  { removed, duplicates, heldSensorCount, skipped: [first] }: ImportPreview,
+  t: TFunction,
+): string => {
+  if (removed.length > 0) return t('importing.nothing.removed');
+  if (duplicates.length + heldSensorCount > 0) return t('importing.nothing.held');
+  return first
+    ? t('importing.nothing.skipped', { ...first, reason: t(`importing.reasons.${first.reason}`) })
+    : t('importing.nothing.empty');
 };
 
 const PreviewList = ({ fileName, another, onAdd, ...howRead }: PreviewListProps): ReactElement => {
@@ -59,7 +65,7 @@ const PreviewList = ({ fileName, another, onAdd, ...howRead }: PreviewListProps)
           message={[t('importing.found', { amount, dates: formatRange({ from, to }) }), ...leftOut].join(' ')}
         />
       ) : (
-        <Notice title={t('importing.nothing.title')} message={t(`importing.nothing.${whyNothing(preview)}`)} />
+        <Notice title={t('importing.nothing.title')} message={whyNothing(preview, t)} />
       )}
       <HowRead {...howRead} />
       {options.length === 1 && <Section title={options[0]?.label ?? ''} />}

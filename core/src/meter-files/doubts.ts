@@ -1,0 +1,76 @@
+import type { LocalDate } from '../calendar';
+import { allowedRange } from '../records';
+import type { Entry } from './entries';
+import type { SkipReason } from './types';
+import type { ValueColumn } from './valueColumns';
+
+// A value can be possible by itself, and yet be wrong beside the rest of its column.
+
+/** Nobody's usual glucose is this low in mmol/L, and nearly everybody's is in g/L. */
+const HIGHEST_IN_GRAMS = 2.5;
+/** Fewer ketone values past the range are slips. More show the scale of a breath meter or of urine strips. */
+const OFF_SCALE = { count: 2, share: 0.25 };
+
+type Doubt = (entry: Entry) => SkipReason | undefined;
+
+const sourcesWhere = (
+  entries: readonly Entry[],
+  isOdd: (value: number) => boolean,
+  isTooMany: (odd: number, all: number) => boolean,
+): Set<ValueColumn> => {
+  const counts = new Map<ValueColumn, { odd: number; all: number }>();
+  for (const { source, value } of entries) {
+    const { odd = 0, all = 0 } = counts.get(source) ?? {};
+    if (value) counts.set(source, { odd: odd + Number(isOdd(value)), all: all + 1 });
+  }
+  return new Set([...counts].flatMap(([source, { odd, all }]) => (isTooMany(odd, all) ? source : [])));
+};
+
+/** In a diary that runs forward, 7:00, 12:30, 6:15 has passed noon without saying so. */
+const pastNoon = (entries: readonly Entry[], dates: readonly (LocalDate | undefined)[]): Set<Entry> => {
+  const known = dates.filter((date) => date !== undefined);
+  const unclear = new Set<Entry>();
+  if ((known[0] ?? '') > (known.at(-1) ?? '')) {
+    return unclear;
+  }
+  const above = new Map<ValueColumn['time'], { date: LocalDate | undefined; time: string; isUnclear: boolean }>();
+  entries.forEach((entry, place) => {
+    const { time, isEitherHalf } = entry.when;
+    const last = above.get(entry.source.time);
+    if (time) {
+      const isSameDay = last !== undefined && last.date === dates[place];
+      const isUnclear = Boolean(isEitherHalf) && isSameDay && (last.isUnclear || time.time < last.time);
+      above.set(entry.source.time, { date: dates[place], time: time.time, isUnclear });
+      if (isUnclear) unclear.add(entry);
+    }
+  });
+  return unclear;
+};
+
+/** `dates` are those of the entries. `isUnitGiven` says that a person named the glucose unit. */
+export const doubtsAbout = (
+  entries: readonly Entry[],
+  dates: readonly (LocalDate | undefined)[],
+  isUnitGiven: boolean,
+): Doubt => {
+  const offScale = sourcesWhere(
+    entries.filter(({ measure }) => measure === 'ketone'),
+    (value) => value > allowedRange('ketone', 'mmol/L').max,
+    (odd, all) => odd >= OFF_SCALE.count && odd >= all * OFF_SCALE.share,
+  );
+  const inGrams = sourcesWhere(
+    isUnitGiven ? [] : entries.filter(({ unit }) => !unit),
+    (value) => value <= HIGHEST_IN_GRAMS,
+    (odd, all) => odd > all / 2,
+  );
+  const unclear = pastNoon(entries, dates);
+  return (entry) => {
+    if (entry.measure === 'ketone' && offScale.has(entry.source)) {
+      return 'other-scale';
+    }
+    if (!entry.unit && inGrams.has(entry.source)) {
+      return 'unknown-unit';
+    }
+    return unclear.has(entry) ? 'bad-time' : undefined;
+  };
+};
