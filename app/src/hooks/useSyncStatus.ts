@@ -1,3 +1,4 @@
+import type { LocalDate } from '@protocol/core/calendar';
 import { useStore } from 'zustand';
 import { PENDING_UPLOADS, type PendingUploads } from '../diary/uploads';
 import { connection, queries, syncLoop, type Refusal } from '../store';
@@ -20,6 +21,9 @@ export const useNeedsUpdate = (): boolean =>
 
 /** False until the first download is whole. Until then an empty list may only mean "not here yet". */
 export const useHasDownloaded = (): boolean => useQuery(queries.hasDownloaded) ?? false;
+
+/** True once Today can show the date. On a new device the last few days arrive first. */
+export const useHasDay = (date: LocalDate): boolean => useQuery(queries.hasDay(date)) ?? false;
 
 export const useRefusals = (): Refusal[] => useQuery(queries.refusals) ?? NO_REFUSALS;
 

@@ -13,6 +13,7 @@ const saveSyncState = async (tx: Transaction, reply: SyncReply): Promise<void> =
   const after: SyncState = {
     cursor: reply.cursor,
     hasDownloaded: (before.hasDownloaded && !reply.restarted) || !reply.more,
+    completeFrom: reply.more && !reply.restarted ? (reply.completeFrom ?? before.completeFrom) : undefined,
     isRestarting: (reply.more && (reply.restarted || before.isRestarting)) || undefined,
   };
   if (JSON.stringify(after) !== JSON.stringify(before)) {

@@ -1,5 +1,5 @@
 import { buildPlan, type Marks, type Plan, type YearMarks } from '@protocol/core/adherence';
-import { yearOf, yearsIn, type DateRange } from '@protocol/core/calendar';
+import { mondayOf, yearOf, yearsIn, type DateRange, type LocalDate } from '@protocol/core/calendar';
 import type { Collection, RecordOf } from '@protocol/core/records';
 import type { Setback } from '@protocol/core/setbacks';
 import { dayCountsIn, type CountedSeries, type DayCounts } from './digests';
@@ -101,6 +101,13 @@ const hasDownloaded = overOne(
   (page) => cellValue<SyncState>(page)?.hasDownloaded ?? false,
 );
 
+/** Whether the plan has arrived, with the ticks, meals and readings of the date's week and the day before it. */
+const hasDay = (date: LocalDate): Query<boolean> =>
+  overOne(`hasDay ${date}`, PAGE_KEYS.syncState, (page) => {
+    const state = cellValue<SyncState>(page);
+    return Boolean(state?.hasDownloaded || (state?.completeFrom && state.completeFrom < mondayOf(date)));
+  });
+
 /** This device's edits whose place another device's change has taken. */
 const overruled = overOne('overruled', PAGE_KEYS.ownEdits, (page) =>
   ([...page.values()] as OwnEdit[]).filter((edit) => edit.overruled),
@@ -126,5 +133,6 @@ export const queries = {
   overruled,
   setbacks,
   hasDownloaded,
+  hasDay,
   codesSent,
 };

@@ -1,3 +1,4 @@
+import type { LocalDate } from '@protocol/core/calendar';
 import { PAGE_KEYS } from './pageKeys';
 import type { Transaction } from './transaction';
 
@@ -5,6 +6,8 @@ export interface SyncState {
   cursor: string | null;
   /** False until the first download is whole. Before that, a missing record does not mean that there is none. */
   hasDownloaded: boolean;
+  /** Meanwhile, the day from which Today has all that it reads. */
+  completeFrom?: LocalDate;
   /** The download that follows a restore is under way. */
   isRestarting?: boolean;
 }

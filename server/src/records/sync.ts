@@ -3,6 +3,7 @@ import { draftOf, toChanges, type Row, type SyncReply, type SyncRequest, type Wi
 import { HttpError } from '../http/httpError';
 import type { Write } from './checkWrite';
 import type { Feed } from './feeds';
+import { firstLook } from './firstLook';
 import { redateTasks } from './misdatedTasks';
 import type { RecordStore } from './recordStore';
 import { fieldsIn, type SentRow } from './storedRows';
@@ -16,6 +17,9 @@ interface Pull {
 // A page of long journal entries or articles must arrive as quickly as a page of ticks.
 const CHARACTERS_PER_ROW = 250;
 const LIBRARY_ROW_WEIGHT = 20;
+
+// So few rows arrive whole as soon as a first look would.
+const SHORT_HISTORY = 1000;
 
 const CURSOR_SHAPE = /^([\w-]+)\.(\d{1,15})\.([\w-]+)\.(\d{1,15})$/;
 
@@ -79,7 +83,9 @@ export const sync = async (records: RecordStore, request: SyncRequest, now: () =
   );
 
   // The places that these writes took are passed over: the device has those rows, or gets them as corrections.
-  const own = await pull(records, 'own', ownPlace ?? 0, written?.seqBefore ?? feeds.own.seq, request.limit);
+  const through = written?.seqBefore ?? feeds.own.seq;
+  const look = !request.cursor && through > SHORT_HISTORY ? await firstLook(records, request.limit, now()) : undefined;
+  const own = look ? { rows: look.rows, seq: 0, more: true } : await pull(records, 'own', ownPlace ?? 0, through, request.limit);
   const ownSeq = own.more ? own.seq : (written?.seqAfter ?? own.seq);
   const libraryPlace = ownPlace === undefined ? 0 : (placeIn(feeds.library, cursor[3], cursor[4]) ?? 0);
   const library = own.more
@@ -90,6 +96,7 @@ export const sync = async (records: RecordStore, request: SyncRequest, now: () =
     now: now(),
     cursor: `${feeds.own.epoch}.${ownSeq}.${feeds.library.epoch}.${library.seq}`,
     more: library.more,
+    completeFrom: look?.completeFrom,
     restarted,
     refused,
     changes: toChanges(
