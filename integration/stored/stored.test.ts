@@ -50,6 +50,7 @@ const busyOldPhone = () => {
   const values = new Map(readKept('1.1.0', 'phone.json'));
   const cell = (value) => JSON.stringify([['value', value]]);
   Object.entries(LOCAL_VALUES).forEach(([name, value]) => values.set(`local/${name}`, cell(value)));
+  values.set('local/journal-draft/e', cell({ title: 'A day', body: 'Typed here', mood: null }));
   const writes = Array.from({ length: 120 }, (_, place) => [
     String(place),
     ['meals', `m${place}`, 1000 + place, ['2026-01-05T12:00:00-05:00', 'lunch', `Meal ${place}`, '22:00', []]],
@@ -79,6 +80,7 @@ test('the queue, drafts and waiting uploads of 1.1.0 come through', async () => 
   for (const [name, value] of Object.entries(LOCAL_VALUES)) {
     expect(await phone.replica.getLocal(name)).toEqual(value);
   }
+  expect(await phone.replica.getLocal('journal-draft/e')).toMatchObject({ body: 'Typed here', opened: { body: '' } });
   await phone.session.signIn(expected.grant);
   expect(await phone.syncLoop.syncNow()).toBe(true);
   await phone.syncLoop.stop();

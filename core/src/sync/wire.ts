@@ -45,7 +45,10 @@ export const syncReplySchema = z.object({
   now: z.int().describe("The server's clock, in milliseconds"),
   cursor: z.string(),
   more: z.boolean(),
-  completeFrom: z.iso.date().optional().describe('This first reply has the plan, and the ticks, meals and readings from this day on'),
+  completeFrom: z.iso
+    .date()
+    .optional()
+    .describe('This first reply has the plan, and the ticks, meals and readings from this day on'),
   restarted: z
     .boolean()
     .describe(

@@ -67,7 +67,9 @@ export class RecordStore {
 
   /** As `all`, but still as text, for a caller that needs one field of many rows. */
   liveRows(collection: Collection, range?: DateRange, most?: number): Promise<Omit<SentRow, 'collection'>[]> {
-    const live = this.rowsOf(collection).where('day', '>=', range?.from ?? '').$if(most !== undefined, (query) => query.limit(most as number));
+    const live = this.rowsOf(collection)
+      .where('day', '>=', range?.from ?? '')
+      .$if(most !== undefined, (query) => query.limit(most as number));
     return (range ? live.where('day', '<=', range.to) : live).execute();
   }
 

@@ -85,7 +85,9 @@ export const sync = async (records: RecordStore, request: SyncRequest, now: () =
   // The places that these writes took are passed over: the device has those rows, or gets them as corrections.
   const through = written?.seqBefore ?? feeds.own.seq;
   const look = !request.cursor && through > SHORT_HISTORY ? await firstLook(records, request.limit, now()) : undefined;
-  const own = look ? { rows: look.rows, seq: 0, more: true } : await pull(records, 'own', ownPlace ?? 0, through, request.limit);
+  const own = look
+    ? { rows: look.rows, seq: 0, more: true }
+    : await pull(records, 'own', ownPlace ?? 0, through, request.limit);
   const ownSeq = own.more ? own.seq : (written?.seqAfter ?? own.seq);
   const libraryPlace = ownPlace === undefined ? 0 : (placeIn(feeds.library, cursor[3], cursor[4]) ?? 0);
   const library = own.more

@@ -45,8 +45,19 @@ const migrateQueue = async ({ keys, read, write }: StoreToMigrate): Promise<void
   }
 };
 
+/** An old draft does not say what text it began from. Counted as none, saving it keeps the entry's own text as a copy. */
+const migrateDrafts = async ({ keys, read, write }: StoreToMigrate): Promise<void> => {
+  const opened = { title: '', body: '', mood: null };
+  for (const key of keys.filter((each) => /^local\/journal-draft\/(?!new$)/.test(each))) {
+    await write(
+      key,
+      (await read<Entries<object>>(key)).map(([cell, draft]) => [cell, { ...draft, opened }]),
+    );
+  }
+};
+
 /**
- * Records, queued writes and refusals name their fields. Drafts and waiting uploads always did, and stay as they are.
+ * Records, queued writes and refusals name their fields. Waiting uploads always did, and stay as they are.
  * The clock's correction gets a page of its own.
  */
 export const namedFields: Migration = async (store) => {
@@ -57,6 +68,7 @@ export const namedFields: Migration = async (store) => {
   }
   await packSensorDays(store);
   await migrateQueue(store);
+  await migrateDrafts(store);
   for (const [cell, { clockOffset, ...sync }] of await read<Entries<{ clockOffset: number }>>('sync')) {
     await write('sync', [[cell, sync]]);
     await write('clock', [[cell, { offset: clockOffset, syncedAt: 0 }]]);
