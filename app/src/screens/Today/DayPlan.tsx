@@ -6,7 +6,7 @@ import type { View } from 'react-native';
 import { PartlyDownloaded } from '../../account/Download';
 import { useIsDownloading } from '../../account/useIsDownloading';
 import { Button, EmptyState, Loading } from '../../components';
-import { useHasDownloaded } from '../../hooks/useSyncStatus';
+import { useHasDay } from '../../hooks/useSyncStatus';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useDayTasks, usePlan } from '../../plan/usePlan';
 import AsNeeded from './AsNeeded';
@@ -35,21 +35,21 @@ const DayPlan = ({
   const navigation = useAppNavigation();
   const items = useDayTasks(day.date);
   const hasTasks = [...usePlan().values()].some((versions) => !versions.at(-1)?.deleted);
-  const hasDownloaded = useHasDownloaded();
+  const hasDay = useHasDay(day.date);
   const isDownloading = useIsDownloading();
   const [chosen, setChosen] = useState<Chosen>();
   const onOptions = useCallback((date: LocalDate, taskId: string) => setChosen({ date, taskId }), []);
   const addTask = { label: t('tasks.add'), onPress: (): void => navigation.navigate('TaskEditor', { date: day.date }) };
 
-  if (isDownloading) return <Loading message={t('sync.downloading')} />;
+  if (isDownloading && !hasDay) return <Loading message={t('sync.downloading')} />;
   if (!items) return <Loading />;
-  const isEmpty = hasDownloaded && !items.some(isInRoutine);
+  const isEmpty = hasDay && !items.some(isInRoutine);
   const isToday = day.date === day.today;
   return (
     <>
-      <PartlyDownloaded />
+      {!hasDay && <PartlyDownloaded />}
       <Routines
-        key={`${day.date} ${visit.id} ${hasDownloaded}`}
+        key={`${day.date} ${visit.id} ${hasDay}`}
         {...day}
         {...{ items, onOptions, firstOpenRef }}
         lastNight={isToday && visit.period === 'night' ? shiftDate(day.today, -1) : undefined}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Card, Ring, Text, useHasLargeText } from '../../components';
 import { GRADES } from '../../constants/grades';
 import { colors } from '../../constants/theme';
-import { useHasDownloaded } from '../../hooks/useSyncStatus';
+import { useHasDay } from '../../hooks/useSyncStatus';
 import { formatLongDate, formatPercent } from '../../locales/format';
 import { useAbsences, useDayTasks } from '../../plan/usePlan';
 import { lookOfShare } from '../../progress/tally';
@@ -33,12 +33,12 @@ const DaySummary = ({ date, today }: ShownDay): ReactElement | null => {
   const { t } = useTranslation();
   const { due = 0, done = 0, skipped = 0 } = useAdherenceIn({ from: date, to: date })?.days[0] ?? {};
   const away = absenceOn(useAbsences() ?? [], date)?.reason;
-  const hasDownloaded = useHasDownloaded();
+  const hasDay = useHasDay(date);
   const hasLargeText = useHasLargeText();
   const counts = { due, done, skipped, open: due - done - skipped };
 
   if (date > today) return <Planned date={date} />;
-  if (due === 0 || !hasDownloaded) {
+  if (due === 0 || !hasDay) {
     // Any other day is already named by its banner.
     return date === today ? (
       <Text variant="heading" centered>

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Icon, Text } from '../../components';
 import { colors } from '../../constants/theme';
 import { useMealsAround } from '../../diary/useMeals';
-import { useHasDownloaded } from '../../hooks/useSyncStatus';
+import { useHasDay } from '../../hooks/useSyncStatus';
 import { describeMinutes, useRunningFast } from './fasting';
 import { styles } from './styles';
 
@@ -14,7 +14,7 @@ const FastingLine = ({ today }: { today: LocalDate }): ReactElement | null => {
   const { t } = useTranslation();
   const meals = useMealsAround(today);
   const fast = useRunningFast(meals);
-  if (!useHasDownloaded() || !meals) return null;
+  if (!useHasDay(today) || !meals) return null;
   return (
     <View style={styles.fastingLine}>
       <Icon name="timer-sand" size={20} color={fast?.isComplete ? colors.good : colors.mint} />

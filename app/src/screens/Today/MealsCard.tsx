@@ -5,7 +5,7 @@ import { Section, SwipeRow } from '../../components';
 import { confirmMealDeletion } from '../../diary/confirmMealDeletion';
 import LoggedMeal from '../../diary/LoggedMeal';
 import { useMealsAround } from '../../diary/useMeals';
-import { useHasDownloaded } from '../../hooks/useSyncStatus';
+import { useHasDay } from '../../hooks/useSyncStatus';
 import { useToday } from '../../hooks/useToday';
 import FastingCard from './FastingCard';
 
@@ -14,12 +14,12 @@ const MealsCard = ({ date }: { date: LocalDate }): ReactElement | null => {
   const { t } = useTranslation();
   const today = useToday();
   const meals = useMealsAround(date);
-  const hasDownloaded = useHasDownloaded();
+  const hasDay = useHasDay(date);
   const ofDay = meals?.filter(({ eatenAt }) => dateOf(eatenAt) === date) ?? [];
-  if (!meals || ((date > today || !hasDownloaded) && ofDay.length === 0)) return null;
+  if (!meals || ((date > today || !hasDay) && ofDay.length === 0)) return null;
   return (
     <Section title={t('meals.title')} icon="silverware-fork-knife">
-      {hasDownloaded && <FastingCard date={date} meals={meals} />}
+      {hasDay && <FastingCard date={date} meals={meals} />}
       {ofDay.map((meal) => (
         <SwipeRow key={meal.id} onDelete={() => confirmMealDeletion(meal)}>
           <LoggedMeal meal={meal} />

@@ -4,7 +4,7 @@ import { useMemo, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Text, trySaving, type IconName } from '../../components';
-import { useHasDownloaded } from '../../hooks/useSyncStatus';
+import { useHasDay } from '../../hooks/useSyncStatus';
 import { tick } from '../../plan/ticking';
 import { replica } from '../../store';
 import FoldLine from './FoldLine';
@@ -34,7 +34,7 @@ const Routine = (props: RoutineProps): ReactElement => {
   const { title, icon, hint, items, place, mayFold, hasCurrentDoses = true, firstOpenRef, ...shared } = props;
   const { t } = useTranslation();
   const { date, today } = shared;
-  const hasDownloaded = useHasDownloaded();
+  const hasDay = useHasDay(props.date);
   const [opening] = useState(() => (place && mayFold ? openingOf(items, place, hasCurrentDoses) : undefined));
   const [firstCount] = useState(items.length);
   const [chosen, setChosen] = useState<boolean>();
@@ -76,7 +76,7 @@ const Routine = (props: RoutineProps): ReactElement => {
           title={title}
           icon={icon}
           isCurrent={place === 'current'}
-          counts={isCounted && hasDownloaded ? counts : undefined}
+          counts={isCounted && hasDay ? counts : undefined}
         >
           {markAllButton}
         </RoutineHeading>

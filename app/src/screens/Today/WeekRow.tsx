@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Tappable, Text } from '../../components';
 import { colors } from '../../constants/theme';
-import { useHasDownloaded } from '../../hooks/useSyncStatus';
+import { useHasDay } from '../../hooks/useSyncStatus';
 import { formatLongDate, formatNumber, formatWeekday } from '../../locales/format';
 import { useAbsences } from '../../plan/usePlan';
 import { lookOfShare } from '../../progress/tally';
@@ -56,14 +56,14 @@ const WeekRow = ({ date, today, onChoose }: ShownDay & { onChoose: Choose }): Re
   const { t } = useTranslation();
   const week = weekOf(date);
   const days = useAdherenceIn(week)?.days;
-  const hasDownloaded = useHasDownloaded();
+  const hasDay = useHasDay(date);
   const absences = useAbsences() ?? [];
   return (
     <View role="radiogroup" aria-label={t('today.week')} style={styles.line}>
       {datesIn(week).map((day, index) => (
         <MemoDayCell
           key={day}
-          {...(hasDownloaded && days?.[index])}
+          {...(hasDay && days?.[index])}
           date={day}
           today={today}
           away={absenceOn(absences, day)?.reason}
