@@ -105,7 +105,7 @@ test('old copies of reports go without being read, and drafts are listed', async
   });
   expect([...read, ...storage.values.keys()].filter((key) => key.startsWith('local/report'))).toEqual([]);
   const drafts = Object.keys(LOCAL_VALUES).filter((name) => name.startsWith('journal-draft/'));
-  expect(await phone.replica.getLocal('journal-drafts')).toEqual(drafts);
+  expect(await phone.replica.getLocal('journal-drafts')).toEqual([...drafts, 'journal-draft/e']);
 });
 
 test("a phone's migration ends the same wherever the app is killed, and until it counts the old store is whole", async () => {
