@@ -269,3 +269,76 @@ test.each([
   await expect(pat.load(text)).rejects.toThrow(message);
   expect(await doses()).toEqual([]);
 });
+
+test('with no first day given, a later start and the steps of a taper stay', async () => {
+  await pat.load(`${TAPER}\nIron,10 mg,2027-03-01`);
+  const printed = await pat.load('Title,Instructions\nZinc,With food\nIron,');
+  expect(printed).toMatch(/Zinc \(morning\) still has a step from 2027-02-01\nIron \(morning\) still starts on/);
+  await pat.run('assign Iron --slot morning,evening --dose "5 mg"');
+  expect(await doses()).toEqual([
+    '01-04 30 mg, morning, daily, "With food" | 02-01 15 mg, morning, daily, "With food"',
+    '03-01 5 mg, evening, daily',
+    '03-01 5 mg, morning, daily',
+  ]);
+  expect(await pat.run('assign Iron --slot morning --from 2027-01-04')).toContain('from 2027-01-04: none → 5 mg');
+});
+
+test('of two doses in one slot, a row means the one with its reminder', async () => {
+  await pat.load('Title,Dose,Reminders\nZinc,10 mg,07:00\nZinc,20 mg,10:00');
+  await pat.load('Title,Dose,Reminders\nZinc,25 mg,10:00');
+  await pat.load('Title,Dose,Reminders\nZinc,15 mg,07:00');
+  expect(await doses()).toEqual([
+    '01-04 15 mg, morning, daily, reminder 07:00',
+    '01-04 25 mg, morning, daily, reminder 10:00',
+  ]);
+});
+
+test('an amount with no slot is refused where it could mean either dose', async () => {
+  await pat.run('assign Zinc --dose "20 mg" --slot morning,evening');
+  await expect(pat.run('assign Zinc --dose "10 mg"')).rejects.toThrow('or "morning, evening" for all');
+  await expect(pat.load('Title,Dose\nZinc,10 mg')).rejects.toThrow('Line 2: slot: Zinc has several doses');
+});
+
+test('a later row on other weekdays is not taken for a step without asking', async () => {
+  const csv = 'Title,Dose,Days,From\nZinc,10 mg,Mon,\nZinc,20 mg,Thu,2027-01-11';
+  await expect(pat.load(csv)).rejects.toThrow('Zinc is already due on other days (Mon)');
+  await pat.load(csv, '--second-dose');
+  goTo('2027-01-20');
+  expect(await pat.load(csv, '--stop-others')).toBe('Nothing to change');
+  expect(await doses()).toEqual(['01-04 10 mg, morning, Mon', '01-11 20 mg, morning, Thu']);
+});
+
+test('a row that is left out is named', async () => {
+  expect(await pat.load('Title,Dose,From\nZinc,30 mg,\nZinc,15 mg,2027-01-04')).toContain('Line 2 is left out');
+});
+
+test('a task that starts again keeps its amount and days, but not its last day', async () => {
+  await pat.run('assign Iron --dose "10 mg" --days Mon --until 2027-03-01');
+  await pat.run('stop Iron --from 2027-01-10');
+  expect(await pat.run('change Iron --until 2027-04-01')).toContain('is stopped from 2027-01-10, and stays so');
+  expect(await pat.run('assign Iron --from 2027-02-01')).toContain('stopped → 10 mg, morning, Mon\n');
+});
+
+test('a step that an earlier last day removes reads as finished', async () => {
+  await pat.load(TAPER);
+  expect(await pat.run('change Zinc --until 2027-01-20')).toContain('15 mg, morning, daily → finished on 2027-01-20');
+});
+
+test('a new title cannot make two tasks that nobody can tell apart', async () => {
+  await pat.load('Title,Dose\nZinc,10 mg\nIron,5 mg');
+  await expect(pat.run('change Iron --title zinc')).rejects.toThrow('Zinc is in the morning routine already');
+});
+
+test('a sheet as a desk keeps it gives the plan, or says what is wrong', async () => {
+  await expect(pat.load('Title,Dose\nEVENING,\nMelatonin,1 mg')).rejects.toThrow('Line 2: "EVENING" looks like a');
+  await expect(pat.load('Title,Days\nZinc,8x/week')).rejects.toThrow('Line 2: days: Use a whole number from 1 to 7');
+  const printed = await pat.load('Supplement,Dose,When,Time\nMelatonin,1 mg,Before bed,9:00');
+  expect(printed).toContain('Check Melatonin: it is in the evening routine, but its reminder is at 09:00');
+});
+
+test('a zone that a patient on the list gains is named, once', async () => {
+  const { email } = await desk.patient(null);
+  const add = () => desk.run(`add-patients ${desk.save('list.csv', `Email,Time zone\n${email},Europe/Paris`)}`);
+  expect(await add()).toContain(`${email}, time zone: none → Europe/Paris`);
+  expect(await add()).toContain('On the list already');
+});

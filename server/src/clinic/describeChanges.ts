@@ -88,8 +88,12 @@ export const describeChanges = (before: Snapshot, after: Snapshot): ChangedRecor
   const [oldPlan, newPlan] = [buildPlan(recordsIn(before, 'tasks')), buildPlan(recordsIn(after, 'tasks'))];
   const stepChanges = ({ taskId, from, title }: Task): Change[] => {
     const [was, is] = [oldPlan, newPlan].map((plan) => versionOn(plan.get(taskId) ?? [], from));
-    const text = (version?: Task): string | null =>
-      version ? (was && is && was.title !== is.title ? `${version.title}: ` : '') + stepText(version) : null;
+    const text = (version?: Task): string | null => {
+      if (version?.active && version.until && version.until < from) {
+        return `finished on ${version.until}`;
+      }
+      return version ? (was && is && was.title !== is.title ? `${version.title}: ` : '') + stepText(version) : null;
+    };
     return text(was) === text(is) ? [] : [{ subject: `${title}, from ${from}`, before: text(was), after: text(is) }];
   };
   const place = ({ record }: { record: object }): Partial<Task> => ('taskId' in record ? (record as Task) : {});

@@ -49,7 +49,10 @@ export const listPatients = async ({ services }: BackOffice, cursor = ''): Promi
 const idOfAddress = async (db: Db, email: string): Promise<string | undefined> =>
   (await db.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst())?.id;
 
-/** Those who are on the list already are left as they are. `added` is empty in a dry run. */
+const lacksZone = async (db: Db, id: string): Promise<boolean> =>
+  Boolean(await db.selectFrom('unknown_zones').select('user_id').where('user_id', '=', id).executeTakeFirst());
+
+/** Those who are on the list already are left as they are, but for a missing zone. `added` is empty in a dry run. */
 export const addPatients = async (
   office: BackOffice,
   accounts: readonly NewAccount[],
@@ -57,16 +60,20 @@ export const addPatients = async (
   const { services } = office;
   const [changes, added]: [Change[], string[]] = [[], []];
   const add = async (db: Db, account: NewAccount): Promise<void> => {
-    const isNew = !(await idOfAddress(db, account.email));
-    const after = [account.email, account.displayName, account.timezone].filter(Boolean).join(', ');
-    const change = { subject: 'Patient', before: null, after };
-    const id = !office.isDryRun && (await findOrCreateAccount({ ...services, db }, account));
-    if (isNew) {
-      changes.push(change);
+    const knownId = await idOfAddress(db, account.email);
+    if (knownId && !(account.timezone && (await lacksZone(db, knownId)))) {
+      return;
     }
-    if (isNew && id) {
-      added.push(id);
-      await office.log(db, id, [{ action: 'add', subject: 'patient', summary: changeLine(change) }]);
+    const after = [account.email, account.displayName, account.timezone].filter(Boolean).join(', ');
+    const change = knownId
+      ? { subject: `${account.email}, time zone`, before: null, after: account.timezone ?? null }
+      : { subject: 'Patient', before: null, after };
+    changes.push(change);
+    if (!office.isDryRun) {
+      const id = await findOrCreateAccount({ ...services, db }, account);
+      added.push(...(knownId ? [] : [id]));
+      const action = knownId ? 'correct' : 'add';
+      await office.log(db, id, [{ action, subject: 'patient', summary: changeLine(change) }]);
     }
   };
   for (let first = 0; first < accounts.length; first += PATIENTS_PER_COMMIT) {

@@ -1,8 +1,9 @@
-import { standingOf, versionOn } from '@protocol/core/adherence';
-import type { LocalDate } from '@protocol/core/calendar';
+import { compareTasks, standingOf, versionOn } from '@protocol/core/adherence';
+import { laterDate, type LocalDate } from '@protocol/core/calendar';
 import type { Task, TaskDetails } from '@protocol/core/records';
 import { at, refusal } from '../staffFile';
-import { liveVersion } from './draft';
+import type { Dialogue } from './dialogue';
+import { liveVersion, type PlanDraft } from './draft';
 import { daysText, matchRows, type Assigning, type Row } from './matchRows';
 import { detailsOf, titleKey } from './typedTask';
 
@@ -40,17 +41,38 @@ const siblingOf = ({ draft }: Assigning, row: Row, from: LocalDate, taskIds: rea
   return sibling && { ...sibling, slot: 'morning', dose: undefined, reminderTimes: [] };
 };
 
+/** A dose that starts later still does, and a further dose of such a task starts with it. */
+const firstDayOf = ({ draft }: Assigning, row: Row, taskId: string, namesakes: readonly string[]): LocalDate => {
+  const startOf = (id: string): LocalDate | undefined => liveVersion(draft.stored.get(id), draft.today)?.from;
+  const start = row.keepsDates && (startOf(taskId) ?? namesakes.flatMap((id) => startOf(id) ?? []).sort()[0]);
+  return row.from ?? laterDate(draft.today, start || draft.today);
+};
+
+/** A dose that starts again is as it last was in all that was not said, but has no last day. */
+const lastTaken = (versions: readonly Task[], from: LocalDate): Task | undefined => {
+  const last = versionOn(versions, from);
+  return last && { ...last, until: undefined };
+};
+
+export const notePlannedStop = (draft: PlanDraft, dialogue: Dialogue, taskId: string): void => {
+  const last = draft.plan.get(taskId)?.at(-1);
+  if (last && !last.active) {
+    dialogue.notes.add(`${last.title} (${last.slot}) is stopped from ${last.from}, and stays so`);
+  }
+};
+
 const applyRows = (job: Assigning, taskId: string, rows: readonly Row[], namesakes: readonly string[]): void => {
   const { draft, dialogue, isWhole } = job;
   const stored = draft.stored.get(taskId) ?? [];
   const firstRefused = rows.findIndex((row) => !mayStart(job, taskId, row));
-  if (isWhole) {
+  const givesEveryStep = isWhole && !rows.some(({ keepsDates }) => keepsDates);
+  if (givesEveryStep) {
     // A file cannot say "stop", so a stop that is planned stays.
     draft.dropComing(taskId, ({ active, from }) => active && !rows.some((row) => row.from === from));
   }
   let previous: TaskDetails | undefined;
   for (const row of firstRefused < 0 ? rows : rows.slice(0, firstRefused)) {
-    const { from = draft.today } = row;
+    const from = firstDayOf(job, row, taskId, namesakes);
     const exact = versionOn(stored, from);
     const own = exact?.from === from && exact.active ? exact : (previous ?? liveVersion(stored, from));
     const sibling = own ? undefined : siblingOf(job, row, from, namesakes);
@@ -60,8 +82,8 @@ const applyRows = (job: Assigning, taskId: string, rows: readonly Row[], namesak
     const dates = { from, countFrom, isUnderWay: Boolean(draft.runningOn(modelId, from)) };
     const title = (isWhole ? undefined : (own ?? sibling)?.title) ?? row.title;
     previous = at(row.place, () => {
-      const details = detailsOf({ ...row, title }, own ?? sibling, dates);
-      if (isWhole) {
+      const details = detailsOf({ ...row, title }, own ?? sibling ?? lastTaken(stored, from), dates);
+      if (givesEveryStep) {
         draft.put(taskId, from, details);
       } else {
         draft.edit(taskId, from, own ?? details, details);
@@ -69,9 +91,13 @@ const applyRows = (job: Assigning, taskId: string, rows: readonly Row[], namesak
       return details;
     });
   }
-  const last = draft.plan.get(taskId)?.at(-1);
-  if (last && !last.active && firstRefused < 0) {
-    dialogue.notes.add(`${last.title} (${last.slot}) is stopped from ${last.from}, and stays so`);
+  const coming = draft.plan.get(taskId)?.find(({ from, active }) => active && from > draft.today);
+  if (coming && rows.some(({ keepsDates }) => keepsDates)) {
+    const what = draft.runningOn(taskId, draft.today) ? 'has a step from' : 'starts on';
+    dialogue.notes.add(`${coming.title} (${coming.slot}) still ${what} ${coming.from}`);
+  }
+  if (firstRefused < 0) {
+    notePlannedStop(draft, dialogue, taskId);
   }
 };
 
@@ -96,7 +122,7 @@ export const assignRows = (job: Assigning, rows: readonly Row[]): void => {
     [...rowsOf.keys(), ...stops.keys()].forEach((taskId) => named.add(taskId));
   }
 
-  for (const { taskId, title, slot } of job.isWhole ? latest : []) {
+  for (const { taskId, title, slot } of job.isWhole ? latest.sort(compareTasks) : []) {
     if (named.has(taskId) || !liveVersion(draft.stored.get(taskId), draft.today)) {
       continue;
     }

@@ -4,6 +4,8 @@ import type { PlanRequest, TypedTask } from '@protocol/core/office';
 import type { Task } from '@protocol/core/records';
 import { HttpError } from '../../http/httpError';
 import { refusal } from '../staffFile';
+import { notePlannedStop } from './assign';
+import type { Dialogue } from './dialogue';
 import { liveVersion, type PlanDraft } from './draft';
 import { daysText } from './matchRows';
 import { parseDate, parseDays, slotNamed } from './spellings';
@@ -79,8 +81,21 @@ const wantedOfEach = (eachDose: NonNullable<Change['eachDose']>, doses: readonly
     return readTypedTask(fields).map((named, index) => ({ dose: index === 0 ? dose : undefined, named }));
   });
 
+/** Two tasks alike in title, slot and days could not be told apart again, by staff or by the patient. */
+const refuseTwin = (draft: PlanDraft, title: string, doses: readonly Task[], from: LocalDate): void => {
+  const others = [...draft.stored.values()]
+    .flatMap((versions) => liveVersion(versions, from) ?? [])
+    .filter((task) => titleKey(task.title) === titleKey(title) && !doses.includes(task));
+  const twin = others.find((task) =>
+    doses.some((dose) => dose.slot === task.slot && daysText(dose) === daysText(task)),
+  );
+  if (twin) {
+    throw refusal(`title: ${twin.title} is in the ${twin.slot} routine already. Stop one, or choose another title`);
+  }
+};
+
 /** Only what is named changes. A task that starts later still does, and its later steps follow. */
-export const changeItem = (draft: PlanDraft, request: Change): void => {
+export const changeItem = (draft: PlanDraft, dialogue: Dialogue, request: Change): void => {
   const { from, doses, meant } = findItem(draft, request);
   const [model] = meant;
   if (!model) {
@@ -88,6 +103,9 @@ export const changeItem = (draft: PlanDraft, request: Change): void => {
   }
   const { slot, dose, reminders, doses: count, ...ofTheItem } = request.fields;
   const [{ title, kind, instructions, days, until }] = readTypedTask(ofTheItem) as [Named];
+  if (title) {
+    refuseTwin(draft, title, doses, from);
+  }
   const wanted: Wanted = request.eachDose
     ? wantedOfEach(request.eachDose, doses)
     : [
@@ -106,6 +124,7 @@ export const changeItem = (draft: PlanDraft, request: Change): void => {
   });
   doses.filter(({ taskId }) => !taskIds.includes(taskId)).forEach(({ taskId }) => draft.stop(taskId, from));
   draft.regroup(taskIds);
+  taskIds.forEach((taskId) => notePlannedStop(draft, dialogue, taskId));
 };
 
 export const stopItem = (draft: PlanDraft, target: Target): void => {

@@ -1,5 +1,5 @@
 import { buildPlan, isRunningOn } from '@protocol/core/adherence';
-import { earlierDate, shiftDate, type LocalDate } from '@protocol/core/calendar';
+import { earlierDate, NIGHT_ENDS, shiftDate, type LocalDate } from '@protocol/core/calendar';
 import { typedOf, type AssignedPlan, type Outcome, type PlanRequest, type TypedTask } from '@protocol/core/office';
 import type { Task } from '@protocol/core/records';
 import { HttpError } from '../../http/httpError';
@@ -51,7 +51,7 @@ const rowsOfPlan = (tasks: readonly Task[], today: LocalDate): Row[] =>
 const rowsFor = async (office: BackOffice, request: PlanRequest, today: LocalDate): Promise<Row[]> => {
   if (request.action === 'assign') {
     const from = request.from ? parseDate('from', request.from) : undefined;
-    return request.rows.flatMap((typed) => rowsOf(typed, from));
+    return request.rows.flatMap((typed) => rowsOf(typed, from)).map((row) => ({ ...row, keepsDates: !from }));
   }
   if (request.action === 'copy') {
     const source = await readPlan(office, request.patientId);
@@ -62,6 +62,17 @@ const rowsFor = async (office: BackOffice, request: PlanRequest, today: LocalDat
     return rows;
   }
   return request.action === 'load' ? readPlanFile(request.csv, request.dateOrder) : [];
+};
+
+/** An evening dose at "8:00" was probably meant for 20:00, and one at 21:00 with no slot for the evening. */
+const noteOddReminders = (draft: PlanDraft, dialogue: Dialogue): void => {
+  for (const { title, slot, active, reminderTimes } of draft.newVersions()) {
+    const isOdd = (time: string): boolean =>
+      slot === 'morning' ? time >= '17:00' : time >= NIGHT_ENDS && time < (slot === 'evening' ? '12:00' : '09:00');
+    if (active && reminderTimes.length > 0 && reminderTimes.every(isOdd)) {
+      dialogue.notes.add(`Check ${title}: it is in the ${slot} routine, but its reminder is at ${reminderTimes[0]}`);
+    }
+  }
 };
 
 /** Every change to a plan by command or on the page. If the outcome has questions, nothing was saved. */
@@ -76,13 +87,14 @@ export const changePlan = async (office: BackOffice, patientId: string, request:
     }
     const draft = new PlanDraft(buildPlan(tasks), today);
     if (request.action === 'change') {
-      changeItem(draft, request);
+      changeItem(draft, dialogue, request);
     } else if (request.action === 'stop') {
       stopItem(draft, request);
     } else {
       const stopOthers = request.action !== 'assign' && request.stopOthers;
       assignRows({ draft, dialogue, isWhole: request.action !== 'assign', stopOthers }, rows);
     }
+    noteOddReminders(draft, dialogue);
     return dialogue.questions.length > 0 ? [] : draft.writes();
   });
   if (timezone === null && changes.length > 0) {

@@ -134,6 +134,10 @@ export class PlanDraft {
     }
   }
 
+  newVersions(): Task[] {
+    return [...this.tasks.values()].flat().filter((version) => this.isNew(version));
+  }
+
   writes(): Write[] {
     return [...this.tasks].flatMap(([taskId, versions]) => [
       ...(this.stored.get(taskId) ?? [])

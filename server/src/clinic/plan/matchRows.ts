@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { scheduleInEnglish } from '@protocol/core/adherence';
 import type { LocalDate } from '@protocol/core/calendar';
-import type { Task } from '@protocol/core/records';
+import { SLOTS, type Task } from '@protocol/core/records';
 import { at, refusal } from '../staffFile';
 import type { Dialogue } from './dialogue';
 import { liveVersion, type PlanDraft } from './draft';
@@ -13,6 +13,8 @@ export interface Row extends Named {
   title: string;
   /** Today, if left out. */
   from?: LocalDate;
+  /** No first day could be given, or none was, so a later start and the coming steps stay. */
+  keepsDates?: boolean;
   /** Where it came from, such as "Line 4". The doses of one line share it. */
   place?: string;
 }
@@ -37,6 +39,22 @@ export const daysText = (days?: TypedDays | Task): string => (days ? scheduleInE
 const slotsText = (doses: readonly { slot?: string }[]): string =>
   [...new Set(doses.map(({ slot = 'morning' }) => slot))].join(' and ');
 
+/** Monday and then Thursday is less likely a taper than two doses. */
+const shareNoWeekday = (a?: TypedDays, b?: TypedDays): boolean =>
+  Boolean(a && b && !a.repeatDays.some((day) => b.repeatDays.includes(day)));
+
+/** An undated row is the start of a taper, and is over once its next step has come. */
+const withoutEndedStarts = ({ draft, dialogue }: Assigning, rows: readonly Row[], isNew: boolean): Row[] =>
+  rows.filter((row) => {
+    const follows = ({ from, slot, days }: Row): boolean =>
+      Boolean(from && from <= draft.today) && slot === row.slot && !shareNoWeekday(days, row.days);
+    const next = row.from ? undefined : rows.find(follows);
+    if (next && isNew) {
+      dialogue.notes.add(`${row.place} is left out, since ${row.title} has a newer step from ${next.from}`);
+    }
+    return !next;
+  });
+
 const refuseRepeats = (rows: readonly Row[]): void =>
   rows.forEach((row, index) => {
     const isRepeat = (other: Row): boolean =>
@@ -57,10 +75,7 @@ export const matchRows = (job: Assigning, allRows: readonly Row[], taskIds: read
   const { draft, dialogue, isWhole } = job;
   const { rowsOf, stops }: Matches = { rowsOf: new Map(), stops: new Map() };
   const dayOf = ({ from = draft.today }: Row): LocalDate => from;
-  // An undated row is the start of a taper, and is over once its next step has come.
-  const rows = allRows.filter(
-    (row) => row.from || !allRows.some(({ from, slot }) => from && from <= draft.today && slot === row.slot),
-  );
+  const rows = withoutEndedStarts(job, allRows, taskIds.length === 0);
 
   for (const date of new Set(rows.map(dayOf).sort())) {
     const unmatched = new Set(rows.filter((row) => dayOf(row) === date));
@@ -87,6 +102,8 @@ export const matchRows = (job: Assigning, allRows: readonly Row[], taskIds: read
         const id = [...free].find((each) => fits(row, each));
         return id && claim(row, id);
       });
+    const slotsInUse = (row: Row): Set<string | undefined> =>
+      new Set([...free].filter((id) => onDays(row, id)).map((id) => looksOf(id)[0]?.slot));
     const isOnly = free.size === 1;
     const inSlot = ({ slot }: Row, id: string): boolean =>
       (!slot && isOnly) || looksOf(id).some((look) => look.slot === (slot ?? 'morning'));
@@ -95,10 +112,19 @@ export const matchRows = (job: Assigning, allRows: readonly Row[], taskIds: read
     const mayReplaceDays = (row: Row, id: string): boolean => {
       const [was, is] = [looksOf(id)[0]?.days, daysText(row.days)];
       const labels = { replace: `The days become: ${is}`, 'second-dose': `Keep both: ${was}, and ${is}` };
-      return (
-        isWhole || dialogue.ask(title, `${title} is already due on other days (${was}).`, labels) !== 'second-dose'
-      );
+      const isStep = isWhole && !shareNoWeekday(lastRows.get(id)?.days, row.days);
+      return isStep || dialogue.ask(title, `${title} is already due on other days (${was}).`, labels) !== 'second-dose';
     };
+    const atSameTime = ({ reminderTimes: [time] = [] }: Row, id: string): boolean =>
+      Boolean(time) && time === (lastRows.get(id)?.reminderTimes ?? stored(id)?.reminderTimes)?.[0];
+    const unclear = [...unmatched].find((row) => !row.slot && slotsInUse(row).size > 1);
+    if (unclear) {
+      const slots = SLOTS.filter((slot) => slotsInUse(unclear).has(slot)).join(', ');
+      at(unclear.place, () => {
+        throw refusal(`slot: ${title} has several doses. Name the slot of one, or "${slots}" for all`);
+      });
+    }
+    claimWhere((row, id) => inSlot(row, id) && onDays(row, id) && atSameTime(row, id));
     claimWhere((row, id) => inSlot(row, id) && onDays(row, id));
     claimWhere((row, id) => inSlot(row, id) && mayReplaceDays(row, id));
 

@@ -1,11 +1,11 @@
 import { provenDateOrder, readDateSpelling, type DateOrder } from '@protocol/core/csv';
 import { at, readStaffFile, refusal } from '../staffFile';
 import { daysText, type Row } from './matchRows';
-import { parseDate } from './spellings';
+import { parseDate, slotNamed } from './spellings';
 import { readTypedTask, titleKey } from './typedTask';
 
 const COLUMNS = {
-  title: ['title', 'task', 'name', 'task name', 'task title'],
+  title: ['title', 'task', 'name', 'task name', 'task title', 'supplement', 'supplement name', 'item'],
   kind: ['kind', 'type'],
   dose: ['dose', 'dosage', 'amount'],
   slot: ['slot', 'slots', 'routine', 'time of day', 'when'],
@@ -65,14 +65,19 @@ export const readPlanFile = (text: string, dateOrder?: DateOrder): Row[] => {
   }
   const dates = rows.flatMap(({ get }) => [get('from'), get('until')]);
   const order = dateOrder ?? provenDateOrder(dates.map(readDateSpelling));
-  const doses = rows.flatMap(({ line, get }) =>
+  const doses = rows.flatMap(({ line, get, cells }) =>
     at(`Line ${line}`, () => {
+      // The rows below such a heading would all go to the morning.
+      if (slotNamed(get('title')) && cells.filter((cell) => cell.trim()).length === 1) {
+        throw refusal(`"${get('title')}" looks like a heading. Give each task its own Slot, and remove any heading`);
+      }
       const typed = Object.fromEntries(TYPED.filter(table.has).map((field) => [field, get(field)]));
       const from = get('from') ? parseDate('from', get('from'), order) : undefined;
       return readTypedTask(typed, order).map((named) => ({
         ...named,
         title: named.title ?? '',
         from,
+        keepsDates: !table.has('from'),
         place: `Line ${line}`,
       }));
     }),

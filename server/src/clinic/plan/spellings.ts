@@ -86,9 +86,9 @@ export const parseDays = (typed: string): TypedDays => {
 };
 
 const SLOT_WORDS: Record<Slot, RegExp> = {
-  morning: /^(mornings?|am|breakfast)$/,
-  midday: /^(mid-?day|noon|lunch(time)?|afternoons?)$/,
-  evening: /^(evenings?|pm|nights?|bedtime|dinner)$/,
+  morning: /^((in the )?mornings?|am|(at )?breakfast|(on|upon) waking)$/,
+  midday: /^((at )?(mid[ -]?day|noon|lunch ?(time)?)|(in the )?afternoons?)$/,
+  evening: /^((in the )?evenings?|pm|(at )?(nights?|bed ?time|dinner|supper)|before bed)$/,
 };
 
 export const slotNamed = (word: string): Slot | undefined =>

@@ -76,6 +76,15 @@ interface Dates {
 
 const detailsSchema = z.object(taskDetailsFields);
 
+/** Staff know the stored `schedule` as Days. */
+const checked = (details: object): z.output<typeof detailsSchema> => {
+  try {
+    return parseOrRefuse(detailsSchema, details);
+  } catch (error) {
+    throw refusal((error as Error).message.replace(/schedule\.\w+:/g, 'days:'));
+  }
+};
+
 /** What was not said is taken from `base`, or else is the default: daily, in the morning, with no reminder. */
 export const detailsOf = (named: Named, base: TaskDetails | undefined, dates: Dates): TaskDetails => {
   const { repeatDays, schedule } = named.days ?? base ?? { repeatDays: [...EVERY_DAY] };
@@ -84,7 +93,7 @@ export const detailsOf = (named: Named, base: TaskDetails | undefined, dates: Da
   const until = named.until === undefined ? base?.until : named.until;
   const reminderTimes = named.reminderTimes ?? base?.reminderTimes ?? [];
   const wasAnswered = base?.isOneDose && base.reminderTimes.join() === reminderTimes.join();
-  const details = parseOrRefuse(detailsSchema, {
+  const details = checked({
     title: named.title ?? base?.title ?? '',
     kind: named.kind ?? (dose ? 'supplement' : (base?.kind ?? 'routine')),
     slot: named.slot ?? base?.slot,
