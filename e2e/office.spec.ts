@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { test as base } from '@playwright/test';
+import { DEFAULT_TARGETS } from '@protocol/core/records';
 import { createStaffKey, revokeStaffKey } from '../server/src/clinic/staffKeys';
 import { addSampleData, SAMPLE_EMAIL } from '../server/src/sample';
 import { startTestServer } from '../server/test/support/testServer';
@@ -139,6 +140,46 @@ test('a plan change is shown before it is saved, and one made meanwhile is notic
   await finish(page, /^Save/);
   await expect(page.getByText('Stopped and finished (1)')).toBeVisible();
   expect((await tasks()).filter(({ from }) => from === '2099-02-01')).toEqual([]);
+});
+
+test('a change from a later day starts from the step of that day', async ({ page, office }) => {
+  const { body } = await office.staff('POST', '/patients', { email: 'pat@example.com', timezone: 'America/New_York' });
+  const csv = 'Title,Dose,From\nZinc,30 mg,\nZinc,15 mg,2099-02-01';
+  await office.staff('POST', `/patients/${body.id}/plan`, { action: 'load', csv });
+  await office.openPatient();
+  await press(page, 'Change: Zinc');
+  await fill(dialogOf(page), { 'Change from': '2099-03-01' });
+  await expect(page.getByLabel('Amount')).toHaveValue('15 mg');
+  await fill(dialogOf(page), { Amount: '30 mg' });
+  await press(page, 'Review');
+  await finish(page, 'Save 1 change');
+  await expect(row(page, 'Zinc')).toContainText(/Feb 1, 2099: 15 mg\sMar 1, 2099: 30 mg/);
+});
+
+test("a form keeps another desk's change, and refuses to overwrite or undo one", async ({ page, office }) => {
+  const path = await office.openPatient('pat@example.com', 'targets');
+  const ketone = { min: 0.5, max: 2 };
+  await press(page, 'Change targets');
+  await office.staff('PUT', `${path}/targets/current`, { ...DEFAULT_TARGETS, ketone, higherRisk: true });
+  await fill(page.getByRole('group', { name: 'Fasting glucose' }), { Highest: '95' });
+  await finish(page, 'Save');
+  expect((await office.staff('GET', `${path}/targets`)).body.items).toMatchObject([
+    { ketone, higherRisk: true, fastingGlucose: { min: 70, max: 95 } },
+  ]);
+
+  const member = `${path}/care-team/desk`;
+  await office.staff('PUT', member, { name: 'Front desk', role: 'Reception' });
+  await page.getByRole('link', { name: 'Care team' }).click();
+  await press(page, 'Edit: Front desk');
+  await office.staff('PUT', member, { name: 'Front desk', role: 'Billing' });
+  await fill(dialogOf(page), { Role: 'Scheduling' });
+  await press(dialogOf(page), 'Save');
+  await expect(dialogOf(page).getByRole('alert')).toContainText('Someone else changed the same field');
+  expect((await office.staff('GET', member)).body.role).toBe('Billing');
+  await office.staff('DELETE', member);
+  await press(dialogOf(page), 'Save');
+  await expect(page.getByRole('status')).toContainText('Someone else removed this');
+  expect((await office.staff('GET', member)).status).toBe(404);
 });
 
 test('a file asks whether a dose moves, and a plan is copied', async ({ page, office }) => {

@@ -55,12 +55,6 @@ export const readAll = async <T>(path: string, cursor?: string): Promise<T[]> =>
   return next ? [...items, ...(await readAll<T>(path, next))] : items;
 };
 
-/** Saves a whole record. The server stamps it, so that it stands. */
-export const put = (
-  collectionPath: string,
-  { id = crypto.randomUUID(), ...record }: { id?: string; [field: string]: unknown },
-): Promise<unknown> => call('PUT', `${collectionPath}/${id}`, { ...record, updatedAt: undefined });
-
 export const unlock = async (typed: string): Promise<void> => {
   const key = typed.replace(/[^\w-]/g, '');
   const { name } = await call<{ name: string }>('GET', '/key', undefined, key);

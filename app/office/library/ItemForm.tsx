@@ -1,16 +1,17 @@
 import { dateOf } from '@protocol/core/calendar';
 import type { ContentItem } from '@protocol/core/records';
 import { useState, type ReactElement } from 'react';
-import { put, upload, type Transfer } from '../api';
+import { upload, type Transfer } from '../api';
 import { publishedOn, todayIn } from '../dates';
 import { Field, fileOf, textOf } from '../parts/fields';
 import { FormDialog } from '../parts/FormDialog';
+import { useRecordSaver } from '../parts/useRecordSaver';
 import { Blocks, blocksIn } from './Blocks';
 
 export const CATEGORIES = { guide: 'Guide', recipe: 'Recipe', resource: 'Resource', townhall: 'Town hall' };
 
 export default function ItemForm({ item }: { item?: ContentItem }): ReactElement {
-  const [id] = useState(() => item?.id ?? crypto.randomUUID());
+  const { saveRecord } = useRecordSaver('/content', item);
   const [category, setCategory] = useState<string>(item?.category ?? 'guide');
   const minutes = item?.durationSec ? String(Math.ceil(item.durationSec / 60)) : '';
 
@@ -22,9 +23,7 @@ export default function ItemForm({ item }: { item?: ContentItem }): ReactElement
       audioUrl: sound ? await upload(sound, transfer) : item?.audioUrl,
       durationSec: length === minutes ? item?.durationSec : Number(length) * 60 || undefined,
     };
-    await put('/content', {
-      ...item,
-      id,
+    await saveRecord({
       category,
       title,
       summary: textOf(form, 'summary'),

@@ -23,7 +23,13 @@ export const PlanDialog = (props: PlanProps & Omit<ReviewedProps<PlanRequest>, '
   );
 };
 
+interface FromProps {
+  label: string;
+  plan: AssignedPlan;
+  onText?: (date: string) => void;
+}
+
 /** Left empty, it means the patient's today, whatever day that is when the change is saved. */
-export const FromField = ({ label, plan }: { label: string; plan: AssignedPlan }): ReactElement => (
-  <Field name="from" label={label} type="date" min={plan.today} hint="If empty, today." />
+export const FromField = ({ label, plan, onText }: FromProps): ReactElement => (
+  <Field name="from" label={label} type="date" min={plan.today} hint="If empty, today." onText={onText} />
 );

@@ -1,4 +1,4 @@
-import { itemIdOf } from '@protocol/core/adherence';
+import { buildPlan, itemIdOf, standingOf } from '@protocol/core/adherence';
 import { typedOf, type PlanRequest, type TypedTask } from '@protocol/core/office';
 import { MOST_DOSES, SLOTS, type Slot, type Task } from '@protocol/core/records';
 import { useState, type ReactElement } from 'react';
@@ -33,33 +33,37 @@ const changedIn = (form: FormData, fields: readonly (keyof TypedTask)[], task?: 
   return Object.fromEntries(typed.filter(([field, text]) => text !== opened[field]));
 };
 
+type Bind = (name: string, stored?: string) => { name: string; value: string; onText: (text: string) => void };
+
 interface DoseProps {
   row: DoseRow;
+  bind: Bind;
   number: number;
   hasAmount: boolean;
   onRemove?: () => void;
 }
 
-const DoseFields = ({ row: { key, slot, task }, number, hasAmount, onRemove }: DoseProps): ReactElement => {
+const DoseFields = ({ row: { key, slot, task }, bind, number, hasAmount, onRemove }: DoseProps): ReactElement => {
   const typed = task && typedOf(task);
-  const [reminders, setReminders] = useState(typed?.reminders ?? '');
+  const reminders = bind(`reminders${key}`, typed?.reminders);
   return (
     <fieldset>
       <legend>
         {hasAmount ? 'Dose' : 'Time'} {number}
       </legend>
       <div className="fields">
-        <Field name={`slot${key}`} label="Routine" options={SLOT_NAMES} defaultValue={slot} />
-        {hasAmount && <Field name={`dose${key}`} label="Amount" defaultValue={typed?.dose} />}
-        <Field name={`reminders${key}`} label="Reminder times" value={reminders} onText={setReminders} />
+        <Field {...bind(`slot${key}`, task?.slot ?? slot)} label="Routine" options={SLOT_NAMES} />
+        {hasAmount && <Field {...bind(`dose${key}`, typed?.dose)} label="Amount" />}
+        <Field {...reminders} label="Reminder times" />
         {onRemove && (
           <button type="button" className="quiet" onClick={onRemove}>
             Remove
           </button>
         )}
       </div>
-      {/\d.*[\s,;].*\d/.test(reminders) && (
+      {/\d.*[\s,;].*\d/.test(reminders.value) && (
         <Choice
+          key={task?.id}
           name={`doses${key}`}
           value="1"
           label="Doses is 1: these reminders are all for the same dose"
@@ -72,12 +76,25 @@ const DoseFields = ({ row: { key, slot, task }, number, hasAmount, onRemove }: D
 
 /** Adds an item, or changes the one whose `doses` are given. */
 export default function TaskForm({ doses = [], ...props }: PlanProps & { doses?: Task[] }): ReactElement {
-  const [[first]] = useState(doses);
-  const [rows, setRows] = useState<DoseRow[]>(() =>
-    first ? doses.map((task) => ({ key: task.taskId, slot: task.slot, task })) : [{ key: 'first', slot: 'morning' }],
+  const [from, setFrom] = useState('');
+  const [edits, setEdits] = useState<Record<string, string>>({});
+  const [chosenRows, setRows] = useState<DoseRow[]>(() =>
+    doses[0] ? doses.map((task) => ({ key: task.taskId, slot: task.slot, task })) : [{ key: 'first', slot: 'morning' }],
   );
+  // What has not been typed over shows the task as it will be on the chosen day, which in a taper is a later step.
+  const versions = buildPlan(props.plan.tasks);
+  const onThatDay = (task?: Task): Task | undefined =>
+    task && (standingOf(versions.get(task.taskId) ?? [], from || props.plan.today)?.task ?? task);
+  const rows = chosenRows.map((row) => ({ ...row, task: onThatDay(row.task) }));
+  const first = onThatDay(doses[0]);
   const typed = first && typedOf(first);
-  const [kind, setKind] = useState(typed?.kind ?? 'supplement');
+  const bind: Bind = (name, stored = '') => ({
+    name,
+    value: edits[name] ?? stored,
+    onText: (text) => setEdits((earlier) => ({ ...earlier, [name]: text })),
+  });
+  const kind = bind('kind', typed?.kind ?? 'supplement');
+  const hasAmount = kind.value === 'supplement';
 
   const addRow = (): void => {
     const slot = [...SLOTS].reverse().find((each) => !rows.some((row) => row.slot === each)) ?? 'morning';
@@ -85,54 +102,53 @@ export default function TaskForm({ doses = [], ...props }: PlanProps & { doses?:
   };
 
   const requestOf = (form: FormData): PlanRequest => {
-    const [from, fields] = [textOf(form, 'from') || undefined, changedIn(form, SHARED, first)];
+    const fields = changedIn(form, SHARED, first);
     const own = rows.map(({ key, task }) => changedIn(form, OWN, task, key));
     if (!first) {
-      return { action: 'assign', from, rows: own.map((dose) => ({ ...fields, ...dose })) };
+      return { action: 'assign', from: from || undefined, rows: own.map((dose) => ({ ...fields, ...dose })) };
     }
     const eachDose = own.map((dose, index) => ({ ...dose, taskId: rows[index]?.task?.taskId }));
-    return { action: 'change', itemId: itemIdOf(first), from, fields, eachDose };
+    return { action: 'change', itemId: itemIdOf(doses[0] ?? first), from: from || undefined, fields, eachDose };
   };
 
   return (
     <PlanDialog {...props} title={first ? `Change ${first.title}` : 'Add a task'} requestOf={requestOf}>
       <div className="fields">
-        <Field name="title" label="Title" required defaultValue={typed?.title} />
-        <Field name="kind" label="Kind" options={KINDS} value={kind} onText={setKind} />
+        <Field {...bind('title', typed?.title)} label="Title" required />
+        <Field {...kind} label="Kind" options={KINDS} />
       </div>
       {rows.map((row, index) => (
         <DoseFields
           key={row.key}
           row={row}
+          bind={bind}
           number={index + 1}
-          hasAmount={kind === 'supplement'}
+          hasAmount={hasAmount}
           onRemove={rows.length > 1 ? (): void => setRows(rows.filter((each) => each !== row)) : undefined}
         />
       ))}
       {rows.length < MOST_DOSES && (
         <div>
           <button type="button" onClick={addRow}>
-            Add another {kind === 'supplement' ? 'dose' : 'time'} in the day
+            Add another {hasAmount ? 'dose' : 'time'} in the day
           </button>
         </div>
       )}
       <div className="fields">
         <Field
-          name="days"
+          {...bind('days', typed?.days)}
           label="Days"
           suggestions={DAYS}
-          defaultValue={typed?.days}
           hint="Such as Mon-Fri, every other day or as needed. If empty, daily."
         />
-        <FromField label={first ? 'Change from' : 'First day'} plan={props.plan} />
+        <FromField label={first ? 'Change from' : 'First day'} plan={props.plan} onText={setFrom} />
         <Field
-          name="until"
+          {...bind('until', typed?.until)}
           label="Last day"
-          defaultValue={typed?.until}
           hint="A date, or a length such as 10 days. If empty, no end."
         />
       </div>
-      <Field name="instructions" label="Instructions for the patient" lines={2} defaultValue={typed?.instructions} />
+      <Field {...bind('instructions', typed?.instructions)} label="Instructions for the patient" lines={2} />
     </PlanDialog>
   );
 }

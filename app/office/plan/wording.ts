@@ -11,7 +11,13 @@ export const doseText = ({ slot, dose, reminderTimes }: Task): string =>
     .join(' · ');
 
 export const daysText = (task: Task): string =>
-  scheduleInEnglish(task) + (task.until ? `, until ${formatDate(task.until)}` : '');
+  [
+    scheduleInEnglish(task),
+    task.schedule?.type === 'cycle' && `counted from ${formatDate(task.schedule.anchor)}`,
+    task.until && `until ${formatDate(task.until)}`,
+  ]
+    .filter(Boolean)
+    .join(', ');
 
 /** What a coming step changes. */
 export const differenceText = (before: Task, step: Task): string => {

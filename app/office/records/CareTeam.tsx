@@ -1,19 +1,19 @@
 import type { PatientDetails } from '@protocol/core/office';
 import { compareWords } from '@protocol/core/order';
 import type { CareTeamMember } from '@protocol/core/records';
-import { useState, type ReactElement } from 'react';
-import { put } from '../api';
+import type { ReactElement } from 'react';
 import { Choice, Field, textOf } from '../parts/fields';
 import { FormDialog } from '../parts/FormDialog';
+import { useRecordSaver } from '../parts/useRecordSaver';
 import RecordList from './RecordList';
 
 const MemberForm = ({ path, member }: { path: string; member?: CareTeamMember }): ReactElement => {
-  const [id] = useState(() => member?.id ?? crypto.randomUUID());
+  const { saveRecord } = useRecordSaver(path, member);
   const save = async (form: FormData): Promise<string> => {
     const [name, role, phone, email] = ['name', 'role', 'phone', 'email'].map(
       (field) => textOf(form, field) || undefined,
     );
-    await put(path, { id, name, role, phone, email, isPractitioner: form.has('isPractitioner') });
+    await saveRecord({ name, role, phone, email, isPractitioner: form.has('isPractitioner') });
     return `Saved ${name}`;
   };
   return (

@@ -1,11 +1,12 @@
 import { dateOf, instantOf } from '@protocol/core/calendar';
 import type { PatientDetails } from '@protocol/core/office';
 import type { Report } from '@protocol/core/records';
-import { useState, type ReactElement } from 'react';
-import { put, upload, type Transfer } from '../api';
+import type { ReactElement } from 'react';
+import { upload, type Transfer } from '../api';
 import { formatDate, publishedOn, todayIn } from '../dates';
 import { Choice, Field, fileOf, textOf } from '../parts/fields';
 import { FormDialog } from '../parts/FormDialog';
+import { useRecordSaver } from '../parts/useRecordSaver';
 import RecordList from './RecordList';
 
 const TYPES = { treatment: 'Treatment', prevention: 'Prevention' };
@@ -19,16 +20,15 @@ const ReportForm = ({
   path: string;
   report?: Report;
 }): ReactElement => {
-  const [id] = useState(() => report?.id ?? crypto.randomUUID());
+  const { saveRecord } = useRecordSaver(path, report);
   const today = todayIn(patient.timezone);
   const save = async (form: FormData, transfer: Transfer): Promise<string> => {
     const [file, title] = [fileOf(form, 'file'), textOf(form, 'title')];
-    await put(path, {
-      id,
+    await saveRecord({
       title,
       type: textOf(form, 'type'),
       publishedAt: publishedOn(textOf(form, 'publishedAt'), patient.timezone, report?.publishedAt),
-      isCurrent: form.has('isCurrent') || undefined,
+      ...(form.has('isCurrent') && { isCurrent: true }),
       filePath: file ? await upload(file, transfer, patient.id) : report?.filePath,
     });
     return `Published ${title}`;

@@ -2,11 +2,11 @@ import { subscoresText, TEST_NAMES, type PatientDetails } from '@protocol/core/o
 import { compareText } from '@protocol/core/order';
 import { parseTypedNumber } from '@protocol/core/readings';
 import type { Assessment } from '@protocol/core/records';
-import { useState, type ReactElement } from 'react';
-import { put } from '../api';
+import type { ReactElement } from 'react';
 import { formatDate, todayIn } from '../dates';
 import { Field, textOf } from '../parts/fields';
 import { FormDialog } from '../parts/FormDialog';
+import { useRecordSaver } from '../parts/useRecordSaver';
 import RecordList from './RecordList';
 
 const nameOf = ({ test, takenAt }: Assessment): string => `${TEST_NAMES[test]} of ${formatDate(takenAt)}`;
@@ -28,7 +28,7 @@ interface FormProps {
 }
 
 const ScoreForm = ({ patient, path, result, all }: FormProps): ReactElement => {
-  const [id] = useState(() => result?.id ?? crypto.randomUUID());
+  const { id, saveRecord } = useRecordSaver(path, result);
   const save = async (form: FormData): Promise<string> => {
     const [test, takenAt] = [textOf(form, 'test'), textOf(form, 'takenAt')];
     if (all.some((other) => other.id !== id && other.test === test && other.takenAt === takenAt)) {
@@ -38,7 +38,7 @@ const ScoreForm = ({ patient, path, result, all }: FormProps): ReactElement => {
       .split('\n')
       .filter((line) => line.trim());
     const subscores = lines.length > 0 ? Object.fromEntries(lines.map(subscoreOf)) : undefined;
-    await put(path, { id, test, takenAt, score: Number(textOf(form, 'score')), subscores });
+    await saveRecord({ test, takenAt, score: Number(textOf(form, 'score')), subscores });
     return 'Saved the score';
   };
   const subscores = Object.entries(result?.subscores ?? {}).map((pair) => pair.join(' '));

@@ -7,11 +7,12 @@ import {
   type ValueRange,
 } from '@protocol/core/records';
 import type { ReactElement } from 'react';
-import { put, readAll } from '../api';
+import { readAll } from '../api';
 import { Choice, Field, textOf } from '../parts/fields';
 import { FormDialog, Opener } from '../parts/FormDialog';
 import Loaded from '../parts/Loaded';
 import Table from '../parts/Table';
+import { useRecordSaver } from '../parts/useRecordSaver';
 
 const RANGES = [
   { name: 'ketone', label: 'Ketones', unit: 'mmol/L', allowed: allowedRange('ketone', 'mmol/L') },
@@ -27,9 +28,10 @@ const rangeIn = (form: FormData, name: string): ValueRange => {
 };
 
 const TargetsForm = ({ path, targets }: { path: string; targets: Ranges }): ReactElement => {
+  const { saveRecord } = useRecordSaver(path, { ...targets, id: TARGETS_ID });
   const save = async (form: FormData): Promise<string> => {
     const ranges = Object.fromEntries(RANGES.map(({ name }) => [name, rangeIn(form, name)]));
-    await put(path, { id: TARGETS_ID, ...ranges, higherRisk: form.has('higherRisk') });
+    await saveRecord({ ...ranges, higherRisk: form.has('higherRisk') });
     return 'Saved the targets';
   };
   return (
