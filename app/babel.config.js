@@ -1,7 +1,11 @@
 const { readFileSync } = require('node:fs');
 const { readBuildSettings } = require('./bundling/buildSettings');
 
-const pdfJsText = (file) => readFileSync(require.resolve(`pdfjs-dist/legacy/build/${file}.min.mjs`), 'utf8');
+// Hermes stores a text at two bytes a character once a single one is outside ASCII.
+const asAscii = (code) =>
+  code.replace(/[\u0080-\uffff]/g, (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`);
+
+const pdfJsText = (file) => asAscii(readFileSync(require.resolve(`pdfjs-dist/legacy/build/${file}.min.mjs`), 'utf8'));
 
 module.exports = (api) => {
   const isRelease = api.env('production') && api.caller((caller) => caller?.name === 'metro');

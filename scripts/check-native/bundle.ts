@@ -11,7 +11,9 @@ export interface Bundle {
 }
 
 // Fixed, because the settings are part of Metro's cache key.
-const settings = { SERVER_URL: 'https://check-native.example.org', SENTRY_DSN: '' };
+const SERVER_URL = 'https://check-native.example.org';
+// One bundle has crash reports and one has none, so that both kinds of build are tried.
+const SENTRY_DSN: Record<Platform, string> = { android: '', ios: 'https://key@sentry.example.org/1' };
 
 const hermescByHost: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
@@ -50,13 +52,13 @@ export async function makeReleaseBundle(platform: Platform, outputFolder: string
     'max-workers': String(Math.ceil(availableParallelism() / 2)),
   };
   const args = Object.entries(options).flatMap(([name, value]) => [`--${name}`, value]);
-  await runScript('react-native', 'cli.js', ['bundle', ...args], settings);
+  await runScript('react-native', 'cli.js', ['bundle', ...args], { SERVER_URL, SENTRY_DSN: SENTRY_DSN[platform] });
 
   const code = await readFile(file, 'utf8');
   if (!definesReadableStream(code)) {
     throw new Error('The bundle lacks ReadableStream: see getPolyfills in metro.config.js');
   }
-  if (!code.includes(settings.SERVER_URL)) {
+  if (!code.includes(SERVER_URL)) {
     throw new Error('SERVER_URL did not reach the bundle');
   }
   const { sources } = JSON.parse(await readFile(`${file}.map`, 'utf8')) as { sources: string[] };
@@ -75,6 +77,7 @@ export async function compileWithHermes({ file }: Bundle): Promise<number> {
   }
   const bytecode = `${file}.hbc`;
   const compiler = join(packageFolder('hermes-compiler'), 'hermesc', hermesc);
-  await runTool(compiler, ['-O', '-w', '-emit-binary', '-out', bytecode, file]);
+  // As Gradle and Xcode call it. The source map takes the debug tables out of the bytecode.
+  await runTool(compiler, ['-O', '-output-source-map', '-w', '-emit-binary', '-out', bytecode, file]);
   return (await stat(bytecode)).size;
 }

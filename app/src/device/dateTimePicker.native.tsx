@@ -1,5 +1,7 @@
 import SystemPicker from '@react-native-community/datetimepicker';
-import { format, parseISO } from 'date-fns';
+// Metro drops no unused export, so the package's index would bring every function.
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import type { DateTimePickerProps, PickerPresentation } from './dateTimePicker.types';
