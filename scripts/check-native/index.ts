@@ -9,6 +9,7 @@ import { runCodegen } from './codegen';
 import { iosNeeds } from './iosNeeds';
 import { readIosProject } from './iosProject';
 import { unmetNeeds } from './needs';
+import { prepareTour, runTour, type Tour } from './tour';
 import type { Platform } from './workspace';
 
 async function declarationProblems(platform: Platform, libraries: string[]): Promise<string[]> {
@@ -17,7 +18,7 @@ async function declarationProblems(platform: Platform, libraries: string[]): Pro
     : unmetNeeds(iosNeeds, readIosProject(), libraries);
 }
 
-async function checkPlatform(platform: Platform, outputFolder: string): Promise<string> {
+async function checkPlatform(platform: Platform, outputFolder: string, tour: Tour): Promise<string> {
   const linked = await linkedLibraries(platform);
   const generatedFiles = await runCodegen(platform, outputFolder);
   const bundle = await makeReleaseBundle(platform, outputFolder);
@@ -28,20 +29,22 @@ async function checkPlatform(platform: Platform, outputFolder: string): Promise<
   if (problems.length > 0) {
     throw new Error(problems.join('\n'));
   }
-  const megabytes = ((await compileWithHermes(bundle)) / 1e6).toFixed(1);
-  return `${megabytes} MB of bytecode, ${linked.size} libraries linked, ${generatedFiles} files generated`;
+  const [bytes, screens] = await Promise.all([compileWithHermes(bundle), runTour(tour, platform, bundle.file)]);
+  const megabytes = (bytes / 1e6).toFixed(1);
+  return `${megabytes} MB of bytecode, ${linked.size} libraries linked, ${generatedFiles} files generated, ${screens} screens opened`;
 }
 
-async function report(platform: Platform, outputFolder: string): Promise<void> {
+async function report(platform: Platform, outputFolder: string, tour: Tour): Promise<void> {
   try {
-    console.log(`${platform}: passed (${await checkPlatform(platform, outputFolder)})`);
+    console.log(`${platform}: passed (${await checkPlatform(platform, outputFolder, tour)})`);
   } catch (error) {
     console.error(`${platform}: FAILED\n${error instanceof Error ? error.message : String(error)}`);
     process.exitCode = 1;
   }
 }
 
-console.log('Bundling and checking the phone projects. No native code is compiled.');
+console.log('Bundling, checking and running the phone app. No native code is compiled.');
 const scratchFolder = await mkdtemp(join(tmpdir(), 'check-native-'));
-await Promise.all([report('android', scratchFolder), report('ios', scratchFolder)]);
+const tour = await prepareTour(scratchFolder);
+await Promise.all([report('android', scratchFolder, tour), report('ios', scratchFolder, tour)]);
 await rm(scratchFolder, { recursive: true });
