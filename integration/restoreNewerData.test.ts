@@ -126,6 +126,24 @@ test('a rollback names what it drops, and leaves phones signed in', async () => 
   expect(await view()).toMatchObject({ active: [true], readings: 0, meals: ['deleted'], newKey: 401, signedOut: 401 });
 });
 
+test.each([[[]], [['--roll-back']]])(
+  'a first sign-in under a corrected address outlasts a restore %j',
+  async (options) => {
+    const clinic = await newInstallation();
+    onTestFinished(clinic.remove);
+    const { server } = clinic;
+    await server.start();
+    const key = await clinic.command(['staff-key', 'create', 'desk']);
+    const { body: invited } = await server.call('POST', '/clinic/patients', { email: 'typo@example.com' }, key);
+    await clinic.backUp();
+    await server.call('PATCH', `/clinic/patients/${invited.id}`, { email: EMAIL }, key);
+    await server.signIn(EMAIL);
+    await server.stop();
+    await clinic.restore(...options);
+    expect(await clinic.command(['accounts', 'list'])).toMatch(/^pat@\S+\t\S+\thas signed in$/);
+  },
+);
+
 test('an account that the operator removed is gone, after a restore too', async () => {
   const { clinic } = await outgrownBackup();
   await expect(clinic.command(['accounts', 'remove', 'typo@example.com'])).rejects.toThrow('There is no account');
@@ -180,8 +198,38 @@ describe.skipIf(isOnPostgres)('the embedded database', () => {
 
   test("nothing is carried over from another server's data", async () => {
     const [{ clinic }, { clinic: other }] = [await outgrownBackup(), await outgrownBackup()];
-    expect(await clinic.restore('--replaced', other.dataDir)).toContain("another server's");
+    await expect(clinic.restore('--replaced', other.dataDir)).rejects.toThrow("another server's");
+    cpSync(join(other.dataDir, DATABASE_FILE), join(clinic.dataDir, DATABASE_FILE));
+    expect(await clinic.restore()).toContain("another server's");
     expect(await clinic.command(['accounts', 'list'])).not.toContain('new@example.com');
+  });
+
+  test('the empty database of a start on a new disk does not hide what was lost', async () => {
+    const { clinic } = await outgrownBackup();
+    clinic.loseDatabase();
+    await expect(clinic.server.start()).rejects.toThrow('This database is empty');
+    const report = await clinic.restore();
+    expect(report).toContain('a task that was stopped since is back on the plan');
+    expect(report).not.toContain('Carried over');
+  });
+
+  test('old data that turns up late joins what the server has stored since', async () => {
+    const { clinic, view } = await outgrownBackup();
+    moveLiveData(clinic, 'found');
+    await clinic.restore();
+    await clinic.server.start();
+    const patient = await clinic.server.signIn(EMAIL);
+    await patient.call('PUT', '/readings/since', reading({ id: 'since' }));
+    const again = await clinic.server.signIn('new@example.com');
+    await again.call('PUT', '/meals/supper', meal({ id: 'supper' }));
+    const { fileId } = await putPhoto(clinic.server, again, 'supper', jpegOf(700));
+    await clinic.server.stop();
+
+    await clinic.restore('--replaced', join(clinic.dataDir, 'found'));
+    // An Undo has no stamp, so the tick that the first restore brought back stands.
+    expect(await view()).toEqual({ ...WHOLE, readings: 31, ticks: 1 });
+    await clinic.server.start();
+    expect(await downloadFile(clinic.server, await clinic.server.signIn(again.email), fileId)).toEqual(jpegOf(700));
   });
 });
 

@@ -42,10 +42,7 @@ const afterRestore = (options: RestoreOptions): Promise<void> =>
 
 const withRestoreOptions = (command: Command, usualPlace: string): Command =>
   command
-    .option(
-      '--replaced <place>',
-      `the data folder or postgres:// address of the replaced data (default: ${usualPlace})`,
-    )
+    .option('--replaced <place>', `a data folder or postgres:// address with replaced data, besides ${usualPlace}`)
     .option('--roll-back', 'drop and list what is newer than the backup, in place of carrying it over')
     .option('--without-ledger', 'the ledger is lost too: end every session, passkey, staff key and wearable link');
 

@@ -6,7 +6,7 @@ import type { Db } from '../db/database';
 import { newEpoch } from '../records/feeds';
 import type { Services } from '../services';
 import type { Settings } from '../settings';
-import { carryOver, carryTable, type Carried } from './carryOver';
+import { carryClaims, carryOver, carryTable, type Carried } from './carryOver';
 import { listDropped } from './droppedData';
 import { endAllAccess, eraseDeletedAccounts, repeatEndings, type EndedAgain } from './endings';
 import { adoptLedger, hasAccounts, readFact, readLedgerId } from './installation';
@@ -23,16 +23,13 @@ export interface RestoreOptions {
   replaced?: string;
 }
 
-/** What became of the changes since the backup. Without `carried` or `dropped`, nothing is known of them. */
-interface Outcome {
+/** Without `carried` or `dropped`, nothing is known of the changes since the backup. */
+export interface Recovery {
   carried?: Carried;
   dropped?: string[];
   isOfAnotherServer?: boolean;
-  /** The parts of the replaced database that could not be read whole. */
-  damaged?: string[];
-}
-
-export interface Recovery extends Outcome {
+  /** The parts of the replaced data that could not be read whole. */
+  damaged: string[];
   hasLedger: boolean;
   endedAgain: EndedAgain;
   missingFiles: string[];
@@ -59,58 +56,87 @@ const sharesNothingWith = async (replaced: ReplacedDatabase, db: Db): Promise<bo
   return theirs.length > 0 && theirs.every(({ value }, index) => ours[index] !== undefined && ours[index] !== value);
 };
 
-const takeOrDrop = async (replaced: ReplacedDatabase, services: Services, rollBack = false): Promise<Outcome> => {
-  const { db } = services;
-  const outcome = rollBack
-    ? { dropped: await listDropped(replaced, services) }
-    : { carried: await carryOver(replaced, services) };
-  if (rollBack) {
-    // Tokens change every hour, so with the backup's every patient would have to sign in again.
-    await carryTable(replaced, db, 'sessions');
-  }
-  const users = await db.selectFrom('users').select(['id', 'email']).execute();
-  const names = new Map(users.map(({ id, email }) => [id, `the records of ${email}`]));
-  return { ...outcome, damaged: [...replaced.damaged].map((part) => names.get(part) ?? part) };
-};
+/** As when the server was started on a new disk. Such a database says nothing of what happened since the backup. */
+const isBlank = async (replaced: ReplacedDatabase, db: Db): Promise<boolean> =>
+  (await replaced.rows('users')).length === 0 && replaced.damaged.size === 0 && hasAccounts(db);
 
 /** Copies in the files that only the replaced data has, and gives those that are nowhere. */
-const gatherFiles = async ({ db, settings: { dataDir } }: Services, place: string | undefined): Promise<string[]> => {
+const gatherFiles = async (services: Services, folders: string[], carried?: Carried): Promise<string[]> => {
+  const { dataDir } = services.settings;
   const missing: string[] = [];
-  for (const path of (await namedFiles(db)).filter((each) => !existsSync(join(dataDir, each)))) {
-    if (!place || isDatabaseUrl(place) || !(await copyWithChecksum(place, dataDir, path))) {
+  for (const path of (await namedFiles(services.db)).filter((each) => !existsSync(join(dataDir, each)))) {
+    const [owner, name] = path.split('/').slice(1) as [string, string];
+    const source = [owner, ...(carried?.formerIds.get(owner) ?? [])]
+      .flatMap((id) => folders.map((folder) => join(folder, 'media', id)))
+      .find((folder) => existsSync(join(folder, name)));
+    if (!source || !(await copyWithChecksum(source, join(dataDir, 'media', owner), name))) {
       missing.push(path);
     }
   }
   return missing;
 };
 
-/** Makes a database from a backup fit to serve. It can be run again. */
-export const recover = (services: Services, hasLedger: boolean, options: RestoreOptions): Promise<Recovery> => {
+/** Makes a database from a backup fit to serve. `liveDir` is the data folder in use until now. It can be run again. */
+export const recover = async (
+  services: Services,
+  { replaced: named, rollBack = false, hasLedger }: RestoreOptions & { hasLedger: boolean },
+  { usual, liveDir }: { usual: string | undefined; liveDir: string },
+): Promise<Recovery> => {
   const { db, settings } = services;
-  const { replaced: place, rollBack = false } = options;
-  return withReplacedDatabase({ place, dataDir: settings.dataDir, isOptional: rollBack }, async (found) => {
-    const isOfAnotherServer = found && (await sharesNothingWith(found, db));
-    const replaced = isOfAnotherServer ? undefined : found;
-    if (replaced) {
-      await carryTable(replaced, db, 'deleted_accounts');
+  const outcome: Pick<Recovery, 'carried' | 'dropped' | 'isOfAnotherServer'> = {};
+  const damaged: string[] = [];
+  let erased = 0;
+  // A new epoch makes every phone send all that it holds.
+  const renewEpochs = (): Promise<unknown> => db.updateTable('feeds').set({ epoch: newEpoch() }).execute();
+
+  const takeOrDrop = async (replaced: ReplacedDatabase, place: string): Promise<void> => {
+    if (await sharesNothingWith(replaced, db)) {
+      if (place === named) {
+        throw new Error("--replaced: That is another server's data. Nothing was changed");
+      }
+      outcome.isOfAnotherServer = true;
+      return;
     }
+    await carryTable(replaced, db, 'deleted_accounts');
     // First, since a deleted account's address may belong to a newer account.
-    const account = await eraseDeletedAccounts(services);
-    const outcome = replaced && (await takeOrDrop(replaced, services, rollBack));
-    // A new epoch makes every phone send all that it holds.
-    await db.updateTable('feeds').set({ epoch: newEpoch() }).execute();
-    // A code or challenge that was used since the backup must not work again.
-    await db.deleteFrom('sign_in_codes').execute();
-    await db.deleteFrom('passkey_challenges').execute();
-    await db.deleteFrom('device_consents').execute();
-    const endedAgain = { ...(await repeatEndings(services)), account };
-    if (!hasLedger) {
-      await endAllAccess(services);
+    erased += await eraseDeletedAccounts(services);
+    if (await isBlank(replaced, db)) {
+      return;
     }
-    const missingFiles = await gatherFiles(services, place);
-    await adoptLedger(services);
-    return { ...outcome, isOfAnotherServer, hasLedger, endedAgain, missingFiles };
-  });
+    if (rollBack) {
+      outcome.dropped = [...new Set([...(outcome.dropped ?? []), ...(await listDropped(replaced, services))])];
+      await carryClaims(replaced, services);
+      // Tokens change every hour, so with the backup's every patient would have to sign in again.
+      await carryTable(replaced, db, 'sessions');
+    } else {
+      outcome.carried = await carryOver(replaced, services, outcome.carried);
+    }
+    damaged.push(...replaced.damaged);
+    await renewEpochs();
+  };
+  // Old data that turns up late must not push aside what the server has stored since.
+  const places = [...new Set([named, usual])].filter((place) => place !== undefined);
+  for (const place of places) {
+    const source = { place, dataDir: settings.dataDir, isOptional: rollBack };
+    await withReplacedDatabase(source, (replaced) => takeOrDrop(replaced, place));
+  }
+
+  await renewEpochs();
+  // A code or challenge that was used since the backup must not work again.
+  for (const table of ['sign_in_codes', 'passkey_challenges', 'device_consents'] as const) {
+    await db.deleteFrom(table).execute();
+  }
+  const endedAgain = await repeatEndings(services);
+  endedAgain.account += erased;
+  if (!hasLedger) {
+    await endAllAccess(services);
+  }
+  const folders = [...places.filter((place) => !isDatabaseUrl(place)), liveDir];
+  const missingFiles = await gatherFiles(services, folders, outcome.carried);
+  await adoptLedger(services);
+  const users = await db.selectFrom('users').select(['id', 'email']).execute();
+  const names = new Map(users.map(({ id, email }) => [id, `the records of ${email}`]));
+  return { ...outcome, damaged: damaged.map((part) => names.get(part) ?? part), hasLedger, endedAgain, missingFiles };
 };
 
 /** A database from before there were ledgers belongs to the one that its upgrade began. */
@@ -135,11 +161,11 @@ const usualPlace = async ({ db, settings: { databaseUrl, dataDir } }: Services):
 export const afterRestore = async (services: Services, options: RestoreOptions = {}): Promise<Recovery> => {
   const { dataDir } = services.settings;
   const hasLedger = await checkLedger(services.settings, await ledgerIdOf(services), options.withoutLedger);
-  const place = options.replaced ?? (await usualPlace(services));
-  const recovery = await recover(services, hasLedger, { ...options, replaced: place });
+  const usual = await usualPlace(services);
+  const recovery = await recover(services, { ...options, hasLedger }, { usual, liveDir: dataDir });
   const folder = newReplacedFolder(dataDir);
-  if (place === join(dataDir, USUAL_NAME)) {
-    await rename(place, folder);
+  if (usual && !isDatabaseUrl(usual)) {
+    await rename(usual, folder);
   }
   await setAsideOwnerlessMedia(services, join(folder, 'media'));
   return { ...recovery, replaced: existsSync(folder) ? folder : undefined };

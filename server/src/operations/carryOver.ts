@@ -1,6 +1,7 @@
 // Brings into a restored database what the replaced one got after the backup.
 import type { Kysely } from 'kysely';
 import { accountIdOf, findOrCreateAccount } from '../auth/accounts';
+import { writeLog } from '../clinic/changeLog';
 import type { Db } from '../db/database';
 import type { Tables } from '../db/tables';
 import { LIBRARY, reservePlaces } from '../records/feeds';
@@ -13,6 +14,8 @@ export interface Carried {
   accounts: string[];
   /** Deletions included. */
   records: number;
+  /** By account, the other ids that its address has had, because an earlier loss made it anew. */
+  formerIds: Map<string, string[]>;
 }
 
 type Row = Record<string, unknown>;
@@ -29,7 +32,6 @@ const MERGES = {
   passkeys: { key: ['credential_id'], wins: { by: 'counter' } },
   device_links: { key: ['user_id', 'provider'], wins: 'always' },
   staff_keys: { key: ['name'], wins: 'never' },
-  unknown_zones: { key: ['user_id'], wins: 'never' },
   deleted_accounts: { key: ['id_hash'], wins: 'never' },
 } satisfies Partial<Record<keyof Tables, Merge>>;
 
@@ -64,58 +66,71 @@ export const livingAccounts = async (
   return (await replaced.rows('users')).filter(({ id }) => !deleted.has(noteNameOf(id)));
 };
 
+/** Even a rollback keeps who has each account. The clinic may remove one, or readdress it, until somebody signs in. */
+export const carryClaims = async (replaced: ReplacedDatabase, services: Services): Promise<void> => {
+  const { db } = services;
+  for (const { id, email, has_signed_in } of await replaced.rowsNotIn(db, 'users', 'id', 'email', 'has_signed_in')) {
+    const unclaimed = db.updateTable('users').where('id', '=', id).where('has_signed_in', '=', 0);
+    await unclaimed.set({ has_signed_in, ...(!(await accountIdOf(services, email)) && { email }) }).execute();
+  }
+};
+
 /** Gives each owner's id in the restored database. It differs where an earlier loss gave the address a new account. */
 const carryAccounts = async (
   replaced: ReplacedDatabase,
   services: Services,
-  added: string[],
+  carried: Carried,
 ): Promise<Map<string, string>> => {
   const { db } = services;
-  const known = new Map((await db.selectFrom('users').selectAll().execute()).map(({ id, email }) => [id, email]));
-  const heirs = new Map([LIBRARY, ...known.keys()].map((id) => [id, id]));
-  const accounts = await livingAccounts(replaced, services);
-  // The clinic may have corrected an address, and given the old one to a newer account.
-  for (const { id, email } of accounts.filter((user) => known.has(user.id) && known.get(user.id) !== user.email)) {
-    if (!(await accountIdOf(services, email))) {
-      await db.updateTable('users').set({ email }).where('id', '=', id).execute();
-    }
-  }
-  for (const { id, email, created_at, has_signed_in } of accounts) {
+  const known = await db.selectFrom('users').select('id').execute();
+  const heirs = new Map([LIBRARY, ...known.map(({ id }) => id)].map((id) => [id, id]));
+  const unzoned = new Set((await replaced.rows('unknown_zones')).map(({ user_id }) => user_id));
+  for (const { id, email, created_at, has_signed_in } of await livingAccounts(replaced, services)) {
     // A new account gets a profile here, should its own be unreadable.
-    const heir = heirs.get(id) ?? (await findOrCreateAccount(services, { email, timezone: 'UTC' }, id));
-    if (!heirs.has(id)) {
-      await db.updateTable('users').set({ created_at }).where('id', '=', id).execute();
-      heirs.set(id, heir);
-      added.push(email);
+    const heir = heirs.get(id) ?? (await findOrCreateAccount(services, { email }, id));
+    if (!unzoned.has(id)) {
+      await db.deleteFrom('unknown_zones').where('user_id', '=', heir).execute();
+    }
+    if (heirs.has(id)) {
+      continue;
+    }
+    heirs.set(id, heir);
+    const account = db.updateTable('users').where('id', '=', heir);
+    if (heir === id) {
+      await account.set({ created_at }).execute();
+      carried.accounts.push(email);
+    } else {
+      carried.formerIds.set(heir, [...(carried.formerIds.get(heir) ?? []), id]);
     }
     if (has_signed_in) {
-      await db.updateTable('users').set({ has_signed_in }).where('id', '=', heir).execute();
+      await account.set({ has_signed_in }).execute();
     }
   }
   return heirs;
 };
 
 const carryStaffLog = async (replaced: ReplacedDatabase, db: Db, heirs: Map<string, string>): Promise<void> => {
-  const last = await db.selectFrom('staff_changes').select('at').orderBy('at', 'desc').limit(1).executeTakeFirst();
-  const changes = (await replaced.rows('staff_changes')).filter(({ at }) => at > (last?.at ?? 0));
+  const changes = await replaced.rowsNotIn(db, 'staff_changes', 'at', 'key_name', 'action', 'subject', 'summary');
   await db.transaction().execute(async (trx) => {
     for (const change of changes) {
       const patient_id = change.patient_id && heirs.get(change.patient_id);
       if (patient_id !== undefined) {
-        await trx
-          .insertInto('staff_changes')
-          .values({ ...change, patient_id })
-          .execute();
+        await writeLog(trx, { ...change, patient_id }, [change]);
       }
     }
   });
 };
 
-/** Call it before the feeds get their new epoch. It can be run again. */
-export const carryOver = async (replaced: ReplacedDatabase, services: Services): Promise<Carried> => {
+/** Call it before the feeds get their new epoch. It can be run again, and adds to what was `carried` before. */
+export const carryOver = async (
+  replaced: ReplacedDatabase,
+  services: Services,
+  carried: Carried = { accounts: [], records: 0, formerIds: new Map() },
+): Promise<Carried> => {
   const { db } = services;
-  const carried: Carried = { accounts: [], records: 0 };
-  const heirs = await carryAccounts(replaced, services, carried.accounts);
+  // First, since the clinic may have corrected an address, and given the old one to a newer account.
+  await carryClaims(replaced, services);
+  const heirs = await carryAccounts(replaced, services, carried);
   for (const [owner, heir] of heirs) {
     for await (const rows of replaced.newerRecords(owner, db, heir)) {
       await db
@@ -124,7 +139,7 @@ export const carryOver = async (replaced: ReplacedDatabase, services: Services):
       carried.records += rows.length;
     }
   }
-  for (const table of ['sessions', 'passkeys', 'device_links', 'staff_keys', 'unknown_zones'] as const) {
+  for (const table of ['sessions', 'passkeys', 'device_links', 'staff_keys'] as const) {
     await carryTable(replaced, db, table);
   }
   await carryStaffLog(replaced, db, heirs);

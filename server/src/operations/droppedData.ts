@@ -49,20 +49,11 @@ const droppedRecords = async (replaced: ReplacedDatabase, db: Db, owner: string)
 export const listDropped = async (replaced: ReplacedDatabase, services: Services): Promise<string[]> => {
   const { db } = services;
   const kept = new Set((await db.selectFrom('users').select('id').execute()).map(({ id }) => id));
-  const keysIn = async (table: 'passkeys' | 'device_links' | 'staff_keys', column: string): Promise<Set<unknown>> =>
-    new Set((await db.selectFrom(table).selectAll().execute()).map((row) => row[column as keyof typeof row]));
-  const [passkeys, links, keys] = [
-    await keysIn('passkeys', 'id'),
-    await keysIn('device_links', 'grant_id'),
-    await keysIn('staff_keys', 'name'),
-  ];
+  const passkeys = await replaced.rowsNotIn(db, 'passkeys', 'id');
+  const links = await replaced.rowsNotIn(db, 'device_links', 'grant_id');
   const access = [
-    ...(await replaced.rows('passkeys')).flatMap(({ id, user_id, platform }) =>
-      passkeys.has(id) ? [] : { user_id, name: `a passkey (${platform})` },
-    ),
-    ...(await replaced.rows('device_links')).flatMap(({ grant_id, user_id, provider }) =>
-      links.has(grant_id) ? [] : { user_id, name: `the link to ${provider}` },
-    ),
+    ...passkeys.map(({ user_id, platform }) => ({ user_id, name: `a passkey (${platform})` })),
+    ...links.map(({ user_id, provider }) => ({ user_id, name: `the link to ${provider}` })),
   ];
   const accounts = (await livingAccounts(replaced, services)).sort((a, b) => a.email.localeCompare(b.email));
   const lines: string[][] = [];
@@ -74,6 +65,6 @@ export const listDropped = async (replaced: ReplacedDatabase, services: Services
     ];
     lines.push(names.map((name) => `${email}: ${name}`));
   }
-  const newKeys = (await replaced.rows('staff_keys')).filter(({ name }) => !keys.has(name));
+  const newKeys = await replaced.rowsNotIn(db, 'staff_keys', 'name');
   return [...lines.flat(), ...newKeys.map(({ name }) => `The staff key "${name}"`)];
 };

@@ -39,6 +39,12 @@ const placesIn = (db: Db, owner: string, after: number, through: number): Promis
     .orderBy('seq')
     .execute();
 
+const allRows = <Table extends keyof Tables>(db: Db, table: Table): Promise<Selectable<Tables[Table]>[]> =>
+  db
+    .selectFrom(table as keyof Tables)
+    .selectAll()
+    .execute() as Promise<Selectable<Tables[Table]>[]>;
+
 export const isDatabaseUrl = (place: string): boolean => /^postgres(ql)?:\/\//.test(place);
 
 export class ReplacedDatabase {
@@ -48,8 +54,18 @@ export class ReplacedDatabase {
   constructor(private readonly db: Db) {}
 
   async rows<Table extends keyof Tables>(table: Table): Promise<Selectable<Tables[Table]>[]> {
-    const query = this.db.selectFrom(table as keyof Tables).selectAll();
-    return (await this.attempt(table, () => query.execute() as Promise<Selectable<Tables[Table]>[]>)) ?? [];
+    return (await this.attempt(table, () => allRows(this.db, table))) ?? [];
+  }
+
+  /** The rows that `restored` has no match for in these columns. */
+  async rowsNotIn<Table extends keyof Tables>(
+    restored: Db,
+    table: Table,
+    ...columns: (keyof Selectable<Tables[Table]>)[]
+  ): Promise<Selectable<Tables[Table]>[]> {
+    const keyOf = (row: Selectable<Tables[Table]>): string => JSON.stringify(columns.map((column) => row[column]));
+    const held = new Set((await allRows(restored, table)).map(keyOf));
+    return (await this.rows(table)).filter((row) => !held.has(keyOf(row)));
   }
 
   /** One owner's rows that are newer than those that `restored` has under `heir`, a batch at a time. */
@@ -142,11 +158,11 @@ const openOnPostgres = async (url: string): Promise<Db> => {
 
 export const holdsDatabase = (folder: string): boolean => existsSync(join(folder, DATABASE_FILE));
 
-/** `place` is a data folder or a PostgreSQL address. `work` gets nothing if there is none, or it cannot be read at all. */
-export const withReplacedDatabase = async <T>(
-  { place, dataDir, isOptional }: { place: string | undefined; dataDir: string; isOptional: boolean },
-  work: (replaced: ReplacedDatabase | undefined) => Promise<T>,
-): Promise<T> => {
+/** `place` is a data folder or a PostgreSQL address. `work` does not run if nothing of it can be read. */
+export const withReplacedDatabase = async (
+  { place, dataDir, isOptional }: { place: string; dataDir: string; isOptional: boolean },
+  work: (replaced: ReplacedDatabase) => Promise<void>,
+): Promise<void> => {
   const scratch = join(dataDir, 'reading-replaced');
   const clearScratch = (): Promise<void> => rm(scratch, { recursive: true, force: true });
   const explain = (error: Error): undefined => {
@@ -155,15 +171,13 @@ export const withReplacedDatabase = async <T>(
       throw new Error(`The replaced data cannot be read: ${cause}. To go on without it, add --roll-back`);
     }
   };
-  let db: Db | undefined;
   try {
     await clearScratch();
-    if (place) {
-      db = await (isDatabaseUrl(place) ? openOnPostgres(place) : openCopy(place, scratch)).catch(explain);
+    const db = await (isDatabaseUrl(place) ? openOnPostgres(place) : openCopy(place, scratch)).catch(explain);
+    if (db) {
+      await work(new ReplacedDatabase(db)).finally(() => db.destroy());
     }
-    return await work(db && new ReplacedDatabase(db));
   } finally {
-    await db?.destroy();
     await clearScratch();
   }
 };

@@ -93,8 +93,8 @@ export const restore = async (settings: Settings, backup: string, options: Resto
     await undoSwap(dataDir);
     const environment = { ...settings.environment, LEDGER_DIR: ledgerFolder(settings) };
     staged = await openServices({ ...settings, dataDir: stage, databaseUrl: undefined, environment });
-    const replaced = options.replaced ?? [dataDir].find(holdsDatabase);
-    const recovery = await recover(staged, hasLedger, { ...options, replaced });
+    const usual = [dataDir].find(holdsDatabase);
+    const recovery = await recover(staged, { ...options, hasLedger }, { usual, liveDir: dataDir });
     const swapped = postgres
       ? await moveInto(postgres, staged, dataDir)
       : await staged.db.destroy().then(async () => ({ replaced: await swapIn(stage, dataDir) }));

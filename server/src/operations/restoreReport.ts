@@ -16,7 +16,7 @@ const stillEnded = ({ endedAgain }: Recovery): string =>
 
 const withoutLedger = ({ carried, dropped, damaged }: Recovery): string =>
   listed('There was no ledger, so:', [
-    ...((carried || dropped) && !damaged?.includes('deleted_accounts')
+    ...((carried || dropped) && !damaged.includes('deleted_accounts')
       ? []
       : ['Accounts deleted since the backup are back, if the backup held them. Remove each again.']),
     'Every staff key is revoked. Make new ones with "patient-protocol staff-key create".',
@@ -26,7 +26,7 @@ const withoutLedger = ({ carried, dropped, damaged }: Recovery): string =>
 const NOT_SENT_AGAIN = [
   'What the clinic published or withdrew: plans, reports, scores, care teams, targets and content. Do it again at once: a task that was stopped since is back on the plan. Phones tell their patients to check with the clinic.',
   'Photos and videos that had been uploaded, and the records of patients who have signed out.',
-  'Accounts. Add them again, or their patients cannot sign in.',
+  'Accounts and corrected addresses. Enter them again, or their patients cannot sign in.',
   'Staff keys, passkeys and wearable links. Make them again.',
 ];
 
@@ -43,13 +43,14 @@ const newerData = ({ carried, dropped, damaged, isOfAnotherServer }: Recovery): 
   if (dropped) {
     return [
       listed('Rolled back. These changes were dropped:', dropped) || 'Nothing was newer than the backup.',
+      dropped.length > 0 ? 'A task that was stopped since is due again, unless the clinic stops it anew.' : '',
       partly,
     ];
   }
   return [
     isOfAnotherServer
       ? "The replaced data is another server's, so nothing was carried over."
-      : 'No replaced database could be read, so nothing was carried over. If you still have one, run this again with --replaced.',
+      : 'No replaced database could be read, so nothing was carried over. If you still have one, run this again with --replaced. What the server stores meanwhile is kept.',
     'Most patients will have to sign in again. Their phones keep everything meanwhile.',
     listed('If they are newer than the backup, these are lost:', NOT_SENT_AGAIN),
   ];
