@@ -209,6 +209,15 @@ test('a correction made before the sync is kept, though another phone sent the s
   expect(await patient.records.get('readings', reading.id)).toMatchObject({ note: 'Cold hands' });
 });
 
+test('a sheet with no times adds nothing when another phone is given other times', async () => {
+  const { first, second, syncAll } = await twoPhones();
+  const sheet = 'Date,Glucose AM,Glucose PM\n2020-03-01,92,92\n2020-03-02,95,';
+  await first.add(sheet, { times: { am: '07:00', pm: '19:00' } });
+  await syncAll();
+  const again = await second.preview(`${sheet}95`, { times: { am: '08:15', pm: '21:00' } });
+  expect(again.fresh).toMatchObject([{ value: 95, measuredAt: '2020-03-02T21:00:00-05:00' }]);
+});
+
 test('answers are remembered for the layout, but the year is asked again', async () => {
   const phone = await phoneOf(await server.signIn());
   const answers = { columns: { Dato: 'date', Tal: 'glucose' }, dateOrder: 'dmy', times: { '': '07:30' }, year: 2020 };

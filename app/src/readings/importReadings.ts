@@ -81,12 +81,15 @@ export const previewImport = async (
   if (result.status !== 'read') {
     return result;
   }
-  const { readings, sensor: values, ...rest } = result;
+  const { readings, untimed, sensor: values, ...rest } = result;
   const comparing = (half: number) => (share: number) =>
     onProgress(READING_SHARE + ((1 - READING_SHARE) * (half + share)) / 2);
   const [readingDates, sensorDates] = [datesAround(readings), datesAround(values)];
   const held = readingDates ? await replica.range('readings', readingDates) : [];
-  const sorted = await runSteps(separateDuplicates(readings, held, await replica.range('imports')), comparing(0));
+  const sorted = await runSteps(
+    separateDuplicates({ readings, untimed }, held, await replica.range('imports')),
+    comparing(0),
+  );
   const heldDays = sensorDates ? await replica.range('sensor-days', sensorDates) : [];
   const sensor = await runSteps(freshSensorValues(values, heldDays), comparing(1));
   return { ...rest, ...sorted, status: 'preview', sensor, heldSensorCount: values.length - sensor.length };

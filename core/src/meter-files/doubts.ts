@@ -30,7 +30,7 @@ const sourcesWhere = (
 const pastNoon = (entries: readonly Entry[], dates: readonly (LocalDate | undefined)[]): Set<Entry> => {
   const known = dates.filter((date) => date !== undefined);
   const unclear = new Set<Entry>();
-  if ((known[0] ?? '') > (known.at(-1) ?? '')) {
+  if (!entries.some(({ when }) => when.isEitherHalf) || (known[0] ?? '') > (known.at(-1) ?? '')) {
     return unclear;
   }
   const above = new Map<ValueColumn['time'], { date: LocalDate | undefined; time: string; isUnclear: boolean }>();

@@ -1,4 +1,4 @@
-import { instantOf, MINUTE_MS, wallInstantOf } from '../calendar';
+import { dateOf, HOUR_MS, instantOf, MINUTE_MS, wallInstantOf } from '../calendar';
 import { classedLevel, convertGlucose, isRepeatOf, REPEAT_WINDOW_MS } from '../readings';
 import {
   FILE_ROW_PREFIX,
@@ -10,7 +10,7 @@ import {
 } from '../records';
 import { sensorValues, unpackRuns, type Timed } from '../sensor';
 import { readingIdsOf } from './importLog';
-import { ROWS_PER_STEP, type FileReading, type FileSensorValue, type Steps } from './types';
+import { ROWS_PER_STEP, type FileReading, type FileSensorValue, type MeterFileContents, type Steps } from './types';
 
 /** What the file said. It stays with a reading that is corrected, and goes with one that is deleted. */
 const externalIdOf = (reading: FileReading): string =>
@@ -106,9 +106,33 @@ const vacanciesIn = (parts: readonly ImportPart[], held: readonly Reading[]): Ne
   return vacancies;
 };
 
+/** How far a reading may lie from the time at which the patient says that they usually measure. */
+const USUAL_TIME_MS = 4 * HOUR_MS;
+
+/** For a row with no time of its own, which another phone may have been given another for. Each held one serves once. */
+const sameDayMatcher = (held: readonly Reading[]): ((reading: FileReading) => boolean) => {
+  const byDate = new Map<string, Set<Reading>>();
+  for (const reading of held) {
+    const date = dateOf(reading.measuredAt);
+    byDate.set(date, (byDate.get(date) ?? new Set<Reading>()).add(reading));
+  }
+  return (reading) => {
+    const ofDay = byDate.get(dateOf(reading.measuredAt)) ?? new Set<Reading>();
+    const distanceTo = ({ measuredAt }: Reading): number =>
+      Math.abs(wallInstantOf(measuredAt) - wallInstantOf(reading.measuredAt));
+    const [nearest] = [...ofDay]
+      .filter(
+        (other) =>
+          distanceTo(other) <= USUAL_TIME_MS && isRepeatOf({ ...reading, measuredAt: other.measuredAt }, other),
+      )
+      .sort((a, b) => distanceTo(a) - distanceTo(b));
+    return nearest !== undefined && ofDay.delete(nearest);
+  };
+};
+
 /** A duplicate repeats a held reading, or an earlier row of the file to the second. */
 export function* separateDuplicates(
-  incoming: readonly FileReading[],
+  { readings: incoming, untimed }: Pick<MeterFileContents, 'readings' | 'untimed'>,
   held: readonly Reading[],
   earlierImports: readonly ImportPart[],
 ): Steps<SortedReadings> {
@@ -123,12 +147,17 @@ export function* separateDuplicates(
   }
   const vacancies = vacanciesIn(earlierImports, held);
   const corrected = new Set(held.map(({ externalId }) => externalId));
+  const isHeldThatDay = sameDayMatcher(untimed.size > 0 ? held : []);
   const seen = new Set<string>();
   const sorted: SortedReadings = { fresh: [], duplicates: [], removed: [] };
   for (const reading of incoming) {
     const [at, wall] = [instantOf(reading.measuredAt), wallInstantOf(reading.measuredAt)];
     const externalId = externalIdOf(reading);
-    if (seen.has(externalId) || near.find(at, wall, (other) => isRepeatOf(reading, other))) {
+    if (
+      seen.has(externalId) ||
+      (untimed.has(reading) && isHeldThatDay(reading)) ||
+      near.find(at, wall, (other) => isRepeatOf(reading, other))
+    ) {
       sorted.duplicates.push(reading);
     } else {
       const vacancy = vacancies.find(

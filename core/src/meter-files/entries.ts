@@ -80,7 +80,7 @@ const isSameInOtherUnit = (first: Entry, source: ValueColumn, unit: Unit | undef
 
 const isHeadingOver = (date: Column, cells: readonly string[]): boolean => {
   const cell = (cells[date.place] ?? '').slice(0, LONGEST_QUOTE);
-  const words = /^\d/.test(cell) ? '' : plainName(cell);
+  const words = /\d/.test(cell) ? '' : plainName(cell);
   return words !== '' && (words === date.words || roleOfHeading(words) === 'date');
 };
 

@@ -54,7 +54,7 @@ function* placeEntries(
   entries: readonly Entry[],
   { order, units, answers }: Settled,
   { timezone, now = Infinity, unit: givenUnit }: MeterFileOptions,
-): Steps<Pick<MeterFileContents, 'readings' | 'sensor' | 'skipped'>> {
+): Steps<Pick<MeterFileContents, 'readings' | 'untimed' | 'sensor' | 'skipped'>> {
   const place = timePlacer(timezone);
   const dates = datesOfRows(
     entries.map(({ when }) => when.date),
@@ -64,6 +64,7 @@ function* placeEntries(
   const doubtOf = doubtsAbout(entries, dates, Boolean(givenUnit));
   const readings: { at: number; item: FileReading }[] = [];
   const sensor: { at: number; item: FileSensorValue }[] = [];
+  const untimed = new Set<FileReading>();
   const skipped: SkippedEntry[] = [];
   // A sensor's rows follow one another, which tells the two apart when an hour repeats.
   const lastTimes = new Map<ValueColumn, number>();
@@ -93,14 +94,16 @@ function* placeEntries(
         sensor.push({ at, item });
         lastTimes.set(source, at);
       } else {
-        readings.push({ at, item: { ...item, context, ...(note && { note }) } });
+        const reading = { ...item, context, ...(note && { note }) };
+        readings.push({ at, item: reading });
+        if (when.slot !== undefined) untimed.add(reading);
       }
     }
     if ((index + 1) % ROWS_PER_STEP === 0) {
       yield FIRST_PASS_SHARE + ((1 - FIRST_PASS_SHARE) * index) / entries.length;
     }
   }
-  return { readings: oldestFirst(readings), sensor: oldestFirst(sensor), skipped };
+  return { readings: oldestFirst(readings), untimed, sensor: oldestFirst(sensor), skipped };
 }
 
 /** Reads a meter's export or a patient's own sheet. What neither the file nor `options` settles becomes a question. */

@@ -115,6 +115,8 @@ export interface MeterFileContents {
   status: 'read';
   /** Oldest first, as are the sensor's values. */
   readings: FileReading[];
+  /** Those of the readings whose time of day was an answer, and not in the file. */
+  untimed: Set<FileReading>;
   sensor: FileSensorValue[];
   skipped: SkippedEntry[];
   columns: FileColumn[];
