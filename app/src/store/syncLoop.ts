@@ -126,7 +126,10 @@ export class SyncLoop {
     const writes = takeByLength(queued, CHARACTERS_PER_BATCH * this.share);
     let answer = await this.exchange(cursor, writes, signal);
     // In a long download the next page travels while this one is stored, unless a write is waiting for its turn.
-    while (answer.reply.more && !answer.reply.restarted && this.unsentCount() === answer.sent.length) {
+    // A first look is stored at once and alone, so that Today is drawn before the history arrives.
+    const mayRunAhead = ({ reply, sent }: Answer): boolean =>
+      reply.more && !reply.restarted && !reply.completeFrom && this.unsentCount() === sent.length;
+    while (mayRunAhead(answer)) {
       const next = this.exchange(answer.reply.cursor, [], signal);
       await Promise.all([this.store(answer), next.catch(() => undefined)]);
       this.activity.setState({ problem: null });
