@@ -63,11 +63,28 @@ await phone.replica.commit(
     ['readings', reading({ type: 'ketone', value: null, unit: 'mmol/L', qualifier: 'high' })],
     ['readings', removed],
     ['meals', lunch],
+    [
+      'tasks',
+      taskVersion('balm', '2025-12-29', { itemId: 'balm', instructions: 'Sample', schedule: { type: 'as-needed' } }),
+    ],
+    ['takings', { id: 'one', taskId: 'balm', takenAt: measuredAt, title: 'Task balm' }],
+    ['absences', { id: 'one', from: '2026-01-03', to: '2026-01-04', reason: 'travel' }],
+    ['acknowledgements', { id: 'yesterday', date: '2026-01-05' }],
+    [
+      'imports',
+      {
+        id: 'one.0',
+        fileName: 'sample.csv',
+        importedAt: measuredAt,
+        readings: [{ from: measuredAt, gaps: [], values: ['glucose'] }],
+      },
+    ],
     // Together these are long enough for their page to be stored in parts.
     ...Array.from({ length: 9 }, () => ['journal-entries', journalEntry({ body: 'Sample. '.repeat(1249).trim() })]),
   ].map(([collection, save]) => ({ collection, save })),
 );
 await phone.replica.remove('readings', removed.id);
+await phone.replica.edit('meals', lunch, { description: 'Sample soup' });
 await phone.replica.save('completions', completion('walk', '2099-01-01', { completedAt: measuredAt }));
 assert(await phone.syncLoop.syncNow());
 assert.equal((await putPhoto(server, patient, lunch.id, jpegOf(100))).status, 200);
