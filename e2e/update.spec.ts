@@ -6,13 +6,19 @@ import { button } from './steps/controls';
 import { addTask, task } from './steps/day';
 import { expect, signIn, test, VISIBLE_REQUESTS, webRoot } from './support/fixtures';
 
-test('a new release reloads a tab that runs an older build, and leaves its own tabs alone', async ({ context }) => {
+test('a new release reloads a tab that runs an older build, and leaves its own and the clinic’s alone', async ({ context }) => {
   const root = mkdtempSync(join(tmpdir(), 'patient-protocol-web-'));
   cpSync(webRoot, root, { recursive: true });
   const server = await startTestServer({ webRoot: root });
   const current = await context.newPage();
   await signIn(current, server);
   await current.waitForFunction(() => navigator.serviceWorker.controller);
+  const office = await context.newPage();
+  const officeReplies = [];
+  office.on('response', (reply) => officeReplies.push(reply.fromServiceWorker()));
+  await office.goto(`${server.url}/office/`);
+  await office.getByLabel('Staff key').fill('half typed');
+  expect(new Set(officeReplies)).toEqual(new Set([false]));
   const older = await context.newPage();
   // Like 1.1.0, this tab does not say which build it runs.
   await older.addInitScript(() => (navigator.serviceWorker.addEventListener = () => {}));
@@ -26,6 +32,9 @@ test('a new release reloads a tab that runs an older build, and leaves its own t
     current.evaluate(async () => void (await (await navigator.serviceWorker.ready).update())),
   ]);
   expect(await current.evaluate(() => window.wasNotReloaded)).toBe(true);
+  // Any reload would have been due at the same moment as the older tab's.
+  await older.getByRole('heading').first().waitFor();
+  await expect(office.getByLabel('Staff key')).toHaveValue('half typed');
   await server.stop();
   rmSync(root, { recursive: true });
 });

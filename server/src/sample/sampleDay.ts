@@ -136,7 +136,7 @@ export class SampleDay {
 
   addWearableDay(): this {
     const { random, date } = this;
-    this.add('wearable-days', 21 * 60, () => ({
+    this.add('wearable-days', 22 * 60, () => ({
       id: `oura:${date}`,
       provider: 'oura' as const,
       date,

@@ -1,6 +1,6 @@
 import { buildPlan } from '@protocol/core/adherence';
-import { dateAt, datesIn, earlierDate, instantAt, shiftDate } from '@protocol/core/calendar';
-import { TARGETS_ID } from '@protocol/core/records';
+import { dateAt, datesIn, daysBetween, earlierDate, instantAt, shiftDate, type LocalDate } from '@protocol/core/calendar';
+import { TARGETS_ID, type Collection } from '@protocol/core/records';
 import { acknowledgementOf, unreadClinicChanges } from '@protocol/core/today';
 import { findOrCreateAccount, readUser } from '../auth/accounts';
 import type { Write } from '../records/checkWrite';
@@ -38,59 +38,71 @@ const habitOf: SampleLife['habitOf'] = (taskId, progress, weekday) => {
   return habit - 0.16 * (1 - progress) - (weekday === 6 ? 0.12 : 0) + 0.03;
 };
 
+/** The plan, with its past changes already read, and all else that is there from the first start. */
+const firstWrites = (start: LocalDate, today: LocalDate, zone: string): Write[] => {
+  const morningOf = (date: LocalDate): number => instantAt(date, '06:00', zone);
+  const versions = samplePlan(start).map((task) => ({
+    ...task,
+    updatedAt: new Date(morningOf(earlierDate(task.from, shiftDate(start, HISTORY_DAYS - 1)))).toISOString(),
+  }));
+  const changesRead = unreadClinicChanges(buildPlan(versions), [], today).filter(({ task }) => task.from < today);
+  const [from, to] = [shiftDate(start, 150), shiftDate(start, 153)];
+  const trip = { id: 'sample-trip', reason: 'travel', from, to, note: 'Visiting family' } as const;
+  return [
+    ...versions.map((task) => ({ ...saving('tasks', task), stamp: Date.parse(task.updatedAt) })),
+    ...changesRead.map((change) => ({
+      ...saving('acknowledgements', acknowledgementOf(change)),
+      stamp: morningOf(change.task.from),
+    })),
+    ...CLINIC_RECORDS,
+    { ...saving('absences', trip), stamp: morningOf(from) },
+  ];
+};
+
+/** Such as "meals lunch". A made-up day has at most one of each. */
+const kindOf = (collection: Collection, record: unknown): string =>
+  `${collection} ${(record as { type?: string }).type}`;
+
+/** Ids are drawn by chance, and differ once the plan or the release does. So a day's records are known by their kind. */
+const kindsRecordedOn = async (records: RecordStore, date: LocalDate): Promise<Set<string>> => {
+  const kinds = new Set<string>();
+  for (const collection of ['takings', 'readings', 'meals', 'journal-entries'] as const) {
+    for (const record of await records.all(collection, { from: date, to: date })) kinds.add(kindOf(collection, record));
+  }
+  return kinds;
+};
+
 /**
- * Gives the sample patient six months that end now, and returns their records. Each start adds the days since the
- * last. The made-up records carry their own old stamps, so whatever a visitor changed stays changed.
+ * Gives the sample patient six months that end now, and returns their records. Each later start adds the days since
+ * the last, by the plan as it then stands, so whatever a visitor changed stays changed.
  */
 export const addSamplePatient = async (services: Services, timezone: string): Promise<RecordStore> => {
   const id = await findOrCreateAccount(services, { email: SAMPLE_EMAIL, displayName: 'Sample patient', timezone });
   const { createdAt, timezone: zone } = await readUser(services, id);
   const start = shiftDate(dateAt(Date.parse(createdAt), zone), -HISTORY_DAYS);
-  const versions = samplePlan(start).map((task) => ({
-    ...task,
-    updatedAt: new Date(
-      instantAt(earlierDate(task.from, shiftDate(start, HISTORY_DAYS - 1)), '06:00', zone),
-    ).toISOString(),
-  }));
-  const life: SampleLife = { seed: SAMPLE_EMAIL, zone, plan: buildPlan(versions), habitOf };
-
-  const history = datesIn({ from: start, to: dateAt(services.now(), zone) }).flatMap(
-    (date, index) =>
-      new SampleDay(life, date, Math.min(1, index / HISTORY_DAYS))
-        .addTicks()
-        .addTakings()
-        .addReadings()
-        .addMeals()
-        .addJournal()
-        .addWearableDay().writes,
-  );
-  const plan = versions.map((record): Write => ({
-    collection: 'tasks',
-    id: record.id,
-    stamp: Date.parse(record.updatedAt),
-    record,
-  }));
-  const trip = {
-    id: 'sample-trip',
-    reason: 'travel',
-    from: shiftDate(start, 150),
-    to: shiftDate(start, 153),
-    note: 'Visiting family',
-  };
   const today = dateAt(services.now(), zone);
-  const changesRead = unreadClinicChanges(life.plan, [], today)
-    .filter(({ task }) => task.from < today)
-    .map((change): Write => ({
-      ...saving('acknowledgements', acknowledgementOf(change)),
-      stamp: instantAt(change.task.from, '06:00', zone),
-    }));
   const records = new RecordStore(services, id);
-  await records.writeAll('server', [
-    ...plan,
-    ...changesRead,
-    ...CLINIC_RECORDS,
-    { collection: 'absences', id: trip.id, stamp: instantAt(trip.from, '06:00', zone), record: trip },
-    ...history.filter(({ stamp }) => (stamp ?? 0) <= services.now()),
-  ]);
+  if ((await records.all('tasks')).length === 0) await records.writeAll('server', firstWrites(start, today, zone));
+
+  const plan = buildPlan((await records.all('tasks')).filter(({ taskId }) => SAMPLE_HABITS.has(taskId)));
+  const life: SampleLife = { seed: SAMPLE_EMAIL, zone, plan, habitOf };
+  // A made-up day ends with its wearable's figures.
+  const lastDay = (await records.all('wearable-days')).map(({ date }) => date).sort().at(-1);
+  const history: Write[] = [];
+  for (const date of datesIn({ from: lastDay ? shiftDate(lastDay, 1) : start, to: today })) {
+    const recorded = await kindsRecordedOn(records, date);
+    const { writes } = new SampleDay(life, date, Math.min(1, daysBetween(start, date) / HISTORY_DAYS))
+      .addTicks()
+      .addTakings()
+      .addReadings()
+      .addMeals()
+      .addJournal()
+      .addWearableDay();
+    history.push(...writes.filter(({ collection, record }) => !recorded.has(kindOf(collection, record))));
+  }
+  await records.writeAll(
+    'server',
+    history.filter(({ stamp }) => (stamp ?? 0) <= services.now()),
+  );
   return records;
 };
