@@ -55,6 +55,34 @@ for (const [time, ticks, name, first, lines] of [
   });
 }
 
+test('after midnight, Today still says that the evening’s doses were taken', async ({ page, server }) => {
+  await openToday(page, server, { time: at('00:30', '2027-01-07'), tasks: forty, ticks: ticked(evening, '20:05') });
+  await expectAboveTabs(page, button(page, /^Last night: 14 of 14, 8:05\sPM$/));
+});
+
+test('a change that is still to come says what to take until then', async ({ page, server }) => {
+  const melatonin = (from, dose) => taskVersion('melatonin', from, { source: 'assigned', title: 'Melatonin', dose });
+  await openToday(page, server, {
+    time: at('13:00'),
+    tasks: [melatonin(MONDAY, '2 mg'), melatonin('2027-01-11', '1 mg')],
+  });
+  await expect(group(page, 'Your clinic changed your plan')).toContainText(
+    'MelatoninFrom Jan 11Will be 1 mg. Until then it is 2 mg',
+  );
+});
+
+test('in a routine of 70, the last dose can be reached and ticked, and no row moves', async ({ page, server }) => {
+  await openToday(page, server, { time: at('08:10'), tasks: routine('morning', 70, '08:00') });
+  const last = task(page, 'Sample morning 79');
+  await tick(page, 'Sample morning 78');
+  const place = await last.boundingBox();
+  await tick(page, 'Sample morning 79');
+  await expect(page.getByText('2 of 70 done')).toBeAttached();
+  expect(await last.boundingBox()).toEqual(place);
+  await button(page, 'Mark all done: Morning').click();
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(70);
+});
+
 test('nothing folds under a finger; the next routine comes up once hands are off', async ({ page, server }) => {
   const early = taskVersion('thyroid', MONDAY, { title: 'Thyroid', reminderTimes: ['06:30'] });
   await openToday(page, server, { time: at('08:10'), tasks: [...forty, early] });

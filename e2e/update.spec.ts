@@ -6,7 +6,9 @@ import { button } from './steps/controls';
 import { addTask, task } from './steps/day';
 import { expect, signIn, test, VISIBLE_REQUESTS, webRoot } from './support/fixtures';
 
-test('a new release reloads a tab that runs an older build, and leaves its own and the clinic’s alone', async ({ context }) => {
+test('a new release reloads a tab that runs an older build, and leaves its own and the clinic’s alone', async ({
+  context,
+}) => {
   const root = mkdtempSync(join(tmpdir(), 'patient-protocol-web-'));
   cpSync(webRoot, root, { recursive: true });
   const server = await startTestServer({ webRoot: root });

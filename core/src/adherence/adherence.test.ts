@@ -13,7 +13,7 @@ import {
   editTask,
   gradeOf,
   lastNightAt,
-  leftFromEvening,
+  dueInEvening,
   openDaysOf,
   percentOf,
   setTaskState,
@@ -190,8 +190,9 @@ describe('days and zones', () => {
   test('an evening dose ticked at 00:30 is on time for its own day, and the next day stays open', () => {
     const tasks = [...created('a', jan(4), { slot: 'evening' }), ...created('b', jan(4), { slot: 'evening' })];
     const ticks = [tick('a', jan(12), { completedAt: '2027-01-13T00:30:00-05:00' }), tick('b', jan(12))];
-    expect(leftFromEvening(listed(tasks, ticks, jan(12)))).toMatchObject([
+    expect(dueInEvening(listed(tasks, ticks, jan(12)))).toMatchObject([
       { task: { taskId: 'a' }, status: 'done', isEnteredLater: false },
+      { task: { taskId: 'b' }, status: 'done' },
     ]);
     expect(countDayTasks(listed(tasks, ticks, jan(13))).open).toBe(2);
     expect(

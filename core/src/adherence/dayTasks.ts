@@ -134,11 +134,6 @@ export const countDayTasks = (items: readonly DayTask[]): Record<Outcome | 'due'
   return { due: done + skipped + open, done, skipped, open };
 };
 
-/** The evening tasks that were still open at midnight. One ticked since then stays listed, so that no row moves. */
-export const leftFromEvening = (items: readonly DayTask[]): DayTask[] =>
-  items.filter(
-    ({ task, status, completion }) =>
-      task.slot === 'evening' &&
-      status !== 'notScheduled' &&
-      (!completion || dateOf(completion.completedAt) > completion.date),
-  );
+/** Recorded ones too: after midnight, "did I take it?" must not be answered by the new day's open evening. */
+export const dueInEvening = (items: readonly DayTask[]): DayTask[] =>
+  items.filter(({ task, status }) => task.slot === 'evening' && status !== 'notScheduled');

@@ -1,5 +1,13 @@
 import { buildPlan } from '@protocol/core/adherence';
-import { dateAt, datesIn, daysBetween, earlierDate, instantAt, shiftDate, type LocalDate } from '@protocol/core/calendar';
+import {
+  dateAt,
+  datesIn,
+  daysBetween,
+  earlierDate,
+  instantAt,
+  shiftDate,
+  type LocalDate,
+} from '@protocol/core/calendar';
 import { TARGETS_ID, type Collection } from '@protocol/core/records';
 import { acknowledgementOf, unreadClinicChanges } from '@protocol/core/today';
 import { findOrCreateAccount, readUser } from '../auth/accounts';
@@ -87,7 +95,10 @@ export const addSamplePatient = async (services: Services, timezone: string): Pr
   const plan = buildPlan((await records.all('tasks')).filter(({ taskId }) => SAMPLE_HABITS.has(taskId)));
   const life: SampleLife = { seed: SAMPLE_EMAIL, zone, plan, habitOf };
   // A made-up day ends with its wearable's figures.
-  const lastDay = (await records.all('wearable-days')).map(({ date }) => date).sort().at(-1);
+  const lastDay = (await records.all('wearable-days'))
+    .map(({ date }) => date)
+    .sort()
+    .at(-1);
   const history: Write[] = [];
   for (const date of datesIn({ from: lastDay ? shiftDate(lastDay, 1) : start, to: today })) {
     const recorded = await kindsRecordedOn(records, date);

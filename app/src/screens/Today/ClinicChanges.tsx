@@ -40,7 +40,7 @@ const ClinicChanges = ({ today }: { today: LocalDate }): ReactElement | null => 
               {t('today.changes.from', { date: formatShortDate(change.task.from) })}
             </Text>
           </View>
-          <Text>{describeChange(change).join('\n')}</Text>
+          <Text>{describeChange(change, today).join('\n')}</Text>
         </View>
       ))}
       {shown.length < changes.length && (

@@ -1,4 +1,4 @@
-import { leftFromEvening, type DayTask } from '@protocol/core/adherence';
+import { dueInEvening, type DayTask } from '@protocol/core/adherence';
 import type { LocalDate } from '@protocol/core/calendar';
 import { SLOTS, type Slot } from '@protocol/core/records';
 import { inOrderOfTime, isInRoutine, isLongDay, placeOf } from '@protocol/core/today';
@@ -23,13 +23,13 @@ interface RoutinesProps extends ShownDay {
   firstOpenRef: Ref<View>;
 }
 
-const LastNight = ({ mayFold, ...rest }: Omit<RoutinesProps, 'items'> & { mayFold: boolean }): ReactElement | null => {
+const LastNight = (day: Omit<RoutinesProps, 'items'>): ReactElement | null => {
   const { t } = useTranslation();
-  const [ofDay, user] = [useDayTasks(rest.date), useUser()];
-  const items = useMemo(() => inOrderOfTime(leftFromEvening(ofDay ?? []), user), [ofDay, user]);
+  const [ofDay, user] = [useDayTasks(day.date), useUser()];
+  const items = useMemo(() => inOrderOfTime(dueInEvening(ofDay ?? []), user), [ofDay, user]);
   if (items.length === 0) return null;
-  const hint = t('today.lastNightHint', { date: formatLongDate(rest.date) });
-  return <Routine {...rest} {...{ hint, items, mayFold }} title={t('today.lastNight')} icon="sleep" place="current" />;
+  const hint = t('today.lastNightHint', { date: formatLongDate(day.date) });
+  return <Routine {...day} {...{ hint, items }} mayFold title={t('today.lastNight')} icon="sleep" place="current" />;
 };
 
 const Routines = ({ items, lastNight, current, ...shared }: RoutinesProps): ReactElement => {
@@ -47,7 +47,7 @@ const Routines = ({ items, lastNight, current, ...shared }: RoutinesProps): Reac
   return (
     <>
       {/* For those doses that day is not over, so they are still to do. */}
-      {lastNight && <LastNight {...shared} date={lastNight} today={lastNight} mayFold={mayFold} />}
+      {lastNight && <LastNight {...shared} date={lastNight} today={lastNight} />}
       {routines.map(
         ({ slot, ofSlot }) =>
           ofSlot.length > 0 && (

@@ -1,3 +1,4 @@
+import type { LocalDate } from '@protocol/core/calendar';
 import type { ClinicChange, SeenTask, TaskAspect } from '@protocol/core/today';
 import { i18n } from '../../locales';
 import { formatTime } from '../../locales/format';
@@ -12,20 +13,22 @@ const WORDS: Record<TaskAspect, (task: SeenTask) => string | null | undefined> =
   instructions: ({ instructions }) => instructions && `“${instructions}”`,
 };
 
-/** A line for each thing that differs, with the old beside the new. */
-export const describeChange = (change: ClinicChange): string[] => {
+/** A line for each thing that differs, with the old beside the new. A change to come never reads as made. */
+export const describeChange = (change: ClinicChange, today: LocalDate): string[] => {
   const { task } = change;
+  const tense = task.from > today ? 'coming' : 'begun';
   if (change.type === 'added') {
     const details = [WORDS.dose, WORDS.slot, WORDS.timing, WORDS.instructions].map((words) => words(task));
-    return [i18n.t('today.changes.added', { details: details.filter(Boolean).join(', ') })];
+    return [i18n.t(`today.changes.${tense}.added`, { details: details.filter(Boolean).join(', ') })];
   }
   const { before } = change;
   if (change.type === 'stopped') {
-    return [before.dose ? i18n.t('today.changes.stoppedDose', { dose: before.dose }) : i18n.t('today.changes.stopped')];
+    const { dose } = before;
+    return [dose ? i18n.t(`today.changes.${tense}.stoppedDose`, { dose }) : i18n.t(`today.changes.${tense}.stopped`)];
   }
   return change.aspects.map((aspect) => {
     const wordsOf = (each: SeenTask): string => WORDS[aspect](each) || i18n.t('today.changes.none');
     const key = aspect === 'instructions' || aspect === 'reminderTimes' ? aspect : 'changed';
-    return i18n.t(`today.changes.${key}`, { before: wordsOf(before), after: wordsOf(task) });
+    return i18n.t(`today.changes.${tense}.${key}`, { before: wordsOf(before), after: wordsOf(task) });
   });
 };

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { cardSurface } from '../../components';
 import { colors, radii, sizes, space } from '../../constants/theme';
 
@@ -11,6 +11,8 @@ export const styles = StyleSheet.create({
   slider: { overflow: 'hidden', marginHorizontal: -space.gutter, paddingHorizontal: space.gutter },
   week: { marginTop: -space.sm },
   stack: { gap: space.sm },
+  // A browser lays out and hit-tests every row on each tap, unless it may leave out those far from view.
+  farRows: { ...Platform.select<object>({ web: { contentVisibility: 'auto', containIntrinsicSize: 'auto 700px' } }) },
   dayCell: {
     flex: 1,
     alignItems: 'center',
