@@ -270,6 +270,8 @@ test('a town hall is uploaded with progress, edited and removed', async ({ page,
   await page.route('**/clinic/content/*', (route) => held.then(() => route.continue()));
   await press(page, 'Publish');
   await expect(page.getByText('Uploading talk.mp4: 100 %')).toBeVisible();
+  await expect(dialogOf(page).getByText('Working…')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Cancel' })).toBeDisabled();
   release();
   await expect(row(page, 'Sample <b>talk</b>')).toContainText('Appears on Jan 1, 2099');
 

@@ -116,6 +116,9 @@ export const FormDialog = ({
     setProgress(undefined);
   };
 
+  // An upload can be cancelled. A save that is on its way goes through whatever is pressed.
+  const isSent = isBusy && (progress?.share ?? 1) === 1;
+
   return (
     <dialog
       ref={dialog}
@@ -144,12 +147,13 @@ export const FormDialog = ({
           )}
           {/* The second click of a double click must not press the next step's button. */}
           <div className="row end" onClickCapture={(event) => event.detail > 1 && event.preventDefault()}>
+            {isSent && <small>Working…</small>}
             {onBack && (
-              <button type="button" onClick={onBack}>
+              <button type="button" disabled={isSent} onClick={onBack}>
                 Back
               </button>
             )}
-            <button type="button" onClick={cancel}>
+            <button type="button" disabled={isSent} onClick={cancel}>
               Cancel
             </button>
             {action && (

@@ -21,6 +21,7 @@ const MOST_ROWS = 500;
 
 const Changes = ({ changes, notes }: Outcome): ReactElement => (
   <>
+    {notes.length > 0 && <p className="notice fair">{notes.join('\n')}</p>}
     <Table
       label="Changes"
       empty="Nothing would change."
@@ -32,7 +33,6 @@ const Changes = ({ changes, notes }: Outcome): ReactElement => (
       }}
     />
     {changes.length > MOST_ROWS && <p>And {counted(changes.length - MOST_ROWS, 'more change')}.</p>}
-    {notes.length > 0 && <p className="notice fair">{notes.join('\n')}</p>}
   </>
 );
 
