@@ -28,6 +28,19 @@ test('--version prints the version of the package', async () => {
   expect(await clinic.command(['--version'])).toBe(version);
 });
 
+test('the visit summary finds the font of each script beside the built program', async () => {
+  const patient = await clinic.server.signIn('fonts@example.com');
+  expect((await patient.call('PUT', '/me', { displayName: '陳美玲 सीता देवी فاطمة الزهراء שרה כהן 🙂' })).status).toBe(
+    200,
+  );
+  const reply = await fetch(`${clinic.server.url}/summary.pdf?from=2024-01-01&to=2024-01-02`, {
+    headers: { authorization: `Bearer ${patient.token}` },
+  });
+  const pdf = Buffer.from(await reply.arrayBuffer());
+  for (const font of ['NotoSansSC', 'NotoSansDevanagari', 'NotoSansArabic', 'NotoSansHebrew', 'NotoEmoji'])
+    expect(pdf.includes(font), font).toBe(true);
+});
+
 test('a port in use is named', async () => {
   const { port } = clinic.server;
   await expect(clinic.command(['serve'], { PORT: port })).rejects.toThrow(`Another program is using port ${port}`);

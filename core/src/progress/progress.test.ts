@@ -334,6 +334,17 @@ test('the current plan has coming steps and a cycle’s next day, and nothing th
   ]);
 });
 
+test('the current plan says since when a changed amount is taken', () => {
+  const plan = buildPlan([
+    version('a', START, { dose: '2' }),
+    version('a', day(3), { dose: '1' }),
+    version('a', day(5), { dose: '1', instructions: 'With food' }),
+    version('a', day(9), { dose: '2' }),
+  ]);
+  const since = (offset) => currentPlanOn(plan, day(offset))[0].doseSince;
+  expect([2, 3, 6, 9].map(since)).toEqual([undefined, day(3), day(3), day(9)]);
+});
+
 test('12/3 counts only the nights that are known', () => {
   const meals = [
     [0, '18:30'],

@@ -23,6 +23,9 @@ import {
 
 const ABSENCES_ON_FIRST_PAGE = 3;
 const CHART_GAP = 16;
+const TALLEST_CHART = 170;
+// What follows the readings' charts on page one.
+const [ROOM_FOR_REMARKS, ROOM_FOR_SENSOR] = [52, 84];
 
 const tile = (title: string, figure: string, ...details: string[]): Cell => [
   { text: title, isBold: true },
@@ -56,7 +59,7 @@ const levelTile = (summary: Summary, title: string, type: ReadingType, group: Gr
   return tile(
     title,
     `${levelText(medianOf(levels), unit)} ${unit}`,
-    `Median, ${countText(levels.length, 'reading')}`,
+    `Median of ${countText(levels.length)}`,
     `Range ${spreadText(levels, unit)}`,
     `${percentText(percentOf(inTarget, levels.length))} in target`,
   );
@@ -69,7 +72,7 @@ const indexTile = ({ readings: { indexes } }: Summary): Cell =>
     : tile(
         'Index (GKI)',
         levelText(medianOf(indexes), 'mmol/L'),
-        `Median, ${countText(indexes.length, 'pair')}`,
+        `Median of ${countText(indexes.length)}`,
         `Range ${spreadText(indexes, 'mmol/L')}`,
       );
 
@@ -136,6 +139,8 @@ const addReadings = (sheet: Sheet, summary: Summary): void => {
   if (types.length === 0) return;
   sheet.heading('Finger-stick readings', CHART_HEIGHT + 40);
   const width = (PAGE.width + CHART_GAP) / types.length - CHART_GAP;
+  const room = PAGE.bottom - sheet.y - ROOM_FOR_REMARKS - (summary.sensor ? ROOM_FOR_SENSOR : 0);
+  const height = Math.max(CHART_HEIGHT, Math.min(TALLEST_CHART, room));
   const areThinned = types.map((type, index) => {
     const left = PAGE.left + index * (width + CHART_GAP);
     const [name, band] = type === 'ketone' ? ['Ketones', 'target'] : ['Glucose', 'fasting target'];
@@ -145,12 +150,16 @@ const addReadings = (sheet: Sheet, summary: Summary): void => {
       size: 8,
     });
     sheet.y += 8;
-    const isThinned = drawReadings(sheet, summary, type, { left, width });
+    const isThinned = drawReadings(sheet, summary, type, { left, width, height });
     sheet.y -= 8;
     return isThinned;
   });
-  sheet.y += 8 + CHART_HEIGHT;
-  if (areThinned.includes(true)) sheet.remark('The dots are the lowest and highest of each stretch of time.');
+  sheet.y += 8 + height;
+  const key = [
+    readings.flags.length > 0 && 'Ringed: flagged.',
+    areThinned.includes(true) && 'The dots are the lowest and highest of each stretch of time.',
+  ].filter(Boolean);
+  if (key.length > 0) sheet.remark(key.join(' '));
   const { levels } = readings.groups.notFasting;
   if (levels.length > 0) {
     const median = levelText(medianOf(levels), glucoseUnit);

@@ -24,7 +24,7 @@ export type Group = 'ketones' | 'fasting' | 'notFasting';
 
 export interface ReadingFigures {
   groups: Record<Group, { levels: number[]; inTarget: number }>;
-  /** Oldest first, placed by the clock on the wall as the period is. */
+  /** Oldest first. */
   points: Record<ReadingType, TimePoint[]>;
   indexes: number[];
   /** Urgent ones first, then newest first; at most `MOST_ROWS`. */
@@ -40,6 +40,12 @@ const flagsAmong = (readings: readonly Reading[], around: readonly Reading[], ta
     return advice ? [{ ...advice, reading }] : [];
   });
 };
+
+/** Placed by the clock on the wall, as the period is. */
+export const pointOf = (reading: Reading, glucoseUnit: Unit): TimePoint => ({
+  time: Date.parse(`${reading.measuredAt.slice(0, 19)}Z`),
+  value: levelIn(reading, glucoseUnit),
+});
 
 const groupOf = (reading: Reading): Group => {
   if (isKetone(reading)) return 'ketones';
@@ -88,9 +94,9 @@ export const gatherReadings = async (
     const isInside = ({ measuredAt }: Reading): boolean => isWithin(dateOf(measuredAt), piece);
     const inside = around.filter(isInside);
     for (const reading of inside) {
-      const value = levelIn(reading, glucoseUnit);
-      figures.groups[groupOf(reading)].levels.push(value);
-      figures.points[reading.type].push({ time: Date.parse(`${reading.measuredAt.slice(0, 19)}Z`), value });
+      const point = pointOf(reading, glucoseUnit);
+      figures.groups[groupOf(reading)].levels.push(point.value);
+      figures.points[reading.type].push(point);
     }
     for (const [name, group] of Object.entries(figures.groups)) {
       const members = inside.filter((reading) => groupOf(reading) === name);

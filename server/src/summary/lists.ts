@@ -1,12 +1,13 @@
-import { earlierDate, yearOf, type LocalDate } from '@protocol/core/calendar';
+import { earlierDate, type LocalDate } from '@protocol/core/calendar';
 import { compareText, compareWords } from '@protocol/core/order';
 import { planChangesIn } from '@protocol/core/progress';
 import { levelIn, shownUnit } from '@protocol/core/readings';
-import type { Absence, Task, Unit } from '@protocol/core/records';
+import { SLOTS, type Absence, type Task, type Unit } from '@protocol/core/records';
+import { everyDateLines, mostInADay, spanLines } from './dateLists';
 import type { Flag } from './gatherReadings';
 import type { Summary } from './gatherSummary';
 import type { Occasions } from './gatherTasks';
-import { MOST_ROWS } from './limits';
+import { MOST_DATES, MOST_ROWS } from './limits';
 import { INK, quiet, type Cell, type Columns, type Sheet } from './pdf/sheet';
 import {
   absenceDatesText,
@@ -17,16 +18,13 @@ import {
   dateText,
   isAsNeeded,
   levelText,
-  rangeText,
-  shortDateText,
   taskText,
 } from './wording';
 
 export const FLAG_COLUMNS = { When: 100, Reading: 104, Level: 106, Note: 190 };
 
 const FLAGS_ON_FIRST_PAGE = 3;
-const LONGEST_NOTE_ON_FIRST_PAGE = 80;
-const MOST_NAMED_DATES = 12;
+const NOTE_CHARACTERS_ON_FIRST_PAGE = 240;
 
 export const flagRow = ({ reading, level, cause }: Flag, glucoseUnit: Unit): Cell[] => {
   const unit = shownUnit(reading.type, glucoseUnit);
@@ -44,17 +42,16 @@ export const flagRow = ({ reading, level, cause }: Flag, glucoseUnit: Unit): Cel
   ];
 };
 
-/** The gravest few. A long note would push the rest of page one off it, and waits for the full list. */
+/** The gravest few. A note that would push the rest of page one off it waits for the full list. */
 export const firstFlags = ({ readings: { flags } }: Summary): { flags: Flag[]; areAll: boolean } => {
-  const isLong = ({ reading }: Flag): boolean => (reading.note?.length ?? 0) > LONGEST_NOTE_ON_FIRST_PAGE;
-  return {
-    flags: flags
-      .slice(0, FLAGS_ON_FIRST_PAGE)
-      .map((flag) =>
-        isLong(flag) ? { ...flag, reading: { ...flag.reading, note: 'See “All flagged readings”' } } : flag,
-      ),
-    areAll: flags.length <= FLAGS_ON_FIRST_PAGE && !flags.some(isLong),
-  };
+  let room = NOTE_CHARACTERS_ON_FIRST_PAGE;
+  const first = flags.slice(0, FLAGS_ON_FIRST_PAGE).map((flag) => {
+    const length = flag.reading.note?.length ?? 0;
+    if (length > room) return { ...flag, reading: { ...flag.reading, note: 'See “All flagged readings”' } };
+    room -= length;
+    return flag;
+  });
+  return { flags: first, areAll: flags.every((flag, index) => flag === first[index]) };
 };
 
 /** Those that touch the period, oldest first. */
@@ -65,22 +62,8 @@ export const absencesIn = ({ tasks: { absences }, range }: Summary): Absence[] =
 
 const taskCell = (task: Task): Cell => `${taskText(task)}${isAsNeeded(task) ? '' : ` (${task.slot})`}`;
 
-/** "Dec 30, 2026; Jan 2; Jan 5, 2027", or just the span of many. */
-const datesText = ({ dates }: Occasions): string => {
-  const days = [...new Set(dates)];
-  if (days.length > MOST_NAMED_DATES) {
-    return `${countText(days.length, 'day')}, ${rangeText({ from: days[0] as LocalDate, to: days.at(-1) as LocalDate })}`;
-  }
-  return days
-    .map((day, index) => (yearOf(day) === yearOf(days[index + 1] ?? '') ? shortDateText(day) : dateText(day)))
-    .join('; ');
-};
-
-const mostInADay = ({ dates }: Occasions): number => {
-  let [most, run] = [0, 0];
-  dates.forEach((date, index) => (most = Math.max(most, (run = date === dates[index - 1] ? run + 1 : 1))));
-  return most;
-};
+const datesWriterFor = (list: readonly Occasions[]): ((dates: readonly LocalDate[]) => string[]) =>
+  list.reduce((sum, { dates }) => sum + dates.length, 0) <= MOST_DATES ? everyDateLines : spanLines;
 
 export const addLists = (sheet: Sheet, summary: Summary): void => {
   const { tasks, readings, range, glucoseUnit } = summary;
@@ -102,22 +85,26 @@ export const addLists = (sheet: Sheet, summary: Summary): void => {
     }
   };
 
+  const [takenOn, skippedOn] = [datesWriterFor(tasks.takings), datesWriterFor(tasks.skips)];
   addList('As-needed use', { Item: 170, Times: 44, 'Most in a day': 70, When: 216 }, tasks.takings, (use) => [
     taskText(use.task),
     countText(use.dates.length),
-    countText(mostInADay(use)),
-    datesText(use),
+    countText(mostInADay(use.dates)),
+    takenOn(use.dates),
   ]);
 
   // A reason says more than a bare skip does.
   const skips = [...tasks.skips].sort(
-    (a, b) => Number(!a.reason) - Number(!b.reason) || compareWords(a.task.title, b.task.title),
+    (a, b) =>
+      Number(!a.reason) - Number(!b.reason) ||
+      compareWords(a.task.title, b.task.title) ||
+      SLOTS.indexOf(a.task.slot) - SLOTS.indexOf(b.task.slot),
   );
-  addList('Skips and their reasons', { Item: 170, Reason: 126, Times: 40, When: 164 }, skips, (skip) => [
+  addList('Skips and their reasons', { Item: 170, Reason: 110, Times: 36, When: 184 }, skips, (skip) => [
     taskCell(skip.task),
     skip.reason || quiet('None given'),
     countText(skip.dates.length),
-    datesText(skip),
+    skippedOn(skip.dates),
   ]);
 
   const changes = planChangesIn(tasks.plan, { ...range, to: earlierDate(range.to, tasks.today) })

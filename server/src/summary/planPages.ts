@@ -61,7 +61,7 @@ const nameCell = (task: Task, index: number, doses: readonly TaskStanding[]): Ce
 const currentRow =
   (tasks: TaskFigures) =>
   (dose: PlannedDose, index: number, doses: PlannedDose[]): Cell[] => {
-    const { task, standing, startedOn, steps, nextDue } = dose;
+    const { task, standing, startedOn, doseSince, steps, nextDue } = dose;
     return [
       nameCell(task, index, doses),
       [task.dose ?? '', timeText(task)],
@@ -74,7 +74,9 @@ const currentRow =
           color: INK.data,
         })),
       ],
-      standing === 'upcoming' ? { text: standingText(dose), isBold: true } : dateText(startedOn),
+      standing === 'upcoming'
+        ? { text: standingText(dose), isBold: true }
+        : [dateText(startedOn), quiet(doseSince ? `This dose since ${dateText(doseSince)}` : '')],
       doneCell(task, tasks),
     ];
   };
@@ -114,9 +116,7 @@ export const addPlan = (sheet: Sheet, summary: Summary): void => {
   for (const [kind, title] of Object.entries(KINDS)) {
     const items = byTitle(current.filter(({ task }) => task.kind === kind));
     if (items.length > 0) {
-      sheet.needs(90);
-      sheet.y += 4;
-      sheet.paragraph(`${title} (${items.length})`, { size: 10, isBold: true });
+      sheet.subheading(`${title} (${items.length})`);
       sheet.table(
         COLUMNS,
         items.flatMap((doses) => doses.map(currentRow(tasks))),

@@ -55,6 +55,7 @@ export class Sheet {
   readonly pdf: PDFKit.PDFDocument;
   y = PAGE.top;
   private readonly typesetter: Typesetter;
+  private section = '';
 
   constructor(title: string) {
     this.pdf = new PDFDocument({
@@ -90,6 +91,14 @@ export class Sheet {
     this.needs(room);
     this.y += this.y > PAGE.top ? 9 : 0;
     this.paragraph(text, { size: 12, isBold: true });
+    this.section = text;
+  }
+
+  subheading(text: string): void {
+    this.needs(ROOM_FOR_A_SECTION);
+    this.y += 4;
+    this.paragraph(text, { size: 10, isBold: true });
+    this.section = text;
   }
 
   rule(y: number, x = PAGE.left, width = PAGE.width): void {
@@ -115,7 +124,7 @@ export class Sheet {
     this.y += height + 4;
   }
 
-  /** A row stays on one page unless it is taller than a page, and each page repeats the titles. */
+  /** A row stays on one page unless it is taller than a page, and each page repeats the heading and the titles. */
   table(columns: Columns, rows: readonly (readonly Cell[])[]): void {
     const widths = Object.values(columns);
     const setRow = (cells: readonly Cell[], style: Style): StyledLine[][] =>
@@ -128,7 +137,9 @@ export class Sheet {
       while (cells.some((lines) => lines.length > 0)) {
         const part = cells.map((lines) => lines.splice(0, linesPerPage));
         const height = Math.max(...part.map(heightOf)) + 2 * CELL.padding;
-        if (this.needs(height + (hasTitles ? 0 : 17)) || !hasTitles) this.drawRow(titles, widths);
+        const isNewPage = this.needs(height + (hasTitles ? 0 : 17));
+        if (isNewPage) this.paragraph(`${this.section}, continued`, { size: 10, isBold: true });
+        if (isNewPage || !hasTitles) this.drawRow(titles, widths);
         hasTitles = true;
         this.drawRow(part, widths);
       }
