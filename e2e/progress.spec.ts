@@ -76,6 +76,9 @@ test('Progress gives the week, streaks, the chart and what slips, offline too', 
     /Walk89 %8 of 9 done/,
     /Vitamin D3100 %/,
   ]);
+  await row(page, /^Walk/).click();
+  await expect(page.getByText('Today is still to do').locator('..')).toContainText(/89 %8 of 9 done/);
+  await button(page, 'Back').click();
   await row(page, /^Vitamin D3/).click();
   await expect(group(page, 'Plan changes')).toContainText('Dose: from 1000 IU to 2000 IU');
   await expectAccessible(page);
@@ -201,10 +204,32 @@ test('days away carry their reason, and leave streaks and What slips alone', asy
   await expect(group(page, 'Streaks')).toContainText('8 daysCurrent streak');
   await row(page, /^What slips/).click();
   await expect(group(page, 'What stands out')).toContainText('Nothing slipped8 of 8 done');
+  await row(page, /^Walk/).click();
+  await expect(page.getByText('2 days away are not counted.').locator('..')).toContainText(/100 %8 of 8 done/);
+  await button(page, 'Back').click();
   await button(page, 'Back').click();
   await button(page, 'See every month').click();
+  await expect(group(page, 'January 2027')).toContainText(/8 of 10 done, Good\s2 days away/);
   await row(group(page, 'January 2027'), 'Monday, January 11: 0 %, 0 of 1 done, In hospital').click();
   await expect(group(page, 'Tasks')).toContainText(/In hospitalHip/);
+});
+
+test('the latest ketones show behind weeks of glucose readings', async ({ page, server }) => {
+  const reading = (date, type, value, unit) =>
+    saving('readings', {
+      id: `${type}-${date}`,
+      type,
+      value,
+      unit,
+      context: 'fasting',
+      measuredAt: `${date}T07:00:00-05:00`,
+    });
+  await openProgressWith(page, server, [
+    reading('2026-12-01', 'ketone', 1.4, 'mmol/L'),
+    ...datesIn({ from: '2026-12-02', to: '2027-01-13' }).map((date) => reading(date, 'glucose', 90, 'mg/dL')),
+  ]);
+  await expect(page.getByText('1.4 mmol/L')).toBeVisible();
+  await expect(page.getByText('Dec 1, 2026')).toBeVisible();
 });
 
 test('a stopped task is listed apart, and its calendar opens on its last month', async ({ page, server }) => {

@@ -16,6 +16,11 @@ export const progress = {
   },
   daysAway_one: '{{count}} day away',
   daysAway_other: '{{count}} days away',
+  notCounted: {
+    away_one: '1 day away is not counted.',
+    away_other: '{{count}} days away are not counted.',
+    today: 'Today is still to do, and is not counted yet.',
+  },
   takenAsNeeded: 'Taken as needed',
   taken_zero: 'Not taken',
   taken_one: 'Taken once',

@@ -7,7 +7,7 @@ import { space } from '../../constants/theme';
 import { useToday } from '../../hooks/useToday';
 import { formatMonth } from '../../locales/format';
 import MonthGrid, { Legend } from '../../progress/MonthGrid';
-import { daysAwayInWords, shareInWords } from '../../progress/tally';
+import { monthInWords } from '../../progress/tally';
 import { GRADE_LEGEND, useMonth } from '../../progress/useMonth';
 import { usePlanStart } from '../../progress/useProgress';
 
@@ -22,9 +22,7 @@ const MonthCard = memo(({ month, today }: { month: Month; today: LocalDate }): R
           {title}
         </Text>
         <Text variant="detail" color="secondary">
-          {share
-            ? [shareInWords(t, share), daysAwayInWords(t, share)].filter(Boolean).join(' · ')
-            : t('common.loading')}
+          {share ? monthInWords(t, share) : t('common.loading')}
         </Text>
       </View>
       <MonthGrid month={month} today={today} marks={marks} />

@@ -22,7 +22,7 @@ export interface PlanSection {
 }
 
 const entryOf = (t: TFunction, planned: PlannedDose, namesRoutine: boolean): PlanEntry => {
-  const { task, startedOn, steps, nextDue, place, places } = planned;
+  const { task, startedOn, doseSince, steps, nextDue, place, places } = planned;
   const times = task.reminderTimes.map(formatTime).join(', ');
   return {
     taskId: task.taskId,
@@ -41,6 +41,7 @@ const entryOf = (t: TFunction, planned: PlannedDose, namesRoutine: boolean): Pla
     instructions: task.instructions ?? '',
     notes: [
       describeStanding(planned) ?? t(`currentPlan.since.${task.source}`, { date: formatMediumDate(startedOn) }),
+      ...(doseSince ? [t('currentPlan.doseSince', { date: formatMediumDate(doseSince) })] : []),
       ...steps.map((step) =>
         t('currentPlan.step', {
           date: formatMediumDate(step.date),

@@ -10,7 +10,8 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import MarkPill from '../../readings/MarkPill';
 import { useLatestReadings, useTargets } from '../../readings/useReadings';
 
-const SEARCHED = 30;
+// Many test one type daily and the other now and then, so the search widens when it must.
+const [SEARCHED_FIRST, SEARCHED_AT_MOST] = [30, 500];
 
 /** The latest of each type, and the way to the full history. */
 const ReadingsCard = (): ReactElement => {
@@ -18,7 +19,9 @@ const ReadingsCard = (): ReactElement => {
   const navigation = useAppNavigation();
   const { glucoseUnit } = useUser();
   const targets = useTargets();
-  const readings = useLatestReadings(SEARCHED);
+  const recent = useLatestReadings(SEARCHED_FIRST);
+  const lacksAType = !!recent && new Set(recent.map(({ type }) => type)).size < READING_TYPES.length;
+  const readings = useLatestReadings(lacksAType ? SEARCHED_AT_MOST : SEARCHED_FIRST) ?? recent;
   const latest = READING_TYPES.flatMap((type) => readings?.find((reading) => reading.type === type) ?? []);
 
   return (

@@ -15,7 +15,6 @@ import MonthCalendar from '../../progress/MonthCalendar';
 import PlanChangeRow from '../../progress/PlanChangeRow';
 import { routineNamer } from '../../progress/planWords';
 import ShareRow from '../../progress/ShareRow';
-import { daysAwayInWords } from '../../progress/tally';
 import { useOpeningMonth, useTaskMonth, type Versions } from './useTaskMonth';
 
 const OUTCOME_LEGEND = [OUTCOMES.done, OUTCOMES.skipped, OUTCOMES.open];
@@ -29,9 +28,14 @@ interface TaskMonthProps {
 
 const TaskMonth = ({ versions, month, onChange }: TaskMonthProps): ReactElement => {
   const { t } = useTranslation();
-  const { marks, share, timesTaken = 0 } = useTaskMonth(versions, month) ?? {};
+  const { marks, share, daysAway, isOpenToday, timesTaken = 0 } = useTaskMonth(versions, month) ?? {};
   const isAsNeeded = versions.every(({ schedule }) => schedule?.type === 'as-needed');
   const taken = t('progress.taken', { count: timesTaken });
+  const notes = [
+    daysAway && t('progress.notCounted.away', { count: daysAway }),
+    isOpenToday && t('progress.notCounted.today'),
+    timesTaken > 0 && taken,
+  ].filter(Boolean);
   return (
     <>
       <MonthCalendar
@@ -42,14 +46,10 @@ const TaskMonth = ({ versions, month, onChange }: TaskMonthProps): ReactElement 
         today={useToday()}
         onChange={onChange}
       />
-      {isAsNeeded ? (
-        <MenuRow label={t('progress.thisMonth')} detail={taken} />
+      {isAsNeeded || (share?.due === 0 && notes.length > 0) ? (
+        <MenuRow label={t('progress.thisMonth')} detail={isAsNeeded ? taken : notes.join('\n')} />
       ) : (
-        <ShareRow
-          title={t('progress.thisMonth')}
-          share={share}
-          detail={[share && daysAwayInWords(t, share), timesTaken > 0 && taken].filter(Boolean).join(' · ')}
-        />
+        <ShareRow title={t('progress.thisMonth')} share={share} detail={notes.join('\n')} />
       )}
     </>
   );

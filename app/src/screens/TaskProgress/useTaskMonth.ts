@@ -7,7 +7,7 @@ import {
   type Outcome,
 } from '@protocol/core/adherence';
 import { dateOf, earlierDate, monthOf, rangeOfMonth, type LocalDate, type Month } from '@protocol/core/calendar';
-import { lastDayOfTask, rate, sumOf, type RatedShare } from '@protocol/core/progress';
+import { lastDayOfTask, slipsIn, type Tally } from '@protocol/core/progress';
 import type { Task } from '@protocol/core/records';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -42,7 +42,11 @@ const lookOfOutcome = ({ date, due }: DayAdherence, outcome: Outcome, today: Loc
 
 interface TaskMonth {
   marks: DayMarks;
-  share: RatedShare;
+  /** Counted as in What slips and the visit summary. */
+  share: Tally;
+  /** What that leaves out. */
+  daysAway: number;
+  isOpenToday: boolean;
   /** As needed. */
   timesTaken: number;
 }
@@ -59,7 +63,8 @@ export const useTaskMonth = (versions: Versions, month: Month): TaskMonth | unde
 
   const { taskId } = versions[0];
   const takenOn = allTakings.filter((taking) => taking.taskId === taskId).map(({ takenAt }) => dateOf(takenAt));
-  const { days } = adherenceIn(new Map([[taskId, versions]]), marks, range, today);
+  const plan = new Map([[taskId, versions]]);
+  const { days } = adherenceIn(plan, marks, range, today);
   const markOf = (day: DayAdherence): DayMark => {
     const count = takenOn.filter((date) => date === day.date).length;
     if (count > 0) return { look: TAKEN, spoken: t('progress.taken', { count }) };
@@ -70,7 +75,9 @@ export const useTaskMonth = (versions: Versions, month: Month): TaskMonth | unde
   };
   return {
     marks: new Map(days.map((day) => [day.date, markOf(day)])),
-    share: rate(sumOf(days), days, today, absences),
+    share: slipsIn({ plan, marks, absences, today }, range).total,
+    daysAway: days.filter(({ date, due }) => due > 0 && date <= today && absenceOn(absences, date)).length,
+    isOpenToday: days.some(({ date, due, done, skipped }) => date === today && due > done + skipped),
     timesTaken: takenOn.length,
   };
 };
