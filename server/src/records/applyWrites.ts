@@ -125,9 +125,9 @@ export const applyWrites = async (context: Context, writes: readonly Write[]): P
     return error instanceof HttpError ? [{ index, error }] : [];
   });
   taskRules?.removeSuperseded();
-  if (hasTasks && writer === 'patient') {
+  if (taskRules && writer === 'patient') {
     // At the cap of versions this stops short, which must not undo the writes.
-    orRefusal(() => alignItems(rows, accepted));
+    orRefusal(() => alignItems(rows, taskRules, accepted));
   }
 
   const changed = [...rows.changed.values()];

@@ -1,31 +1,36 @@
-import { alignDoses, buildPlan, itemIdOf } from '@protocol/core/adherence';
+import { alignDoses, itemIdOf } from '@protocol/core/adherence';
 import { earlierDate, type LocalDate } from '@protocol/core/calendar';
-import { splitDatedId, type Task } from '@protocol/core/records';
+import { splitDatedId } from '@protocol/core/records';
 import { keyOfRow } from '@protocol/core/sync';
 import { checkWrite, type CheckedWrite } from './checkWrite';
+import type { TaskRules } from './taskRules';
+import type { TaskVersions } from './taskVersions';
 import { notesOf, type WorkingSet } from './workingSet';
 
 /** Brings a patient's own items back in step, after a batch that edited one or added a dose to it. */
-export const alignItems = (rows: WorkingSet, writes: readonly CheckedWrite[]): void => {
-  const plan = buildPlan(rows.recordsOf('tasks').filter(({ source }) => source === 'custom'));
+export const alignItems = (rows: WorkingSet, tasks: TaskRules, writes: readonly CheckedWrite[]): void => {
+  // Only each task's last version is read here. The others matter only to a changed item with several doses.
+  const items = new Map<string, TaskVersions[]>();
+  const itemIds = new Map<TaskVersions, string>();
+  for (const task of tasks.all()) {
+    const latest = task.latest();
+    if (latest?.source === 'custom') {
+      itemIds.set(task, itemIdOf(latest));
+      items.set(itemIdOf(latest), [...(items.get(itemIdOf(latest)) ?? []), task]);
+    }
+  }
   const changedSince = new Map<string, LocalDate>();
   for (const { id, kind } of writes.filter(({ collection }) => collection === 'tasks')) {
-    const { taskId, date } = splitDatedId(id);
-    const versions = plan.get(taskId);
-    if (versions && (kind === 'edit' || versions[0]?.id === id)) {
-      const itemId = itemIdOf(versions.at(-1) as Task);
+    const task = tasks.taskOf(id);
+    const itemId = itemIds.get(task);
+    if (itemId && items.get(itemId)?.length !== 1 && (kind === 'edit' || task.firstId === id)) {
+      const { date } = splitDatedId(id);
       changedSince.set(itemId, earlierDate(date, changedSince.get(itemId) ?? date));
     }
   }
-  const items = new Map<string, (readonly Task[])[]>();
-  for (const versions of plan.values()) {
-    const itemId = itemIdOf(versions.at(-1) as Task);
-    const doses = items.get(itemId) ?? [];
-    doses.push(versions);
-    items.set(itemId, doses);
-  }
   for (const [itemId, since] of changedSince) {
-    for (const { version, source } of alignDoses(items.get(itemId) ?? [], since)) {
+    const doses = (items.get(itemId) ?? []).map((task) => task.live());
+    for (const { version, source } of alignDoses(doses, since)) {
       // It keeps its source's stamps, so that an edit still on its way can change its amount or reminders.
       const row = rows.get(keyOfRow({ collection: 'tasks', id: source.id }));
       const { whole = row?.stamp, stamps } = notesOf(row);

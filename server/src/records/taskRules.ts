@@ -72,12 +72,16 @@ export class TaskRules {
   removeSuperseded(): void {
     for (const task of this.touched) {
       for (const { id } of supersededVersions(task.live(), this.zone)) {
-        this.rows.put(checkWrite('server', { collection: 'tasks', id, stamp: null, record: null }, this.now));
+        task.set(this.rows.put(checkWrite('server', { collection: 'tasks', id, stamp: null, record: null }, this.now)));
       }
     }
   }
 
-  private taskOf(versionId: string): TaskVersions {
+  all(): Iterable<TaskVersions> {
+    return this.tasks.values();
+  }
+
+  taskOf(versionId: string): TaskVersions {
     const { taskId } = splitDatedId(versionId);
     const task = this.tasks.get(taskId) ?? new TaskVersions(taskId, this.today);
     this.tasks.set(taskId, task);

@@ -16,7 +16,8 @@ const countThrough = (ids: readonly string[], id: string): number => {
 };
 
 const setMember = (ids: string[], id: string, isMember: boolean): void => {
-  const place = countThrough(ids, id);
+  // Rows are loaded in order, so most belong at the end.
+  const place = id > (ids.at(-1) ?? '') ? ids.length : countThrough(ids, id);
   const isThere = ids[place - 1] === id;
   if (isMember && !isThere) {
     ids.splice(place, 0, id);
@@ -48,6 +49,11 @@ export class TaskVersions {
     return this.ids.length;
   }
 
+  /** Of the live versions. */
+  get firstId(): string | undefined {
+    return this.liveIds[0];
+  }
+
   has(id: string): boolean {
     return this.rows.has(id);
   }
@@ -74,6 +80,11 @@ export class TaskVersions {
 
   live(): Task[] {
     return this.liveIds.map((id) => recordOfRow('tasks', this.rows.get(id) as StoredRow));
+  }
+
+  latest(): Task | undefined {
+    const row = this.rows.get(this.liveIds.at(-1) ?? '');
+    return row && recordOfRow('tasks', row);
   }
 
   /** Today or later. */
