@@ -24,7 +24,9 @@ runInContext(
    delete Map.groupBy;
    delete globalThis.WebAssembly;
    delete globalThis.Iterator;
-   ['PluralRules', 'Locale', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Segmenter'].forEach((name) => delete Intl[name]);
+   Object.getOwnPropertyNames(Intl)
+     .filter((name) => !['Collator', 'DateTimeFormat', 'NumberFormat', 'getCanonicalLocales'].includes(name))
+     .forEach((name) => delete Intl[name]);
    (function (iterators) {
      Object.getOwnPropertyNames(iterators).forEach((helper) => delete iterators[helper]);
    })(Object.getPrototypeOf(Object.getPrototypeOf([].values())));`,

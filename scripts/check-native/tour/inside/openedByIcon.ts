@@ -52,6 +52,8 @@ async function tickWhileProgressIsHidden(): Promise<void> {
   ensure(box, 'Today has nothing to tick');
   await tap(box);
   ensure((await ticks()) === before.ticks + 1, `The tick of ${labelOf(box)} was not stored`);
+  const hidden = viewsIn().find(({ props }) => props.testID === 'screen-Progress');
+  ensure(hidden && textOf(hidden) === before.figures, 'Progress was not frozen while hidden');
   await switchTo('Progress');
   ensure(textOf(hands.screen()) !== before.figures, 'Progress shows the figures from before the tick');
   await switchTo('Today');
