@@ -1,4 +1,5 @@
 // Runs one script as the `hermes` program would: with none of Node's globals, and without what Hermes lacks.
+/* global TextEncoder, atob, btoa */
 import { readFileSync } from 'node:fs';
 import { constants, createContext, runInContext } from 'node:vm';
 
