@@ -24,5 +24,6 @@ export default defineConfig({
   clean: ['dist/*.mjs'],
   dts: false,
   // The visit summary is set in the app's typeface, and the sample town hall needs its recordings.
-  copy: [{ from: 'app/assets/fonts', to: 'dist' }, ...SCRIPT_FONTS, 'server/src/sample/sample-media'],
+  // The copies run at once, and that of a whole folder fails if another has just made it, so fonts go file by file.
+  copy: [{ from: 'app/assets/fonts/*', to: 'dist/fonts' }, ...SCRIPT_FONTS, 'server/src/sample/sample-media'],
 });
