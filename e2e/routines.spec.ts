@@ -58,6 +58,26 @@ for (const [time, ticks, name, first, lines] of [
 test('after midnight, Today still says that the evening’s doses were taken', async ({ page, server }) => {
   await openToday(page, server, { time: at('00:30', '2027-01-07'), tasks: forty, ticks: ticked(evening, '20:05') });
   await expectAboveTabs(page, button(page, /^Last night: 14 of 14, 8:05\sPM$/));
+  await expect(group(page, 'Evening')).toContainText('Not yet. These are for Thursday evening.');
+});
+
+test('a short day folds nothing, and still opens on the dose to take now', async ({ page, server }) => {
+  const [early, late] = [morning.slice(0, 4), evening.slice(0, 2)];
+  await openToday(page, server, { time: at('20:17'), tasks: [...early, ...late], ticks: ticked(early, '08:07') });
+  await expectAboveTabs(page, task(page, 'Sample evening 10'));
+  await expect(page.getByRole('checkbox')).toHaveCount(6);
+});
+
+test('a new dose for a day that is already done is not asked for again', async ({ page, server }) => {
+  const lithium = (from, dose) => taskVersion('lithium', from, { source: 'assigned', title: 'Lithium', dose });
+  await openToday(page, server, {
+    time: at('13:00'),
+    tasks: [lithium(MONDAY, '10 mg'), lithium(TODAY, '20 mg')],
+    ticks: [completion('lithium', TODAY, { completedAt: at('08:00'), title: 'Lithium', dose: '10 mg' })],
+  });
+  await expect(group(page, 'Your clinic changed your plan')).toContainText(
+    'Today’s is already done: 10 mg. The new dose starts tomorrow.',
+  );
 });
 
 test('a change that is still to come says what to take until then', async ({ page, server }) => {

@@ -1,10 +1,11 @@
 import type { LocalDate } from '@protocol/core/calendar';
+import { datedId, type Task } from '@protocol/core/records';
 import { acknowledgementOf, unreadClinicChanges } from '@protocol/core/today';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, Text, trySaving } from '../../components';
-import { useAllRecords } from '../../hooks/useRecords';
+import { useAllRecords, useRecord } from '../../hooks/useRecords';
 import { formatShortDate } from '../../locales/format';
 import { usePlan } from '../../plan/usePlan';
 import { taskNamer } from '../../plan/wording';
@@ -13,6 +14,14 @@ import { describeChange } from './describeChange';
 import { styles } from './styles';
 
 const SHOWN_AT_FIRST = 4;
+
+/** The clinic cannot know of a tick that was made offline, so its new dose may start on a day that is already done. */
+const TakenToday = ({ task }: { task: Task }): ReactElement | null => {
+  const { t } = useTranslation();
+  const tick = useRecord('completions', datedId(task.taskId, task.from));
+  if (tick?.status !== 'done' || !tick.dose || tick.dose === task.dose) return null;
+  return <Text variant="strong">{t('today.changes.takenToday', { dose: tick.dose })}</Text>;
+};
 
 /** Stays until it is acknowledged. Only the changes that were on screen count as read. */
 const ClinicChanges = ({ today }: { today: LocalDate }): ReactElement | null => {
@@ -41,6 +50,7 @@ const ClinicChanges = ({ today }: { today: LocalDate }): ReactElement | null => 
             </Text>
           </View>
           <Text>{describeChange(change, today).join('\n')}</Text>
+          {change.type === 'changed' && change.task.from === today && <TakenToday task={change.task} />}
         </View>
       ))}
       {shown.length < changes.length && (

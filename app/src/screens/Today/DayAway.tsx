@@ -3,6 +3,7 @@ import type { LocalDate } from '@protocol/core/calendar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components';
+import { AWAY_ICONS } from '../../constants/symbols';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useAbsences } from '../../plan/usePlan';
 import { describeAbsence } from '../../plan/wording';
@@ -18,7 +19,7 @@ export const AwayPrompt = ({ date }: { date: LocalDate }): ReactElement | null =
   return (
     <Prompt
       tone="info"
-      icon="bag-suitcase-outline"
+      icon={AWAY_ICONS[absence.reason]}
       message={t(absence.silenceReminders ? 'today.away.silent' : 'today.away.line', { reason })}
     >
       <Button

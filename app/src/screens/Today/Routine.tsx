@@ -35,12 +35,13 @@ const Routine = (props: RoutineProps): ReactElement => {
   const { t } = useTranslation();
   const { date, today } = shared;
   const hasDay = useHasDay(props.date);
-  const [opening] = useState(() => (place && mayFold ? openingOf(items, place, hasCurrentDoses) : undefined));
+  const [opening] = useState(() => place && openingOf(items, place, hasCurrentDoses));
+  const [folding] = useState(mayFold ? opening : undefined);
   const [firstCount] = useState(items.length);
   const [chosen, setChosen] = useState<boolean>();
   // A task that has just been added is never out of sight.
-  const isUnfolded = chosen ?? (!opening?.isFolded || items.length > firstCount);
-  const tuckedIds = chosen ? undefined : opening?.tuckedIds;
+  const isUnfolded = chosen ?? (!folding?.isFolded || items.length > firstCount);
+  const tuckedIds = chosen ? undefined : folding?.tuckedIds;
   // Another device has unticked one of them.
   if (items.some(({ task, outcome }) => outcome === 'open' && tuckedIds?.has(task.taskId))) setChosen(true);
   const shown = useMemo(() => items.filter(({ task }) => !tuckedIds?.has(task.taskId)), [items, tuckedIds]);
@@ -66,7 +67,7 @@ const Routine = (props: RoutineProps): ReactElement => {
 
   return (
     <View role="group" aria-label={title} style={styles.stack}>
-      {opening?.canFold ? (
+      {folding?.canFold ? (
         <>
           <FoldLine title={title} items={items} isUnfolded={isUnfolded} onPress={() => setChosen(!isUnfolded)} />
           {isUnfolded && markAllButton}

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 import { SLOT_ICONS } from '../../constants/symbols';
 import { useUser } from '../../hooks/useUser';
-import { formatLongDate } from '../../locales/format';
+import { formatLongDate, formatWeekday } from '../../locales/format';
 import { useDayTasks } from '../../plan/usePlan';
 import Routine from './Routine';
 import type { ShownDay } from './shownDay';
@@ -37,6 +37,7 @@ const Routines = ({ items, lastNight, current, ...shared }: RoutinesProps): Reac
   const user = useUser();
   const isToday = shared.date === shared.today;
   const mayFold = isLongDay(items);
+  const weekday = lastNight ? formatWeekday(shared.date) : '';
   const { routines, others } = useMemo(() => {
     const listed = inOrderOfTime(items.filter(isInRoutine), user);
     return {
@@ -56,6 +57,7 @@ const Routines = ({ items, lastNight, current, ...shared }: RoutinesProps): Reac
               {...shared}
               title={t(`tasks.slots.${slot}`)}
               icon={SLOT_ICONS[slot]}
+              hint={lastNight && slot === 'evening' ? t('today.comingEvening', { weekday }) : undefined}
               items={ofSlot}
               place={isToday ? placeOf(slot, current) : undefined}
               mayFold={mayFold}
