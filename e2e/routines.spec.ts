@@ -217,12 +217,7 @@ test('Today says when days away silence reminders, and the editor when they are 
   const { records } = await openToday(page, server, { time: at('09:00') });
   await button(page, 'Add task').click();
   await button(page, 'Add reminder').click();
-  await expect(
-    page
-      .getByTestId('screen-TaskEditor')
-      .getByText(/blocked/i)
-      .first(),
-  ).toBeVisible();
+  await expect(page.getByTestId('screen-TaskEditor').getByText('Reminders cannot reach you')).toBeVisible();
 
   const stay = { id: 'stay', reason: 'hospital', from: MONDAY, to: TODAY, silenceReminders: true };
   await records.writeAll('server', [saving('absences', stay)]);
