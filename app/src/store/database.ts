@@ -81,7 +81,7 @@ export class Database {
         pages.delete(key);
       }
     }
-    if (changed.length > 0 || pages.size < before.size) {
+    if (changed.length > 0 || pages.size < before.size || before !== this.state.getState().pages) {
       this.state.setState({ pages });
     }
   }
