@@ -33,6 +33,7 @@ export interface TableRow<Column extends string> {
 export interface Table<Column extends string> {
   /** If no name is known, those of the row that looks most like a header, to show in a message. */
   headings: Heading<Column>[];
+  separator: string | undefined;
   has: (column: Column) => boolean;
   /** Read as they are asked for. Empty rows, `#` comments and repeats of the header are left out. */
   rows: () => Generator<TableRow<Column>>;
@@ -142,5 +143,5 @@ export const readTable = <Column extends string>(
     }
   }
 
-  return { headings, has: (column) => places.has(column), rows };
+  return { headings, separator: header?.separator, has: (column) => places.has(column), rows };
 };

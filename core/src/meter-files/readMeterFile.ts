@@ -2,9 +2,11 @@ import { dateOf } from '../calendar';
 import { plainName } from '../csv';
 import { allowedRange, isInRange } from '../records';
 import { lackOf, noteSample, readColumns, withChoices, type Column, type SheetColumns } from './columns';
+import { correctYearFirst } from './dateOrders';
 import { doubtsAbout } from './doubts';
 import { EntryReader, skipping, type Entry } from './entries';
 import { timePlacer } from './livedTimes';
+import { RowDoubts } from './rowDoubts';
 import { isSupportedDate, settle, type Settled } from './settle';
 import {
   ROWS_PER_STEP,
@@ -143,6 +145,8 @@ export function* readMeterFileInSteps(sheets: readonly FileSheet[], options: Met
   }
 
   const reader = new EntryReader(columns, values);
+  // Only a workbook's sheets have names, and their cells cannot slip.
+  const rowDoubts = new RowDoubts(columns, table.separator === ',' && !sheet.name);
   const used = columns.filter(({ role }) => role !== 'ignored');
   // Rows above the readings, such as a sensor's alert levels, would make misleading samples.
   const ofReadings = used.map((): Pick<FileColumn, 'samples'> => ({ samples: [] }));
@@ -150,6 +154,7 @@ export function* readMeterFileInSteps(sheets: readonly FileSheet[], options: Met
   for (const row of table.rows()) {
     const before = reader.entries.length;
     reader.read(row);
+    rowDoubts.see(row, reader.entries.slice(before));
     if (reader.entries.length > before) {
       ofReadings.forEach((each, index) => noteSample(each, row.cells[used[index]?.place ?? -1]));
     }
@@ -161,11 +166,20 @@ export function* readMeterFileInSteps(sheets: readonly FileSheet[], options: Met
     const samples = ofReadings[index]?.samples ?? [];
     column.samples = samples.length > 0 ? samples : column.samples;
   });
-  const settled = settle(reader.entries, [...reader.times.dates.values()], options, recalled);
+  const entries: Entry[] = [];
+  for (const entry of reader.entries) {
+    const doubt = rowDoubts.about(entry);
+    if (doubt) reader.skipped.push(doubt);
+    else entries.push(entry);
+  }
+  if (!options.dateOrder) {
+    correctYearFirst(reader.times.dates);
+  }
+  const settled = settle(entries, [...reader.times.dates.values()], options, recalled);
   if ('about' in settled) {
     return asking(settled, columns);
   }
-  const placed = yield* placeEntries(reader.entries, settled, options);
+  const placed = yield* placeEntries(entries, settled, options);
   return {
     status: 'read',
     ...placed,

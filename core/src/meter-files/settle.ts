@@ -1,6 +1,7 @@
 import type { ClockTime, LocalDate } from '../calendar';
 import { isAmbiguousDate, plainName, provenDateOrder, type DateOrder } from '../csv';
 import { allowedRange, isInRange, LIMITS, UNITS, type Unit } from '../records';
+import { isThinProof } from './dateOrders';
 import type { Entry } from './entries';
 import type { CellDate } from './rowTimes';
 import type { MeterFileAnswers, Question, TimeSlot } from './types';
@@ -52,9 +53,12 @@ export const settle = (
 ): Settled | Question => {
   const answers: MeterFileAnswers = {};
 
-  const proven = provenDateOrder(dates);
+  const possible = provenDateOrder(dates);
+  const proven = possible && !isThinProof(dates, possible) ? possible : undefined;
+  // Thin proof is still reason enough not to recall the opposite.
+  const recalledOrder = possible && possible !== recalled.dateOrder ? undefined : recalled.dateOrder;
   const ambiguous = entries.find(({ when: { date } }) => date && isAmbiguousDate(date) && isSupportedDate(date.dmy));
-  const order = given.dateOrder ?? proven ?? (ambiguous && recalled.dateOrder);
+  const order = given.dateOrder ?? proven ?? (ambiguous && recalledOrder);
   if (!order && ambiguous) {
     const { dmy = '', mdy = '', hasYear } = ambiguous.when.date as CellDate;
     return { about: 'dateOrder', line: ambiguous.line, text: ambiguous.when.text, dates: { dmy, mdy }, hasYear };

@@ -24,7 +24,9 @@ export type SkipReason =
   | 'bad-date'
   | 'bad-time'
   | 'future'
-  | 'extra-cells';
+  | 'extra-cells'
+  | 'split-decimal'
+  | 'several-people';
 
 export interface SkippedEntry {
   line: number;

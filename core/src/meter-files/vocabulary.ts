@@ -177,6 +177,9 @@ const usualTimeIn = lookUp<ClockTime>([
 /** Only to offer, in the question about the time of day. */
 export const likelyTimeOf = (slot: string): ClockTime => usualTimeIn(slot) ?? '07:00';
 
+export const PERSON_HEADING =
+  /^(((first|last|full|given|family) ?|sur|vor|nach)?name|(patient|person|client|user|member|resident)( s)? ?(name|id)?|who|nom|nombre|nome|naam)$/;
+
 export const DAY_PART = /^([ap]\.? ?m\.?|morning|midday|noon|afternoon|evening|night|bedtime)$/i;
 
 /** What people and spreadsheets put where there is no value. */

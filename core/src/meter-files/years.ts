@@ -2,7 +2,7 @@ import { daysBetween, type LocalDate } from '../calendar';
 import { dateInOrder, type DateOrder } from '../csv';
 import { STAND_IN_YEAR, type CellDate } from './rowTimes';
 
-const YEAR_DAYS = 366;
+export const YEAR_DAYS = 366;
 /** A longer step says nothing of which way the rows run. */
 const LONGEST_TELLING_STEP = 92;
 /** A shorter step the wrong way is a row out of order, not a new year. */

@@ -98,7 +98,7 @@ const remarksOn = ({ readings, sensor, skipped, columns }: MeterFileContents): s
     const undated = skipped.find(({ reason }) => reason === 'bad-date');
     remarks.push(
       undated
-        ? `No readings: dates must be from 2000 to 2100, and line ${undated.line} has "${undated.text}"`
+        ? `No readings: dates must be clear and from 2000 to 2100, and line ${undated.line} has "${undated.text}"`
         : 'No readings: "skipped" gives the reason for each value that was found',
     );
   }

@@ -120,6 +120,8 @@ export const importing = {
     'bad-time': 'The time of day is missing or unclear. Write it like 6:15 PM or 18:15',
     future: 'The time is in the future',
     'extra-cells': 'The row has more cells than there are headings',
+    'split-decimal': 'A comma may have split one value over two columns. Write it with a point, like 5.4 or 5.0',
+    'several-people': 'The sheet names more than one person. Save your own rows as a file of their own',
   },
   added: '{{amount}} added',
   addedHint: 'You will find them under the dates on which they were measured.',
