@@ -195,7 +195,7 @@ test.describe('clocks and zones', () => {
       await openTab(page, 'More');
       await page.getByRole('button', { name: /Denver/ }).click();
       await field(page, 'Search').fill('London');
-      await page.getByRole('button', { name: /London/ }).click();
+      await page.getByRole('button', { name: /^London Westminster/ }).click();
       await openTab(page, 'Today');
       await expect(task(page, 'Task t10')).toBeVisible();
       await expect(offer).toBeHidden();

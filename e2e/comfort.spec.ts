@@ -74,7 +74,7 @@ test('a keyboard that lies over the page, as Safari’s does, hides neither the 
 test.describe('a reminder that the service worker showed, as in Chrome on Android', () => {
   const tap = (worker) =>
     worker.evaluate(() => {
-      const notification = { data: '2027-01-05', close: () => {} };
+      const notification = { data: { date: '2027-01-05' }, close: () => {} };
       self.dispatchEvent(
         Object.assign(new Event('notificationclick'), { notification, waitUntil: (work) => work.catch(() => {}) }),
       );
@@ -92,13 +92,17 @@ test.describe('a reminder that the service worker showed, as in Chrome on Androi
     await openToday(page, server, { time: NOW, tasks });
     await page.waitForFunction(() => navigator.serviceWorker.controller);
     const [worker] = context.serviceWorkers();
-    // A browser opens a window only for a real tap, so the test follows the address itself.
-    await worker.evaluate(() => (self.clients.openWindow = async (url) => (self.opened = url)) && null);
+    // A browser opens a window only for a real tap, so the test opens one and hands it to the worker.
+    await worker.evaluate(() => {
+      self.clients.openWindow = (url) => new Promise((resolve) => Object.assign(self, { opened: url, resolve }));
+    });
     await page.goto('about:blank');
     await expect.poll(() => worker.evaluate(async () => (await self.clients.matchAll()).length)).toBe(0);
     await tap(worker);
     await expect.poll(() => worker.evaluate('self.opened')).toBeDefined();
-    await page.goto(await worker.evaluate('self.opened'));
+    await page.goto(await worker.evaluate('self.opened'), { waitUntil: 'commit' });
+    await expect.poll(() => worker.evaluate(async () => (await self.clients.matchAll()).length)).toBe(1);
+    await worker.evaluate(async () => self.resolve((await self.clients.matchAll())[0]));
     await expect(page.getByText(/You are looking at Tuesday, January 5/)).toBeVisible();
     await expect(page).toHaveURL('/');
   });

@@ -57,7 +57,8 @@ const Today = ({ route }: RouteProps<'Today'>): ReactElement => {
     <Screen
       title={isToday ? t('today.title') : formatShortDate(date)}
       scrollRef={scrollRef}
-      pinned={!isToday && <OtherDayBanner date={date} today={today} onBack={backToToday} />}
+      // At the foot, so that the arrows and the days do not move under the finger that turned to another day.
+      footer={!isToday && <OtherDayBanner date={date} today={today} onBack={backToToday} />}
       actions={
         <>
           <HeaderLink

@@ -28,8 +28,6 @@ export const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    marginHorizontal: space.gutter,
-    marginBottom: space.sm,
     paddingVertical: space.xs,
     paddingRight: space.xs,
   },
