@@ -10,7 +10,11 @@ const isWhereLastClickFell = (node) => {
     window.followsClicks = true;
     addEventListener(
       'pointerup',
-      (click) => click.isTrusted && Object.assign(window, { lastClick: click, lastClickTime: click.timeStamp }),
+      (click) =>
+        // The app does not count a tap into a field.
+        click.isTrusted &&
+        !click.target.matches('input, textarea') &&
+        Object.assign(window, { lastClick: click, lastClickTime: click.timeStamp }),
       true,
     );
   }

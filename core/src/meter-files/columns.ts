@@ -1,5 +1,5 @@
 import { plainName, readTable, readTimeSpelling, type Table } from '../csv';
-import { readCellDate } from './rowTimes';
+import { readCellDate } from './cellDates';
 import type { ColumnRole, FileColumn, MeterFileAnswers } from './types';
 import { DAY_PART, isAccuChek, NO_VALUE, remembering, roleOfHeading } from './vocabulary';
 

@@ -1,6 +1,6 @@
 import { daysBetween, type LocalDate } from '../calendar';
 import { readDateSpelling, type DateOrder } from '../csv';
-import type { CellDate } from './rowTimes';
+import type { CellDate } from './cellDates';
 import { YEAR_DAYS } from './years';
 
 // Rows follow one another closely, so a wrong order of day, month and year makes them leap.

@@ -3,7 +3,7 @@ import { isAmbiguousDate, plainName, provenDateOrder, type DateOrder } from '../
 import { allowedRange, isInRange, LIMITS, UNITS, type Unit } from '../records';
 import { isThinProof } from './dateOrders';
 import type { Entry } from './entries';
-import type { CellDate } from './rowTimes';
+import type { CellDate } from './cellDates';
 import type { MeterFileAnswers, Question, TimeSlot } from './types';
 import type { ValueColumn } from './valueColumns';
 

@@ -1,6 +1,6 @@
 import { daysBetween, type LocalDate } from '../calendar';
 import { dateInOrder, type DateOrder } from '../csv';
-import { STAND_IN_YEAR, type CellDate } from './rowTimes';
+import { STAND_IN_YEAR, type CellDate } from './cellDates';
 
 export const YEAR_DAYS = 366;
 /** A longer step says nothing of which way the rows run. */

@@ -24,7 +24,7 @@ export const recordOfRow = <C extends Collection>(collection: C, row: Omit<SentR
   recordOf(collection, row.id, row.stamp, fieldsIn(row) as Fields);
 
 /** The text that the row's record would be stored as today, when its schema may have gained fields. */
-export const currentData = (row: Omit<SentRow, 'stamp'>): string | null => {
+const currentData = (row: Omit<SentRow, 'stamp'>): string | null => {
   const fields = fieldsIn(row);
   return fields && JSON.stringify(fieldsOf(row.collection, draftOf(row.collection, row.id, fields)));
 };
