@@ -1,7 +1,7 @@
 import { AndroidCategory, AndroidStyle, type IOSNotificationCategory, type Notification } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import { i18n } from '../locales';
-import type { ReminderButton, ReminderNotification } from './notifications.types';
+import type { ReminderButton, DoseNotice } from './notifications.types';
 
 export const CHANNEL = 'reminders';
 
@@ -26,7 +26,7 @@ const systemText = (body: string): string => (Platform.OS === 'android' ? body.r
 /** `alarm` comes at its time; `aloud` and `quiet` are shown now. */
 export type Delivery = 'alarm' | 'aloud' | 'quiet';
 
-export const toNotifee = (reminder: ReminderNotification, delivery: Delivery): Notification => {
+export const toNotifee = (reminder: DoseNotice, delivery: Delivery): Notification => {
   const { id, title, date, instant, expiresAt, doses } = reminder;
   const [text, hasButtons] = [systemText(reminder.body), doses.length > 0];
   return {
@@ -57,7 +57,7 @@ export const toNotifee = (reminder: ReminderNotification, delivery: Delivery): N
 };
 
 /** Undefined for a player's notification, and for one that an older release made. */
-export const fromNotifee = (notification: Notification | undefined): ReminderNotification | undefined => {
+export const fromNotifee = (notification: Notification | undefined): DoseNotice | undefined => {
   const text = notification?.data?.reminder;
   return typeof text === 'string' ? JSON.parse(text) : undefined;
 };

@@ -15,7 +15,7 @@ import type {
   NotificationAccess,
   Notifications,
   ReminderListener,
-  ReminderNotification,
+  DoseNotice,
   WantedNotifications,
 } from './notifications.types';
 import { reviewShown } from './shownNotifications';
@@ -37,7 +37,7 @@ const prepare = async (): Promise<void> => {
   isPrepared = true;
 };
 
-const setAlarm = async (reminder: ReminderNotification, access: NotificationAccess): Promise<void> => {
+const setAlarm = async (reminder: DoseNotice, access: NotificationAccess): Promise<void> => {
   const signature = JSON.stringify([reminder, access]);
   if (signatures.get(reminder.id) === signature) return;
   await notifee.createTriggerNotification(toNotifee(reminder, 'alarm'), {

@@ -4,7 +4,7 @@ import type { Task } from '@protocol/core/records';
 export type NamedDose = Pick<Task, 'taskId' | 'title' | 'dose'>;
 
 /** Its times are by the device's clock. */
-export interface ReminderNotification {
+export interface DoseNotice {
   id: string;
   /** The same for a reminder and its repeats, of which only the newest stays on show. */
   key: string;
@@ -20,9 +20,9 @@ export interface ReminderNotification {
 
 export interface WantedNotifications {
   /** Soonest first. */
-  pending: readonly ReminderNotification[];
+  pending: readonly DoseNotice[];
   /** Those whose time has come and that may stay, as they read now. One that was swiped away does not return. */
-  standing: readonly ReminderNotification[];
+  standing: readonly DoseNotice[];
 }
 
 export type ReminderButton = 'done' | 'later';
@@ -31,7 +31,7 @@ export interface ReminderListener {
   /** A tap on the notification itself. */
   onTap: (date: LocalDate) => void;
   /** The system may stop the app once this or `onDelivery` has resolved. */
-  onButton: (button: ReminderButton, notification: ReminderNotification) => Promise<void>;
+  onButton: (button: ReminderButton, notification: DoseNotice) => Promise<void>;
   onDelivery: () => Promise<void>;
 }
 
@@ -47,7 +47,7 @@ export interface Notifications {
   /** Makes these the only ones. One on show is reworded without a sound, so that no dose is taken twice. */
   schedule: (wanted: WantedNotifications, access: NotificationAccess) => Promise<void>;
   /** Shows it at once, in place of the one with its id. */
-  show: (notification: ReminderNotification) => Promise<void>;
+  show: (notification: DoseNotice) => Promise<void>;
   /** Removes the pending ones and those on show. */
   cancelAll: () => Promise<void>;
   /** Call it once, before the first component, since the system may start the app for an event alone. */

@@ -4,7 +4,7 @@ import type {
   Notifications,
   ReminderButton,
   ReminderListener,
-  ReminderNotification,
+  DoseNotice,
   WantedNotifications,
 } from './notifications.types';
 import { reviewShown } from './shownNotifications';
@@ -15,13 +15,13 @@ import { reviewShown } from './shownNotifications';
 const LONGEST_WAIT_MS = 30_000;
 const BUTTONS: ReminderButton[] = ['done', 'later'];
 
-let pending: readonly ReminderNotification[] = [];
+let pending: readonly DoseNotice[] = [];
 let timer: ReturnType<typeof setTimeout> | undefined;
 let listener: ReminderListener | undefined;
 const shownByPage = new Set<Notification>();
 const inTurn = takeTurns();
 
-const showFromPage = ({ title, date }: ReminderNotification, options: NotificationOptions): void => {
+const showFromPage = ({ title, date }: DoseNotice, options: NotificationOptions): void => {
   const notification = new Notification(title, options);
   shownByPage.add(notification);
   notification.onclose = (): void => void shownByPage.delete(notification);
@@ -32,7 +32,7 @@ const showFromPage = ({ title, date }: ReminderNotification, options: Notificati
 };
 
 /** Only a service worker's notification can have buttons, and only in a browser that has `maxActions`. */
-const show = async (reminder: ReminderNotification, silent = false): Promise<void> => {
+const show = async (reminder: DoseNotice, silent = false): Promise<void> => {
   const options = { body: reminder.body, tag: reminder.id, requireInteraction: true, silent, data: reminder };
   const worker = 'maxActions' in Notification ? await navigator.serviceWorker?.getRegistration() : undefined;
   if (!worker?.active) return showFromPage(reminder, options);
@@ -44,7 +44,7 @@ const show = async (reminder: ReminderNotification, silent = false): Promise<voi
 const updateShown = async (standing: WantedNotifications['standing']): Promise<void> => {
   const worker = await navigator.serviceWorker?.getRegistration();
   const all = [...shownByPage, ...((await worker?.getNotifications?.()) ?? [])];
-  const shown = all.flatMap(({ data }): ReminderNotification[] => (data?.key ? [data] : []));
+  const shown = all.flatMap(({ data }): DoseNotice[] => (data?.key ? [data] : []));
   const { withdrawn, reworded } = reviewShown([...new Map(shown.map((each) => [each.id, each])).values()], standing);
   for (const notification of all) {
     const isWithdrawn = !notification.data?.key || withdrawn.includes(notification.tag);
@@ -96,7 +96,7 @@ export const notifications: Notifications = {
     listener = heard;
     // The service worker passes each press on, to a page that it opens if there is none.
     navigator.serviceWorker?.addEventListener('message', ({ data }) => {
-      const reminder: ReminderNotification | undefined = data?.reminder;
+      const reminder: DoseNotice | undefined = data?.reminder;
       if (!reminder?.date) return;
       if (BUTTONS.includes(data.action)) void heard.onButton(data.action, reminder);
       else heard.onTap(reminder.date);

@@ -1,16 +1,13 @@
-import type { ReminderNotification } from './notifications.types';
+import type { DoseNotice } from './notifications.types';
 
 interface Review {
   /** Ids. */
   withdrawn: string[];
-  reworded: ReminderNotification[];
+  reworded: DoseNotice[];
 }
 
 /** What must change for those on show to be at most one of each standing reminder, in its present words. */
-export const reviewShown = (
-  shown: readonly ReminderNotification[],
-  standing: readonly ReminderNotification[],
-): Review => {
+export const reviewShown = (shown: readonly DoseNotice[], standing: readonly DoseNotice[]): Review => {
   const review: Review = { withdrawn: [], reworded: [] };
   const unmatched = new Map(standing.map((each) => [each.key, each]));
   for (const old of [...shown].sort((a, b) => b.instant - a.instant)) {

@@ -1,7 +1,7 @@
 import { useClinicConfig } from '../clinic/useClinicConfig';
 import { useClinicUpkeep } from '../clinic/useClinicUpkeep';
 import { useUploadQueue } from '../diary/useUploadQueue';
-import { useReminderSchedule } from '../reminders/useReminders';
+import { useReminderSchedule } from '../reminders/reminderHooks';
 import { useWearableSync } from '../wearables/useWearableSync';
 
 /** What goes on for a signed-in patient whichever screen is open. */

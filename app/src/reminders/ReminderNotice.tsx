@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../components';
-import { useReminderProblem } from './useReminders';
+import { useReminderProblem } from './reminderHooks';
 
 /** Says so when reminders would not come, or not on time. `isWanted` is for a form whose reminder is not saved yet. */
 const ReminderNotice = ({ isWanted }: { isWanted?: boolean }): ReactElement | null => {

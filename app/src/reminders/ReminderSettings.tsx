@@ -8,7 +8,7 @@ import { useUser } from '../hooks/useUser';
 import { replica } from '../store';
 import ReminderNotice from './ReminderNotice';
 import { setRemindersOn } from './schedule';
-import { useRemindersOn } from './useReminders';
+import { useRemindersOn } from './reminderHooks';
 
 const USUAL_TIMES: Record<Slot, ClockTime> = { morning: '08:00', midday: '12:30', evening: '19:00' };
 

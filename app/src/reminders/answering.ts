@@ -2,7 +2,7 @@ import { outcomeOn, versionOn } from '@protocol/core/adherence';
 import type { LocalDate } from '@protocol/core/calendar';
 import { createStore } from 'zustand/vanilla';
 import { notifications } from '../device/notifications';
-import type { ReminderButton, ReminderNotification } from '../device/notifications.types';
+import type { ReminderButton, DoseNotice } from '../device/notifications.types';
 import { i18n } from '../locales';
 import { tick } from '../plan/ticking';
 import { queries, replica, session, syncLoop, type SessionState } from '../store';
@@ -28,7 +28,7 @@ const openedSession = (): Promise<SessionState> =>
     look(session.state.getState());
   });
 
-const tickOpenDoses = async ({ date, doses }: ReminderNotification): Promise<void> => {
+const tickOpenDoses = async ({ date, doses }: DoseNotice): Promise<void> => {
   const plan = await replica.read(queries.plan);
   const marks = await replica.read(queries.marks({ from: date, to: date }));
   const open = doses.flatMap(({ taskId, title, dose }) => {
@@ -48,7 +48,7 @@ const catchUp = async (): Promise<void> => {
 /** So that the second of two presses finds the first one's ticks. */
 const inTurn = takeTurns();
 
-const onButton = async (button: ReminderButton, pressed: ReminderNotification): Promise<void> => {
+const onButton = async (button: ReminderButton, pressed: DoseNotice): Promise<void> => {
   const { status, account } = await openedSession();
   if (status === 'open-elsewhere') return;
   if (status === 'signed-out') return notifications.cancelAll();

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@protocol/core/calendar';
 import type { Reminder, Reminders } from '@protocol/core/reminders';
-import type { NamedDose, ReminderNotification, WantedNotifications } from '../device/notifications.types';
+import type { NamedDose, DoseNotice, WantedNotifications } from '../device/notifications.types';
 import { i18n } from '../locales';
 import { formatTime, formatWeekday } from '../locales/format';
 
@@ -25,12 +25,12 @@ const bodyOf = (doses: readonly NamedDose[]): string => {
 export const toNotifications = ({ pending, standing, requests }: Reminders, shift: number): WantedNotifications => {
   const titles = new Map([...pending, ...standing].map((each) => [each.id, knownTitles.get(each.id) ?? titleOf(each)]));
   knownTitles = titles;
-  const ofReminder = ({ id, key, date, instant, expiresAt, tasks }: Reminder): ReminderNotification => {
+  const ofReminder = ({ id, key, date, instant, expiresAt, tasks }: Reminder): DoseNotice => {
     const doses = tasks.map(({ taskId, title, dose }) => ({ taskId, title, dose }));
     const times = { instant: instant - shift, expiresAt: expiresAt - shift };
     return { id, key, date, ...times, title: titles.get(id) as string, body: bodyOf(doses), doses };
   };
-  const ofRequest = ({ date, instant }: Reminders['requests'][number], index: number): ReminderNotification => ({
+  const ofRequest = ({ date, instant }: Reminders['requests'][number], index: number): DoseNotice => ({
     id: `open-app/${index}`,
     key: 'open-app',
     date,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { useReminderProblem } from '../../reminders/useReminders';
+import { useReminderProblem } from '../../reminders/reminderHooks';
 import Prompt from './Prompt';
 
 const ReminderPrompt = (): ReactElement | null => {

@@ -1,4 +1,4 @@
-import type { ReminderNotification } from '../../../../app/src/device/notifications.types';
+import type { DoseNotice } from '../../../../app/src/device/notifications.types';
 import { appModule, emit, ensure, host, scene, step } from './engine';
 import { expectScreen, mountApp, settle } from './hands';
 import { shown } from './libraries';
@@ -25,7 +25,7 @@ async function pressAllDone(): Promise<void> {
   }
   await pass(5000);
 
-  const { date, doses }: ReminderNotification = JSON.parse((notification as any).data.reminder);
+  const { date, doses }: DoseNotice = JSON.parse((notification as any).data.reminder);
   const { replica } = appModule('store/index.ts');
   const ticks = await Promise.all(doses.map(({ taskId }) => replica.find('completions', `${taskId}:${date}`)));
   ensure(ticks.length > 0 && ticks.every(Boolean), 'The button did not tick every dose');
