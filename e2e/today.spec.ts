@@ -50,6 +50,8 @@ test('other days are reached by tap, arrow, swipe and date; only past ones can b
   await expect(task(page, 'Walk')).toContainText('Done, added Jan 6');
   await expect(day(page, 'Tuesday, January 5, 1 of 4 done, Low')).toBeChecked();
 
+  // The tick may have scrolled this row out of view.
+  await task(page, 'Vitamin D3').hover();
   const { y } = await task(page, 'Vitamin D3').boundingBox();
   await page.mouse.move(90, y + 20);
   await page.mouse.down();
