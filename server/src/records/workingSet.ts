@@ -15,6 +15,8 @@ export interface MergeNotes {
   seen?: number[];
   /** The other writes of a tick, latest first. One stands again if those after it are withdrawn. */
   rivals?: Rival[];
+  /** The stamps of the latest writes that were withdrawn. A restore needs them, since an Undo lowers the stamp. */
+  undone?: number[];
 }
 
 const MOST_RIVALS = 8;
@@ -77,7 +79,7 @@ export class WorkingSet {
     }
     const { stamp } = write;
     const isLowered = stamp !== null && !edited && isTooFarAhead(stamp, this.now);
-    const { seen, rivals } = notesOf(stored);
+    const { seen, rivals, undone } = notesOf(stored);
     // A delete leaves no health data, so the rivals go with it.
     const hasRival = stored && write.collection === 'completions' && write.data !== null;
     return this.set(write.key, {
@@ -92,7 +94,7 @@ export class WorkingSet {
         : (stored?.lowered_stamps ?? null),
       merge_notes:
         stored || edited
-          ? asText({ ...edited, seen, rivals: hasRival && !edited ? withRival(rivals, stored) : undefined })
+          ? asText({ ...edited, seen, undone, rivals: hasRival && !edited ? withRival(rivals, stored) : undefined })
           : null,
     });
   }
@@ -120,12 +122,13 @@ export class WorkingSet {
       (rival) => rival.data !== data || (rival.stamp !== stamp && !wasLowered),
     );
     const rivals = first.data !== null && rest.length > 0 ? rest : undefined;
+    const undone = first === stored ? notes.undone : [...(notes.undone ?? []), stored.stamp].slice(-MOST_RIVALS);
     this.set(key, {
       ...stored,
       stamp: first.stamp,
       data: first.data,
       day: first.day,
-      merge_notes: asText({ ...notes, rivals }),
+      merge_notes: asText({ ...notes, rivals, undone }),
     });
   }
 
