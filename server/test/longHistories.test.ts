@@ -1,12 +1,13 @@
 import { buildPlan, countActiveTasks } from '@protocol/core/adherence';
 import { shiftDate } from '@protocol/core/calendar';
 import { LIMITS } from '@protocol/core/records';
+import { SYNC_PROTOCOL } from '@protocol/core/sync';
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { eraseOwnerlessRecords } from '../src/auth/eraseAccount';
 import { Turns } from '../src/jobs/turns';
 import { checkWrite } from '../src/records/checkWrite';
-import { removing, saving } from '../src/records/recordStore';
+import { RecordStore, removing, saving } from '../src/records/recordStore';
 import { TaskVersions } from '../src/records/taskVersions';
 import { hashToken } from '../src/secret';
 import { reading, taskVersion } from './support/records';
@@ -26,7 +27,7 @@ const patientWithReadings = async (count) => {
   return patient;
 };
 
-test('a task at its cap of versions can be edited but gets no more, and one sync rewrites only so many', async () => {
+test('a task at its cap of versions gets no more', async () => {
   const { records, call } = await server.signIn();
   const dates = Array.from({ length: LIMITS.versionsPerTask + 1 }, (_, day) => shiftDate('2000-01-01', day));
   const [extra, ...versions] = dates.map((date) => taskVersion('walk', date));
@@ -36,11 +37,89 @@ test('a task at its cap of versions can be edited but gets no more, and one sync
   );
   const refused = await call('PUT', `/tasks/${extra.id}`, extra);
   expect([refused.status, refused.body.message]).toEqual([400, 'id: A task has at most 10,000 versions']);
+});
 
-  const edit = (title) => ({ collection: 'tasks', id: versions[0].id, stamp: null, kind: 'edit', record: { title } });
-  const { refusals } = await records.write('patient', [edit('Stroll'), edit('Run')]);
-  expect(refusals.map(({ index, error }) => [index, error.statusCode])).toEqual([[1, 413]]);
-  expect(new Set((await records.all('tasks')).map(({ title }) => title))).toEqual(new Set(['Stroll']));
+const patientWithVersions = async (count, ...taskIds) => {
+  const patient = await server.signIn();
+  const dates = Array.from({ length: count }, (_, day) => shiftDate('2000-01-01', day));
+  const writes = taskIds.flatMap((taskId) => dates.map((date) => saving('tasks', taskVersion(taskId, date))));
+  await patient.records.writeAll('patient', writes);
+  return { ...patient, dates };
+};
+
+const titled = async ({ records }, title) => (await records.all('tasks')).filter((task) => task.title === title);
+
+test('a change reaches 1,000 later versions at most, and so does one sync', async () => {
+  const patient = await patientWithVersions(1200, 'walk', 'swim');
+  const stamp = server.services.now() + 1000;
+  const edit = (taskId, day, title) => ({
+    collection: 'tasks',
+    id: `${taskId}:${patient.dates[day]}`,
+    stamp,
+    kind: 'edit',
+    fields: { title },
+  });
+  const stop = {
+    ...edit('swim', 0),
+    kind: undefined,
+    fields: taskVersion('swim', patient.dates[0], { active: false }),
+  };
+  const writes = [
+    edit('walk', 198, 'Run'),
+    stop,
+    edit('walk', 199, 'Stroll'),
+    edit('swim', 1100, 'Dive'),
+    edit('swim', 1199, 'Float'),
+  ];
+  const { body } = await patient.call('POST', '/sync', { protocol: SYNC_PROTOCOL, writes });
+
+  const tooFar = 'id: A change reaches at most 1,000 later versions of its task. Date it later';
+  expect(body.refused).toEqual([
+    { index: 0, message: tooFar },
+    { index: 1, message: tooFar },
+    { index: 3, message: 'id: Too many versions of tasks were changed at once. Send this change again' },
+  ]);
+  expect([await titled(patient, 'Stroll'), await titled(patient, 'Float')].map(({ length }) => length)).toEqual([
+    1001, 1,
+  ]);
+});
+
+test('only writes that read a great deal are worked out aside', async () => {
+  const asideFor = async ({ user }, writes) => {
+    const plain = new RecordStore(server.services, user.id);
+    const planAside = vi.fn((...asked) => plain.plan(...asked));
+    const { refusals } = await new RecordStore(server.services, user.id, planAside).write('patient', writes);
+    return [planAside.mock.calls.length, refusals];
+  };
+  const [usual, long] = [await patientWithVersions(250, 'walk'), await patientWithVersions(2001, 'walk')];
+  const task = [saving('tasks', taskVersion('swim', '2020-01-01'))];
+  const edit = [{ collection: 'tasks', id: 'walk:2000-01-01', stamp: null, kind: 'edit', record: { title: 'Run' } }];
+  const crowded = await patientWithReadings(2001);
+  const elsewhen = reading({ measuredAt: '2001-01-01T07:00:00Z' });
+
+  expect(await asideFor(usual, task)).toEqual([0, []]);
+  expect(await asideFor(usual, edit)).toEqual([1, []]);
+  expect(await asideFor(long, task)).toEqual([1, []]);
+  expect(await asideFor(long, [saving('readings', reading())])).toEqual([0, []]);
+  expect(await asideFor(crowded, [saving('readings', elsewhen)])).toEqual([0, []]);
+  expect(await asideFor(crowded, [saving('readings', reading())])).toEqual([1, []]);
+});
+
+test('a write that is worked out aside is worked out again if another came first', async () => {
+  const patient = await patientWithVersions(300, 'walk');
+  const edit = (record) => [{ collection: 'tasks', id: 'walk:2000-01-01', stamp: null, kind: 'edit', record }];
+  const interruptions = [edit({ slot: 'evening' })];
+  const interrupted = new RecordStore(server.services, patient.user.id, async (...asked) => {
+    const plan = await patient.records.plan(...asked);
+    await patient.records.write('patient', interruptions.pop() ?? []);
+    return plan;
+  });
+  await interrupted.write('patient', edit({ title: 'Run' }));
+  expect((await titled(patient, 'Run')).filter(({ slot }) => slot === 'evening')).toHaveLength(300);
+
+  interruptions.push(...patient.dates.slice(0, 9).map((instructions) => edit({ instructions })));
+  await expect(interrupted.write('patient', edit({ title: 'Jog' }))).rejects.toMatchObject({ statusCode: 423 });
+  expect(await titled(patient, 'Jog')).toEqual([]);
 });
 
 test('whether a task is active, kept up write by write, agrees with the whole plan', () => {

@@ -12,6 +12,7 @@ export const LIMITS = {
   activeTasks: 200,
   /** A change on every day for 27 years. */
   versionsPerTask: 10_000,
+  laterVersionsPerChange: 1000,
   videoSeconds: 180,
   firstDate: '2000-01-01',
   lastDate: '2100-12-31',

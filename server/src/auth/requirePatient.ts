@@ -1,5 +1,6 @@
 import type { FastifyRequest } from 'fastify';
 import type { Api } from '../http/routes';
+import { runHeavyJob } from '../jobs/heavyJobs';
 import { RecordStore } from '../records/recordStore';
 import type { Services } from '../services';
 import { authenticate } from './sessions';
@@ -27,7 +28,9 @@ export const requirePatient = (scope: Api, services: Services): void => {
   });
   scope.addHook('onRequest', async (request, reply) => {
     const { user_id: id } = await authenticate(services, bearerToken(request));
-    request.patient = { id, records: new RecordStore(services, id) };
+    const planAside: RecordStore['plan'] = (writer, writes) =>
+      runHeavyJob(services, request, 'writes', { writer, writes });
+    request.patient = { id, records: new RecordStore(services, id, planAside) };
     void reply.header('cache-control', 'no-store');
   });
 };

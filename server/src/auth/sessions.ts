@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS } from '@protocol/core/calendar';
 import type { Grant } from '@protocol/core/records';
+import { prepared } from '../db/prepared';
 import type { Tables } from '../db/tables';
 import { accountDeleted, HttpError } from '../http/httpError';
 import { noteEnded, noteInUse } from '../operations/ledger';
@@ -30,12 +31,14 @@ const hashesOf = (pair: TokenPair): Pick<SessionRow, 'token_hash' | 'refresh_has
   refresh_hash: hashToken(pair.refreshToken),
 });
 
+const selectSession = prepared((db, id: string) => db.selectFrom('sessions').selectAll().where('id', '=', id));
+
 const sessionNamedBy = async ({ db }: Services, token: string): Promise<SessionRow> => {
   const [, userId, sessionId] = TOKEN_SHAPE.exec(token) ?? [];
   if (!userId || !sessionId) {
     throw signInAgain();
   }
-  const session = await db.selectFrom('sessions').selectAll().where('id', '=', sessionId).executeTakeFirst();
+  const [session] = await selectSession(db, sessionId);
   if (session) {
     return session;
   }

@@ -1,13 +1,13 @@
 // Work that grows with a patient's history runs in worker threads, so that nobody else waits for it.
 import { availableParallelism } from 'node:os';
-import { MINUTE_MS, type DateRange } from '@protocol/core/calendar';
+import { MINUTE_MS } from '@protocol/core/calendar';
 import type { FastifyRequest } from 'fastify';
 import { Piscina } from 'piscina';
 import { withDatabaseAddress } from '../db/reading';
 import { HttpError } from '../http/httpError';
 import type { Services } from '../services';
 import { Turns } from './turns';
-import type { Job, JobName, JobResult, Outcome } from './worker';
+import type { Job, JobInput, JobName, JobResult, Outcome } from './worker';
 
 const MOST_JOBS_PER_PATIENT = 10;
 
@@ -29,14 +29,14 @@ export const runHeavyJob = <Name extends JobName>(
   services: Services,
   { patient, socket }: Pick<FastifyRequest, 'patient' | 'socket'>,
   name: Name,
-  range: DateRange,
+  input: JobInput<Name>,
 ): Promise<JobResult<Name>> =>
   turns.take(patient.id, async () => {
     if (socket.destroyed) {
       throw new HttpError(408, 'The caller left before the work began');
     }
     const outcome = await withDatabaseAddress(services, (database) =>
-      pool.run({ name, database, owner: patient.id, range, now: services.now() }),
+      pool.run({ name, database, owner: patient.id, input, now: services.now() }),
     );
     if ('refusal' in outcome) {
       const { statusCode, body } = outcome.refusal;

@@ -1,145 +1,39 @@
-import { idField, type Collection, type Writer } from '@protocol/core/records';
-import { keyOfRow, type RowKey } from '@protocol/core/sync';
+// Each of these runs inside the caller's transaction.
 import type { Db } from '../db/database';
-import { HttpError } from '../http/httpError';
-import { roomLeft } from './caps';
-import { checkWrite, type CheckedWrite, type Write } from './checkWrite';
-import { applyEdit, keepUnseenWriting, type Batch } from './edits';
+import type { Write } from './checkWrite';
 import { reservePlaces } from './feeds';
-import { alignItems } from './itemRules';
-import { repeatedImports } from './repeatedImports';
-import { fieldsIn, hasSameRecord, loadRows, saveRows, type SentRow } from './storedRows';
-import { TaskRules } from './taskRules';
-import { WorkingSet } from './workingSet';
+import { isHeavy } from './heavyWrites';
+import { planWrites, type WriteContext, type WritePlan } from './planWrites';
+import { saveRows } from './storedRows';
 
-export interface WriteResult {
-  refusals: { index: number; error: HttpError }[];
-  /** The rows that stand, wherever they differ from what the writer last sent. */
-  corrections: SentRow[];
-  removed: RowKey[];
-  /** The feed's counter before and after these writes. */
-  seqBefore: number;
+export interface WriteResult extends WritePlan {
   seqAfter: number;
 }
 
-interface Context {
-  db: Db;
-  owner: string;
-  writer: Writer;
-  now: number;
-  timeZone: () => Promise<string>;
-}
-
-/** A write to one of these can change its neighbours. */
-const LOADED_WHOLE: readonly Collection[] = ['tasks', 'reports'];
-
-const orRefusal = <T>(work: () => T): T | HttpError => {
-  try {
-    return work();
-  } catch (error) {
-    if (error instanceof HttpError) {
-      return error;
-    }
-    throw error;
-  }
-};
-
-const keepOneCurrentReport = (rows: WorkingSet, write: CheckedWrite, now: number): void => {
-  if (fieldsIn(write)?.isCurrent) {
-    for (const report of rows.recordsOf('reports').filter(({ id, isCurrent }) => isCurrent && id !== write.id)) {
-      const record = { ...report, isCurrent: false };
-      rows.put(checkWrite('server', { collection: 'reports', id: report.id, stamp: null, record }, now));
-    }
-  }
-};
-
-const correctionsOf = (rows: WorkingSet, accepted: readonly CheckedWrite[], doubtful: readonly RowKey[]): SentRow[] => {
-  const lastSent = new Map(accepted.map((write) => [write.key, write]));
-  const corrections = new Map<string, SentRow>();
-  const compare = ({ collection, id }: RowKey, key: string): void => {
-    const standing = rows.get(key) ?? { collection, id, stamp: 0, data: null };
-    const sent = lastSent.get(key);
-    if (sent?.kind || sent?.stamp !== standing.stamp || sent.data !== standing.data) {
-      corrections.set(key, standing);
-    }
-  };
-  rows.changed.forEach(compare);
-  lastSent.forEach(compare);
-  doubtful.forEach((row) => compare(row, keyOfRow(row)));
-  return [...corrections.values()];
-};
-
-/** Applies writes in order, inside the caller's transaction. A refused write does not hold up the others. */
-export const applyWrites = async (context: Context, writes: readonly Write[]): Promise<WriteResult> => {
-  const { db, owner, writer, now } = context;
-  const checked = writes.map((write) => orRefusal(() => checkWrite(writer, write, now)));
-  const accepted = checked.filter((write): write is CheckedWrite => !(write instanceof HttpError));
-  const refused = writes.filter(
-    ({ id }, index) => checked[index] instanceof HttpError && idField.safeParse(id).success,
-  );
-  const keys = [...accepted, ...refused];
-
-  const { seq: seqBefore } = await reservePlaces(db, owner, writes.length);
-  const stored = await loadRows(db, owner, keys, LOADED_WHOLE);
-  const rows = new WorkingSet(stored, await roomLeft(db, owner, seqBefore, accepted, stored), now);
-  const hasTasks = keys.some(({ collection }) => collection === 'tasks');
-  const zone = hasTasks || accepted.some(({ kind, saw }) => kind === 'edit' || saw) ? await context.timeZone() : 'UTC';
-  const taskRules = hasTasks ? new TaskRules(rows, zone, now) : undefined;
-  const batch: Batch = { rows, writer, zone, taskRules };
-  const doubtful: RowKey[] = [...refused];
-  const isRepeatedImport = await repeatedImports(db, owner, rows, accepted);
-
-  const apply = (write: CheckedWrite): void => {
-    if (write.collection === 'tasks') {
-      taskRules?.requireOwner(writer, write);
-    }
-    if (write.kind === 'edit') {
-      applyEdit(batch, write).forEach((row) => doubtful.push(row));
-      return;
-    }
-    if (write.kind === 'withdraw') {
-      rows.withdraw(write);
-      return;
-    }
-    // Publishing the same thing again changes nothing, so it gives phones nothing to download.
-    const isRepeat = writer !== 'patient' && write.stamp === null && hasSameRecord(rows.get(write.key), write);
-    if (isRepeat || isRepeatedImport(write)) {
-      return;
-    }
-    if (!rows.wins(write)) {
-      rows.keepAsRival(write);
-      return;
-    }
-    keepUnseenWriting(batch, write);
-    if (write.collection === 'tasks') {
-      taskRules?.put(writer, write);
-      return;
-    }
-    rows.put(write);
-    if (write.collection === 'reports') {
-      keepOneCurrentReport(rows, write, now);
-    }
-  };
-  const refusals = checked.flatMap((write, index) => {
-    const error = write instanceof HttpError ? write : orRefusal(() => apply(write));
-    return error instanceof HttpError ? [{ index, error }] : [];
-  });
-  taskRules?.removeSuperseded();
-  if (taskRules && writer === 'patient') {
-    // At the cap of versions this stops short, which must not undo the writes.
-    orRefusal(() => alignItems(rows, taskRules, accepted));
-  }
-
-  const changed = [...rows.changed.values()];
-  if (changed.length > writes.length) {
-    await reservePlaces(db, owner, changed.length - writes.length);
+const store = async (db: Db, owner: string, plan: WritePlan, reserved: number): Promise<WriteResult> => {
+  const { changed, seqBefore } = plan;
+  if (changed.length > reserved) {
+    await reservePlaces(db, owner, changed.length - reserved);
   }
   await saveRows(db, owner, changed, seqBefore);
-  return {
-    refusals,
-    corrections: correctionsOf(rows, accepted, doubtful),
-    removed: changed.filter(({ data }) => data === null),
-    seqBefore,
-    seqAfter: seqBefore + Math.max(writes.length, changed.length),
-  };
+  return { ...plan, seqAfter: seqBefore + Math.max(reserved, changed.length) };
 };
+
+/** With `onlyIfLight`, writes that would keep other patients waiting are left undone, and there is no result. */
+export const applyWrites = async (
+  context: WriteContext,
+  writes: readonly Write[],
+  onlyIfLight: boolean,
+): Promise<WriteResult | undefined> => {
+  const { db, owner } = context;
+  const { seq } = await reservePlaces(db, owner, writes.length);
+  if (onlyIfLight && (await isHeavy(db, owner, writes, seq))) {
+    await reservePlaces(db, owner, -writes.length);
+    return undefined;
+  }
+  return store(db, owner, await planWrites(context, writes, seq), writes.length);
+};
+
+/** Undefined if anything was written since the plan was made, which may have made it wrong. */
+export const applyPlan = async (db: Db, owner: string, plan: WritePlan): Promise<WriteResult | undefined> =>
+  (await reservePlaces(db, owner, 0)).seq === plan.seqBefore ? store(db, owner, plan, 0) : undefined;

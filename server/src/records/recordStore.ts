@@ -10,14 +10,16 @@ import {
 import type { RowKey } from '@protocol/core/sync';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { inTransaction, type Db } from '../db/database';
+import { prepared } from '../db/prepared';
 import { inSharedCommit } from '../db/sharedCommit';
 import { isSqlite } from '../db/sqlite';
 import type { Tables } from '../db/tables';
-import { accountDeleted } from '../http/httpError';
+import { accountDeleted, HttpError } from '../http/httpError';
 import type { Services } from '../services';
-import { applyWrites, type WriteResult } from './applyWrites';
+import { applyPlan, applyWrites, type WriteResult } from './applyWrites';
 import type { Write } from './checkWrite';
 import { LIBRARY, readFeeds, reservePlaces, type Feed } from './feeds';
+import { planWrites, type WriteContext, type WritePlan } from './planWrites';
 import { recordOfRow, type SentRow } from './storedRows';
 
 type StoreContext = Pick<Services, 'db' | 'now' | 'removalListeners'>;
@@ -25,6 +27,8 @@ type RowQuery = SelectQueryBuilder<Tables, 'records', Omit<SentRow, 'collection'
 
 /** A place in a collection's order, which is by day and then by id. */
 export type ListPosition = [day: string, id: string];
+
+const MOST_PLANS = 5;
 
 export const saving = <C extends Collection>(collection: C, record: DraftOf<C>): Write => ({
   collection,
@@ -35,11 +39,24 @@ export const saving = <C extends Collection>(collection: C, record: DraftOf<C>):
 
 export const removing = (collection: Collection, id: string): Write => ({ collection, id, stamp: null, record: null });
 
+const selectChanges = prepared((db, owner: string, after: number, through: number, limit: number) =>
+  db
+    .selectFrom('records')
+    .select(['collection', 'id', 'stamp', 'data', 'seq'])
+    .where('owner', '=', owner)
+    .where('seq', '>', after)
+    .where('seq', '<=', through)
+    .orderBy('seq')
+    .limit(limit),
+);
+
 /** One owner's records, and the shared library. Nothing here can reach another patient's rows. */
 export class RecordStore {
   constructor(
     private readonly context: StoreContext,
     readonly owner: string,
+    /** Runs `plan` where it keeps nobody waiting. Without it, heavy writes are worked out in place. */
+    private readonly planAside?: RecordStore['plan'],
   ) {}
 
   /** The row, even if it is a delete marker. */
@@ -114,37 +131,41 @@ export class RecordStore {
     through: number,
     limit: number,
   ): Promise<(SentRow & { seq: number })[]> {
-    return this.context.db
-      .selectFrom('records')
-      .select(['collection', 'id', 'stamp', 'data', 'seq'])
-      .where('owner', '=', feed === 'own' ? this.owner : LIBRARY)
-      .where('seq', '>', after)
-      .where('seq', '<=', through)
-      .orderBy('seq')
-      .limit(limit)
-      .execute();
+    return selectChanges(this.context.db, feed === 'own' ? this.owner : LIBRARY, after, through, limit);
   }
 
   /** Stores the writes that pass and reports the others. */
   async write(writer: Writer, writes: readonly Write[]): Promise<WriteResult> {
-    const { owner, context } = this;
-    const result = await inSharedCommit(context.db, (db) => {
-      const timeZone = async (): Promise<string> =>
-        (await new RecordStore({ ...context, db }, owner).profile()).timezone;
-      return applyWrites({ db, owner, writer, now: context.now(), timeZone }, writes);
-    });
-    await this.announce(result.removed);
+    const { owner, context, planAside } = this;
+    let result = await inSharedCommit(context.db, (db) =>
+      applyWrites(this.writeContext(db, writer), writes, Boolean(planAside)),
+    );
+    for (let tries = 0; !result && planAside && tries < MOST_PLANS; tries++) {
+      const plan = await planAside(writer, writes);
+      result = await inSharedCommit(context.db, (db) => applyPlan(db, owner, plan));
+    }
+    if (!result) {
+      throw new HttpError(423, 'Other changes to your records kept arriving. Send these again');
+    }
+    await this.announce(result.changed.filter(({ data }) => data === null));
     return result;
   }
 
+  /** What `write` would do, if nothing else were written first. */
+  async plan(writer: Writer, writes: readonly Write[]): Promise<WritePlan> {
+    return planWrites(this.writeContext(this.context.db, writer), writes, (await this.feeds()).own.seq);
+  }
+
   /** Stores every write, or throws the first refusal and stores none. */
-  writeAll(writer: Writer, writes: readonly Write[]): Promise<void> {
-    return this.transaction(async (records) => {
+  async writeAll(writer: Writer, writes: readonly Write[]): Promise<void> {
+    const writeTo = async (records: RecordStore): Promise<void> => {
       const [refusal] = (await records.write(writer, writes)).refusals;
       if (refusal) {
-        throw refusal.error;
+        throw new HttpError(refusal.status, refusal.message);
       }
-    });
+    };
+    // A lone write has no others to take back, and nothing is worked out aside within a transaction.
+    await (this.planAside && writes.length === 1 ? writeTo(this) : this.transaction(writeTo));
   }
 
   /** Runs `work` alone among this owner's writers. Inside it, use only the store and `db` that it is given. */
@@ -157,6 +178,12 @@ export class RecordStore {
     });
     await this.announce(removed.flat());
     return result;
+  }
+
+  private writeContext(db: Db, writer: Writer): WriteContext {
+    const { owner, context } = this;
+    const timeZone = async (): Promise<string> => (await new RecordStore({ ...context, db }, owner).profile()).timezone;
+    return { db, owner, writer, now: context.now(), timeZone };
   }
 
   private async announce(removed: RowKey[]): Promise<void> {

@@ -103,11 +103,15 @@ export const putRecord = async (records: RecordStore, writer: Writer, write: Wri
   return standingRecord(records, write.collection, write.id);
 };
 
-export const deleteRecord = (store: RecordStore, writer: Writer, collection: Collection, id: string): Promise<void> =>
-  store.transaction(async (records) => {
-    const mayWrite = COLLECTIONS[collection].writers.includes(writer) && !providerOfId(id);
-    if (mayWrite && !(await records.row(collection, id))) {
-      throw notFound();
-    }
-    await records.writeAll(writer, [removing(collection, id)]);
-  });
+export const deleteRecord = async (
+  records: RecordStore,
+  writer: Writer,
+  collection: Collection,
+  id: string,
+): Promise<void> => {
+  const mayWrite = COLLECTIONS[collection].writers.includes(writer) && !providerOfId(id);
+  if (mayWrite && !(await records.row(collection, id))) {
+    throw notFound();
+  }
+  await records.writeAll(writer, [removing(collection, id)]);
+};

@@ -1,7 +1,7 @@
 import type { Collection, RecordOf } from '@protocol/core/records';
 import { draftOf, fieldsOf, keyOfRow, recordOf, type Fields, type RowKey } from '@protocol/core/sync';
-import { CompiledQuery } from 'kysely';
 import type { Db } from '../db/database';
+import { prepared } from '../db/prepared';
 import type { RecordsTable } from '../db/tables';
 
 export type StoredRow = Omit<RecordsTable, 'owner' | 'seq'>;
@@ -12,10 +12,13 @@ export type SentRow = Pick<StoredRow, 'collection' | 'id' | 'stamp' | 'data'>;
 // Few enough that statements repeat, and so are prepared once.
 const ROWS_PER_STATEMENT = 100;
 
-const inChunks = <T>(items: readonly T[]): T[][] =>
-  Array.from({ length: Math.ceil(items.length / ROWS_PER_STATEMENT) }, (_, index) =>
-    items.slice(index * ROWS_PER_STATEMENT, (index + 1) * ROWS_PER_STATEMENT),
-  );
+const inChunks = <T>(items: readonly T[], size = ROWS_PER_STATEMENT): T[][] => {
+  const chunks: T[][] = [];
+  for (let start = 0; start < items.length; start += size) {
+    chunks.push(items.slice(start, start + size));
+  }
+  return chunks;
+};
 
 export const fieldsIn = ({ data }: Pick<StoredRow, 'data'>): Fields | null =>
   data === null ? null : (JSON.parse(data) as Fields);
@@ -32,6 +35,20 @@ const currentData = (row: Omit<SentRow, 'stamp'>): string | null => {
 export const hasSameRecord = (stored: StoredRow | undefined, write: Pick<StoredRow, 'data'>): boolean =>
   stored !== undefined && currentData(stored) === write.data;
 
+const KEY_COLUMNS = ['collection', 'id'] as const;
+const VALUE_COLUMNS = ['stamp', 'day', 'data', 'task_source', 'lowered_stamps', 'merge_notes'] as const;
+const SAVED_COLUMNS = ['seq', ...KEY_COLUMNS, ...VALUE_COLUMNS] as const;
+
+/** Without ids, the whole collection. */
+const selectRows = prepared((db, owner: string, collection: Collection, ...ids: string[]) =>
+  db
+    .selectFrom('records')
+    .select([...KEY_COLUMNS, ...VALUE_COLUMNS])
+    .where('owner', '=', owner)
+    .where('collection', '=', collection)
+    .$if(ids.length > 0, (query) => query.where('id', 'in', ids)),
+);
+
 /** The rows, markers included, under these keys, and every row of the `whole` collections. By `keyOfRow`. */
 export const loadRows = async (
   db: Db,
@@ -41,60 +58,41 @@ export const loadRows = async (
 ): Promise<Map<string, StoredRow>> => {
   const rows = new Map<string, StoredRow>();
   for (const collection of new Set(keys.map((key) => key.collection))) {
-    const query = db
-      .selectFrom('records')
-      .select(['collection', 'id', 'stamp', 'day', 'data', 'task_source', 'lowered_stamps', 'merge_notes'])
-      .where('owner', '=', owner)
-      .where('collection', '=', collection);
     const ids = keys.filter((key) => key.collection === collection).map(({ id }) => id);
-    const queries = whole.includes(collection) ? [query] : inChunks(ids).map((some) => query.where('id', 'in', some));
-    for (const each of queries) {
-      (await each.execute()).forEach((row) => rows.set(keyOfRow(row), row));
+    for (const some of whole.includes(collection) ? [[]] : inChunks(ids)) {
+      (await selectRows(db, owner, collection, ...some)).forEach((row) => rows.set(keyOfRow(row), row));
     }
   }
   return rows;
 };
 
-const COLUMNS = [
-  'owner',
-  'collection',
-  'id',
-  'seq',
-  'stamp',
-  'day',
-  'data',
-  'task_source',
-  'lowered_stamps',
-  'merge_notes',
-] as const;
-const BLANK_ROW = Object.fromEntries(COLUMNS.map((column) => [column, '']));
-
-// Building an upsert takes as long as running it, so its text is kept for each database's dialect and row count.
-const upserts = new WeakMap<object, string[]>();
-
-const upsertText = (db: Db, rowCount: number): string => {
-  const dialect = db.getExecutor().adapter;
-  const texts = upserts.get(dialect) ?? [];
-  upserts.set(dialect, texts);
-  return (texts[rowCount] ??= db
+/** The values are those of `SAVED_COLUMNS`, row after row. */
+const upsertRows = prepared((db, owner: string, ...values: unknown[]) =>
+  db
     .insertInto('records')
-    .values(Array(rowCount).fill(BLANK_ROW))
+    .values(
+      inChunks(values, SAVED_COLUMNS.length).map(
+        (row) =>
+          ({ owner, ...Object.fromEntries(SAVED_COLUMNS.map((name, place) => [name, row[place]])) }) as RecordsTable,
+      ),
+    )
     .onConflict((conflict) =>
       conflict
-        .columns(COLUMNS.slice(0, 3))
-        .doUpdateSet(({ ref }) => Object.fromEntries(COLUMNS.slice(3).map((name) => [name, ref(`excluded.${name}`)]))),
-    )
-    .compile().sql);
-};
+        .columns(['owner', ...KEY_COLUMNS])
+        .doUpdateSet(({ ref }) =>
+          Object.fromEntries((['seq', ...VALUE_COLUMNS] as const).map((name) => [name, ref(`excluded.${name}`)])),
+        ),
+    ),
+);
 
 /** Gives the rows the places after `lastSeq`, in order. */
 export const saveRows = async (db: Db, owner: string, rows: readonly StoredRow[], lastSeq: number): Promise<void> => {
   let seq = lastSeq;
   for (const chunk of inChunks(rows)) {
-    const values: RecordsTable[keyof RecordsTable][] = [];
+    const values: unknown[] = [];
     for (const { collection, id, stamp, day, data, task_source, lowered_stamps, merge_notes } of chunk) {
-      values.push(owner, collection, id, ++seq, stamp, day, data, task_source, lowered_stamps, merge_notes);
+      values.push(++seq, collection, id, stamp, day, data, task_source, lowered_stamps, merge_notes);
     }
-    await db.executeQuery(CompiledQuery.raw(upsertText(db, chunk.length), values));
+    await upsertRows(db, owner, ...values);
   }
 };

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { isCollection } from '@protocol/core/records';
 import { draftOf, toChanges, type Row, type SyncReply, type SyncRequest, type WireWrite } from '@protocol/core/sync';
 import { HttpError } from '../http/httpError';
@@ -18,6 +19,9 @@ interface Pull {
 const CHARACTERS_PER_ROW = 250;
 const LIBRARY_ROW_WEIGHT = 20;
 
+// Other patients get their turns between reads, and long rows past a page's room are never read.
+const ROWS_PER_READ = 500;
+
 // So few rows arrive whole as soon as a first look would.
 const SHORT_HISTORY = 1000;
 
@@ -35,13 +39,25 @@ const pull = async (
   limit: number,
 ): Promise<Pull> => {
   const most = feed === 'own' ? limit : Math.ceil(limit / LIBRARY_ROW_WEIGHT);
-  const found = after < through ? await records.changes(feed, after, through, most) : [];
-  let room = limit * CHARACTERS_PER_ROW;
-  const overflow = found.findIndex(({ data }) => (room -= data?.length ?? 0) < 0);
-  const rows = overflow === -1 ? found : found.slice(0, overflow + 1);
-  const last = rows.at(-1);
-  const more = last !== undefined && last.seq < through && (rows.length === most || rows.length < found.length);
-  return { rows, seq: more ? last.seq : through, more };
+  const rows: SentRow[] = [];
+  let [seq, room] = [after, limit * CHARACTERS_PER_ROW];
+  while (seq < through && rows.length < most && room >= 0) {
+    const wanted = Math.min(ROWS_PER_READ, most - rows.length);
+    const found = await records.changes(feed, seq, through, wanted);
+    for (const row of found) {
+      rows.push(row);
+      seq = row.seq;
+      if ((room -= row.data?.length ?? 0) < 0) {
+        break;
+      }
+    }
+    if (found.length < wanted && room >= 0) {
+      seq = through;
+    } else {
+      await setImmediate();
+    }
+  }
+  return { rows, seq, more: seq < through };
 };
 
 const sortWrites = (sent: WireWrite[]): { writes: Write[]; indexes: number[]; refused: SyncReply['refused'] } => {
@@ -78,9 +94,7 @@ export const sync = async (records: RecordStore, request: SyncRequest, now: () =
   const redated = await redateTasks(records, restarted ? [] : request.writes, now());
   const { writes, indexes, refused } = sortWrites(redated.writes);
   const written = writes.length > 0 ? await records.write('patient', writes) : undefined;
-  written?.refusals.forEach(({ index, error }) =>
-    refused.push({ index: indexes[index] ?? index, message: error.message }),
-  );
+  written?.refusals.forEach(({ index, message }) => refused.push({ index: indexes[index] ?? index, message }));
 
   // The places that these writes took are passed over: the device has those rows, or gets them as corrections.
   const through = written?.seqBefore ?? feeds.own.seq;

@@ -5,7 +5,7 @@ import { LIMITS, splitDatedId, type Task, type Writer } from '@protocol/core/rec
 import { keyOfRow } from '@protocol/core/sync';
 import { HttpError } from '../http/httpError';
 import { checkWrite, type CheckedWrite } from './checkWrite';
-import type { StoredRow } from './storedRows';
+import { fieldsIn, type StoredRow } from './storedRows';
 import { TaskVersions } from './taskVersions';
 import type { MergeNotes, WorkingSet } from './workingSet';
 
@@ -17,6 +17,7 @@ export class TaskRules {
   private readonly tasks = new Map<string, TaskVersions>();
   private readonly touched = new Set<TaskVersions>();
   private readonly active = new Set<TaskVersions>();
+  private readonly laterVersions = new Set<string>();
   private versionsReached = 0;
 
   constructor(
@@ -41,12 +42,9 @@ export class TaskRules {
 
   /** The rows, in order, that an edit of a task can change or be made from. */
   rowsReachedBy({ id, changes }: CheckedWrite): StoredRow[] {
-    if (this.versionsReached >= LIMITS.versionsPerTask) {
-      throw new HttpError(413, 'id: Too many versions of tasks were changed at once. Send this change again');
-    }
-    const ids = this.taskOf(id).idsFrom(changes?.from ? '' : id);
-    this.versionsReached += ids.length;
-    return ids.flatMap((each) => this.rows.get(keyOfRow({ collection: 'tasks', id: each })) ?? []);
+    const reached = this.rowsFrom(id, changes?.from ? '' : id);
+    this.allowChangesTo(reached.slice(1));
+    return reached;
   }
 
   /** Throws the refusal, or stores the write. */
@@ -61,6 +59,11 @@ export class TaskRules {
     }
     if (!task.isActive() && task.isActivatedBy(write) && this.active.size >= LIMITS.activeTasks) {
       throw new HttpError(400, `active: A patient has at most ${LIMITS.activeTasks} active tasks`);
+    }
+    if (!edited && fieldsIn(write)?.active === false) {
+      // A stop removes the later versions that were written before it.
+      const later = this.rowsFrom(write.id, write.id).filter(({ id, data }) => id > write.id && data !== null);
+      this.allowChangesTo(later.filter(({ stamp }) => stamp < (write.stamp ?? Infinity)));
     }
     task.set(this.rows.put(write, edited));
     this.noteActivity(task);
@@ -86,6 +89,28 @@ export class TaskRules {
     const task = this.tasks.get(taskId) ?? new TaskVersions(taskId, this.today);
     this.tasks.set(taskId, task);
     return task;
+  }
+
+  private rowsFrom(versionId: string, from: string): StoredRow[] {
+    const ids = this.taskOf(versionId).idsFrom(from);
+    return ids.flatMap((id) => this.rows.get(keyOfRow({ collection: 'tasks', id })) ?? []);
+  }
+
+  /** Everyone waits while changed rows are stored, so a change and a batch can each reach only so many. */
+  private allowChangesTo(later: readonly StoredRow[]): void {
+    const most = LIMITS.laterVersionsPerChange;
+    if (later.length > most) {
+      throw new HttpError(
+        400,
+        `id: A change reaches at most ${most.toLocaleString('en')} later versions of its task. Date it later`,
+      );
+    }
+    const added = later.filter(({ id }) => !this.laterVersions.has(id));
+    if (this.laterVersions.size + added.length > most || this.versionsReached + later.length > LIMITS.versionsPerTask) {
+      throw new HttpError(413, 'id: Too many versions of tasks were changed at once. Send this change again');
+    }
+    added.forEach(({ id }) => this.laterVersions.add(id));
+    this.versionsReached += later.length;
   }
 
   private noteActivity(task: TaskVersions): void {

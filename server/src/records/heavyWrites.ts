@@ -1,0 +1,70 @@
+// Most writes read only their own rows. Those that may read thousands are told apart here, by counts that stop early.
+import { COLLECTIONS, dateField, splitDatedId, type Collection } from '@protocol/core/records';
+import { shiftDate } from '@protocol/core/calendar';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Db } from '../db/database';
+import type { Tables } from '../db/tables';
+import type { Write } from './checkWrite';
+
+type Rows = SelectQueryBuilder<Tables, 'records', { id: string }>;
+
+// Each takes some 10 ms.
+const MOST_COUNTED = 100_000;
+const MOST_READ = 2000;
+const MOST_VERSIONS_WRITTEN = 200;
+
+const exceeds = async (rows: Rows, most: number): Promise<boolean> =>
+  Boolean(await rows.clearSelect().select('collection').limit(1).offset(most).executeTakeFirst());
+
+/** A write to a task reads every version of every task, and an edit may rewrite all of its own task's. */
+const hasManyVersions = async (held: Rows, writes: readonly Write[]): Promise<boolean> => {
+  const stored = await held.limit(MOST_READ + 1).execute();
+  const versions = new Map<string, number>();
+  for (const { taskId } of [...stored, ...writes].map(({ id }) => splitDatedId(id))) {
+    versions.set(taskId, (versions.get(taskId) ?? 0) + 1);
+  }
+  const written = writes.map(({ id, kind }) => (kind === 'edit' && versions.get(splitDatedId(id).taskId)) || 1);
+  return stored.length > MOST_READ || written.reduce((sum, count) => sum + count) > MOST_VERSIONS_WRITTEN;
+};
+
+/** A reading is compared with the others of its day and of the days beside it. */
+const hasManyNeighbours = async (held: Rows, writes: readonly Write[]): Promise<boolean> => {
+  const sent = new Set(
+    writes.map(({ record }) => String(record && 'measuredAt' in record && record.measuredAt).slice(0, 10)),
+  );
+  const days = [...sent].filter((day) => dateField.safeParse(day).success).sort();
+  const [first, last] = [days[0], days.at(-1)];
+  return Boolean(
+    first &&
+    last &&
+    (await exceeds(held.where('day', '>=', shiftDate(first, -1)).where('day', '<=', shiftDate(last, 1)), MOST_READ)),
+  );
+};
+
+const CHECKS: Partial<Record<Collection, typeof hasManyVersions>> = {
+  tasks: hasManyVersions,
+  readings: hasManyNeighbours,
+};
+
+export const isHeavy = async (
+  db: Db,
+  owner: string,
+  writes: readonly Write[],
+  feedLength: number,
+): Promise<boolean> => {
+  for (const collection of new Set(writes.map((write) => write.collection))) {
+    const held = (): Rows =>
+      db.selectFrom('records').select('id').where('owner', '=', owner).where('collection', '=', collection);
+    const isCounted = feedLength > Math.max(MOST_COUNTED, COLLECTIONS[collection].cap - 2 * writes.length);
+    if (
+      (isCounted && (await exceeds(held(), MOST_COUNTED))) ||
+      (await CHECKS[collection]?.(
+        held(),
+        writes.filter((write) => write.collection === collection),
+      ))
+    ) {
+      return true;
+    }
+  }
+  return false;
+};
