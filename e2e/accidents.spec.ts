@@ -271,4 +271,20 @@ test.describe('believing too much', () => {
     await openTab(page, 'Today');
     await expect.poll(async () => (await records.profile()).bedtime).toBe('22:45');
   });
+
+  test('a bedtime that is typed slowly is kept, though the page is closed with the field in use', async ({
+    page,
+    server,
+  }) => {
+    const { records } = await start(page, server);
+    await openSettings(page);
+    await page.getByLabel('Bedtime').focus();
+    await page.keyboard.type('093');
+    await expect.poll(async () => (await records.profile()).bedtime).toBe('21:03');
+    await page.keyboard.type('5');
+    await expect.poll(async () => (await records.profile()).bedtime).toBe('21:35');
+    await page.reload();
+    await openSettings(page);
+    await expect(page.getByLabel('Bedtime')).toHaveValue('21:35');
+  });
 });

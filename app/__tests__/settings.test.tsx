@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { navigationRef } from '../src/navigation/navigationRef';
 import { replica } from '../src/store';
 import { openScreen, renderApp, settle } from './support';
@@ -18,6 +19,21 @@ test('the name is saved on leaving the field, and on leaving the screen', async 
   await settle();
   await settle();
   expect(await storedName()).toBe('Ruth Sample');
+});
+
+test('a name that is still being typed is saved at a pause, and when the app leaves the front', async () => {
+  await renderApp();
+  await openScreen('Settings');
+  fireEvent.changeText(screen.getByLabelText('Your name'), 'Ruthie ');
+  await settle();
+  expect(await storedName()).toBe('Ruthie');
+  expect(screen.getByLabelText('Your name').props.value).toBe('Ruthie ');
+
+  jest.mocked(AppState.addEventListener).mockClear();
+  fireEvent.changeText(screen.getByLabelText('Your name'), 'Ruthie S');
+  await act(async () => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, tell]) => tell('background')));
+  await settle(10);
+  expect(await storedName()).toBe('Ruthie S');
 });
 
 test('a city that names no zone can be chosen', async () => {

@@ -14,9 +14,10 @@ import Tappable from './Tappable';
 import { afterTap, noteUnseenTap } from './taps';
 import Text from './Text';
 import { useMarkUnfinished } from './unfinishedFields';
+import { useSaveAsTyped } from './useSaveAsTyped';
 
 interface PickerFieldProps extends FieldProps, Omit<DateTimePickerProps, 'onDismiss'> {
-  /** For a field with no Save button: what is typed counts once the field is left, not at each key. */
+  /** For a field with no Save button: what is typed counts at a pause or on leaving, not at each key. */
   savesOnLeaving?: boolean;
 }
 
@@ -61,9 +62,11 @@ const TypedField = ({ hint, error, savesOnLeaving, ...picker }: PickerFieldProps
   const { label, value, onChange } = picker;
   const [focused, setFocused] = useState(false);
   const [held, setHeld] = useState<{ typed: string; over: string }>();
-  const typed = held?.over === value ? held.typed : undefined;
+  // A value that was saved at a pause must not replace the keys typed since.
+  const typed = held?.over === value || (focused && savesOnLeaving) ? held?.typed : undefined;
   const problem = typed === undefined ? undefined : problemWith(typed, picker);
   useMarkUnfinished(Boolean(problem));
+  useSaveAsTyped(problem || typed === value ? undefined : typed, onChange);
   const type = (text: string): void => {
     const isPassedOn = !savesOnLeaving && !problemWith(text, picker);
     setHeld(isPassedOn ? undefined : { typed: text, over: value });

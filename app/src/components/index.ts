@@ -35,3 +35,4 @@ export { default as TextTabs } from './TextTabs';
 export { trySaving } from './trySaving';
 export { useHasLargeText } from './useHasLargeText';
 export { useLeaveGuard } from './useLeaveGuard';
+export { useSaveAsTyped } from './useSaveAsTyped';

@@ -1,27 +1,25 @@
 import { profileFields } from '@protocol/core/records';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { changeProfile } from '../../account/profile';
-import { TextField, trySaving } from '../../components';
+import { TextField, trySaving, useSaveAsTyped } from '../../components';
 import { useUser } from '../../hooks/useUser';
 import { replica, session } from '../../store';
 
-/** Saved on leaving the field or the screen. */
 const NameField = (): ReactElement => {
   const { t } = useTranslation();
   const { displayName } = useUser();
   const [typed, setTyped] = useState<string>();
   const error = profileFields.displayName.safeParse(typed ?? displayName).error?.issues[0]?.message;
 
-  const save = async (): Promise<void> => {
-    if (typed === undefined || error || !session.state.getState().account) return;
-    if (await trySaving(() => changeProfile(replica, { displayName: typed.trim() }))) {
-      setTyped((now) => (now === typed ? undefined : now));
-    }
+  const sound = error ? undefined : typed;
+  const save = async (name: string): Promise<boolean> =>
+    !!session.state.getState().account && trySaving(() => changeProfile(replica, { displayName: name.trim() }));
+  useSaveAsTyped(sound, save);
+  // Only now does the stored name replace what was typed, or a space would vanish between two words.
+  const leave = async (): Promise<void> => {
+    if (sound !== undefined && (await save(sound))) setTyped((now) => (now === sound ? undefined : now));
   };
-  // On a phone, Back takes the field away without a blur.
-  const saveAtEnd = useEffectEvent(save);
-  useEffect(() => () => void saveAtEnd(), []);
 
   return (
     <TextField
@@ -34,7 +32,7 @@ const NameField = (): ReactElement => {
       value={typed ?? displayName}
       error={error}
       onChangeText={setTyped}
-      onBlur={() => void save()}
+      onBlur={() => void leave()}
     />
   );
 };
