@@ -24,6 +24,7 @@ type Alarm = { notification: Notifee.Notification; trigger: Notifee.TimestampTri
 let inBackground: Handler | undefined;
 let inFront: Handler | undefined;
 let categories: Notifee.IOSNotificationCategory[] = [];
+const blockedChannels = new Set<string>();
 const shownUntil = new Map<string, number>();
 
 const emit = async (type: Notifee.EventType, detail: Notifee.EventDetail): Promise<unknown> =>
@@ -35,9 +36,10 @@ const soonestFirst = (): Alarm[] =>
 const dropTimedOut = (): void =>
   [...phone.shown.keys()].forEach((id) => (shownUntil.get(id) ?? Infinity) <= Date.now() && phone.shown.delete(id));
 
-/** Android drops it without a word if too many are on show. */
+/** Android drops it without a word if its channel is blocked, or too many are on show. */
 const post = (notification: Notifee.Notification): void => {
   const { id = '', android, ios } = notification;
+  if (isAndroid && blockedChannels.has(android?.channelId ?? '')) return;
   dropTimedOut();
   const isUpdate = phone.shown.has(id);
   if (isAndroid && !isUpdate && phone.shown.size >= MOST_SHOWN_ON_ANDROID) return;
@@ -113,7 +115,10 @@ const notifee: Partial<typeof Notifee.default> = {
   getNotificationSettings: jest.fn(settings),
   requestPermission: jest.fn(settings),
   isChannelBlocked: jest.fn(async () => false),
-  createChannel: jest.fn(async (channel) => validateChannel(channel).id),
+  createChannel: jest.fn(async (channel) => {
+    if (channel.importance === AndroidImportance.NONE) blockedChannels.add(channel.id);
+    return validateChannel(channel).id;
+  }),
   setNotificationCategories: jest.fn(async (given) => void (categories = given.map(validateCategory))),
   createTriggerNotification: jest.fn(async (notification, trigger) => {
     const { id } = validateNotification(notification);

@@ -1,9 +1,17 @@
-import { AndroidCategory, AndroidStyle, type IOSNotificationCategory, type Notification } from '@notifee/react-native';
+import {
+  AndroidCategory,
+  AndroidImportance,
+  AndroidStyle,
+  type IOSNotificationCategory,
+  type Notification,
+} from '@notifee/react-native';
 import { Platform } from 'react-native';
 import { i18n } from '../locales';
 import type { ReminderButton, DoseNotice } from './notifications.types';
 
 export const CHANNEL = 'reminders';
+/** Android shows nothing from a channel of no importance, yet Notifee reports the delivery and so runs the app. */
+export const UNSEEN_CHANNEL = { id: 'unseen', importance: AndroidImportance.NONE };
 
 const CATEGORY = 'doses';
 const BUTTONS: ReminderButton[] = ['done', 'later'];
@@ -25,6 +33,14 @@ const systemText = (body: string): string => (Platform.OS === 'android' ? body.r
 
 /** `alarm` comes at its time; `aloud` and `quiet` are shown now. */
 export type Delivery = 'alarm' | 'aloud' | 'quiet';
+
+/** An alarm that only runs the app. Android 7 has no channels and shows it silently, until the app withdraws it. */
+export const toUnseenAlarm = ({ id, date }: DoseNotice): Notification => ({
+  id,
+  title: i18n.t('common.checking'),
+  data: { date, delivery: 'alarm' },
+  android: { channelId: UNSEEN_CHANNEL.id, smallIcon: 'ic_reminder', importance: AndroidImportance.MIN },
+});
 
 export const toNotifee = (reminder: DoseNotice, delivery: Delivery): Notification => {
   const { id, title, date, instant, expiresAt, doses } = reminder;
@@ -56,7 +72,7 @@ export const toNotifee = (reminder: DoseNotice, delivery: Delivery): Notificatio
   };
 };
 
-/** Undefined for a player's notification, and for one that an older release made. */
+/** Undefined for a player's notification, for an unseen alarm, and for one that an older release made. */
 export const fromNotifee = (notification: Notification | undefined): DoseNotice | undefined => {
   const text = notification?.data?.reminder;
   return typeof text === 'string' ? JSON.parse(text) : undefined;

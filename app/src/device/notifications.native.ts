@@ -7,10 +7,20 @@ import notifee, {
   TriggerType,
   type Event,
 } from '@notifee/react-native';
+import { MINUTE_MS } from '@protocol/core/calendar';
 import { Linking, Platform } from 'react-native';
 import { i18n } from '../locales';
 import { takeTurns } from '../utils/takeTurns';
-import { CHANNEL, dateIn, fromNotifee, iosCategory, isButton, toNotifee } from './notifeeContent.native';
+import {
+  CHANNEL,
+  dateIn,
+  fromNotifee,
+  iosCategory,
+  isButton,
+  toNotifee,
+  toUnseenAlarm,
+  UNSEEN_CHANNEL,
+} from './notifeeContent.native';
 import type {
   NotificationAccess,
   Notifications,
@@ -19,6 +29,11 @@ import type {
   WantedNotifications,
 } from './notifications.types';
 import { reviewShown } from './shownNotifications';
+import { deviceTimeZone } from './timeZone';
+
+const LOOK_AHEAD = 'look-ahead';
+// A dozing phone allows an app one alarm in 9 minutes, so even a late look holds up no reminder.
+const LOOK_AHEAD_MS = 20 * MINUTE_MS;
 
 /** What this run has scheduled. An earlier run's are made again, since a forced stop drops their alarms. */
 const signatures = new Map<string, string>();
@@ -33,14 +48,23 @@ const prepare = async (): Promise<void> => {
   if (isPrepared) return;
   const name = i18n.t('reminders.channel');
   await notifee.createChannel({ id: CHANNEL, name, importance: AndroidImportance.HIGH, sound: 'default' });
+  await notifee.createChannel({ ...UNSEEN_CHANNEL, name: i18n.t('common.checking') });
   await notifee.setNotificationCategories([iosCategory()]);
   isPrepared = true;
 };
 
-const setAlarm = async (reminder: DoseNotice, access: NotificationAccess): Promise<void> => {
-  const signature = JSON.stringify([reminder, access]);
+/** Android runs the app only after a delivery, too late to hold back a dose that was ticked or stopped elsewhere. */
+const lookAheadTo = (next: DoseNotice | undefined): DoseNotice[] =>
+  Platform.OS === 'android' && next && next.instant - LOOK_AHEAD_MS > Date.now()
+    ? [{ ...next, id: `${LOOK_AHEAD}/${next.instant}`, key: LOOK_AHEAD, instant: next.instant - LOOK_AHEAD_MS }]
+    : [];
+
+/** iOS holds an alarm as a time on the clock of `zone`, the phone's, so it is set again when that changes. */
+const setAlarm = async (reminder: DoseNotice, access: NotificationAccess, zone: string): Promise<void> => {
+  const signature = JSON.stringify([reminder, access, zone]);
   if (signatures.get(reminder.id) === signature) return;
-  await notifee.createTriggerNotification(toNotifee(reminder, 'alarm'), {
+  const content = reminder.key === LOOK_AHEAD ? toUnseenAlarm(reminder) : toNotifee(reminder, 'alarm');
+  await notifee.createTriggerNotification(content, {
     type: TriggerType.TIMESTAMP,
     timestamp: Math.max(reminder.instant, Date.now() + 1000),
     alarmManager: {
@@ -83,8 +107,9 @@ const updateShown = async (standing: WantedNotifications['standing'], overdue: r
 
 const schedule = async ({ pending, standing }: WantedNotifications, access: NotificationAccess): Promise<void> => {
   await prepare();
-  await updateShown(standing, await cancelAlarmsBut(pending));
-  for (const reminder of pending) await setAlarm(reminder, access);
+  const [alarms, zone] = [[...pending, ...lookAheadTo(pending[0])], deviceTimeZone()];
+  await updateShown(standing, await cancelAlarmsBut(alarms));
+  for (const alarm of alarms) await setAlarm(alarm, access, zone);
 };
 
 const report = async ({ type, detail }: Event, listener: ReminderListener): Promise<void> => {

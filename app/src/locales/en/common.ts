@@ -10,6 +10,7 @@ export const common = {
   undo: 'Undo',
   tryAgain: 'Try again',
   loading: 'Loading…',
+  checking: 'Checking for changes',
   loadFailed: 'This could not be opened',
   loadFailedHint: 'Nothing was changed. Please try again.',
   saveFailed: 'That could not be saved on this device. Free some space, then try again.',

@@ -10,7 +10,9 @@ const ACTION_PRESS = 2;
 
 /** Presses "All done" on the first reminder that the earlier start left with the system. */
 async function pressAllDone(): Promise<void> {
-  const [alarm] = Object.values(scene.kept.alarms).sort((a, b) => a.at - b.at);
+  const [alarm] = Object.values(scene.kept.alarms)
+    .filter(({ notification }) => 'body' in notification)
+    .sort((a, b) => a.at - b.at);
   ensure(alarm, 'No reminder was scheduled');
   const { notification, at } = alarm;
   await pass(at - Date.now());
