@@ -1,15 +1,17 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 import Share from 'react-native-share';
 import { keepReport } from '../src/device/keptFiles';
 import { readPending } from '../src/diary/uploads';
+import { replica } from '../src/store';
 import { openScreen, renderApp, settle } from './support';
 
 // What the app hands to other apps and takes from them, and what it says when they fail.
 
+const JANUARY = { from: '2027-01-01', to: '2027-01-31' };
 const coach = { id: 'c', name: 'Sam', role: 'Coach', phone: '+1 (202) 555-0101', email: 'sam+care@example.com' };
 const report = { id: 'r', type: 'treatment', title: 'Plan', publishedAt: '2027-01-01T15:00:00Z', isCurrent: true };
 const records = [
@@ -64,4 +66,49 @@ test('a closed photo picker changes nothing, and a picked photo is shrunk and wa
   await press('Save');
   expect(Object.values(await readPending())).toMatchObject([{ collection: 'meals', file: expect.any(String) }]);
   expect(original.exists).toBe(false);
+});
+
+test('a picked video of over 3 minutes is refused and removed, and a shorter one is saved', async () => {
+  const offer = (name, duration) => {
+    const file = new File(Paths.cache, name);
+    file.write(new Uint8Array([1, 2, 3]));
+    jest.mocked(launchImageLibrary).mockResolvedValueOnce({ assets: [{ uri: file.uri, duration, fileSize: 3 }] });
+    return file;
+  };
+  await renderApp();
+  await openScreen('Journal');
+  await press('Add a video');
+  const long = offer('long.mp4', 181);
+  await press('Choose a video');
+  expect(screen.getByText(/longer than 3 minutes/)).toBeOnTheScreen();
+  expect(long.exists).toBe(false);
+
+  offer('short.mp4', 180);
+  await press('Choose a video');
+  await press('Save');
+  expect(await replica.range('journal-entries', JANUARY)).toMatchObject([{ kind: 'video', durationSec: 180 }]);
+});
+
+test('a closed date picker changes nothing, and a picked day is the one that is saved', async () => {
+  const picker = () => screen.getByTestId('system-picker');
+  const isWheel = Platform.OS === 'ios';
+  await renderApp();
+  await openScreen('MealLog');
+  await press(/^Date/);
+  expect(picker().props.maximumDate).toEqual(new Date(2027, 0, 6, 23, 59));
+  if (isWheel) {
+    fireEvent(picker(), 'valueChange', {}, new Date(2027, 0, 2, 12));
+    await press('Close');
+  } else {
+    fireEvent(picker(), 'dismiss');
+    await settle();
+  }
+
+  await press(/^Date/);
+  expect(picker().props.value).toEqual(new Date(2027, 0, 6, 12));
+  fireEvent(picker(), 'valueChange', {}, new Date(2027, 0, 4, 12));
+  await (isWheel ? press('Done') : settle());
+  fireEvent.changeText(screen.getByLabelText('Description'), 'Salmon');
+  await press('Save');
+  expect(await replica.range('meals', JANUARY)).toMatchObject([{ eatenAt: expect.stringMatching(/^2027-01-04T/) }]);
 });

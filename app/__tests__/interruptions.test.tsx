@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 import TrackPlayer, { Event } from 'react-native-track-player';
 import { addVideoEntry } from '../src/diary/entries';
 import { readPending } from '../src/diary/uploads';
-import { openScreen, renderApp, serverReply, settle } from './support';
+import { NOW, openScreen, renderApp, serverReply, settle } from './support';
 
 // Metro takes the package's browser build, and Jest would take the one for Node.
 jest.mock('tus-js-client', () => jest.requireActual('../../node_modules/tus-js-client/lib.es5/browser'));
@@ -118,4 +118,20 @@ describe('a recording whose address has expired goes on at its place, from a new
     expect(TrackPlayer.seekTo).toHaveBeenLastCalledWith(600);
     await press('Stop listening');
   });
+});
+
+test("a journal's video whose address has expired plays from a new one", async () => {
+  const entry = { id: 'v', kind: 'video', title: 'Walk', durationSec: 5, createdAt: NOW };
+  const attachment = { id: 'journal-entries:v', fileId: 'file', contentType: 'video/mp4', bytes: 3 };
+  await renderApp({
+    records: [
+      { collection: 'journal-entries', save: entry },
+      { collection: 'attachments', save: attachment },
+    ],
+  });
+  goOnline();
+  await openScreen('JournalEditor', { id: 'v' });
+  fireEvent(screen.getByTestId('video'), 'error', { error: { errorString: 'ERROR_CODE_IO_BAD_HTTP_STATUS' } });
+  await press('Try again');
+  expect(new URL(screen.getByTestId('video').props.source.uri).pathname).toBe('/media/signed/2');
 });

@@ -59,7 +59,8 @@ async function tickWhileProgressIsHidden(): Promise<void> {
   await switchTo('Today');
 }
 
-async function saveReading(): Promise<void> {
+async function saveReadingOverToday(): Promise<void> {
+  const before = textOf(hands.screen());
   await open('ReadingEntry', { type: 'glucose' });
   await typeIn('91');
   await press(/^Save/);
@@ -68,6 +69,9 @@ async function saveReading(): Promise<void> {
     readings.some(({ value }) => value === 91),
     `The reading was not stored: ${textOf(hands.screen())}`,
   );
+  await hands.goHome();
+  ensure(textOf(hands.screen()) !== before, 'Today is as it was before the form covered it');
+  expectText(/91/);
 }
 
 async function importWorkbook(): Promise<void> {
@@ -132,7 +136,7 @@ export async function openedByIcon(): Promise<void> {
   for (const name of Object.keys({ ...pages, ...forms })) await visit(name, open.bind(null, name, params[name]));
 
   await visit('Tick', tickWhileProgressIsHidden);
-  await visit('Save a reading', saveReading);
+  await visit('Save a reading', saveReadingOverToday);
   await visit('Import a workbook', importWorkbook);
   await visit('Share a report', () => shareReport(params));
   await visit('Call the clinic', callClinic);
