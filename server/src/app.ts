@@ -1,3 +1,4 @@
+import { constants } from 'node:zlib';
 import compress from '@fastify/compress';
 import { LIMITS } from '@protocol/core/records';
 import Fastify from 'fastify';
@@ -14,6 +15,9 @@ import { installSecurityHeaders } from './http/securityHeaders';
 import { serveWebApp } from './http/webApp';
 import { OPEN_ROUTES, PATIENT_ROUTES } from './routeTable';
 import type { Services } from './services';
+
+// Short blocks and no short matches suit a reply of columns, many of them digits.
+export const GZIP_OPTIONS = { memLevel: 6, strategy: constants.Z_FILTERED };
 
 export interface AppOptions {
   /** The folder of the browser build. */
@@ -39,7 +43,7 @@ export const buildApp = async (services: Services, { webRoot, log }: AppOptions 
   followRenewals(api, services);
   api.setErrorHandler(handleError);
   api.setNotFoundHandler((_request, reply) => reply.code(404).send(notFound().body));
-  await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await api.register(compress, { encodings: ['gzip'], globalDecompression: false, zlibOptions: GZIP_OPTIONS });
   await installSchemas(api);
 
   for (const routes of OPEN_ROUTES) {

@@ -14,11 +14,14 @@ export type DayCounts = ReadonlyMap<LocalDate, number>;
 
 type MonthCounts = readonly number[];
 
+const marksPages: Record<number, string> = {};
+
 /** Digests are small summaries, stored with each change, that spare screens from reading years of records. */
 export const digestPageOf = (row: Row): string | undefined => {
   const series = row.collection;
   if (series === 'completions') {
-    return PAGE_KEYS.marks(yearOf(splitDatedId(row.id).date));
+    const year = yearOf(splitDatedId(row.id).date);
+    return (marksPages[year] ??= PAGE_KEYS.marks(year));
   }
   return isDated(series) ? PAGE_KEYS.dayCounts(series) : undefined;
 };

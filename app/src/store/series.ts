@@ -12,15 +12,7 @@ interface Period {
   within: (range: DateRange) => string[];
 }
 
-// A download asks for each date's week once for every task.
-const mondays = new Map<LocalDate, LocalDate>();
-const rememberedMonday = (date: LocalDate): LocalDate => {
-  const monday = mondays.get(date) ?? mondayOf(date);
-  mondays.set(date, monday);
-  return monday;
-};
-
-const WEEK: Period = { of: rememberedMonday, within: ({ from, to }) => datesIn({ from: mondayOf(from), to }, 7) };
+const WEEK: Period = { of: mondayOf, within: ({ from, to }) => datesIn({ from: mondayOf(from), to }, 7) };
 const MONTH: Period = { of: monthOf, within: monthsIn };
 
 const PERIODS = {
@@ -50,8 +42,16 @@ const shardOf = (id: string): number => {
 
 export const isDated = (series: Series): series is DatedSeries => series in PERIODS;
 
-export const pageOfDate = (series: DatedSeries, date: LocalDate): string =>
-  PAGE_KEYS.records(series, PERIODS[series].of(date));
+// A download asks for each date's page once for every task, and the very same text is quick to look up again.
+const pagesOfDates: Partial<Record<DatedSeries, Map<LocalDate, string>>> = {};
+
+export const pageOfDate = (series: DatedSeries, date: LocalDate): string => {
+  const pages = (pagesOfDates[series] ??= new Map());
+  if (!pages.has(date)) {
+    pages.set(date, PAGE_KEYS.records(series, PERIODS[series].of(date)));
+  }
+  return pages.get(date);
+};
 
 export const pagesOfRange = (series: DatedSeries, range: DateRange): string[] =>
   PERIODS[series].within(range).map((period) => PAGE_KEYS.records(series, period));

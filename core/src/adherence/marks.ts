@@ -16,14 +16,11 @@ const MONTHS = 12;
 const NO_MARKS: YearMarks = Array<number>(2 * MONTHS).fill(0);
 
 export const withOutcome = (before: YearMarks | undefined, date: LocalDate, outcome: Outcome): YearMarks => {
-  const marks = [...(before ?? NO_MARKS)];
-  const month = monthIndexOf(date);
-  const bit = 1 << (dayOfMonth(date) - 1);
-  const set = (index: number, isOn: boolean): void => {
-    marks[index] = ((marks[index] ?? 0) & ~bit) | (isOn ? bit : 0);
-  };
-  set(month, outcome === 'done');
-  set(MONTHS + month, outcome === 'skipped');
+  const marks = (before ?? NO_MARKS).slice();
+  const [done, bit] = [monthIndexOf(date), 1 << (dayOfMonth(date) - 1)];
+  const skipped = MONTHS + done;
+  marks[done] = ((marks[done] ?? 0) & ~bit) | (outcome === 'done' ? bit : 0);
+  marks[skipped] = ((marks[skipped] ?? 0) & ~bit) | (outcome === 'skipped' ? bit : 0);
   return marks;
 };
 

@@ -1,3 +1,4 @@
+import { clockTimeOf, dateOf, DAY_MS, fromDayNumber, minutesOfDay, toDayNumber } from '../calendar';
 import { COLLECTIONS, type Collection } from '../records';
 import { forEachInTable, toTable } from './columns';
 import type { Row } from './rows';
@@ -11,21 +12,36 @@ type Changes = SyncReply['changes'][number];
 type PackedTime = [lead: number, rest: string];
 
 const SECONDS_END = 'YYYY-MM-DDTHH:mm:ss'.length;
+const DAY_SECONDS = DAY_MS / 1000;
+const TWO_DIGITS = Array.from({ length: 60 }, (_, number) => String(number).padStart(2, '0'));
 
 const secondsOf = (instant: number): number => Math.floor(instant / 1000);
 
+// A `Date` for every row would be the largest part of a download, and neighbours mostly share their day.
+const rememberingLast = <In, Out>(work: (input: In) => Out): ((input: In) => Out) => {
+  let last: [In, Out] | undefined;
+  return (input) => (last?.[0] === input ? last : (last = [input, work(input)]))[1];
+};
+const dayNumberOf = rememberingLast(toDayNumber);
+const dateOfDay = rememberingLast(fromDayNumber);
+
 /** A time written without seconds stays as it is. */
-const packTime = (time: unknown, stamp: number): unknown =>
-  typeof time === 'string' && time[SECONDS_END - 3] === ':'
-    ? [secondsOf(Date.parse(`${time.slice(0, SECONDS_END)}Z`)) - secondsOf(stamp), time.slice(SECONDS_END)]
-    : time;
+const packTime = (time: unknown, stamp: number): unknown => {
+  if (typeof time !== 'string' || time[SECONDS_END - 3] !== ':') {
+    return time;
+  }
+  const ofDay = minutesOfDay(clockTimeOf(time)) * 60 + Number(time.slice(SECONDS_END - 2, SECONDS_END));
+  return [dayNumberOf(dateOf(time)) * DAY_SECONDS + ofDay - secondsOf(stamp), time.slice(SECONDS_END)];
+};
 
 const unpackTime = (time: unknown, stamp: number): unknown => {
   if (!Array.isArray(time)) {
     return time;
   }
   const [lead, rest] = time as PackedTime;
-  return new Date((secondsOf(stamp) + lead) * 1000).toISOString().slice(0, SECONDS_END) + rest;
+  const wall = secondsOf(stamp) + lead;
+  const [hour, minute] = [Math.floor(wall / 3600) % 24, Math.floor(wall / 60) % 60];
+  return `${dateOfDay(Math.floor(wall / DAY_SECONDS))}T${TWO_DIGITS[hour]}:${TWO_DIGITS[minute]}:${TWO_DIGITS[wall % 60]}${rest}`;
 };
 
 const withTimes = (changes: Changes, convert: typeof packTime): Changes => {
