@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 import { loggedImports, readingsToCsv } from '@protocol/core/meter-files';
 import { countSensorValues } from '@protocol/core/sensor';
-import { expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { previewImport, storeImport, undoImport } from '../app/src/readings/importReadings';
 import { serverForFile } from '../server/test/support/serverForFile';
 import { testDevice } from './support/testDevice';
@@ -24,19 +25,23 @@ const phoneOf = async ({ grant }) => {
   const { replica } = device;
   await device.session.signIn(grant);
   onTestFinished(() => device.syncLoop.stop());
-  const preview = (text = FILE, options = {}) =>
-    previewImport(replica, [{ name: '', text }], { timezone: 'America/New_York', ...options });
+  const preview = (text = FILE, { name = 'meter.csv', ...options } = {}) =>
+    previewImport(replica, { name, sheets: [{ name: '', text }] }, { timezone: 'America/New_York', ...options });
   const phone = {
     storage: device.storage,
     replica,
     preview,
+    change: async (from, changes) => {
+      const reading = (await phone.readings()).find(({ value }) => value === from);
+      await (changes ? replica.edit('readings', reading, changes) : replica.remove('readings', reading.id));
+    },
     sync: async () => {
       link.isUp = true;
       expect(await device.syncLoop.syncNow()).toBe(true);
       link.isUp = false;
     },
     add: async (text = FILE, options = {}, onProgress = undefined) => {
-      const about = { id: randomUUID(), fileName: 'meter.csv', importedAt: new Date().toISOString() };
+      const about = { id: randomUUID(), importedAt: new Date().toISOString() };
       await storeImport(replica, await preview(text, options), about, onProgress);
     },
     imports: async () => loggedImports(await replica.range('imports')),
@@ -171,6 +176,121 @@ test('a reading that another phone typed and sent is not imported beside it', as
   expect(await second.values()).toEqual([5.6]);
 });
 
+describe.each([
+  ['first', 'second'],
+  ['second', 'first'],
+])('when the %s phone syncs ahead of the %s', (ahead, behind) => {
+  const ROW = 'Date,Glucose,Notes\n2020-03-01 07:00:20,100,From the meter';
+  const SHEET = 'Date,Glucose AM,Glucose PM\n2020-03-01,92,92\n2020-03-02,95,104';
+  const USUAL = { times: { am: '07:00', pm: '19:00' } };
+  const typed = { id: 'typed', type: 'glucose', value: 5.6, unit: 'mmol/L', measuredAt: '2020-03-01T07:00:00-05:00' };
+  const begin = async () => {
+    const phones = await twoPhones();
+    const agreed = async () => {
+      for (const name of [ahead, behind, ahead]) await phones[name].sync();
+      expect(new Set(await phones.first.readings())).toEqual(new Set(await phones.second.readings()));
+      return phones.first.readings();
+    };
+    const values = async () => (await agreed()) && phones.first.values();
+    return { ...phones, agreed, values };
+  };
+
+  test('a typed reading stands for its imported copy, with both notes, and outlives the undo', async () => {
+    const { first, second, agreed } = await begin();
+    await first.replica.save('readings', { ...typed, note: 'Dizzy' });
+    await second.add(ROW);
+    await second.change(100, { note: 'Cold hands' });
+    expect(await agreed()).toMatchObject([{ ...typed, note: 'Dizzy; Cold hands' }]);
+    await undoImport(second.replica, (await second.imports())[0]);
+    expect(await agreed()).toMatchObject([typed]);
+  });
+
+  test('a note that is added to a copy that has since been replaced reaches the typed reading', async () => {
+    const { first, second, agreed } = await begin();
+    await second.add(ROW);
+    await second.sync();
+    await second.change(100, { note: 'Cold hands' });
+    await first.replica.save('readings', typed);
+    expect(await agreed()).toMatchObject([{ ...typed, note: 'Cold hands' }]);
+  });
+
+  test('notes that are too long to join keep both readings', async () => {
+    const { first, second, agreed } = await begin();
+    await first.replica.save('readings', { ...typed, note: 'a'.repeat(300) });
+    await second.add(ROW);
+    await second.change(100, { note: 'b'.repeat(300) });
+    expect((await agreed()).map(({ note }) => note.length)).toEqual([300, 300]);
+  });
+
+  test('two typed readings are never joined', async () => {
+    const { first, second, values } = await begin();
+    await first.add();
+    await first.replica.save('readings', typed);
+    await second.replica.save('readings', { ...typed, id: 'again' });
+    expect(await values()).toEqual([1.2, 5.6, 5.6, 91, 137, 137]);
+  });
+
+  test('two corrections of one row are joined, and the later value stands', async () => {
+    const { first, second, agreed } = await begin();
+    for (const phone of [first, second]) await phone.add(ROW);
+    await first.change(100, { value: 107, context: 'fasting', note: 'Dizzy' });
+    await setTimeout(50);
+    await second.change(100, { value: 108 });
+    expect(await agreed()).toMatchObject([{ value: 108, context: 'fasting', note: 'Dizzy' }]);
+  });
+
+  test.each([
+    ['before either syncs', []],
+    ['after its own sync', ['first']],
+    ["after the other's sync", ['second']],
+  ])('a row that one phone deletes %s is gone on both', async (_when, synced) => {
+    const { values, ...phones } = await begin();
+    await phones.first.add();
+    await phones.second.add(FILE, { timezone: 'America/Chicago' });
+    for (const name of synced) await phones[name].sync();
+    await phones.first.change(91, null);
+    expect(await values()).toEqual([1.2, 137, 137]);
+    expect((await phones.second.preview()).fresh).toEqual([]);
+  });
+
+  test("an import that is undone before any sync takes nothing from the other phone's", async () => {
+    const { first, second, values } = await begin();
+    for (const phone of [first, second]) await phone.add();
+    await undoImport(first.replica, (await first.imports())[0]);
+    expect(await values()).toEqual([1.2, 91, 137, 137]);
+  });
+
+  test.each([
+    ['08:15', '21:00'],
+    ['11:45', '13:00'],
+  ])('a sheet that the other phone timed at %s and %s is held once, and undone at once', async (am, pm) => {
+    const { first, second, values } = await begin();
+    await first.add(SHEET, USUAL);
+    await second.add(SHEET, { times: { am, pm } });
+    await second.change(104, null);
+    expect(await values()).toEqual([92, 92, 95]);
+    expect((await first.preview(SHEET, { times: { am: '01:00', pm: '23:59' } })).fresh).toEqual([]);
+    await undoImport(first.replica, (await first.imports())[0]);
+    expect([await values(), await second.imports()]).toEqual([[], []]);
+  });
+
+  test('a typed reading stands for the row of a sheet with no times', async () => {
+    const { first, second, values } = await begin();
+    await first.replica.save('readings', { ...typed, value: 5.1, measuredAt: '2020-03-01T08:40:00-05:00' });
+    await second.add(SHEET, USUAL);
+    expect(await values()).toEqual([5.1, 92, 95, 104]);
+  });
+
+  test("an evening's value that equals the morning's is kept, in another sheet or added to the same", async () => {
+    const { first, second, values } = await begin();
+    await first.add('Date,Glucose AM,Glucose PM\n2020-03-01,92,', USUAL);
+    await second.add('Date,Glucose\n2020-03-01,92', { name: 'noon.csv', times: { '': '13:00' } });
+    expect(await values()).toEqual([92, 92]);
+    await first.add(SHEET, USUAL);
+    expect(await values()).toEqual([92, 92, 92, 95, 104]);
+  });
+});
+
 test("the app's own export adds nothing, in either unit and another zone", async () => {
   const phone = await phoneOf(await server.signIn());
   const levels = [
@@ -218,14 +338,17 @@ test('a sheet with no times adds nothing when another phone is given other times
   expect(again.fresh).toMatchObject([{ value: 95, measuredAt: '2020-03-02T21:00:00-05:00' }]);
 });
 
-test('answers are remembered for the layout, but the year is asked again', async () => {
-  const phone = await phoneOf(await server.signIn());
+test('answers follow the account until their import is undone, but the year is asked again', async () => {
+  const { first, second: phone, syncAll } = await twoPhones();
   const answers = { columns: { Dato: 'date', Tal: 'glucose' }, dateOrder: 'dmy', times: { '': '07:30' }, year: 2020 };
-  await phone.add('Dato,Tal\n3/4,95', answers);
+  await first.add('Dato,Tal\n3/4,95', answers);
+  await syncAll();
   expect((await phone.preview('Dato,Tal\n5/4,96')).about).toBe('year');
   expect((await phone.preview('Dato,Tal\n5/4,96', { year: 2020 })).fresh).toMatchObject([
     { value: 96, measuredAt: '2020-04-05T07:30:00-04:00' },
   ]);
+  await undoImport(phone.replica, (await phone.imports())[0]);
+  expect((await phone.preview('Dato,Tal\n5/4,96')).about).toBe('columns');
 });
 
 test("a year of a sensor's values takes under 1.5 MB, reaches another phone, and is not added twice", async () => {

@@ -16,26 +16,33 @@ import {
   type SortedReadings,
   type Steps,
 } from '@protocol/core/meter-files';
-import { IMPORT_PART_SIZE, LONGEST_FILE_NAME, type ImportPart, type SensorLevel } from '@protocol/core/records';
+import {
+  IMPORT_PART_SIZE,
+  layoutAnswersSchema,
+  LONGEST_FILE_NAME,
+  type ImportPart,
+  type SensorLevel,
+} from '@protocol/core/records';
 import { groupByDate, packRuns, type Timed } from '@protocol/core/sensor';
+import { markOf } from '@protocol/core/sync';
 import type { Change, Replica } from '../store';
 
 /** Takes a share from 0 to 1. */
 type OnProgress = (share: number) => void;
 
+export interface PickedFile {
+  name: string;
+  sheets: readonly FileSheet[];
+}
+
 export interface ImportPreview
   extends SortedReadings, Pick<MeterFileContents, 'skipped' | 'columns' | 'layout' | 'answers'> {
   status: 'preview';
+  fileName: string;
   /** Those that the series lacks. */
   sensor: Timed<SensorLevel>[];
   heldSensorCount: number;
 }
-
-/** By layout, the latest last. */
-type KnownLayouts = [layout: string, MeterFileAnswers][];
-
-const KNOWN_LAYOUTS = 'import-layouts';
-const MOST_LAYOUTS = 50;
 
 const LONGEST_PAUSE_MS = 40;
 const READING_SHARE = 0.8;
@@ -68,15 +75,25 @@ const datesAround = (items: readonly { measuredAt: LivedTime }[]): DateRange | u
   return first && last && { from: shiftDate(dateOf(first.measuredAt), -2), to: shiftDate(dateOf(last.measuredAt), 2) };
 };
 
+/** Answers are kept in the log, so they reach every device, and go when their import is undone. */
+const recallFrom = (parts: readonly ImportPart[], layout: string): MeterFileAnswers | undefined => {
+  const mark = markOf(layout);
+  const [latest] = parts
+    .filter(({ answers }) => answers?.layout === mark)
+    .sort((a, b) => Date.parse(b.importedAt) - Date.parse(a.importedAt));
+  return latest?.answers as MeterFileAnswers | undefined;
+};
+
 /** Reads the file and compares it with what the device holds. Stores nothing. */
 export const previewImport = async (
   replica: Replica,
-  sheets: readonly FileSheet[],
+  { name, sheets }: PickedFile,
   options: MeterFileOptions,
   onProgress: OnProgress = () => undefined,
 ): Promise<ImportPreview | MeterFileQuestion | MeterFileRefusal> => {
-  const known = new Map(await replica.getLocal<KnownLayouts>(KNOWN_LAYOUTS));
-  const reading = readMeterFileInSteps(sheets, { recall: (layout) => known.get(layout), ...options });
+  const fileName = name.slice(0, LONGEST_FILE_NAME);
+  const logs = await replica.range('imports');
+  const reading = readMeterFileInSteps(sheets, { recall: (layout) => recallFrom(logs, layout), ...options });
   const result = await runSteps(reading, (share) => onProgress(share * READING_SHARE));
   if (result.status !== 'read') {
     return result;
@@ -86,29 +103,22 @@ export const previewImport = async (
     onProgress(READING_SHARE + ((1 - READING_SHARE) * (half + share)) / 2);
   const [readingDates, sensorDates] = [datesAround(readings), datesAround(values)];
   const held = readingDates ? await replica.range('readings', readingDates) : [];
-  const sorted = await runSteps(
-    separateDuplicates({ readings, untimed }, held, await replica.range('imports')),
-    comparing(0),
-  );
+  const sorted = await runSteps(separateDuplicates({ readings, untimed }, fileName, held, logs), comparing(0));
   const heldDays = sensorDates ? await replica.range('sensor-days', sensorDates) : [];
   const sensor = await runSteps(freshSensorValues(values, heldDays), comparing(1));
-  return { ...rest, ...sorted, status: 'preview', sensor, heldSensorCount: values.length - sensor.length };
+  return { ...rest, ...sorted, status: 'preview', fileName, sensor, heldSensorCount: values.length - sensor.length };
 };
 
-/** The year and the sheet belong to one file, so they are asked each time. */
-const rememberAnswers = async (replica: Replica, { layout, answers }: ImportPreview): Promise<void> => {
-  const known = (await replica.getLocal<KnownLayouts>(KNOWN_LAYOUTS)) ?? [];
-  const earlier = new Map(known).get(layout);
-  const kept: MeterFileAnswers = {
+/** The year, the sheet and a name belong to one file, so they are asked each time. */
+const answersToKeep = ({ layout, answers }: ImportPreview, earlier?: MeterFileAnswers): ImportPart['answers'] => {
+  const kept = {
     columns: answers.columns,
     times: answers.times ? { ...earlier?.times, ...answers.times } : earlier?.times,
     dateOrder: answers.dateOrder ?? earlier?.dateOrder,
     unit: answers.unit ?? earlier?.unit,
   };
-  if (layout && (earlier || Object.values(kept).some(Boolean))) {
-    const others = known.filter(([other]) => other !== layout).slice(1 - MOST_LAYOUTS);
-    await replica.setLocal<KnownLayouts>(KNOWN_LAYOUTS, [...others, [layout, kept]]);
-  }
+  const isWorthKeeping = layout && (earlier || Object.values(kept).some(Boolean));
+  return isWorthKeeping ? layoutAnswersSchema.safeParse({ ...kept, layout: markOf(layout) }).data : undefined;
 };
 
 /** Each item's changes stay together in one commit. */
@@ -130,33 +140,39 @@ const commitInTurn = async <Item>(
 export const storeImport = async (
   replica: Replica,
   preview: ImportPreview,
-  { id, fileName, importedAt }: Pick<ImportPart, 'id' | 'fileName' | 'importedAt'>,
+  { id, importedAt }: Pick<ImportPart, 'id' | 'importedAt'>,
   onProgress: OnProgress = () => undefined,
 ): Promise<void> => {
-  await rememberAnswers(replica, preview);
+  const { fileName, fresh, untimed, layout } = preview;
+  const logs = await replica.range('imports');
+  const answers = answersToKeep(preview, recallFrom(logs, layout));
   const parts = [
-    ...inGroupsOf(IMPORT_PART_SIZE, preview.fresh).map((readings) => ({ readings, days: [] })),
+    ...[fresh.filter((reading) => !untimed.has(reading)), [...untimed]]
+      .flatMap((some) => inGroupsOf(IMPORT_PART_SIZE, some))
+      .map((readings) => ({ readings, days: [] })),
     ...inGroupsOf(SENSOR_DAYS_PER_PART, [...groupByDate(preview.sensor)]).map((days) => ({ readings: [], days })),
   ].map(({ readings, days }, place) => ({
     first: place * IMPORT_PART_SIZE,
     readings,
     days,
     log: {
+      fileName,
+      untimed: readings.some((reading) => untimed.has(reading)) || undefined,
+      answers: place === 0 ? answers : undefined,
       readings: packRuns(readings.map(({ measuredAt, type }) => ({ measuredAt, value: type }))),
       sensorDays: packRuns(days.map(([, values]) => ({ ...(values[0] as Timed<SensorLevel>), value: values.length }))),
     },
   }));
   const apartFrom = importsAtSameTimes(
     parts.map(({ log }) => log),
-    await replica.range('imports'),
+    logs,
   );
-  const about = { fileName: fileName.slice(0, LONGEST_FILE_NAME), importedAt, apartFrom };
   await commitInTurn(
     replica,
     parts,
     ({ first, readings, days, log }) => [
       // The log goes first, so that no device ever holds a reading that it cannot undo.
-      { collection: 'imports', save: { id: `${id}.${first}`, ...about, ...log } },
+      { collection: 'imports', save: { id: `${id}.${first}`, importedAt, apartFrom, ...log } },
       ...readings.map((reading, place): Change => ({
         collection: 'readings',
         save: { ...reading, id: `${id}.${first + place}`, source: 'import' },
@@ -179,9 +195,10 @@ export const undoImport = (
     replica,
     parts,
     (part) => [
+      // The log goes first, so that the server never takes these for readings that the patient deleted one by one.
+      { collection: 'imports', remove: part.id },
       ...readingIdsOf(part).map((remove): Change => ({ collection: 'readings', remove })),
       ...sensorDayIdsOf(part).map((remove): Change => ({ collection: 'sensor-days', remove })),
-      { collection: 'imports', remove: part.id },
     ],
     onProgress,
   );

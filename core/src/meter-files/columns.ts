@@ -1,4 +1,5 @@
 import { plainName, readTable, readTimeSpelling, type Table } from '../csv';
+import { MOST_FILE_COLUMNS } from '../records';
 import { readCellDate } from './cellDates';
 import type { ColumnRole, FileColumn, MeterFileAnswers } from './types';
 import { DAY_PART, isAccuChek, NO_VALUE, remembering, roleOfHeading } from './vocabulary';
@@ -7,7 +8,6 @@ const ROWS_SAMPLED = 200;
 const SAMPLES_SHOWN = 3;
 const LONGEST_SAMPLE = 40;
 const LONGEST_NAME = 80;
-const MOST_COLUMNS = 200;
 
 export interface Column extends FileColumn {
   place: number;
@@ -95,7 +95,7 @@ export const readColumns = (text: string, named: readonly string[]): SheetColumn
     remembering((words) => (given.has(words) ? words : roleOfHeading(words))),
     isFullDate,
   );
-  const titles = table.headings.slice(0, MOST_COLUMNS).map(({ title }) => title.slice(0, LONGEST_NAME));
+  const titles = table.headings.slice(0, MOST_FILE_COLUMNS).map(({ title }) => title.slice(0, LONGEST_NAME));
   const headings = titles.map(plainName);
   const rows: string[][] = [];
   for (const { cells } of table.rows()) {

@@ -1,5 +1,5 @@
-import { dateOf, HOUR_MS, instantOf, MINUTE_MS, wallInstantOf } from '../calendar';
-import { classedLevel, convertGlucose, isRepeatOf, REPEAT_WINDOW_MS } from '../readings';
+import { DAY_MS, instantOf, MINUTE_MS, wallInstantOf } from '../calendar';
+import { classedLevel, convertGlucose, isRepeatOf } from '../readings';
 import {
   FILE_ROW_PREFIX,
   SHORTEST_SENSOR_GAP_MS,
@@ -9,7 +9,8 @@ import {
   type SensorLevel,
 } from '../records';
 import { sensorValues, unpackRuns, type Timed } from '../sensor';
-import { readingIdsOf } from './importLog';
+import { isNearUsualTime, NearInTime, SameDay } from './copies';
+import { partFinder, readingIdsOf } from './importLog';
 import { ROWS_PER_STEP, type FileReading, type FileSensorValue, type MeterFileContents, type Steps } from './types';
 
 /** What the file said. It stays with a reading that is corrected, and goes with one that is deleted. */
@@ -20,119 +21,80 @@ export type FreshReading = FileReading & Pick<Reading, 'externalId'>;
 
 export interface SortedReadings {
   fresh: FreshReading[];
+  /** Those of the fresh ones whose time of day was an answer. */
+  untimed: Set<FreshReading>;
   duplicates: FileReading[];
   /** Imported before, and then deleted or corrected. Adding one again would undo that. */
   removed: FileReading[];
 }
 
-/** Finds what lies within the window for a repeat, by instant or by wall clock. */
-class NearInTime<Item> {
-  private readonly slots = new Map<number, Item[]>();
-
-  add(item: Item, at: number, wall: number): void {
-    for (const slot of this.slotsOf(at, wall)) {
-      if (!this.slots.get(slot)?.push(item)) {
-        this.slots.set(slot, [item]);
-      }
-    }
-  }
-
-  find(at: number, wall: number, test: (item: Item) => boolean): Item | undefined {
-    for (const slot of this.slots.size > 0 ? this.slotsOf(at, wall) : []) {
-      const found =
-        this.slots.get(slot)?.find(test) ??
-        this.slots.get(slot - 1)?.find(test) ??
-        this.slots.get(slot + 1)?.find(test);
-      if (found) {
-        return found;
-      }
-    }
-    return undefined;
-  }
-
-  private slotsOf(at: number, wall: number): number[] {
-    return [Math.floor(at / REPEAT_WINDOW_MS), -Math.floor(wall / REPEAT_WINDOW_MS)];
-  }
-}
-
-/** A file's row as it was imported, by instant and by wall clock, whatever was corrected since. */
-const rowKeysOf = ({ externalId, measuredAt }: Reading): string[] => {
-  const [, row, at] = (externalId?.startsWith(FILE_ROW_PREFIX) && /^(.*) (\d+)$/.exec(externalId)) || [];
-  const offset = wallInstantOf(measuredAt) - instantOf(measuredAt);
-  return row ? [`${row} at ${at}`, `${row} wall ${Number(at) + offset}`] : [];
-};
-
-/** Finds the held readings that an imported one repeats, among them those that came from its row and were corrected. */
-export const copyFinder = (
-  held: readonly Reading[],
-): ((imported: Reading, test: (copy: Reading) => boolean) => Reading | undefined) => {
-  const near = new NearInTime<Reading>();
-  const byRow = new Map<string, Reading>();
-  for (const reading of held) {
-    near.add(reading, instantOf(reading.measuredAt), wallInstantOf(reading.measuredAt));
-    rowKeysOf(reading).forEach((key) => byRow.set(key, reading));
-  }
-  return (imported, test) =>
-    rowKeysOf(imported)
-      .flatMap((key) => byRow.get(key) ?? [])
-      .find(test) ??
-    near.find(
-      instantOf(imported.measuredAt),
-      wallInstantOf(imported.measuredAt),
-      (other) => isRepeatOf(imported, other) && test(other),
-    );
-};
-
 /** A row of an earlier import that no longer stands as the file had it. Only its type and time are known. */
 interface Vacancy {
-  type: Reading['type'];
-  at: number;
-  wall: number;
-  isClaimed?: boolean;
+  isClaimed: boolean;
 }
 
-const vacanciesIn = (parts: readonly ImportPart[], held: readonly Reading[]): NearInTime<Vacancy> => {
+const vacancyKeys = (type: Reading['type'], at: number, wall: number, isByDay: boolean): string[] => [
+  `${type} at ${at}`,
+  `${type} wall ${wall}`,
+  ...(isByDay ? [`${type} day ${Math.floor(wall / DAY_MS)}`] : []),
+];
+
+/** Says whether a row is one of those, each of which serves once. `isSameSheet` marks the logs whose times may differ. */
+const vacancyClaimer = (
+  parts: readonly ImportPart[],
+  held: readonly Reading[],
+  isSameSheet: (part: ImportPart) => boolean,
+): ((reading: FileReading, isUntimed: boolean) => boolean) => {
   const byId = new Map(held.map((reading) => [reading.id, reading]));
-  const vacancies = new NearInTime<Vacancy>();
+  const byKey = new Map<string, Vacancy[]>();
   for (const part of parts) {
     const ids = readingIdsOf(part);
     unpackRuns(part.readings).forEach(({ at, wall, value: type }, place) => {
       const reading = byId.get(ids[place] as string);
       if (reading?.externalId !== (reading ? externalIdOf(reading) : '')) {
-        vacancies.add({ type, at, wall }, at, wall);
+        const vacancy = { isClaimed: false };
+        for (const key of vacancyKeys(type, at, wall, isSameSheet(part))) {
+          if (!byKey.get(key)?.push(vacancy)) byKey.set(key, [vacancy]);
+        }
       }
     });
   }
-  return vacancies;
+  return ({ type, measuredAt }, isUntimed) => {
+    const keys = byKey.size > 0 ? vacancyKeys(type, instantOf(measuredAt), wallInstantOf(measuredAt), isUntimed) : [];
+    const vacancy = keys.flatMap((key) => byKey.get(key) ?? []).find(({ isClaimed }) => !isClaimed);
+    if (vacancy) vacancy.isClaimed = true;
+    return Boolean(vacancy);
+  };
 };
 
-/** How far a reading may lie from the time at which the patient says that they usually measure. */
-const USUAL_TIME_MS = 4 * HOUR_MS;
-
-/** For a row with no time of its own, which another phone may have been given another for. Each held one serves once. */
-const sameDayMatcher = (held: readonly Reading[]): ((reading: FileReading) => boolean) => {
-  const byDate = new Map<string, Set<Reading>>();
-  for (const reading of held) {
-    const date = dateOf(reading.measuredAt);
-    byDate.set(date, (byDate.get(date) ?? new Set<Reading>()).add(reading));
+/**
+ * The rows with no time of their own that are held already, perhaps under another answer. Each held reading serves
+ * once: first those near the time given, then those that this same sheet added at any time of the day.
+ */
+const heldThatDay = (
+  untimed: ReadonlySet<FileReading>,
+  held: readonly Reading[],
+  isOfSameSheet: (reading: Reading) => boolean,
+): Set<FileReading> => {
+  const sameDay = new SameDay(untimed.size > 0 ? held : []);
+  const [found, taken] = [new Set<FileReading>(), new Set<Reading>()];
+  for (const isMatch of [isNearUsualTime, (other: Reading) => isOfSameSheet(other)]) {
+    for (const reading of untimed) {
+      const copy =
+        !found.has(reading) && sameDay.find(reading, (other) => !taken.has(other) && isMatch(other, reading));
+      if (copy) {
+        found.add(reading);
+        taken.add(copy);
+      }
+    }
   }
-  return (reading) => {
-    const ofDay = byDate.get(dateOf(reading.measuredAt)) ?? new Set<Reading>();
-    const distanceTo = ({ measuredAt }: Reading): number =>
-      Math.abs(wallInstantOf(measuredAt) - wallInstantOf(reading.measuredAt));
-    const [nearest] = [...ofDay]
-      .filter(
-        (other) =>
-          distanceTo(other) <= USUAL_TIME_MS && isRepeatOf({ ...reading, measuredAt: other.measuredAt }, other),
-      )
-      .sort((a, b) => distanceTo(a) - distanceTo(b));
-    return nearest !== undefined && ofDay.delete(nearest);
-  };
+  return found;
 };
 
 /** A duplicate repeats a held reading, or an earlier row of the file to the second. */
 export function* separateDuplicates(
   { readings: incoming, untimed }: Pick<MeterFileContents, 'readings' | 'untimed'>,
+  fileName: string,
   held: readonly Reading[],
   earlierImports: readonly ImportPart[],
 ): Steps<SortedReadings> {
@@ -145,29 +107,28 @@ export function* separateDuplicates(
       yield done / total;
     }
   }
-  const vacancies = vacanciesIn(earlierImports, held);
+  const isSameSheet = (part?: ImportPart): boolean => Boolean(part?.untimed) && part?.fileName === fileName;
+  const partOf = partFinder(earlierImports);
+  const claimsVacancy = vacancyClaimer(earlierImports, held, isSameSheet);
   const corrected = new Set(held.map(({ externalId }) => externalId));
-  const isHeldThatDay = sameDayMatcher(untimed.size > 0 ? held : []);
+  const heldUntimed = heldThatDay(untimed, held, (other) => isSameSheet(partOf(other)));
   const seen = new Set<string>();
-  const sorted: SortedReadings = { fresh: [], duplicates: [], removed: [] };
+  const sorted: SortedReadings = { fresh: [], untimed: new Set(), duplicates: [], removed: [] };
   for (const reading of incoming) {
     const [at, wall] = [instantOf(reading.measuredAt), wallInstantOf(reading.measuredAt)];
     const externalId = externalIdOf(reading);
     if (
       seen.has(externalId) ||
-      (untimed.has(reading) && isHeldThatDay(reading)) ||
+      heldUntimed.has(reading) ||
       near.find(at, wall, (other) => isRepeatOf(reading, other))
     ) {
       sorted.duplicates.push(reading);
+    } else if (claimsVacancy(reading, untimed.has(reading)) || corrected.has(externalId)) {
+      sorted.removed.push(reading);
     } else {
-      const vacancy = vacancies.find(
-        at,
-        wall,
-        (each) => !each.isClaimed && each.type === reading.type && (each.at === at || each.wall === wall),
-      );
-      if (vacancy) vacancy.isClaimed = true;
-      if (vacancy || corrected.has(externalId)) sorted.removed.push(reading);
-      else sorted.fresh.push({ ...reading, externalId });
+      const fresh = { ...reading, externalId };
+      sorted.fresh.push(fresh);
+      if (untimed.has(reading)) sorted.untimed.add(fresh);
     }
     seen.add(externalId);
     if (++done % ROWS_PER_STEP === 0) {

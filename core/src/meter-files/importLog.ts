@@ -1,6 +1,6 @@
-import { dateOf, earlierDate, laterDate, type DateRange, type LivedTime } from '../calendar';
+import { dateOf, DAY_MS, earlierDate, laterDate, type DateRange, type LivedTime } from '../calendar';
 import { compareText } from '../order';
-import type { ImportPart, Run } from '../records';
+import { IMPORT_PART_SIZE, type ImportPart, type Run } from '../records';
 import { livedTimeOfMoment, unpackRuns, type Moment } from '../sensor';
 
 // An import leaves a log in parts, which sync like any record. It says when each reading was measured, never its value.
@@ -11,6 +11,9 @@ const idsOf = ({ id }: Pick<ImportPart, 'id'>): { importId: string; first: numbe
   return { importId: id.slice(0, dot), first: Number(id.slice(dot + 1)) };
 };
 
+/** Of a part, or of a reading that an import added. */
+export const importIdOf = (record: Pick<ImportPart, 'id'>): string => idsOf(record).importId;
+
 export const readingIdsOf = (part: ImportPart): string[] => {
   const { importId, first } = idsOf(part);
   return part.readings.flatMap(({ values }) => values).map((_, place) => `${importId}.${first + place}`);
@@ -19,21 +22,66 @@ export const readingIdsOf = (part: ImportPart): string[] => {
 export const sensorDayIdsOf = (part: ImportPart): string[] =>
   unpackRuns(part.sensorDays).map((moment) => `${idsOf(part).importId}:${dateOf(livedTimeOfMoment(moment))}`);
 
-type Logged = Pick<ImportPart, 'readings' | 'sensorDays'>;
+type Logged = Pick<ImportPart, 'readings' | 'sensorDays' | 'untimed' | 'fileName'>;
 
 /** A reading's type, or for a sensor's day the number of its values. */
 const momentsOf = ({ readings, sensorDays }: Logged): Moment<string | number>[] =>
   unpackRuns([...readings, ...sensorDays] as Run<string | number>[]);
 
-const keysOf = ({ at, wall, value }: Moment<string | number>): string[] => {
+/** What another phone's log would say of the same row. A sheet with no times may have been given others there. */
+const keysOf = ({ untimed, fileName }: Logged, { at, wall, value }: Moment<string | number>): string[] => {
   const kind = typeof value === 'string' ? value : 'sensor';
-  return [`${kind} at ${at}`, `${kind} wall ${wall}`];
+  const ofDay = untimed ? [`${kind} day ${Math.floor(wall / DAY_MS)} ${fileName}`] : [];
+  return [...ofDay, `${kind} at ${at}`, `${kind} wall ${wall}`];
+};
+
+const allKeysOf = (part: Logged): string[] => momentsOf(part).flatMap((moment) => keysOf(part, moment));
+
+/** They are of two imports, and neither phone had seen the other's. */
+export const mayBeTwins = (a: ImportPart, b: ImportPart): boolean => {
+  const [idA, idB] = [importIdOf(a), importIdOf(b)];
+  return idA !== idB && !a.apartFrom.includes(idB) && !b.apartFrom.includes(idA);
+};
+
+/** Finds the part that logs a reading. */
+export const partFinder = (parts: readonly ImportPart[]): ((reading: { id: string }) => ImportPart | undefined) => {
+  const byId = new Map(parts.map((part) => [part.id, part]));
+  return (reading) => {
+    const { importId, first } = idsOf(reading);
+    return byId.get(`${importId}.${first - (first % IMPORT_PART_SIZE)}`);
+  };
+};
+
+/** By id, the ids that other imports gave to the same row. It needs no value, so it also serves a deleted reading. */
+export const twinsOf = (ids: readonly string[], parts: readonly ImportPart[]): Map<string, string[]> => {
+  const partOf = partFinder(parts);
+  const own = [...new Set(ids.flatMap((id) => partOf({ id }) ?? []))];
+  const others = parts.filter((part) => own.some((each) => mayBeTwins(each, part)));
+  const byKey = new Map<string, Map<ImportPart, string[]>>();
+  for (const part of others.length > 0 ? new Set([...own, ...others]) : []) {
+    const readingIds = readingIdsOf(part);
+    unpackRuns(part.readings).forEach((moment, place) => {
+      for (const key of keysOf(part, moment)) {
+        const byPart = byKey.get(key) ?? (own.includes(part) ? new Map<ImportPart, string[]>() : undefined);
+        if (byPart) byKey.set(key, byPart.set(part, [...(byPart.get(part) ?? []), readingIds[place] as string]));
+      }
+    });
+  }
+  const twins = new Map(ids.map((id): [string, string[]] => [id, []]));
+  for (const byPart of byKey.values()) {
+    for (const [part, rows] of byPart) {
+      // Rows at one time are told apart by their order, which holds only if both logs have them all.
+      const alike = [...byPart].filter(([other, { length }]) => length === rows.length && mayBeTwins(part, other));
+      rows.forEach((id, place) => twins.get(id)?.push(...alike.map(([, theirs]) => theirs[place] as string)));
+    }
+  }
+  return twins;
 };
 
 /** The held imports that have a reading of the same type and time as one of a new import's, yet another value. */
 export const importsAtSameTimes = (fresh: readonly Logged[], held: readonly ImportPart[]): string[] => {
-  const keys = new Set(held.length > 0 ? fresh.flatMap(momentsOf).flatMap(keysOf) : []);
-  const meeting = held.filter((part) => momentsOf(part).some((moment) => keysOf(moment).some((key) => keys.has(key))));
+  const keys = new Set(held.length > 0 ? fresh.flatMap(allKeysOf) : []);
+  const meeting = held.filter((part) => allKeysOf(part).some((key) => keys.has(key)));
   return [...new Set(meeting.map((part) => idsOf(part).importId))];
 };
 
@@ -67,10 +115,6 @@ export const loggedImports = (parts: readonly ImportPart[]): LoggedImport[] => {
     kept.parts.push(...other.parts);
     other.parts.forEach((part) => byImport.set(idsOf(part).importId, kept));
   };
-  const isTwin = (a: ImportPart, b: ImportPart): boolean => {
-    const [idA, idB] = [idsOf(a).importId, idsOf(b).importId];
-    return idA !== idB && !a.apartFrom.includes(idB) && !b.apartFrom.includes(idA);
-  };
 
   for (const part of ordered) {
     const { importId } = idsOf(part);
@@ -90,8 +134,8 @@ export const loggedImports = (parts: readonly ImportPart[]): LoggedImport[] => {
     };
     const relatives = new Set([importId]);
     for (const moment of moments) {
-      const keys = keysOf(moment);
-      const twin = keys.map((key) => firstToLog.get(key)).find((other) => other && isTwin(part, other));
+      const keys = keysOf(part, moment);
+      const twin = keys.map((key) => firstToLog.get(key)).find((other) => other && mayBeTwins(part, other));
       if (twin) {
         relatives.add(idsOf(twin).importId);
       } else {

@@ -1,4 +1,5 @@
 export { lackOf } from './columns';
+export { copyFinder, isFromFile } from './copies';
 export * from './duplicates';
 export * from './importLog';
 export * from './openMeterFile';

@@ -1,12 +1,29 @@
 import { z } from 'zod';
-import { commonFields, idField, livedTimeField } from './fields';
-import { READING_TYPES } from './readings';
+import { clockTimeField, commonFields, idField, livedTimeField } from './fields';
+import { READING_TYPES, UNITS } from './readings';
 import { runsField } from './sensor';
 
 /** Readings, or days of a sensor. */
 export const IMPORT_PART_SIZE = 500;
 
 export const LONGEST_FILE_NAME = 200;
+
+export const MOST_FILE_COLUMNS = 200;
+
+const byHeading = <Value extends z.ZodType>(value: Value): z.ZodRecord<z.ZodString, Value> =>
+  z.record(z.string().max(200), value).refine((entries) => Object.keys(entries).length <= MOST_FILE_COLUMNS);
+
+/** What the patient said of files with certain headings. */
+export const layoutAnswersSchema = z.object({
+  /** A checksum of the headings. */
+  layout: z.number(),
+  columns: byHeading(z.string().max(20)).optional(),
+  times: byHeading(clockTimeField).optional(),
+  dateOrder: z.enum(['dmy', 'mdy']).optional(),
+  unit: z.enum(UNITS).optional(),
+  halfOfDay: z.enum(['am', 'pm', 'both']).optional(),
+  isOnePerson: z.boolean().optional(),
+});
 
 /**
  * Part of the log of one import. Its id is `{import}.{n}`, and its readings have the ids from there on.
@@ -21,6 +38,10 @@ export const importPartSchema = z
     readings: runsField(z.enum(READING_TYPES), IMPORT_PART_SIZE).default([]),
     /** The number of each day's values, at the time of the first. */
     sensorDays: runsField(z.int().min(1), IMPORT_PART_SIZE).default([]),
+    /** The file gave these readings no time of day, so theirs was an answer. */
+    untimed: z.boolean().nullish(),
+    /** In an import's first part. */
+    answers: layoutAnswersSchema.nullish(),
     /** Imports with other readings at the same times, which are therefore no copies of this one. */
     apartFrom: z.array(idField).max(1000).default([]),
   })

@@ -89,7 +89,7 @@ export const planWrites = async (
   const taskRules = hasTasks ? new TaskRules(rows, zone, now) : undefined;
   const batch: Batch = { rows, writer, zone, taskRules };
   const doubtful: RowKey[] = [...refused];
-  const isRepeatedImport = await repeatedImports(db, owner, rows, accepted);
+  const joinRepeatedImports = repeatedImports(db, owner, rows, accepted);
 
   const apply = (write: CheckedWrite): void => {
     if (write.collection === 'tasks') {
@@ -105,7 +105,7 @@ export const planWrites = async (
     }
     // Publishing the same thing again changes nothing, so it gives phones nothing to download.
     const isRepeat = writer !== 'patient' && write.stamp === null && hasSameRecord(rows.get(write.key), write);
-    if (isRepeat || isRepeatedImport(write)) {
+    if (isRepeat) {
       return;
     }
     if (!rows.wins(write)) {
@@ -126,6 +126,7 @@ export const planWrites = async (
     const error = write instanceof HttpError ? write : orRefusal(() => apply(write));
     return error instanceof HttpError ? [{ index, status: error.statusCode, message: error.message }] : [];
   });
+  await joinRepeatedImports?.();
   taskRules?.removeSuperseded();
   if (taskRules && writer === 'patient') {
     // At the cap of versions this stops short, which must not undo the writes.

@@ -1,61 +1,193 @@
+// A phone that has not synced may import or type a reading that the server holds under another id. One copy stays,
+// with the patient's work on both: the typed one, else one that was corrected, else the first to arrive.
 import { shiftDate } from '@protocol/core/calendar';
-import { copyFinder } from '@protocol/core/meter-files';
-import { FILE_ROW_PREFIX, type Reading } from '@protocol/core/records';
-import { keyOfRow, stampAfter } from '@protocol/core/sync';
+import { copyFinder, isFromFile, twinsOf } from '@protocol/core/meter-files';
+import { readingSchema, type ImportPart, type Reading } from '@protocol/core/records';
+import { dayOfRow, fieldsOf, keyOfRow, type Fields } from '@protocol/core/sync';
 import type { Db } from '../db/database';
+import { prepared } from '../db/prepared';
 import type { CheckedWrite } from './checkWrite';
-import { fieldsIn, recordOfRow } from './storedRows';
-import type { WorkingSet } from './workingSet';
+import { fieldsIn, loadRows, recordOfRow, type StoredRow } from './storedRows';
+import { notesOf, type WorkingSet } from './workingSet';
 
-const isFromFile = (write: CheckedWrite): boolean =>
-  write.collection === 'readings' && String(fieldsIn(write)?.externalId).startsWith(FILE_ROW_PREFIX);
+/** When the patient changed each field. */
+type Stamps = Record<string, number>;
 
-const importOf = ({ id }: Pick<Reading, 'id'>): string => id.slice(0, id.lastIndexOf('.'));
-const keyOf = ({ id }: Pick<Reading, 'id'>): string => keyOfRow({ collection: 'readings', id });
+const IMPORTED_ID = /\.\d+$/;
 
-/**
- * A phone that imports a file before it syncs may add readings that the server holds under other ids, and perhaps
- * under another zone's offset. The function that this returns leaves one copy, and says if it has dealt with the write.
- */
-export const repeatedImports = async (
+const keyOf = (id: string): string => keyOfRow({ collection: 'readings', id });
+const readingIn = (row: StoredRow): Reading => recordOfRow('readings', row);
+const stampsOf = (row: StoredRow): Stamps => notesOf(row).stamps ?? {};
+const isUntouched = (row: StoredRow): boolean => Object.keys(stampsOf(row)).length === 0;
+
+const selectAnyImport = prepared((db, owner: string) =>
+  db.selectFrom('records').select('id').where('owner', '=', owner).where('collection', '=', 'imports').limit(1),
+);
+
+class Copies {
+  private parts?: ImportPart[];
+
+  constructor(
+    private readonly db: Db,
+    private readonly owner: string,
+    private readonly rows: WorkingSet,
+  ) {}
+
+  /** An edit that was made to a copy before its phone learned that it had been replaced. */
+  async forward({ id, stamp, changes = {} }: CheckedWrite): Promise<void> {
+    const passed = new Set<string>();
+    let [row] = await this.load([id]);
+    for (let next; (next = notesOf(row).replacedBy) && !passed.has(next); passed.add(next)) {
+      [row] = await this.load([next]);
+    }
+    if (row?.data) {
+      this.carryOver(
+        row,
+        changes,
+        Object.fromEntries(Object.keys(changes).map((name) => [name, stamp ?? this.rows.now])),
+      );
+    }
+  }
+
+  async join(added: readonly StoredRow[]): Promise<void> {
+    const ids = new Set(added.map(({ id }) => id));
+    const held = (await this.readingsAround(added)).filter(({ id }) => !ids.has(id)).map(readingIn);
+    const readings = held.length > 0 ? added.map(readingIn) : [];
+    if (![...held, ...readings].some(isFromFile)) {
+      return;
+    }
+    const findCopy = copyFinder(held, await this.logs());
+    for (const reading of readings) {
+      const copy = findCopy(reading);
+      if (copy) {
+        const [ours, theirs] = (await this.load([reading.id, copy.id])) as [StoredRow, StoredRow];
+        const isOursKept = !isFromFile(reading) || (isFromFile(copy) && !isUntouched(ours));
+        const [kept, dropped] = isOursKept ? [ours, theirs] : [theirs, ours];
+        const isTyped = !isFromFile(reading) || !isFromFile(copy);
+        const stamps = Object.entries(stampsOf(dropped)).filter(([name]) => !isTyped || name === 'note');
+        if (stamps.length === 0 || this.carryOver(kept, fieldsIn(dropped) as Fields, Object.fromEntries(stamps))) {
+          this.drop(dropped, kept.id);
+        }
+      }
+    }
+  }
+
+  /** A row that the patient deleted from one phone's import goes from the other's too, unless they corrected it there. */
+  async spreadDeletes(added: readonly string[], deleted: readonly string[]): Promise<void> {
+    const twins = twinsOf([...added, ...deleted], await this.logs());
+    await this.load([...twins.values()].flat());
+    const isDeleted = (id: string): boolean => {
+      const row = this.rows.get(keyOf(id));
+      return row?.data === null && !notesOf(row).replacedBy;
+    };
+    const pairs = [
+      ...added.flatMap(
+        (id) =>
+          twins
+            .get(id)
+            ?.filter(isDeleted)
+            .map((twin) => [id, twin] as const) ?? [],
+      ),
+      ...deleted.flatMap((id) => twins.get(id)?.map((twin) => [twin, id] as const) ?? []),
+    ];
+    for (const [id, gone] of pairs) {
+      const row = this.rows.get(keyOf(id));
+      if (row?.data && isUntouched(row)) this.drop(row, gone);
+    }
+  }
+
+  /** The later change to a field stands, and notes are joined. False if the result would be no valid reading. */
+  private carryOver(kept: StoredRow, changes: Fields, stamps: Stamps): boolean {
+    const reading = readingIn(kept);
+    const { whole = kept.stamp, stamps: own = {} } = notesOf(kept);
+    const changedAt = (name: string): number => own[name] ?? (isFromFile(reading) ? 0 : whole);
+    const later = Object.entries(stamps).filter(([name, at]) => name in readingSchema.shape && at > changedAt(name));
+    const fields = Object.fromEntries(later.map(([name]) => [name, changes[name]]));
+    if (stamps.note && changedAt('note')) {
+      const [first, second] = [reading.note ?? '', String(changes.note ?? '')];
+      fields.note = first.includes(second) ? first : [first, second].filter(Boolean).join('; ');
+    }
+    const joined = readingSchema.safeParse({ ...reading, ...fields }).data;
+    const result = joined && fieldsOf('readings', joined);
+    if (result && JSON.stringify(result) !== kept.data) {
+      const day = dayOfRow('readings', kept.id, result) as string;
+      const write = { ...kept, key: keyOf(kept.id), stamp: null, day, data: JSON.stringify(result) };
+      this.rows.put(write, { whole, stamps: { ...own, ...Object.fromEntries(later) } });
+    }
+    return Boolean(result);
+  }
+
+  private drop(row: StoredRow, replacedBy: string): void {
+    const key = keyOf(row.id);
+    this.rows.put({ ...row, key, stamp: null, day: null, data: null });
+    this.rows.note(key, { replacedBy });
+  }
+
+  /** As they stand after the batch so far. */
+  private async load(ids: readonly string[]): Promise<(StoredRow | undefined)[]> {
+    const missing = [...new Set(ids)].filter((id) => !this.rows.get(keyOf(id)));
+    const keys = missing.map((id) => ({ collection: 'readings' as const, id }));
+    (await loadRows(this.db, this.owner, keys, [])).forEach((row) => this.rows.hold(row));
+    return ids.map((id) => this.rows.get(keyOf(id)));
+  }
+
+  /** The same moment can be held under another zone's date. */
+  private async readingsAround(added: readonly StoredRow[]): Promise<StoredRow[]> {
+    const days = [...new Set(added.map(({ day }) => day as string))];
+    const stored = await this.db
+      .selectFrom('records')
+      .select(['collection', 'id', 'stamp', 'day', 'data', 'task_source', 'lowered_stamps', 'merge_notes'])
+      .where('owner', '=', this.owner)
+      .where('collection', '=', 'readings')
+      .where('day', 'in', [...new Set(days.flatMap((day) => [shiftDate(day, -1), day, shiftDate(day, 1)]))])
+      .execute();
+    stored.forEach((row) => this.rows.hold(row));
+    return stored.map(({ id }) => this.rows.get(keyOf(id)) as StoredRow).filter(({ data }) => data);
+  }
+
+  private async logs(): Promise<ImportPart[]> {
+    if (!this.parts) {
+      const stored = await loadRows(this.db, this.owner, [{ collection: 'imports', id: '' }], ['imports']);
+      stored.forEach((row) => this.rows.hold(row));
+      this.parts = this.rows.recordsOf('imports');
+    }
+    return this.parts;
+  }
+}
+
+/** Call it before the writes are applied, and what it returns after them. Undefined for a batch with no readings. */
+export const repeatedImports = (
   db: Db,
   owner: string,
   rows: WorkingSet,
   writes: readonly CheckedWrite[],
-): Promise<(write: CheckedWrite) => boolean> => {
-  const edited = new Set(writes.filter(({ kind }) => kind === 'edit').map(({ key }) => key));
-  const fresh = new Set(writes.filter((write) => !write.kind && isFromFile(write) && !rows.get(write.key)));
-  if (fresh.size === 0) {
-    return () => false;
+): (() => Promise<void>) | undefined => {
+  const ofReadings = writes.filter(({ collection }) => collection === 'readings');
+  if (ofReadings.length === 0) {
+    return undefined;
   }
-  const days = [...new Set([...fresh].map(({ day }) => day as string))];
-  const held = await db
-    .selectFrom('records')
-    .select(['id', 'stamp', 'data', 'merge_notes'])
-    .where('owner', '=', owner)
-    .where('collection', '=', 'readings')
-    .where('day', 'in', [...new Set(days.flatMap((day) => [shiftDate(day, -1), day, shiftDate(day, 1)]))])
-    .execute();
-  const heldRows = new Map(held.map((row) => [row.id, row]));
-  const findCopy = copyFinder(held.map((row) => recordOfRow('readings', row)));
-  return (write) => {
-    if (!fresh.has(write) || rows.get(write.key)) {
-      return false;
+  const newKeys = new Set(ofReadings.map(({ key }) => key).filter((key) => !rows.get(key)));
+  return async () => {
+    const copies = new Copies(db, owner, rows);
+    const ofImports = ofReadings.filter(({ id }) => IMPORTED_ID.test(id));
+    if (ofImports.length === 0 && (newKeys.size === 0 || (await selectAnyImport(db, owner)).length === 0)) {
+      return;
     }
-    // A file may hold one value twice in two minutes, and an earlier write of this batch may have deleted the copy.
-    const copy = findCopy(
-      recordOfRow('readings', { ...write, stamp: 0 }),
-      (other) => importOf(other) !== importOf(write) && rows.get(keyOf(other))?.data !== null,
+    const isGone = ({ key }: CheckedWrite): boolean => rows.get(key)?.data === null;
+    for (const edit of ofImports.filter((write) => write.kind === 'edit' && isGone(write))) {
+      await copies.forward(edit);
+    }
+    const added = [...newKeys].flatMap((key) => rows.get(key) ?? []).filter(({ data }) => data);
+    if (added.length > 0) {
+      await copies.join(added);
+    }
+    // A delete with no stamp to speak of only asks for the record that stands.
+    const deleted = ofImports.filter((write) => !write.kind && !write.data && write.stamp !== 0 && isGone(write));
+    const [addedIds = [], deletedIds = []] = [added, deleted].map((some) =>
+      some.map(({ id }) => id).filter((id) => IMPORTED_ID.test(id)),
     );
-    if (!copy || !edited.has(write.key)) {
-      return Boolean(copy);
+    if (addedIds.length + deletedIds.length > 0) {
+      await copies.spreadDeletes(addedIds, deletedIds);
     }
-    // The patient's correction must not be lost, so this one stays. The other goes, unless it too has their work in it.
-    const { stamp = 0, merge_notes } = heldRows.get(copy.id) ?? {};
-    rows.put(write);
-    if (copy.source === 'import' && !merge_notes && !edited.has(keyOf(copy))) {
-      rows.put({ ...write, id: copy.id, key: keyOf(copy), day: null, data: null, stamp: stampAfter(stamp, rows.now) });
-    }
-    return true;
   };
 };

@@ -1,5 +1,5 @@
 import { COLLECTIONS, LIMITS, type Collection, type RecordOf } from '@protocol/core/records';
-import { isTooFarAhead, stampAfter } from '@protocol/core/sync';
+import { isTooFarAhead, keyOfRow, stampAfter } from '@protocol/core/sync';
 import { HttpError } from '../http/httpError';
 import type { CheckedWrite } from './checkWrite';
 import { recordOfRow, type StoredRow } from './storedRows';
@@ -17,6 +17,8 @@ export interface MergeNotes {
   rivals?: Rival[];
   /** The stamps of the latest writes that were withdrawn. A restore needs them, since an Undo lowers the stamp. */
   undone?: number[];
+  /** On the marker of an imported reading: the id of the copy that stands for it. */
+  replacedBy?: string;
 }
 
 const MOST_RIVALS = 8;
@@ -51,6 +53,12 @@ export class WorkingSet {
   /** By `keyOfRow`. */
   get(key: string): StoredRow | undefined {
     return this.rows.get(key);
+  }
+
+  /** Adds a stored row that was read after the first ones. */
+  hold(row: StoredRow): void {
+    const key = keyOfRow(row);
+    this.rows.set(key, this.get(key) ?? row);
   }
 
   rowsOf(collection: Collection): StoredRow[] {

@@ -15,7 +15,7 @@ import { useReadingImport } from './useReadingImport';
 const ImportReadings = (): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { stage, fileName, pick, answer, askAgain, add, undo } = useReadingImport();
+  const { stage, pick, answer, askAgain, add, undo } = useReadingImport();
   const [changing, setChanging] = useState<FileColumn[]>();
   const title = t('importing.title');
   const isStoring = stage.status === 'working' && stage.work !== 'reading';
@@ -62,7 +62,6 @@ const ImportReadings = (): ReactElement => {
       return (
         <PreviewList
           preview={stage}
-          fileName={fileName}
           another={another}
           onColumns={() => setChanging(stage.columns)}
           onAnswers={() => askAgain(stage)}

@@ -14,7 +14,6 @@ import PreviewRow from './PreviewRow';
 const GROUPS = ['fresh', 'duplicates', 'removed', 'skipped'] as const;
 
 interface PreviewListProps extends HowReadProps {
-  fileName: string;
   /** The button that picks another file. */
   another: ReactElement;
   onAdd: () => void;
@@ -31,10 +30,10 @@ const whyNothing = (
     : t('importing.nothing.empty');
 };
 
-const PreviewList = ({ fileName, another, onAdd, ...howRead }: PreviewListProps): ReactElement => {
+const PreviewList = ({ another, onAdd, ...howRead }: PreviewListProps): ReactElement => {
   const { t } = useTranslation();
   const { preview } = howRead;
-  const { fresh, sensor, heldSensorCount, skipped } = preview;
+  const { fileName, fresh, sensor, heldSensorCount, skipped } = preview;
   const groups = GROUPS.filter((name) => preview[name].length > 0);
   const [group, setGroup] = useState(groups[0] ?? 'fresh');
   const dates = [fresh[0], fresh.at(-1), sensor[0], sensor.at(-1)].flatMap((end) =>

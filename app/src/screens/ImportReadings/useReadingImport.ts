@@ -1,7 +1,6 @@
 import { livedTimeAt } from '@protocol/core/calendar';
 import {
   openMeterFile,
-  type FileSheet,
   type LoggedImport,
   type MeterFileAnswers,
   type MeterFileOptions,
@@ -13,7 +12,13 @@ import { useRef, useState } from 'react';
 import { newId } from '../../device/ids';
 import { pickFile } from '../../device/pickFile';
 import { useUser } from '../../hooks/useUser';
-import { previewImport, storeImport, undoImport, type ImportPreview } from '../../readings/importReadings';
+import {
+  previewImport,
+  storeImport,
+  undoImport,
+  type ImportPreview,
+  type PickedFile,
+} from '../../readings/importReadings';
 import { clock, replica } from '../../store';
 import type { Amount } from './formatAmount';
 
@@ -30,7 +35,6 @@ type Stage = RestingStage | ImportWork | MeterFileQuestion | ImportPreview;
 
 interface ReadingImport {
   stage: Stage;
-  fileName: string;
   pick: () => Promise<void>;
   answer: (answers: MeterFileAnswers) => Promise<void>;
   /** Asks every question again, but for the columns. */
@@ -44,8 +48,7 @@ interface ReadingImport {
 export const useReadingImport = (): ReadingImport => {
   const { timezone } = useUser();
   const [stage, setStage] = useState<Stage>({ status: 'start' });
-  const [fileName, setFileName] = useState('');
-  const file = useRef<{ sheets: FileSheet[]; answers: Partial<MeterFileOptions> }>({ sheets: [], answers: {} });
+  const file = useRef<PickedFile & { answers: Partial<MeterFileOptions> }>({ name: '', sheets: [], answers: {} });
 
   const begin = (work: ImportWork['work']): ((share: number) => void) => {
     const show = (share: number): void => setStage({ status: 'working', work, share });
@@ -55,9 +58,8 @@ export const useReadingImport = (): ReadingImport => {
   const showUnreadable = (): void => setStage({ status: 'unreadable' });
 
   const answer = (added: MeterFileAnswers): Promise<void> => {
-    const { sheets, answers } = file.current;
-    const options = { ...Object.assign(answers, added), timezone, now: clock.now() };
-    return previewImport(replica, sheets, options, begin('reading')).then(setStage, showUnreadable);
+    const options = { ...Object.assign(file.current.answers, added), timezone, now: clock.now() };
+    return previewImport(replica, file.current, options, begin('reading')).then(setStage, showUnreadable);
   };
 
   const pick = async (): Promise<void> => {
@@ -66,8 +68,7 @@ export const useReadingImport = (): ReadingImport => {
     begin('reading');
     const opened = picked.bytes ? await openMeterFile(picked.bytes) : { status: 'too-large' as const };
     if (Array.isArray(opened)) {
-      file.current = { sheets: opened, answers: {} };
-      setFileName(picked.name);
+      file.current = { name: picked.name, sheets: opened, answers: {} };
       await answer({});
     } else {
       setStage(opened);
@@ -75,7 +76,7 @@ export const useReadingImport = (): ReadingImport => {
   };
 
   const finish = async (change: Promise<void>, outcome: RestingStage): Promise<void> => {
-    file.current = { sheets: [], answers: {} };
+    file.current = { name: '', sheets: [], answers: {} };
     try {
       await change;
       setStage(outcome);
@@ -87,7 +88,6 @@ export const useReadingImport = (): ReadingImport => {
 
   return {
     stage,
-    fileName,
     pick: () => pick().catch(showUnreadable),
     answer,
     askAgain: ({ answers: { columns, sheet } }) => {
@@ -95,7 +95,7 @@ export const useReadingImport = (): ReadingImport => {
       return answer({});
     },
     add: (preview) => {
-      const about = { id: newId(), fileName, importedAt: livedTimeAt(clock.now(), timezone) };
+      const about = { id: newId(), importedAt: livedTimeAt(clock.now(), timezone) };
       return finish(storeImport(replica, preview, about, begin('saving')), {
         status: 'added',
         readingCount: preview.fresh.length,
