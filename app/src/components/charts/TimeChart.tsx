@@ -2,7 +2,6 @@ import { thinPoints } from '@protocol/core/readings';
 import type { ValueRange } from '@protocol/core/records';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
 import { Line } from 'react-native-svg';
 import { colors, opacities } from '../../constants/theme';
@@ -10,6 +9,7 @@ import { formatNumber } from '../../locales/format';
 import Card from '../Card';
 import Pager from '../Pager';
 import Text from '../Text';
+import ChartFrame from './ChartFrame';
 import { CHART_THEME } from './chartTheme';
 import SpreadShade, { type SpreadPoint } from './SpreadShade';
 
@@ -58,7 +58,6 @@ const TimeChart = <Point extends SpreadPoint>({
   children,
 }: TimeChartProps<Point>): ReactElement => {
   const { t } = useTranslation();
-  const [width, setWidth] = useState(0);
   const [chosenPoint, choose] = useState<Point>();
   const drawn = useMemo(() => thinPoints(points, MOST_POINTS), [points]);
   const data = useMemo(() => drawn.map(({ time, value }) => ({ time: new Date(time), value })), [drawn]);
@@ -97,47 +96,40 @@ const TimeChart = <Point extends SpreadPoint>({
   return (
     <Card>
       {heading}
-      <View
-        accessible
-        role="img"
-        aria-label={summary}
-        onLayout={({ nativeEvent }) => setWidth((known) => nativeEvent.layout.width || known)}
-      >
-        <View aria-hidden style={styles.plot}>
-          {width > 0 && (
-            <LineChart
-              data={data}
-              xKey="time"
-              series={[{ yKey: 'value', label: title, color, strokeWidth: drawn.length > MOST_DOTS ? 1.5 : 2.5 }]}
-              width={width}
-              height={HEIGHT}
-              theme={CHART_THEME}
-              curve="linear"
-              decimation={false}
-              showDots={drawn.length <= MOST_DOTS}
-              legend={false}
-              tooltip={false}
-              crosshair
-              renderCrosshair={({ plot, x, config }) => (
-                <>
-                  <SpreadShade points={drawn} plot={plot} domain={domain} color={color} />
-                  <Line x1={x} x2={x} y1={plot.y} y2={plot.y + plot.height} stroke={config.color} />
-                </>
-              )}
-              showHorizontalGridLines
-              showVerticalGridLines
-              labelStrategy="skip"
-              labelMinGap={LABEL_GAP}
-              formatXLabel={(_time, index) => formatTick(drawn[index] ?? last)}
-              yDomain={{ ...domain, nice: domain === needed }}
-              formatYLabel={(value) => formatNumber(value)}
-              referenceBands={band && [{ y1: band.min, y2: band.max, color: colors.good, opacity: opacities.glow }]}
-              selectedIndex={position}
-              interaction={{ mode: 'tap', onSelect: ({ index }) => choose(drawn[index]) }}
-            />
-          )}
-        </View>
-      </View>
+      <ChartFrame summary={summary} height={HEIGHT}>
+        {(width) => (
+          <LineChart
+            data={data}
+            xKey="time"
+            series={[{ yKey: 'value', label: title, color, strokeWidth: drawn.length > MOST_DOTS ? 1.5 : 2.5 }]}
+            width={width}
+            height={HEIGHT}
+            theme={CHART_THEME}
+            curve="linear"
+            decimation={false}
+            showDots={drawn.length <= MOST_DOTS}
+            legend={false}
+            tooltip={false}
+            crosshair
+            renderCrosshair={({ plot, x, config }) => (
+              <>
+                <SpreadShade points={drawn} plot={plot} domain={domain} color={color} />
+                <Line x1={x} x2={x} y1={plot.y} y2={plot.y + plot.height} stroke={config.color} />
+              </>
+            )}
+            showHorizontalGridLines
+            showVerticalGridLines
+            labelStrategy="skip"
+            labelMinGap={LABEL_GAP}
+            formatXLabel={(_time, index) => formatTick(drawn[index] ?? last)}
+            yDomain={{ ...domain, nice: domain === needed }}
+            formatYLabel={(value) => formatNumber(value)}
+            referenceBands={band && [{ y1: band.min, y2: band.max, color: colors.good, opacity: opacities.glow }]}
+            selectedIndex={position}
+            interaction={{ mode: 'tap', onSelect: ({ index }) => choose(drawn[index]) }}
+          />
+        )}
+      </ChartFrame>
       <Pager
         title={`${formatValue(chosen.value)}\n${formatWhen(chosen)}`}
         labels={[t('readings.chart.earlier'), t('readings.chart.later')]}
@@ -149,7 +141,5 @@ const TimeChart = <Point extends SpreadPoint>({
     </Card>
   );
 };
-
-const styles = StyleSheet.create({ plot: { height: HEIGHT, overflow: 'hidden' } });
 
 export default TimeChart;

@@ -1,10 +1,10 @@
 import { convertGlucose } from '@protocol/core/readings';
 import { SENSOR_BANDS } from '@protocol/core/sensor';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Line, Path, Rect, Text as SvgText } from 'react-native-svg';
 import { Card, Text } from '../../components';
+import ChartFrame from '../../components/charts/ChartFrame';
 import { colors, fonts, opacities, typeScale } from '../../constants/theme';
 import { formatNumber, formatTime } from '../../locales/format';
 import { useSensorUnit } from './useSensorUnit';
@@ -55,7 +55,6 @@ const stretchesOf = (points: readonly DayPoint[], longestStep: number): DayPoint
 const DayChart = ({ title, hint, points, longestStep, marks = [] }: DayChartProps): ReactElement => {
   const { t } = useTranslation();
   const { unit, formatWithUnit, formatBand } = useSensorUnit();
-  const [width, setWidth] = useState(0);
   const lowest = points.reduce((best, point) => (point.level < best.level ? point : best));
   const highest = points.reduce((best, point) => (point.level > best.level ? point : best));
   const shown = (level: number): number => convertGlucose(level, 'mg/dL', unit);
@@ -66,20 +65,68 @@ const DayChart = ({ title, hint, points, longestStep, marks = [] }: DayChartProp
   const [bottom, top] = [Math.floor(least / step) * step, Math.ceil(most / step) * step];
   const lines = Array.from({ length: (top - bottom) / step + 1 }, (_, place) => bottom + place * step);
 
-  const right = width - PLOT.right;
-  const xOf = (minute: number): number => PLOT.left + ((right - PLOT.left) * minute) / DAY_MINUTES;
-  const yOfShown = (level: number): number =>
-    PLOT.bottom - ((PLOT.bottom - PLOT.top) * (level - bottom)) / (top - bottom);
-  const yOf = (level: number): number => yOfShown(shown(level));
-  const at = (minute: number, level: number): string => `${xOf(minute).toFixed(1)} ${yOf(level).toFixed(1)}`;
-  const stretches = stretchesOf(points, longestStep);
-  // The closing step of no length draws a lone value as a dot.
-  const line = stretches.map((some) => `M${some.map(({ minute, level }) => at(minute, level)).join('L')}l0 0`);
-  const shade = stretches.map((some) => {
-    const edge = (name: 'lower' | 'upper'): string[] =>
-      some.map(({ minute, level, spread }) => at(minute, spread?.[name] ?? level));
-    return `M${[...edge('upper'), ...edge('lower').reverse()].join('L')}Z`;
-  });
+  const draw = (width: number): ReactElement => {
+    const right = width - PLOT.right;
+    const xOf = (minute: number): number => PLOT.left + ((right - PLOT.left) * minute) / DAY_MINUTES;
+    const yOfShown = (level: number): number =>
+      PLOT.bottom - ((PLOT.bottom - PLOT.top) * (level - bottom)) / (top - bottom);
+    const yOf = (level: number): number => yOfShown(shown(level));
+    const at = (minute: number, level: number): string => `${xOf(minute).toFixed(1)} ${yOf(level).toFixed(1)}`;
+    const stretches = stretchesOf(points, longestStep);
+    // The closing step of no length draws a lone value as a dot.
+    const line = stretches.map((some) => `M${some.map(({ minute, level }) => at(minute, level)).join('L')}l0 0`);
+    const shade = stretches.map((some) => {
+      const edge = (name: 'lower' | 'upper'): string[] =>
+        some.map(({ minute, level, spread }) => at(minute, spread?.[name] ?? level));
+      return `M${[...edge('upper'), ...edge('lower').reverse()].join('L')}Z`;
+    });
+    return (
+      <Svg width={width} height={HEIGHT}>
+        <Rect
+          x={PLOT.left}
+          y={yOf(BAND.max)}
+          width={right - PLOT.left}
+          height={yOf(BAND.min) - yOf(BAND.max)}
+          fill={colors.good}
+          opacity={opacities.glow}
+        />
+        {lines.map((level) => (
+          <G key={level}>
+            <Line x1={PLOT.left} x2={right} y1={yOfShown(level)} y2={yOfShown(level)} stroke={colors.divider} />
+            <SvgText {...LABEL} x={PLOT.left - 6} y={yOfShown(level) + 5} textAnchor="end">
+              {formatNumber(level)}
+            </SvgText>
+          </G>
+        ))}
+        {(width < NARROW ? [6, 18] : [6, 12, 18]).map((hour) => (
+          <G key={hour} transform={`translate(${xOf(hour * 60)})`}>
+            <Line y1={PLOT.top} y2={PLOT.bottom + 4} stroke={colors.divider} />
+            <SvgText {...LABEL} y={HEIGHT - 5} textAnchor="middle">
+              {clockTimeAt(hour * 60)}
+            </SvgText>
+          </G>
+        ))}
+        {lowest.spread && <Path d={shade.join('')} fill={colors.cyan} opacity={2 * opacities.glow} />}
+        {marks.map((minute, place) => (
+          <G key={place} transform={`translate(${xOf(minute)})`}>
+            <Line y1={MARK_RADIUS} y2={PLOT.bottom} stroke={colors.fair} strokeDasharray="3 4" />
+            <Circle cy={MARK_RADIUS} r={MARK_RADIUS} fill={colors.fair} />
+            <SvgText {...LABEL} fill={colors.page} fontFamily={fonts.bold} y={16} textAnchor="middle">
+              {formatNumber(place + 1)}
+            </SvgText>
+          </G>
+        ))}
+        <Path
+          d={line.join('')}
+          fill="none"
+          stroke={colors.cyan}
+          strokeWidth={2.5}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      </Svg>
+    );
+  };
   const summary = t('sensor.summary', {
     title,
     lowest: formatWithUnit(lowest.level),
@@ -93,68 +140,14 @@ const DayChart = ({ title, hint, points, longestStep, marks = [] }: DayChartProp
       <Text variant="strong" heading={2}>
         {title}
       </Text>
-      <View
-        accessible
-        role="img"
-        aria-label={summary}
-        onLayout={({ nativeEvent }) => setWidth((known) => nativeEvent.layout.width || known)}
-      >
-        <View aria-hidden style={styles.plot}>
-          {width > 0 && (
-            <Svg width={width} height={HEIGHT}>
-              <Rect
-                x={PLOT.left}
-                y={yOf(BAND.max)}
-                width={right - PLOT.left}
-                height={yOf(BAND.min) - yOf(BAND.max)}
-                fill={colors.good}
-                opacity={opacities.glow}
-              />
-              {lines.map((level) => (
-                <G key={level}>
-                  <Line x1={PLOT.left} x2={right} y1={yOfShown(level)} y2={yOfShown(level)} stroke={colors.divider} />
-                  <SvgText {...LABEL} x={PLOT.left - 6} y={yOfShown(level) + 5} textAnchor="end">
-                    {formatNumber(level)}
-                  </SvgText>
-                </G>
-              ))}
-              {(width < NARROW ? [6, 18] : [6, 12, 18]).map((hour) => (
-                <G key={hour} transform={`translate(${xOf(hour * 60)})`}>
-                  <Line y1={PLOT.top} y2={PLOT.bottom + 4} stroke={colors.divider} />
-                  <SvgText {...LABEL} y={HEIGHT - 5} textAnchor="middle">
-                    {clockTimeAt(hour * 60)}
-                  </SvgText>
-                </G>
-              ))}
-              {lowest.spread && <Path d={shade.join('')} fill={colors.cyan} opacity={2 * opacities.glow} />}
-              {marks.map((minute, place) => (
-                <G key={place} transform={`translate(${xOf(minute)})`}>
-                  <Line y1={MARK_RADIUS} y2={PLOT.bottom} stroke={colors.fair} strokeDasharray="3 4" />
-                  <Circle cy={MARK_RADIUS} r={MARK_RADIUS} fill={colors.fair} />
-                  <SvgText {...LABEL} fill={colors.page} fontFamily={fonts.bold} y={16} textAnchor="middle">
-                    {formatNumber(place + 1)}
-                  </SvgText>
-                </G>
-              ))}
-              <Path
-                d={line.join('')}
-                fill="none"
-                stroke={colors.cyan}
-                strokeWidth={2.5}
-                strokeLinecap="round"
-                strokeLinejoin="round"
-              />
-            </Svg>
-          )}
-        </View>
-      </View>
+      <ChartFrame summary={summary} height={HEIGHT}>
+        {draw}
+      </ChartFrame>
       <Text variant="detail" color="secondary">
         {hint} {t('sensor.band', { range: formatBand(BAND) })}
       </Text>
     </Card>
   );
 };
-
-const styles = StyleSheet.create({ plot: { height: HEIGHT, overflow: 'hidden' } });
 
 export default DayChart;
