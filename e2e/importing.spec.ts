@@ -60,6 +60,21 @@ test('unknown headings are asked about, can be changed, and are remembered', asy
   await expect.poll(async () => (await records.all('readings')).map(({ value }) => value)).toEqual([5.8]);
 });
 
+test('a shared sheet asks whose rows count, and whether 9:30 is the evening', async ({ page, server }) => {
+  const { records } = await begin(page, server);
+  await choose(page, 'ours.csv', 'Navn,Date,Time,Glucose\nSample A,2024-11-23,9:15,92\nSample B,2024-11-23,9:30,140');
+  await expect(page.getByText('Are all these readings yours?')).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: /marked “Sample B”/ }).click();
+  await page.getByRole('button', { name: /afternoon or evening/ }).click();
+  await expect(page.getByText('Only the rows marked “Sample B”')).toBeVisible();
+  await button(page, 'Add 1 reading').click();
+  await expect
+    .poll(() => records.all('readings'))
+    .toMatchObject([{ value: 140, measuredAt: expect.stringContaining('23T21:30') }]);
+  expect(JSON.stringify(await records.all('imports'))).not.toContain('Sample');
+});
+
 test('a file with nothing usable says why at the top', async ({ page, server }) => {
   await begin(page, server);
   await choose(page, 'old.csv', 'Date,Glucose\n1961-04-12 07:00,95');

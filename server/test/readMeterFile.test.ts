@@ -23,6 +23,16 @@ test.each(cases.filter(({ asks }) => asks))('$file asks for --$asks', async ({ f
   await expect(run(file, '--timezone', timezone)).rejects.toThrow(`--${asks} `);
 });
 
+test('names the options for two people and for times with no AM or PM, and follows them', async () => {
+  const ask = (...options) => run('../household.csv', '--timezone', 'UTC', ...options);
+  await expect(ask()).rejects.toThrow('"Navn" may name several people: "Sample A", "Sample B". Add --person NAME');
+  await expect(ask('--person', 'Sample B')).rejects.toThrow('line 3 has "2026-11-23 9:30". Add --half-of-day');
+  expect(await ask('--person', 'Sample B', '--half-of-day', 'pm')).toMatchObject({
+    readings: [{ value: 140, measuredAt: '2026-11-23T21:30:00+00:00' }],
+    skipped: [{ line: 2, reason: 'other-person' }],
+  });
+});
+
 test.each([
   [['--column', 'sugar=When'], 'the role is one of'],
   [['--column', 'date=Wen'], 'There is no "Wen". Columns found: "When", "Morning number", "Weight"'],

@@ -1,5 +1,6 @@
 import { dateOf, shiftDate, type DateRange, type LivedTime } from '@protocol/core/calendar';
 import {
+  EVERYONE,
   freshSensorValues,
   importsAtSameTimes,
   readingIdsOf,
@@ -116,6 +117,8 @@ const answersToKeep = ({ layout, answers }: ImportPreview, earlier?: MeterFileAn
     times: answers.times ? { ...earlier?.times, ...answers.times } : earlier?.times,
     dateOrder: answers.dateOrder ?? earlier?.dateOrder,
     unit: answers.unit ?? earlier?.unit,
+    halfOfDay: answers.halfOfDay ?? earlier?.halfOfDay,
+    person: answers.person === EVERYONE ? EVERYONE : undefined,
   };
   const isWorthKeeping = layout && (earlier || Object.values(kept).some(Boolean));
   return isWorthKeeping ? layoutAnswersSchema.safeParse({ ...kept, layout: markOf(layout) }).data : undefined;

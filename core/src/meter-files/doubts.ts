@@ -1,6 +1,9 @@
 import type { LocalDate } from '../calendar';
 import { allowedRange } from '../records';
+import { strayDates } from './dateOrders';
 import type { Entry } from './entries';
+import { pastNoon } from './halvesOfDay';
+import type { Settled } from './settle';
 import type { SkipReason } from './types';
 import type { ValueColumn } from './valueColumns';
 
@@ -26,31 +29,11 @@ const sourcesWhere = (
   return new Set([...counts].flatMap(([source, { odd, all }]) => (isTooMany(odd, all) ? source : [])));
 };
 
-/** In a diary that runs forward, 7:00, 12:30, 6:15 has passed noon without saying so. */
-const pastNoon = (entries: readonly Entry[], dates: readonly (LocalDate | undefined)[]): Set<Entry> => {
-  const known = dates.filter((date) => date !== undefined);
-  const unclear = new Set<Entry>();
-  if (!entries.some(({ when }) => when.isEitherHalf) || (known[0] ?? '') > (known.at(-1) ?? '')) {
-    return unclear;
-  }
-  const above = new Map<ValueColumn['time'], { date: LocalDate | undefined; time: string; isUnclear: boolean }>();
-  entries.forEach((entry, place) => {
-    const { time, isEitherHalf } = entry.when;
-    const last = above.get(entry.source.time);
-    if (time) {
-      const isSameDay = last !== undefined && last.date === dates[place];
-      const isUnclear = Boolean(isEitherHalf) && isSameDay && (last.isUnclear || time.time < last.time);
-      above.set(entry.source.time, { date: dates[place], time: time.time, isUnclear });
-      if (isUnclear) unclear.add(entry);
-    }
-  });
-  return unclear;
-};
-
 /** `dates` are those of the entries. `isUnitGiven` says that a person named the glucose unit. */
 export const doubtsAbout = (
   entries: readonly Entry[],
   dates: readonly (LocalDate | undefined)[],
+  { order, eitherHalf, answers }: Settled,
   isUnitGiven: boolean,
 ): Doubt => {
   const offScale = sourcesWhere(
@@ -64,6 +47,10 @@ export const doubtsAbout = (
     (odd, all) => odd > all / 2,
   );
   const unclear = pastNoon(entries, dates);
+  const strays = strayDates(
+    entries.map(({ when }) => when.date),
+    order,
+  );
   return (entry) => {
     if (entry.measure === 'ketone' && offScale.has(entry.source)) {
       return 'other-scale';
@@ -71,6 +58,9 @@ export const doubtsAbout = (
     if (!entry.unit && inGrams.has(entry.source)) {
       return 'unknown-unit';
     }
-    return unclear.has(entry) ? 'bad-time' : undefined;
+    if (strays.has(entry.when.date)) {
+      return 'stray-date';
+    }
+    return unclear.has(entry) && !(answers.halfOfDay === 'pm' && eitherHalf.has(entry)) ? 'bad-time' : undefined;
   };
 };

@@ -1,5 +1,7 @@
+import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { readMeterFile } from '.';
+import { shiftDate } from '../calendar';
 
 const read = (text, options = {}, name = '') => readMeterFile([{ name, text }], { timezone: 'UTC', ...options });
 const outcome = ({ about, readings, skipped }, field) =>
@@ -23,15 +25,132 @@ describe('dates', () => {
     ['26/11/23 26/11/24', 'bad-date bad-date'],
     ['23/11/26 24/11/26 25/11/26', '2026-11-23 2026-11-24 2026-11-25'],
     ['15/11/25 15/12/25 15/01/26', '2025-11-15 2025-12-15 2026-01-15'],
+    ['23/11/26 24/11/26 26/11/25 27/11/26', '2026-11-23 2026-11-24 2026-11-27 stray-date'],
+    ['26/11/22 23/11/2026 24/11/2026', '2026-11-23 2026-11-24 stray-date'],
+    ['2026-11-23 26/11/24', '2026-11-23 stray-date'],
+    ['11/23/26 11/24/26 26/11/25', '2026-11-23 2026-11-24 stray-date'],
+    [
+      '21/11/26 22/11/26 23/11/26 26/11/24 26/11/25 27/11/26 28/11/26',
+      '2026-11-21 2026-11-22 2026-11-23 2026-11-27 2026-11-28 stray-date stray-date',
+    ],
+    ['11/01/2026 11/02/2026 13/03/2026 14/03/2026 15/03/2026 11/06/2026', 'dateOrder'],
+    ['13/01/2026 20/02/2026 25/03/2026 01/04/2026', '2026-01-13 2026-02-20 2026-03-25 2026-04-01'],
+    [
+      '28/02/2026 01/03/2026 02/03/2026 03/06/2026 04/06/2026',
+      '2026-02-28 2026-03-01 2026-03-02 2026-06-03 2026-06-04',
+    ],
   ])('%s gives %s', (cells, expected) => expect(dates(cells)).toBe(expected));
 
   test('after the answer, only the mistyped date is skipped', () => {
     expect(dates(MISTYPED, { dateOrder: 'mdy' })).toBe('2026-11-01 2026-11-02 2026-11-04 bad-date');
   });
 
+  test('a lone date with its day and month the other way round is skipped', () => {
+    expect(dates('11/01/2026 11/02/2026 03/11/2026 11/04/2026', { dateOrder: 'mdy' })).toBe(
+      '2026-11-01 2026-11-02 2026-11-04 stray-date',
+    );
+  });
+
+  test('a diary that is kept at any steady pace, either way up, loses no row', () => {
+    const diary = fc.record({
+      start: fc.nat(2000),
+      step: fc.integer({ min: 1, max: 40 }),
+      length: fc.integer({ min: 1, max: 30 }),
+    });
+    fc.assert(
+      fc.property(
+        diary,
+        fc.constantFrom('dmy', 'mdy'),
+        fc.boolean(),
+        ({ start, step, length }, dateOrder, isNewestFirst) => {
+          const days = Array.from({ length }, (_, place) => shiftDate('2021-01-01', start + step * place));
+          const cells = days.map((day) =>
+            day.replace(/..(..)-(..)-(..)/, dateOrder === 'dmy' ? '$3/$2/$1' : '$2/$3/$1'),
+          );
+          expect(dates((isNewestFirst ? cells.reverse() : cells).join(' '), { dateOrder })).toBe(days.join(' '));
+        },
+      ),
+      { numRuns: 500 },
+    );
+  });
+
   test('an earlier answer does not overrule thin proof unasked', () => {
     expect(dates('01/02/2026 03/25/2026', { recall: () => ({ dateOrder: 'dmy' }) })).toBe('dateOrder');
   });
+});
+
+describe('times with no AM or PM', () => {
+  const times = (cells, options, heading = 'Glucose') => {
+    const rows = cells.split(' ').map((cell) => (cell.includes('@') ? cell : `23@${cell}`).replace('@', ','));
+    const text = [`Date,Time,${heading}`, ...rows.map((row) => `2026-11-${row},92`)].join('\n');
+    return outcome(read(text, options), ({ measuredAt }) => measuredAt.slice(11, 16));
+  };
+
+  test.each([
+    ['9:30', 'halfOfDay'],
+    ['10:30 24@11:15', 'halfOfDay'],
+    ['07:00 24@9:30', 'halfOfDay'],
+    ['07:00 24@10:30', '07:00 10:30'],
+    ['9:30 24@18:00', '09:30 18:00'],
+    ['07:00 12:30 06:15 09:30 24@07:00', '07:00 12:30 07:00 bad-time bad-time'],
+    ['7:00 18:00 9:30 24@7:00', '07:00 18:00 07:00 bad-time'],
+    ['24@18:00 24@9:30 23@7:00', '07:00 09:30 18:00'],
+    ['18:00 09:30', '09:30 18:00'],
+  ])('%s gives %s', (cells, expected) => expect(times(cells)).toBe(expected));
+
+  test.each([
+    ['am', '12:15 09:30'],
+    ['pm', '12:15 21:30'],
+    ['both', 'bad-time bad-time'],
+  ])('the answer %s gives %s, also when it is recalled', (halfOfDay, expected) => {
+    expect(times('12:15 24@9:30', { halfOfDay })).toBe(expected);
+    expect(times('12:15 24@9:30', { recall: () => ({ halfOfDay }) })).toBe(expected);
+  });
+
+  test.each(['Fasting glucose', 'Glucose before breakfast', 'Morning glucose'])('"%s" needs no question', (heading) => {
+    expect(times('7:00 24@9:30', {}, heading)).toBe('07:00 09:30');
+  });
+
+  test('ketones just before the glucose above them are no evening reading', () => {
+    const text = 'Date,Time,Glucose,Ketones\n2026-11-23,07:06,92,\n2026-11-23,07:05,,0.8';
+    expect(read(text).readings).toHaveLength(2);
+  });
+
+  test("a program's timestamp needs none either", () => {
+    expect(times('9:42:20 7:03:11')).toBe('07:03 09:42');
+    expect(read('Timestamp,Glucose\n2026-11-23 10:30,92').readings).toHaveLength(1);
+  });
+});
+
+describe('people', () => {
+  const ROWS = ['23,Sample A,92', '23,Sample B,140', '24,sample a,93', '25,,94'];
+  const values = (heading, rows, options) => {
+    const text = [`Date,${heading},Glucose`, ...rows.map((row) => `2026-11-${row.replace(',', ' 07:00,')}`)].join('\n');
+    return outcome(read(text, options), ({ value }) => value);
+  };
+
+  test.each(['Name', 'Navn', 'Benutzer', 'Имя', '名前', ''])(
+    'under "%s", the patient says whose rows count',
+    (heading) => {
+      expect(values(heading, ROWS)).toBe('person');
+      expect(values(heading, ROWS, { person: 'Sample C' })).toBe('person');
+      expect(values(heading, ROWS, { person: 'SAMPLE A' })).toBe('92 93 94 other-person');
+      expect(values(heading, ROWS, { person: 'all' })).toBe('92 140 93 94');
+    },
+  );
+
+  test('"all mine" is recalled only where the heading does not say that it holds names', () => {
+    const recall = () => ({ person: 'all' });
+    expect(['Humør', 'Name'].map((heading) => values(heading, ROWS, { recall }))).toEqual(['92 140 93 94', 'person']);
+  });
+
+  test.each([
+    ['Patient ID', ['23,1,', '23,,92', '24,2,', '24,,140'], 'person'],
+    ['Patient', ['23,Sample A,92', '24,sample a,93', '25,,94'], '92 93 94'],
+    ['Meal name', ['23,Eggs,92', '23,Soup,93', '24,Eggs,94'], '92 93 94'],
+    ['Walked', ['23,Yes,92', '24,No,93', '25,Yes,94'], '92 93 94'],
+    ['Weather', ['23,,92', '24,Rain,93', '24,Sun,94'], '92 93 94'],
+  ])('%s with %j gives %s', (heading, rows, expected) => expect(values(heading, rows)).toBe(expected));
 });
 
 describe('rows', () => {
@@ -48,10 +167,18 @@ describe('rows', () => {
     ['Glucose,Ketones', ['5.1,0.8', '5,1'], '5.1 0.8 5 1'],
     ['Glucose,Ketones', ['92,1', '88,2'], '92 1 88 2'],
     ['Glucose,Notes', ['"5,4",2'], '5.4'],
-    ['Name,Glucose', ['Sample A,92', 'Sample B,140'], 'several-people several-people'],
-    ['Patient ID,Glucose', ['1,', ',92', '2,', ',140'], 'several-people several-people'],
-    ['Patient,Glucose', ['Sample A,92', 'sample a,93', ',94'], '92 93 94'],
-    ['Meal name,Glucose', ['Eggs,92', 'Soup,93'], '92 93'],
+    ['Glucose,Ketones', ['5.1', '5.3,0.8', '5,4'], '5.1 5.3 0.8 split-decimal split-decimal'],
+    ['Glucose,Ketones', ['5.1,', '5,4'], '5.1 split-decimal split-decimal'],
+    ['Ketones,Weight', ['1,2', '0.8,70'], '0.8 split-decimal'],
+    ['Ketones,Weight', ['1,2'], 'split-decimal'],
+    ['Ketones,Mood', ['1,7', '0.8,6'], '1 0.8'],
+    ['Ketones,Glucose', ['1,92'], '92 1'],
+    ['Glucose (mg/dL),Ketones', ['92,5,', '90,0.8'], '90 0.8 split-decimal split-decimal'],
+    ['Glucose (mg/dL),Ketones', ['92,5,'], 'split-decimal split-decimal'],
+    ['Glucose (mg/dL),Ketones,Notes', ['92,5,0.8'], 'split-decimal split-decimal'],
+    ['Glucose (mg/dL),Ketones', ['92,1,', '90,0.8,'], '92 1 90 0.8'],
+    ['Weight,Ketones,Notes', ['70,5,0.8', '70,0.9,'], '0.9 split-decimal'],
+    ['Food,Carbs,Glucose,Notes', ['eggs, bacon,40,92,', 'soup,30,95,'], '95 extra-cells'],
   ])('%s with %j gives %s', (headings, rows, expected) => expect(values(headings, rows)).toBe(expected));
 
   test("a workbook's whole numbers are whole", () => {

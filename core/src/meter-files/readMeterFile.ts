@@ -5,9 +5,11 @@ import { lackOf, noteSample, readColumns, withChoices, type Column, type SheetCo
 import { correctYearFirst } from './dateOrders';
 import { doubtsAbout } from './doubts';
 import { EntryReader, skipping, type Entry } from './entries';
+import { inHalf } from './halvesOfDay';
 import { timePlacer } from './livedTimes';
-import { RowDoubts } from './rowDoubts';
+import { People } from './people';
 import { isSupportedDate, settle, type Settled } from './settle';
+import { SlippedRows } from './slippedRows';
 import {
   ROWS_PER_STEP,
   type FileColumn,
@@ -54,16 +56,17 @@ const oldestFirst = <Item extends FileSensorValue>(timed: { at: number; item: It
 
 function* placeEntries(
   entries: readonly Entry[],
-  { order, units, answers }: Settled,
+  settled: Settled,
   { timezone, now = Infinity, unit: givenUnit }: MeterFileOptions,
 ): Steps<Pick<MeterFileContents, 'readings' | 'untimed' | 'sensor' | 'skipped'>> {
+  const { order, units, eitherHalf, answers } = settled;
   const place = timePlacer(timezone);
   const dates = datesOfRows(
     entries.map(({ when }) => when.date),
     order,
     answers.year,
   );
-  const doubtOf = doubtsAbout(entries, dates, Boolean(givenUnit));
+  const doubtOf = doubtsAbout(entries, dates, settled, Boolean(givenUnit));
   const readings: { at: number; item: FileReading }[] = [];
   const sensor: { at: number; item: FileSensorValue }[] = [];
   const untimed = new Set<FileReading>();
@@ -74,12 +77,13 @@ function* placeEntries(
     const { line, when, source, measure, value, context, note, qualifier } = entry;
     const [type, unit] = [measure === 'sensor' ? 'glucose' : measure, entry.unit ?? units.get(source) ?? 'mg/dL'];
     const date = dates[index];
-    const time = when.slot === undefined ? when.time : { time: `${answers.times?.[when.slot]}:00` };
+    const written = when.time && eitherHalf.has(entry) ? inHalf(when.time, answers.halfOfDay) : when.time;
+    const time = when.slot === undefined ? written : { time: `${answers.times?.[when.slot]}:00` };
     const near = measure === 'sensor' ? lastTimes.get(source) : undefined;
     const placed = isSupportedDate(date) && time && place(date, time, near);
     const doubt = doubtOf(entry);
     if (doubt) {
-      skipped.push(skipping(line, doubt, doubt === 'bad-time' ? when.text : entry.text));
+      skipped.push(skipping(line, doubt, doubt === 'bad-time' || doubt === 'stray-date' ? when.text : entry.text));
     } else if (!placed || !isSupportedDate(dateOf(placed.measuredAt))) {
       skipped.push(skipping(line, isSupportedDate(date) && !time ? 'bad-time' : 'bad-date', when.text));
     } else if (placed.at > now) {
@@ -146,7 +150,8 @@ export function* readMeterFileInSteps(sheets: readonly FileSheet[], options: Met
 
   const reader = new EntryReader(columns, values);
   // Only a workbook's sheets have names, and their cells cannot slip.
-  const rowDoubts = new RowDoubts(columns, table.separator === ',' && !sheet.name);
+  const slipped = table.separator === ',' && !sheet.name ? new SlippedRows(columns) : undefined;
+  const people = new People(columns);
   const used = columns.filter(({ role }) => role !== 'ignored');
   // Rows above the readings, such as a sensor's alert levels, would make misleading samples.
   const ofReadings = used.map((): Pick<FileColumn, 'samples'> => ({ samples: [] }));
@@ -154,8 +159,10 @@ export function* readMeterFileInSteps(sheets: readonly FileSheet[], options: Met
   for (const row of table.rows()) {
     const before = reader.entries.length;
     reader.read(row);
-    rowDoubts.see(row, reader.entries.slice(before));
-    if (reader.entries.length > before) {
+    const ofRow = reader.entries.slice(before);
+    people.see(row, ofRow);
+    if (ofRow.length > 0) {
+      slipped?.see(row, ofRow);
       ofReadings.forEach((each, index) => noteSample(each, row.cells[used[index]?.place ?? -1]));
     }
     if (++count % ROWS_PER_STEP === 0) {
@@ -166,16 +173,22 @@ export function* readMeterFileInSteps(sheets: readonly FileSheet[], options: Met
     const samples = ofReadings[index]?.samples ?? [];
     column.samples = samples.length > 0 ? samples : column.samples;
   });
+  const whose = people.settle(options, recalled);
+  if ('about' in whose) {
+    return asking(whose, columns);
+  }
   const entries: Entry[] = [];
   for (const entry of reader.entries) {
-    const doubt = rowDoubts.about(entry);
+    const other = whose.otherOn(entry.line);
+    const doubt = other === undefined ? slipped?.about(entry) : skipping(entry.line, 'other-person', other);
     if (doubt) reader.skipped.push(doubt);
     else entries.push(entry);
   }
+  const dates = [...reader.times.dates.values()];
   if (!options.dateOrder) {
-    correctYearFirst(reader.times.dates);
+    correctYearFirst(dates);
   }
-  const settled = settle(entries, [...reader.times.dates.values()], options, recalled);
+  const settled = settle(entries, dates, options, recalled);
   if ('about' in settled) {
     return asking(settled, columns);
   }
@@ -186,7 +199,7 @@ export function* readMeterFileInSteps(sheets: readonly FileSheet[], options: Met
     skipped: reader.skipped.concat(placed.skipped).sort((a, b) => a.line - b.line),
     columns: shown(columns),
     layout,
-    answers: { ...settled.answers, sheet: options.sheet, columns: choices },
+    answers: { ...settled.answers, sheet: options.sheet, columns: choices, person: whose.person },
   };
 }
 

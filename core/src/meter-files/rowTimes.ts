@@ -1,15 +1,18 @@
 import { plainName, readTimeSpelling, type SpelledTime } from '../csv';
 import { readDatePart, splitCell, type CellDate } from './cellDates';
 import type { ValueColumn } from './valueColumns';
-import { halfOfDayIn, hoursOfOccasion, remembering, saysUtc } from './vocabulary';
+import { halfOfDayIn, hoursOfOccasion, remembering, saysMorning, saysUtc } from './vocabulary';
 
 export interface RowTime {
   date: CellDate | undefined;
   time: SpelledTime | undefined;
   /** If the sheet gives the value no time of day, the name under which to ask for one. */
   slot: string | undefined;
-  /** Nothing says whether it is before noon or after, so it was read as written. */
-  isEitherHalf?: boolean;
+  /**
+   * What a time that was read as written says of the sheet's clock. 18:30 proves one of 24 hours, 09:30 suggests it, and
+   * 9:30 and 10:30 leave it open. Undefined where AM, PM, an offset or the row's words settle this time.
+   */
+  clock?: '24' | 'padded' | 'one-digit' | 'two-digits';
   text: string;
 }
 
@@ -17,6 +20,9 @@ const hourOf = (time: SpelledTime): number => Number(time.time.slice(0, 2));
 
 // "7:30" may be morning or evening; "07:30" and "7:30 AM" may not.
 const EITHER_HALF = /^([1-9]|1[012])([:.]\d\d){1,2}$/;
+const NO_HALF = /^[^ap]*$/i;
+const ISO_TIMESTAMP = /^\d{4}-\d\d-\d\d[T ]\d/i;
+const EARLIEST_MORNING_HOUR = 4;
 const LATEST_MORNING_HOUR = 13;
 
 type Hours = NonNullable<ReturnType<typeof hoursOfOccasion>>;
@@ -32,6 +38,7 @@ export class RowTimes {
   private readonly readTime = remembering(readTimeSpelling);
   private readonly halfIn = remembering(halfOfDayIn);
   private readonly hoursOf = remembering(hoursOfOccasion);
+  private readonly saysMorning = remembering(saysMorning);
   private readonly datePlaces: number[];
 
   constructor(
@@ -72,12 +79,37 @@ export class RowTimes {
         ? (date as SpelledTime)
         : undefined;
     if (value.time && !(time && this.isOthers(time, value)) && !isTimeTaken) {
-      const isAsWritten = !value.time.clock && !dayPart && !value.half && time?.time === this.readTime(timeText)?.time;
-      const isEitherHalf = isAsWritten && !this.hoursIn(cells, value) && EITHER_HALF.test(timeText);
-      return { date, time, slot: undefined, isEitherHalf, text: `${dateText || dateCell} ${timeText}`.trim() };
+      const clock = time && !dayPart ? this.clockShownBy(timeText, time, cells, value) : undefined;
+      return { date, time, slot: undefined, clock, text: `${dateText || dateCell} ${timeText}`.trim() };
     }
     const slot = [value.slot || (isTimeTaken ? value.column.name : ''), plainName(dayPart)].filter(Boolean).join(' ');
     return { date, time: undefined, slot, text: dateText };
+  }
+
+  private clockShownBy(
+    text: string,
+    time: SpelledTime,
+    cells: readonly string[],
+    value: ValueColumn,
+  ): RowTime['clock'] {
+    if (time.offset !== undefined || time.time !== this.readTime(text)?.time || !NO_HALF.test(text)) {
+      return undefined;
+    }
+    const hour = hourOf(time);
+    // Only a program gives the seconds, and it would not leave out AM and PM.
+    if (hour === 0 || hour > 12 || !time.time.endsWith(':00')) {
+      return '24';
+    }
+    const isMorning = (other: ValueColumn): boolean =>
+      other.time === value.time && Boolean(cells[other.column.place]) && this.saysMorning(other.column.words);
+    const isSaid = this.values.some(isMorning) || this.saysMorning(cells[this.contextPlace] ?? '');
+    if (this.hoursIn(cells, value) || (isSaid && hour >= EARLIEST_MORNING_HOUR)) {
+      return undefined;
+    }
+    if (hour < 10) {
+      return text.startsWith('0') ? 'padded' : 'one-digit';
+    }
+    return ISO_TIMESTAMP.test(cells[value.date.place] ?? '') ? 'padded' : 'two-digits';
   }
 
   /** The row's time cannot be that of this column's reading. */

@@ -3,6 +3,7 @@ import { isAmbiguousDate, plainName, provenDateOrder, type DateOrder } from '../
 import { allowedRange, isInRange, LIMITS, UNITS, type Unit } from '../records';
 import { isThinProof } from './dateOrders';
 import type { Entry } from './entries';
+import { inEitherHalf } from './halvesOfDay';
 import type { CellDate } from './cellDates';
 import type { MeterFileAnswers, Question, TimeSlot } from './types';
 import type { ValueColumn } from './valueColumns';
@@ -11,6 +12,8 @@ import type { ValueColumn } from './valueColumns';
 export interface Settled {
   order: DateOrder | undefined;
   units: Map<ValueColumn, Unit>;
+  /** The entries that the answer about the half of the day applies to. */
+  eitherHalf: Set<Entry>;
   /** Those that were needed. The times are by their slots' names. */
   answers: MeterFileAnswers;
 }
@@ -83,6 +86,15 @@ export const settle = (
     answers.times = Object.fromEntries(times);
   }
 
+  const eitherHalf = inEitherHalf(entries.filter(({ when }) => when.date));
+  const [unclear] = eitherHalf;
+  if (unclear) {
+    answers.halfOfDay = given.halfOfDay ?? recalled.halfOfDay;
+    if (!answers.halfOfDay) {
+      return { about: 'halfOfDay', line: unclear.line, text: unclear.when.text };
+    }
+  }
+
   const units = new Map<ValueColumn, Unit>();
   const unitless = entries.filter(({ unit, value }) => !unit && value !== null);
   for (const source of new Set(unitless.map((entry) => entry.source))) {
@@ -96,5 +108,5 @@ export const settle = (
     units.set(source, unit);
     answers.unit = unit === shown ? answers.unit : unit;
   }
-  return { order, units, answers };
+  return { order, units, eitherHalf, answers };
 };

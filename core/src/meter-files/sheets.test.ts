@@ -37,7 +37,7 @@ describe('headings', () => {
   );
 
   test('a date of birth, a weekday and a bedtime are not when a reading was taken', () => {
-    const text = 'Date of birth,Day,Date,Time,Bed time,Glucose\n2001-02-03,Mon,2026-11-23,7:00,22:30,95';
+    const text = 'Date of birth,Day,Date,Time,Bed time,Glucose\n2001-02-03,Mon,2026-11-23,07:00,22:30,95';
     expect(found(text)).toEqual(['g 95 11-23 07:00']);
     const ignored = read(text).columns.filter(({ role }) => role === 'ignored');
     expect(ignored.map(({ name }) => name)).toEqual(['Date of birth', 'Day', 'Bed time']);
@@ -100,7 +100,7 @@ describe('values that are possible, yet wrong', () => {
   });
 
   test('units in a row under the headings count', () => {
-    const text = 'Date,Glucose,Ketones\n,mmol/L,mg/dL\n2026-11-23 07:00,25,5';
+    const text = 'Date,Glucose,Ketones\n,mmol/L,mg/dL\n2026-11-23 07:00,25,5.2';
     expect(read(text)).toMatchObject({ readings: [{ unit: 'mmol/L' }], skipped: [{ reason: 'unknown-unit' }] });
   });
 
@@ -156,8 +156,8 @@ describe('times', () => {
     ],
   ])('of %j, only %j are clear', (times, clear) => {
     const text = ['Date,Time,Ketones', ...times.map((time) => `2026-11-23,${time},1`)].join('\n');
-    expect(found(text)).toEqual(clear.map((time) => `k 1 11-23 ${time}`));
-    expect(read(text).skipped).toHaveLength(times.length - clear.length);
+    expect(found(text, { halfOfDay: 'am' })).toEqual(clear.map((time) => `k 1 11-23 ${time}`));
+    expect(read(text, { halfOfDay: 'am' }).skipped).toHaveLength(times.length - clear.length);
   });
 
   test.each([
@@ -166,7 +166,7 @@ describe('times', () => {
     ['Date,Time,AM/PM,Glucose,Time,AM/PM,Ketones', '7:00,AM,95,8:30,p.m.,1.2'],
     ['Date,Time,,Glucose,Time,,Ketones', '7:00,AM,95,8:30,PM,1.2'],
     ['Date,Time,AM glucose,Time,PM ketones', '7:00,95,8:30,1.2'],
-    ['Date,Time,Glucose,Date,Time,Ketones', '7:00,95,2026-11-23,8:30 PM,1.2'],
+    ['Date,Time,Glucose,Date,Time,Ketones', '7:00 AM,95,2026-11-23,8:30 PM,1.2'],
   ])('%s', (headings, row) => {
     expect(found(`${headings}\n2026-11-23,${row}`)).toEqual(['g 95 11-23 07:00', 'k 1.2 11-23 20:30']);
   });
@@ -214,7 +214,7 @@ describe('times', () => {
 
   test('dates with no year run on through New Year, in either direction', () => {
     const dates = (rows, year) =>
-      read(`Date,Time,Ketones\n${rows.map((date) => `${date},7:00,1`).join('\n')}`, { year }).readings.map(
+      read(`Date,Time,Ketones\n${rows.map((date) => `${date},07:00,1`).join('\n')}`, { year }).readings.map(
         ({ measuredAt }) => measuredAt.slice(0, 10),
       );
     expect(dates(['Jan 2', 'Dec 31', 'Dec 30'], 2026)).toEqual(['2025-12-30', '2025-12-31', '2026-01-02']);

@@ -26,7 +26,8 @@ export type SkipReason =
   | 'future'
   | 'extra-cells'
   | 'split-decimal'
-  | 'several-people';
+  | 'other-person'
+  | 'stray-date';
 
 export interface SkippedEntry {
   line: number;
@@ -71,6 +72,12 @@ export interface TimeSlot {
   columns: string[];
 }
 
+/** Of times such as 9:30: all as written, all from noon on, or some of each, which cannot be read. */
+export const HALVES_OF_DAY = ['am', 'pm', 'both'] as const;
+
+/** In place of a name: every row is the patient's own. */
+export const EVERYONE = 'all';
+
 export interface MeterFileAnswers {
   sheet?: string;
   /** By a column's name. A role that is given here is taken from the columns that are not. */
@@ -82,6 +89,9 @@ export interface MeterFileAnswers {
   times?: Record<string, ClockTime>;
   /** Of the first row, for dates that have none. */
   year?: number;
+  halfOfDay?: (typeof HALVES_OF_DAY)[number];
+  /** Whose rows to read, where a column may name several people. */
+  person?: string;
 }
 
 export interface MeterFileOptions extends MeterFileAnswers {
@@ -105,6 +115,8 @@ export type Question =
   /** `dates` is what the text would mean in each order. */
   | ({ about: 'dateOrder'; dates: Record<DateOrder, LocalDate>; hasYear: boolean } & Quote)
   | ({ about: 'year' } & Quote)
+  | ({ about: 'halfOfDay' } & Quote)
+  | { about: 'person'; column: string; names: string[] }
   | { about: 'times'; slots: TimeSlot[] };
 
 export type MeterFileQuestion = { status: 'question'; columns: FileColumn[] } & Question;

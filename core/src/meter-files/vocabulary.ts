@@ -167,6 +167,9 @@ export const halfOfDayIn = lookUp<'am' | 'pm'>([
   [/\b(p ?m|afternoon|evening)\b/, 'pm'],
 ]);
 
+export const saysMorning = (text: string): boolean =>
+  contextIn(text) === 'fasting' || halfOfDayIn(text) === 'am' || /breakfast|waking/i.test(text);
+
 const usualTimeIn = lookUp<ClockTime>([
   [/bed|night/, '22:00'],
   [/afternoon/, '15:00'],
@@ -179,6 +182,13 @@ export const likelyTimeOf = (slot: string): ClockTime => usualTimeIn(slot) ?? '0
 
 export const PERSON_HEADING =
   /^(((first|last|full|given|family) ?|sur|vor|nach)?name|(patient|person|client|user|member|resident)( s)? ?(name|id)?|who|nom|nombre|nome|naam)$/;
+
+/** Headings over a few recurring words that are nobody's name. One that is missing here costs a question. */
+export const THING_HEADING =
+  /\b(meals?|foods?|breakfast|lunch|dinner|diet|drinks?|mood|feel(ings?)?|energy|sleep|symptoms?|activity|exercise|medications?|supplements?|(week)?day|month|hand|finger|site|location|device|meter|serial|source|manual|status|range|zone|level|trend|(sub)?type|units?|id)\b/;
+
+/** Recurring values that are nobody's name. */
+export const THING_VALUE = /^(y|n|yes|no|true|false|x|ok|good|bad|high|low|normal|left|right|before|after|random)\b/i;
 
 export const DAY_PART = /^([ap]\.? ?m\.?|morning|midday|noon|afternoon|evening|night|bedtime)$/i;
 

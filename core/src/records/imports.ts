@@ -22,7 +22,8 @@ export const layoutAnswersSchema = z.object({
   dateOrder: z.enum(['dmy', 'mdy']).optional(),
   unit: z.enum(UNITS).optional(),
   halfOfDay: z.enum(['am', 'pm', 'both']).optional(),
-  isOnePerson: z.boolean().optional(),
+  /** A column that looked like names holds none. A name itself is never kept. */
+  person: z.literal('all').optional(),
 });
 
 /**

@@ -13,7 +13,10 @@ import {
 } from '@protocol/core/meter-files';
 import { dateField, LIMITS } from '@protocol/core/records';
 
-interface TypedOptions extends Pick<MeterFileOptions, 'timezone' | 'dateOrder' | 'unit' | 'sheet'> {
+interface TypedOptions extends Pick<
+  MeterFileOptions,
+  'timezone' | 'dateOrder' | 'unit' | 'sheet' | 'halfOfDay' | 'person'
+> {
   column?: string[];
   time?: string[];
   year?: string;
@@ -48,6 +51,10 @@ const causeOf = (question: MeterFileQuestion): string => {
       return `The glucose unit is ambiguous: line ${question.line} has "${question.text}". Add --unit mg/dL or --unit mmol/L`;
     case 'year':
       return `The dates have no year: line ${question.line} has "${question.text}". Add --year YYYY, for that row`;
+    case 'halfOfDay':
+      return `The times have no AM or PM: line ${question.line} has "${question.text}". Add --half-of-day am or --half-of-day pm, or both to skip such times`;
+    case 'person':
+      return `"${question.column}" may name several people: ${quoted(question.names)}. Add --person NAME, or --person all if every row is one person's`;
     case 'times': {
       const options = question.slots.map(({ name }) =>
         name && question.slots.length > 1 ? `--time "${name}=HH:mm"` : '--time HH:mm',

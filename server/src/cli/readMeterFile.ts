@@ -13,5 +13,13 @@ export const readMeterFileCommand = (): Command =>
     .option('--column <role=heading>', 'what a column holds: date, time, glucose, ketone, sensor or note', repeated)
     .option('--time <[heading=]HH:mm>', 'the time of day of readings that have none', repeated)
     .option('--year <YYYY>', 'the year of the first row, if the dates have none')
+    .addOption(
+      new Option('--half-of-day <half>', 'when times such as 9:30 are; "both" skips them').choices([
+        'am',
+        'pm',
+        'both',
+      ]),
+    )
+    .option('--person <name>', 'whose rows to read, or "all", if a column may name several people')
     .option('--sheet <name>', 'the sheet to read, if several in a workbook hold readings')
     .action(async (path: string, options) => (await import('./printMeterFile')).printMeterFile(path, options));

@@ -1,3 +1,4 @@
+import { EVERYONE } from '@protocol/core/meter-files';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,12 +17,14 @@ const HowRead = ({ preview: { columns, answers }, onColumns, onAnswers }: HowRea
   const { t } = useTranslation();
   const filled = columns.filter(({ samples }) => samples.length > 0);
   const ignored = filled.filter(({ role }) => role === 'ignored').map(({ name }) => name);
-  const { sheet, dateOrder, unit, year, times } = answers;
+  const { sheet, dateOrder, unit, year, times, halfOfDay, person } = answers;
   const answered = [
     sheet && t('importing.answers.sheet', { sheet }),
     dateOrder && t(`importing.answers.${dateOrder}`),
     unit && t('importing.answers.unit', { unit }),
     year && t('importing.answers.year', { year: String(year) }),
+    halfOfDay && t(`importing.answers.${halfOfDay}`),
+    person && t(`importing.answers.${person === EVERYONE ? 'everyone' : 'only'}`, { name: person }),
     times && t('importing.answers.times', { times: [...new Set(Object.values(times))].map(formatTime).join(', ') }),
   ].filter(Boolean);
   return (

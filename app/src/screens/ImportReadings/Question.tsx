@@ -1,12 +1,14 @@
 import { yearOf } from '@protocol/core/calendar';
 import { DATE_ORDERS } from '@protocol/core/csv';
-import type { MeterFileAnswers, MeterFileQuestion } from '@protocol/core/meter-files';
+import { EVERYONE, HALVES_OF_DAY, type MeterFileAnswers, type MeterFileQuestion } from '@protocol/core/meter-files';
 import { LIMITS, UNITS } from '@protocol/core/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuRow, Section, Text } from '../../components';
 import { useToday } from '../../hooks/useToday';
 import { formatFullDate, formatShortDate } from '../../locales/format';
+
+const HINTS = { unit: 'hint', dateOrder: 'hint', year: 'yearHint', halfOfDay: 'halfOfDayHint' } as const;
 
 interface QuestionProps {
   question: Exclude<MeterFileQuestion, { about: 'columns' | 'times' }>;
@@ -29,6 +31,19 @@ const Question = ({ question, onAnswer }: QuestionProps): ReactElement => {
           label: String(thisYear - back),
           answers: { year: thisYear - back },
         }));
+      case 'halfOfDay':
+        return HALVES_OF_DAY.map((halfOfDay) => ({
+          label: t(`importing.questions.halves.${halfOfDay}`),
+          answers: { halfOfDay },
+        }));
+      case 'person':
+        return [
+          ...question.names.map((name) => ({
+            label: t('importing.questions.only', { name }),
+            answers: { person: name },
+          })),
+          { label: t('importing.questions.everyone'), answers: { person: EVERYONE } },
+        ];
       case 'dateOrder':
         return DATE_ORDERS.map((dateOrder) => ({
           label: t(`importing.${dateOrder}`, {
@@ -41,12 +56,12 @@ const Question = ({ question, onAnswer }: QuestionProps): ReactElement => {
 
   return (
     <Section title={t(`importing.questions.${question.about}`)}>
-      {question.about !== 'sheet' && (
+      {question.about === 'person' && (
+        <Text color="secondary">{t('importing.questions.personHint', { column: question.column })}</Text>
+      )}
+      {'line' in question && (
         <Text color="secondary">
-          {t(`importing.questions.${question.about === 'year' ? 'yearHint' : 'hint'}`, {
-            line: question.line,
-            text: question.text,
-          })}
+          {t(`importing.questions.${HINTS[question.about]}`, { line: question.line, text: question.text })}
         </Text>
       )}
       {choices().map(({ label, answers }) => (

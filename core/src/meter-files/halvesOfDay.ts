@@ -1,0 +1,59 @@
+import { minutesOfDay, type LocalDate } from '../calendar';
+import type { SpelledTime } from '../csv';
+import type { Entry } from './entries';
+import type { MeterFileAnswers } from './types';
+import type { ValueColumn } from './valueColumns';
+
+// "9:30" is as likely to be evening as morning, unless the sheet shows a clock of 24 hours.
+
+/** Glucose and ketones of one sitting stand in either order. */
+const SITTING_MINUTES = 15;
+
+const clocksIn = (entries: readonly Entry[]): Set<Entry['when']['clock']> =>
+  new Set(entries.map(({ when }) => when.clock));
+
+/** The entries whose time only a person can place. */
+export const inEitherHalf = (entries: readonly Entry[]): Set<Entry> => {
+  const clocks = clocksIn(entries);
+  const isOpen = !clocks.has('24') && (clocks.has('one-digit') || !clocks.has('padded'));
+  return new Set(
+    isOpen ? entries.filter(({ when: { clock } }) => clock === 'one-digit' || clock === 'two-digits') : [],
+  );
+};
+
+const afterNoon = ({ time }: SpelledTime): SpelledTime => ({
+  time: `${(Number(time.slice(0, 2)) % 12) + 12}${time.slice(2)}`,
+});
+
+export const inHalf = (time: SpelledTime, half: MeterFileAnswers['halfOfDay']): SpelledTime | undefined =>
+  half === 'am' ? time : half === 'pm' ? afterNoon(time) : undefined;
+
+/**
+ * In a diary that runs forward, 7:00, 12:30, 6:15 has passed noon without saying so. Where the clock has 24 hours,
+ * only a time with no leading zero is in doubt. A sensor's hour repeats when the clocks go back.
+ */
+export const pastNoon = (entries: readonly Entry[], dates: readonly (LocalDate | undefined)[]): Set<Entry> => {
+  const known = dates.filter((date) => date !== undefined);
+  const unclear = new Set<Entry>();
+  if ((known[0] ?? '') > (known.at(-1) ?? '')) {
+    return unclear;
+  }
+  const has24Hours = clocksIn(entries).has('24');
+  const above = new Map<ValueColumn['time'], Pick<Entry, 'measure'> & { date?: LocalDate; minute: number }>();
+  entries.forEach((entry, place) => {
+    const { source, measure, when } = entry;
+    if (when.time && measure !== 'sensor') {
+      const [last, date] = [above.get(source.time), dates[place]];
+      const [written, later] = [when.time, afterNoon(when.time)].map(({ time }) => minutesOfDay(time)) as [
+        number,
+        number,
+      ];
+      const earliest = last && last.date === date ? last.minute - (last.measure === measure ? 0 : SITTING_MINUTES) : 0;
+      const isUnclear =
+        written < earliest && (has24Hours ? when.clock === 'one-digit' && later >= earliest : when.clock);
+      above.set(source.time, { measure, date, minute: isUnclear ? later : written });
+      if (isUnclear) unclear.add(entry);
+    }
+  });
+  return unclear;
+};

@@ -1,0 +1,81 @@
+import type { TableRow } from '../csv';
+import { allowedRange } from '../records';
+import type { Column } from './columns';
+import { skipping, type Entry } from './entries';
+import type { SkippedEntry } from './types';
+
+const HIGHEST_IN_MMOL = allowedRange('glucose', 'mmol/L').max;
+const WHOLE = /^\d{1,3}$/;
+const NUMBER = /^\d+([.,]\d+)?$/;
+const UNDER_TEN = /^\d([.,]\d+)?$/;
+
+interface Suspect {
+  width: number;
+  text: string;
+  /** A whole number and the digits in the next cell, which may have been typed as one value. */
+  split: string | undefined;
+  hasNumberAsNote: boolean;
+  /** The places of single digits that follow a whole reading in mmol/L. */
+  tenths: number[];
+}
+
+const isInMmol = ({ unit, value }: Entry): boolean => unit !== 'mg/dL' && (value ?? Infinity) <= HIGHEST_IN_MMOL;
+
+/**
+ * Finds the rows of a comma-separated file whose cells may have slipped after an unquoted comma, as in 5,4.
+ * It must see every row that has readings.
+ */
+export class SlippedRows {
+  private readonly notePlaces: number[];
+  private readonly suspects = new Map<number, Suspect>();
+  private narrowest = Infinity;
+  /** The fewest cells in a row that cannot hold a split number. */
+  private narrowestSound = Infinity;
+  /** The places that hold small numbers of their own, since the reading before them kept its decimals. */
+  private readonly smallPlaces = new Set<number>();
+
+  constructor(private readonly columns: readonly Column[]) {
+    this.notePlaces = columns.filter(({ role }) => role === 'note').map(({ place }) => place);
+  }
+
+  /** `entries` are the row's own. */
+  see({ line, cells }: TableRow<string>, entries: readonly Entry[]): void {
+    const width = cells.length;
+    const inMmol = entries.filter(isInMmol).map(({ source }) => source.column.place);
+    const last = Math.max(...entries.map(({ source }) => source.column.place));
+    const isSplitAt = (place: number): boolean =>
+      WHOLE.test(cells[place] ?? '') && (inMmol.includes(place) ? /^\d\d?$/ : /^\d$/).test(cells[place + 1] ?? '');
+    const at = cells.findIndex((_, place) => place <= last && isSplitAt(place));
+    this.narrowest = Math.min(this.narrowest, width);
+    this.narrowestSound = at < 0 ? Math.min(this.narrowestSound, width) : this.narrowestSound;
+    for (const place of inMmol.filter((each) => !isSplitAt(each) && UNDER_TEN.test(cells[each + 1] ?? ''))) {
+      this.smallPlaces.add(place + 1);
+    }
+    if (at >= 0 || width > this.columns.length) {
+      this.suspects.set(line, {
+        width,
+        text: cells.join(' | '),
+        split: at < 0 ? undefined : `${cells[at]},${cells[at + 1]}`,
+        hasNumberAsNote: this.notePlaces.some((place) => place > at && NUMBER.test(cells[place] ?? '')),
+        tenths: inMmol.filter((place) => isSplitAt(place) && cells[place + 1]?.length === 1).map((place) => place + 1),
+      });
+    }
+  }
+
+  /** Ask only after the last row. */
+  about({ line }: Entry): SkippedEntry | undefined {
+    const row = this.suspects.get(line);
+    if (!row) {
+      return undefined;
+    }
+    // Some programs end every row with a comma.
+    const isTooWide =
+      row.width > Math.max(this.columns.length, this.narrowestSound < Infinity ? this.narrowestSound : 0);
+    // A program gives all rows one width. Where a person left out last cells, a split row can fit exactly.
+    const isMisplaced = row.tenths.some((place) => row.width > this.narrowest || !this.smallPlaces.has(place));
+    if (row.split && (isTooWide || isMisplaced || row.hasNumberAsNote)) {
+      return skipping(line, 'split-decimal', row.split);
+    }
+    return isTooWide ? skipping(line, 'extra-cells', row.text) : undefined;
+  }
+}
