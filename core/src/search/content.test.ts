@@ -27,10 +27,20 @@ test.each([
   ['make', ['Sautéed']],
   ['greens tomato', ['Sautéed']],
   ['2', []],
-  ...['Alzheimer’s', 'alzheimers', 'alzheimer', 'alzhimers', 'omega3', 'omega 3', 'b-12'].map((query) => [
-    query,
-    ['Understanding'],
-  ]),
+  ['alzhiners', []],
+  ['slep', []],
+  ...[
+    'Alzheimer’s',
+    'alzheimers',
+    'alzheimer',
+    'alzhimers',
+    'alzheiners',
+    'alzheimmers',
+    'lzheimers',
+    'omega3',
+    'omega 3',
+    'b-12',
+  ].map((query) => [query, ['Understanding']]),
 ])('"%s" finds %j', (query, firstWords) => {
   expect(search(query).map(({ title }) => title.split(' ')[0])).toEqual(firstWords);
 });

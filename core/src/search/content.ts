@@ -1,4 +1,3 @@
-import MiniSearch, { type Query } from 'minisearch';
 import { stemmer } from 'stemmer';
 import { bodyTextsOf } from '../library';
 import type { ContentItem } from '../records';
@@ -10,20 +9,21 @@ const LONG_WORD = 7;
 /** From this length on, a word is found inside another: "berries" in "blueberries", but not "tea" in "steak". */
 const PART_OF_WORD = 5;
 
-/** The word as typed so far, or in another of its forms. */
-const queryOf = (word: string): Query => ({
-  combineWith: 'OR',
-  queries: [{ queries: [word], prefix: word.length > 1, fuzzy: word.length >= LONG_WORD && 1 }, stemmer(word)],
-});
+// Made once, since a pattern of every script's letters takes longer to compile than a search does.
+const RUNS = {
+  letters: { atStart: /(?<!\p{L})\p{L}+/uy, anywhere: /\p{L}+/uy },
+  digits: { atStart: /(?<!\d)\d+/y, anywhere: /\d+/y },
+};
 
-/** The same for a folded text that has no index. */
-const finderOf = (word: string): ((text: string) => boolean) => {
+type Finder = (foldedText: string) => boolean;
+
+/** Finds the word as typed so far, or in another of its forms. */
+const finderOf = (word: string): Finder => {
   const stem = stemmer(word);
   // What all of its forms begin with: the stem of "berries" is "berri", and that of "making" is "make".
   let root = stem.replace(/(?<=..)[eiy]$/, '');
   while (!word.startsWith(root)) root = root.slice(0, -1);
-  const letter = /\d/.test(word) ? '\\d' : '\\p{L}';
-  const wordAt = new RegExp(`${word.length < PART_OF_WORD ? `(?<!${letter})` : ''}${letter}+`, 'uy');
+  const wordAt = RUNS[/\d/.test(word) ? 'digits' : 'letters'][word.length < PART_OF_WORD ? 'atStart' : 'anywhere'];
   return (text) => {
     for (let at = text.indexOf(root); at !== -1; at = text.indexOf(root, at + 1)) {
       wordAt.lastIndex = at;
@@ -34,37 +34,53 @@ const finderOf = (word: string): ((text: string) => boolean) => {
   };
 };
 
+/** Also finds a long word with one letter wrong, missing or extra. */
+const forgivingFinderOf = (word: string): Finder => {
+  const isIn = finderOf(word);
+  if (word.length < LONG_WORD) return isIn;
+  const slips = Array.from(
+    { length: word.length + 1 },
+    (_, at) => `${word.slice(0, at)}(?:.?|.${word.charAt(at)})${word.slice(at + 1)}`,
+  );
+  const nearly = new RegExp(`^(?:${slips.join('|')})$`);
+  // One slip leaves one half whole, which rules out most titles cheaply.
+  const halves = [word.slice(0, word.length / 2), word.slice(word.length / 2)];
+  return (text) =>
+    isIn(text) ||
+    (halves.some((half) => text.includes(half)) &&
+      wordsOf(text).some((other) => nearly.test(other) || nearly.test(stemmer(other))));
+};
+
 export type ContentSearch = (query: string) => ContentItem[];
 
 /**
- * Finds the items that hold every word: those with all of them in the title first, then in the summary or tags.
- * Only titles are indexed. Indexing the rest would keep the first search of a large library waiting for seconds.
+ * Finds the items that hold every word: those with all of them in the title first, then in the summary or tags, each
+ * in the order given. It scans, since building an index of words keeps the first search waiting far longer.
  */
 export const indexContent = (items: readonly ContentItem[]): ContentSearch => {
-  const titles = new MiniSearch({
-    fields: ['title'],
-    tokenize: (text) => [...new Set(wordsOf(text).flatMap((word) => [word, stemmer(word)]))],
-    searchOptions: { tokenize: (word) => [word] },
+  const entries = items.map((item) => {
+    let body: string | undefined;
+    const title = folded(item.title);
+    return {
+      item,
+      title,
+      about: `${title}\n${folded([item.summary, ...item.tags].join('\n'))}`,
+      // A first letter is mostly found before the body is needed.
+      readBody: (): string => (body ??= folded(bodyTextsOf(item).join('\n'))),
+    };
   });
-  const entries = items.map((item, id) => ({
-    id,
-    title: item.title,
-    about: folded([item.title, item.summary, ...item.tags].join('\n')),
-    body: folded(bodyTextsOf(item).join('\n')),
-  }));
-  titles.addAll(entries);
 
   return (typed) => {
-    const words = wordsOf(typed);
-    if (words.length === 0) return [];
     // The longest word rules out the most items.
-    const finders = [...words].sort((a, b) => b.length - a.length).map(finderOf);
-    const found = entries.filter(({ about, body }) => finders.every((isIn) => isIn(about) || isIn(body)));
-    const ranked = [
-      ...titles.search({ combineWith: 'AND', queries: words.map(queryOf) }),
-      ...found.filter(({ about }) => finders.every((isIn) => isIn(about))),
-      ...found,
-    ];
-    return [...new Set(ranked.map(({ id }) => items[id as number] as ContentItem))];
+    const words = wordsOf(typed).sort((a, b) => b.length - a.length);
+    if (words.length === 0) return [];
+    const [finders, titleFinders] = [words.map(finderOf), words.map(forgivingFinderOf)];
+    const [inTitle, inAbout, inBody]: [ContentItem[], ContentItem[], ContentItem[]] = [[], [], []];
+    for (const { item, title, about, readBody } of entries) {
+      if (titleFinders.every((isIn) => isIn(title))) inTitle.push(item);
+      else if (finders.every((isIn) => isIn(about))) inAbout.push(item);
+      else if (finders.every((isIn) => isIn(about) || isIn(readBody()))) inBody.push(item);
+    }
+    return [...inTitle, ...inAbout, ...inBody];
   };
 };

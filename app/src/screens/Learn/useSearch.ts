@@ -9,7 +9,7 @@ export const useSearch = (library: ContentItem[] | undefined, query: string): Co
   useEffect(() => {
     if (!library || !isNeeded) return undefined;
     let isCurrent = true;
-    void import('@protocol/core/search')
+    void import('./contentSearch')
       .then(({ indexContent }) => indexContent(library))
       .catch(() => null)
       .then((search) => isCurrent && setIndex({ library, search }));
