@@ -26,6 +26,8 @@ export const serveWebApp = async (api: Api, settings: Settings, root: string): P
   await api.register(fastifyStatic, {
     root,
     wildcard: false,
+    preCompressed: true,
+    globIgnore: ['**/*.br'],
     cacheControl: false,
     setHeaders: (reply, path) => {
       // Files under assets/ have their hash in their name.
