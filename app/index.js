@@ -5,9 +5,14 @@ import { name } from './app.json';
 import App from './src/App';
 import { playbackService } from './src/device/audioPlayer';
 import { startCrashReports } from './src/device/crashReports';
+import { Home } from './src/navigation/preloading';
 import { answerReminders } from './src/reminders/answering';
 
 startCrashReports();
 answerReminders();
 TrackPlayer.registerPlaybackService(() => playbackService);
-AppRegistry.registerComponent(name, () => App);
+AppRegistry.registerComponent(name, () => {
+  // Today's code runs while the store opens. A start for a reminder's button alone never comes here.
+  Home.preload();
+  return App;
+});

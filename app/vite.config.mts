@@ -1,4 +1,5 @@
 import { defineConfig } from 'vite';
+import { brotliEntry } from './web/build/brotliEntry.mts';
 import { emptyExpoDeclarations } from './web/build/emptyExpoDeclarations.mts';
 import { offlineShell } from './web/build/offlineShell.mts';
 import { scriptHashes } from './web/build/scriptHashes.mts';
@@ -9,7 +10,7 @@ const extensions = ['.web.tsx', '.web.ts', '.web.mjs', '.web.js', '.tsx', '.ts',
 
 export default defineConfig({
   root: 'web',
-  plugins: [emptyExpoDeclarations(), worklets(), trimmedFonts(), offlineShell(), scriptHashes()],
+  plugins: [emptyExpoDeclarations(), worklets(), trimmedFonts(), offlineShell(), scriptHashes(), brotliEntry()],
   resolve: {
     alias: [
       { find: /^react-native$/, replacement: 'react-native-web' },
@@ -29,6 +30,8 @@ export default defineConfig({
     rolldownOptions: {
       // React Native packages publish JSX in .js files.
       moduleTypes: { '.js': 'jsx' },
+      // Or whatever imports one of them through `components/index.ts` would load them all, with their libraries.
+      treeshake: { moduleSideEffects: [{ test: /\/app\/src\/components\//, sideEffects: false }] },
       // Both come from libraries: "use client" markers, and Expo's loader for split bundles, which is never called.
       onwarn: (warning, warn): void => {
         if (warning.code !== 'MODULE_LEVEL_DIRECTIVE' && warning.code !== 'EVAL') warn(warning);

@@ -1,9 +1,9 @@
 import { useEffect, type ReactElement } from 'react';
 import { StatusBar, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { BannerHost, ConfirmHost, dropQuestion, hideBanner } from './components';
 import { colors } from './constants/theme';
+import { GestureRoot } from './device/gestureRoot';
 import { useOpenStore } from './hooks/useSession';
 import './locales';
 import RootNavigator from './navigation/RootNavigator';
@@ -15,7 +15,7 @@ const App = (): ReactElement => {
   // A banner or a question can name a task or a reading, and its button belongs to the account that is leaving.
   useEffect(() => session.onWipe(async () => [hideBanner, dropQuestion].forEach((close) => close())), []);
   return (
-    <GestureHandlerRootView style={styles.app}>
+    <GestureRoot style={styles.app}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar barStyle="light-content" />
         <ScreenBoundary isOutermost>
@@ -24,7 +24,7 @@ const App = (): ReactElement => {
         <BannerHost />
         <ConfirmHost />
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 };
 

@@ -4,6 +4,7 @@ import { createRoot } from 'react-dom/client';
 import { enableScreens } from 'react-native-screens';
 import App from '../src/App';
 import { rootOptions, startCrashReports } from '../src/device/crashReports.web';
+import { Home } from '../src/navigation/preloading';
 import { answerReminders } from '../src/reminders/answering';
 
 startCrashReports();
@@ -17,6 +18,8 @@ if (root) createRoot(root, rootOptions).render(createElement(App));
 
 // Browsers offer service workers on HTTPS and localhost only. Without one, the app needs the server to open.
 if ('serviceWorker' in navigator) {
+  // With a worker the files are on the device, so Today's code loads while the store opens.
+  if (navigator.serviceWorker.controller) void Home.preload();
   // A new worker asks each tab which build it runs.
   navigator.serviceWorker.addEventListener('message', ({ ports }) =>
     ports[0]?.postMessage(new URL(import.meta.url).pathname),

@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { test as base, expect } from '@playwright/test';
 import { startTestServer } from '../../server/test/support/testServer';
 import { steadyTheHand } from './hands';
+import { loadScreensNow } from './loading';
 
 export const webRoot = fileURLToPath(new URL('../../dist/web/', import.meta.url));
 
@@ -19,6 +20,11 @@ export const test = base.extend({
   },
   context: async ({ context }, provide) => {
     context.once('page', steadyTheHand);
+    const setOffline = context.setOffline.bind(context);
+    context.setOffline = async (isOffline) => {
+      if (isOffline) await Promise.allSettled(context.pages().map(loadScreensNow));
+      await setOffline(isOffline);
+    };
     await provide(context);
   },
   baseURL: ({ server }, provide) => provide(server.url),

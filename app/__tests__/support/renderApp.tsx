@@ -4,7 +4,8 @@ import { act, cleanup, render } from '@testing-library/react-native';
 import App from '../../src/App';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import type { ScreenParams } from '../../src/navigation/types';
-import { tabs } from '../../src/navigation/routes';
+import { Home } from '../../src/navigation/preloading';
+import { forms, pages, tabs } from '../../src/navigation/routes';
 import { replica, session, syncLoop, type Change } from '../../src/store';
 import { serverReply } from './fakes';
 import { NOW, patient } from './records';
@@ -41,6 +42,8 @@ export async function settle(milliseconds = 1000): Promise<void> {
 
 /** Starts the app on whatever the device holds: Sign in, unless the test has signed in before. */
 export async function launchApp(): Promise<void> {
+  // As on a phone a moment after its start.
+  await Promise.all([Home, ...Object.values({ ...pages, ...forms })].map(({ preload }) => preload()));
   render(<App />);
   await settle();
 }

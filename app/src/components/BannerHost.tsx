@@ -1,8 +1,8 @@
-import { useLayoutEffect, useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import { NotifierRoot } from 'react-native-notifier';
 import { colors, radii, sizes, space, tones } from '../constants/theme';
 import { useKeyboardHeight } from '../device/keyboard';
+import { Notifier } from '../device/notifier';
 import { useAnnouncement } from './announce';
 import { hideBanner, useBanner, useFootHeight, type BannerContent } from './banner';
 import Button from './Button';
@@ -28,21 +28,8 @@ const Message = ({ message, tone = 'info', action }: BannerContent): ReactElemen
 
 /** The notifier makes its whole content one button that dismisses it, so the action stands beside it. */
 const Banner = ({ content }: { content: BannerContent }): ReactElement => {
-  const notifier = useRef<NotifierRoot>(null);
   const touch = useRef<Tap>(undefined);
   useAnnouncement(content.message);
-  useLayoutEffect(() => {
-    notifier.current?.showNotification({
-      Component: Message,
-      componentProps: content,
-      containerStyle: styles.inPlace,
-      duration: displayMs(content),
-      swipeEnabled: false,
-      hideOnPress: false,
-      onPress: () => isNewTap(touch.current ?? tapOf()) && hideBanner(),
-      onStartHiding: hideBanner,
-    });
-  }, [content]);
 
   const noteTouch = (event: GestureResponderEvent): boolean => {
     touch.current = tapOf(event);
@@ -53,7 +40,13 @@ const Banner = ({ content }: { content: BannerContent }): ReactElement => {
     <View style={[styles.banner, { borderColor: tones[tone].accent }]}>
       {/* The notifier does not say where it was tapped. */}
       <View style={styles.grow} onStartShouldSetResponderCapture={noteTouch}>
-        <NotifierRoot ref={notifier} omitGlobalMethodsHookup />
+        <Notifier
+          durationMs={displayMs(content)}
+          onPress={() => isNewTap(touch.current ?? tapOf()) && hideBanner()}
+          onTimeUp={hideBanner}
+        >
+          <Message {...content} />
+        </Notifier>
       </View>
       {action && (
         <Button
@@ -90,7 +83,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     borderWidth: 1,
   },
-  inPlace: { position: 'relative', transform: [{ translateY: 0 }] },
   message: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: sizes.control, padding: space.md },
   grow: { flex: 1 },
   action: { maxWidth: '45%', paddingHorizontal: space.lg },

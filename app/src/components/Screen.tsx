@@ -46,7 +46,6 @@ const Screen = ({ footer, pinned, scroll = true, scrollRef, children, ...header 
   useFocusEffect(useCallback(() => useFootHeight.setState(footHeight), [footHeight]));
   return (
     <FieldScope>
-      {' '}
       <View testID={`screen-${useRoute().name}`} style={[styles.screen, { paddingBottom: useKeyboardHeight() }]}>
         <View
           role="main"

@@ -1,10 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, space } from '../constants/theme';
 import { useKeyboardHeight } from '../device/keyboard';
+import { useReducedMotion } from '../device/reducedMotion';
 import IconButton from './IconButton';
 import ScrollBody from './ScrollBody';
 import { isNewTap, lastTapHeight, tapOf } from './taps';

@@ -1,2 +1,4 @@
 /** A phone gets a new version only from its store. */
 export const reloadApp: (() => void) | undefined = undefined;
+
+export const reloadIfReachable: (() => Promise<void>) | undefined = undefined;

@@ -6,10 +6,10 @@ import SignIn from '../screens/SignIn';
 import StartUp from '../screens/StartUp';
 import BackgroundWork from './BackgroundWork';
 import { navigationRef } from './navigationRef';
+import { Home } from './preloading';
 import { forms, pages } from './routes';
 import { guardedScreen, Stack, stackScreens, useStackOptions } from './stack';
 import SyncBadge from './SyncBadge';
-import Tabs from './Tabs';
 
 const theme: Theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.page, primary: colors.action } };
 
@@ -24,7 +24,7 @@ const RootNavigator = (): ReactElement => {
       <Stack.Navigator screenOptions={options} screenLayout={guardedScreen}>
         {account ? (
           <>
-            <Stack.Screen name="Tabs" component={Tabs} />
+            <Stack.Screen name="Tabs" component={Home} />
             {/* Pages are here too, so that a form can open one and come back. */}
             {stackScreens({ ...forms, ...pages })}
           </>

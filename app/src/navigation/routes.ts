@@ -1,49 +1,7 @@
 // Loaded at start even with inline requires, so that sign-out also wipes copies shared in an earlier run.
 import '../device/share';
-import AssessmentResults from '../screens/AssessmentResults';
-import Assessments from '../screens/Assessments';
-import Calendar from '../screens/Calendar';
-import CareTeam from '../screens/CareTeam';
-import CurrentPlan from '../screens/CurrentPlan';
-import Day from '../screens/Day';
-import DaysAway from '../screens/DaysAway';
-import DaysAwayEditor from '../screens/DaysAwayEditor';
-import Devices from '../screens/Devices';
-import ExportReadings from '../screens/ExportReadings';
-import ExportTasks from '../screens/ExportTasks';
-import Forums from '../screens/Forums';
-import Guide from '../screens/Guide';
-import History from '../screens/History';
-import ImportReadings from '../screens/ImportReadings';
-import Journal from '../screens/Journal';
-import JournalEditor from '../screens/JournalEditor';
-import { NewVideoEntry } from '../screens/JournalEditor/VideoEntryForm';
-import Learn from '../screens/Learn';
-import MealLog from '../screens/MealLog';
-import More from '../screens/More';
-import Passkeys from '../screens/Passkeys';
-import Progress from '../screens/Progress';
-import ReadingEditor from '../screens/ReadingEditor';
-import ReadingEntry from '../screens/ReadingEntry';
-import ReadingHabits from '../screens/ReadingHabits';
-import ReadingHistory from '../screens/ReadingHistory';
-import Recipe from '../screens/Recipe';
-import RefusedChanges from '../screens/RefusedChanges';
-import Reports from '../screens/Reports';
-import ReportViewer from '../screens/ReportViewer';
-import Resource from '../screens/Resource';
-import Sensor from '../screens/Sensor';
-import Settings from '../screens/Settings';
-import TimeZone from '../screens/Settings/TimeZone';
 import SignIn from '../screens/SignIn';
-import TaskEditor from '../screens/TaskEditor';
-import TaskList from '../screens/TaskList';
-import TaskProgress from '../screens/TaskProgress';
-import Today from '../screens/Today';
-import TownHall from '../screens/TownHall';
-import VisitSummary from '../screens/VisitSummary';
-import Week from '../screens/Week';
-import WhatSlips from '../screens/WhatSlips';
+import { onDemand } from './onDemand';
 import type { ScreenTable, TabDefinition } from './types';
 
 export const tabs: TabDefinition[] = [
@@ -56,52 +14,54 @@ export const tabs: TabDefinition[] = [
 
 /** These open inside whichever tab is showing, under the tab bar. */
 export const pages: ScreenTable = {
-  Today,
-  TaskList,
-  DaysAway,
-  Progress,
-  Week,
-  WhatSlips,
-  TaskProgress,
-  Calendar,
-  History,
-  Day,
-  Journal,
-  Learn,
-  Guide,
-  Recipe,
-  Resource,
-  TownHall,
-  More,
-  Assessments,
-  AssessmentResults,
-  CareTeam,
-  Reports,
-  Devices,
-  Settings,
-  Passkeys,
-  RefusedChanges,
+  Today: onDemand(() => import('../screens/Today')),
+  TaskList: onDemand(() => import('../screens/TaskList')),
+  DaysAway: onDemand(() => import('../screens/DaysAway')),
+  Progress: onDemand(() => import('../screens/Progress')),
+  Week: onDemand(() => import('../screens/Week')),
+  WhatSlips: onDemand(() => import('../screens/WhatSlips')),
+  TaskProgress: onDemand(() => import('../screens/TaskProgress')),
+  Calendar: onDemand(() => import('../screens/Calendar')),
+  History: onDemand(() => import('../screens/History')),
+  Day: onDemand(() => import('../screens/Day')),
+  Journal: onDemand(() => import('../screens/Journal')),
+  Learn: onDemand(() => import('../screens/Learn')),
+  Guide: onDemand(() => import('../screens/Guide')),
+  Recipe: onDemand(() => import('../screens/Recipe')),
+  Resource: onDemand(() => import('../screens/Resource')),
+  TownHall: onDemand(() => import('../screens/TownHall')),
+  More: onDemand(() => import('../screens/More')),
+  Assessments: onDemand(() => import('../screens/Assessments')),
+  AssessmentResults: onDemand(() => import('../screens/AssessmentResults')),
+  CareTeam: onDemand(() => import('../screens/CareTeam')),
+  Reports: onDemand(() => import('../screens/Reports')),
+  Devices: onDemand(() => import('../screens/Devices')),
+  Settings: onDemand(() => import('../screens/Settings')),
+  Passkeys: onDemand(() => import('../screens/Passkeys')),
+  RefusedChanges: onDemand(() => import('../screens/RefusedChanges')),
 };
 
 /** These open over the tab bar. The readings' history also opens from their form, so it must be able to lie above it. */
 export const forms: ScreenTable = {
-  TaskEditor,
-  DaysAwayEditor,
-  ExportTasks,
-  ReadingEntry,
-  ReadingEditor,
-  ReadingHistory,
-  ReadingHabits,
-  Sensor,
-  ImportReadings,
-  ExportReadings,
-  VisitSummary,
-  CurrentPlan,
-  MealLog,
-  JournalEditor,
-  NewVideoEntry,
-  Forums,
-  ReportViewer,
-  TimeZone,
-  SignInAgain: SignIn,
+  TaskEditor: onDemand(() => import('../screens/TaskEditor')),
+  DaysAwayEditor: onDemand(() => import('../screens/DaysAwayEditor')),
+  ExportTasks: onDemand(() => import('../screens/ExportTasks')),
+  ReadingEntry: onDemand(() => import('../screens/ReadingEntry')),
+  ReadingEditor: onDemand(() => import('../screens/ReadingEditor')),
+  ReadingHistory: onDemand(() => import('../screens/ReadingHistory')),
+  ReadingHabits: onDemand(() => import('../screens/ReadingHabits')),
+  Sensor: onDemand(() => import('../screens/Sensor')),
+  ImportReadings: onDemand(() => import('../screens/ImportReadings')),
+  ExportReadings: onDemand(() => import('../screens/ExportReadings')),
+  VisitSummary: onDemand(() => import('../screens/VisitSummary')),
+  CurrentPlan: onDemand(() => import('../screens/CurrentPlan')),
+  MealLog: onDemand(() => import('../screens/MealLog')),
+  JournalEditor: onDemand(() => import('../screens/JournalEditor')),
+  NewVideoEntry: onDemand(async () => ({
+    default: (await import('../screens/JournalEditor/VideoEntryForm')).NewVideoEntry,
+  })),
+  Forums: onDemand(() => import('../screens/Forums')),
+  ReportViewer: onDemand(() => import('../screens/ReportViewer')),
+  TimeZone: onDemand(() => import('../screens/Settings/TimeZone')),
+  SignInAgain: onDemand(async () => ({ default: SignIn })),
 };

@@ -1,8 +1,11 @@
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
-import type { ComponentType, ReactElement } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
+import { Suspense, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { OnceDownloaded } from '../account/Download';
+import { Loading, Screen } from '../components';
+import { useReducedMotion } from '../device/reducedMotion';
 import { HISTORY_SCREENS } from './historyScreens';
+import type { OnDemand } from './onDemand';
 import ScreenBoundary from './ScreenBoundary';
 import type { RootParams, ScreenName, ScreenTable } from './types';
 
@@ -10,8 +13,14 @@ export const Stack = createStackNavigator<RootParams>();
 
 export const stackScreens = (table: ScreenTable): ReactElement[] =>
   Object.entries(table).map(([name, component]) => (
-    <Stack.Screen key={name} name={name as ScreenName} component={component as ComponentType} />
+    <Stack.Screen key={name} name={name as ScreenName} component={component as OnDemand<object>} />
   ));
+
+const LoadingScreen = (): ReactElement => (
+  <Screen title={useTranslation().t('common.appName')}>
+    <Loading />
+  </Screen>
+);
 
 export const guardedScreen = ({
   route,
@@ -22,7 +31,11 @@ export const guardedScreen = ({
 }): ReactElement => {
   const title = HISTORY_SCREENS[route.name as ScreenName];
   return (
-    <ScreenBoundary>{title ? <OnceDownloaded title={title}>{children}</OnceDownloaded> : children}</ScreenBoundary>
+    <ScreenBoundary>
+      <Suspense fallback={<LoadingScreen />}>
+        {title ? <OnceDownloaded title={title}>{children}</OnceDownloaded> : children}
+      </Suspense>
+    </ScreenBoundary>
   );
 };
 

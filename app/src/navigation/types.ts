@@ -2,8 +2,8 @@ import type { LocalDate } from '@protocol/core/calendar';
 import type { AssessmentTest, ReadingType } from '@protocol/core/records';
 import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
 import type { ParseKeys } from 'i18next';
-import type { ComponentType } from 'react';
 import type { IconName } from '../components';
+import type { OnDemand } from './onDemand';
 
 /** Every screen's name and route parameters. Routes carry ids and dates, never records. */
 export type ScreenParams = {
@@ -80,7 +80,7 @@ export interface RouteProps<Name extends ScreenName> {
   route: RouteProp<ScreenParams, Name>;
 }
 
-export type ScreenTable = { [Name in ScreenName]?: ComponentType<RouteProps<Name>> };
+export type ScreenTable = { [Name in ScreenName]?: OnDemand<RouteProps<Name>> };
 
 export interface TabDefinition {
   firstPage: ScreenName;

@@ -13,6 +13,9 @@ export const common = {
   checking: 'Checking for changes',
   loadFailed: 'This could not be opened',
   loadFailedHint: 'Nothing was changed. Please try again.',
+  notLoaded: 'This page has not downloaded yet',
+  notLoadedHint: 'Your records are safe. Check your connection, then try again.',
+  stillNotLoaded: 'There is still no connection.',
   saveFailed: 'That could not be saved on this device. Free some space, then try again.',
   deletedElsewhere: 'This was deleted on another device, so the change was not saved.',
   picker: {
