@@ -16,10 +16,20 @@ export const dosesOf = (plan: Plan, taskId: string): (readonly Task[])[] => {
   });
 };
 
+const titleOrders = new WeakMap<Task, WeakMap<Task, number>>();
+
+/** Every tick sorts the same tasks again, and on Android each comparison of words crosses into Java. */
+const compareTitles = (a: Task, b: Task): number => {
+  const known = titleOrders.get(a) ?? new WeakMap<Task, number>();
+  const order = known.get(b) ?? compareWords(a.title, b.title);
+  titleOrders.set(a, known.set(b, order));
+  return order;
+};
+
 /** By routine, title and time. Never by status, so that no row moves when it is ticked. */
 export const compareTasks = (a: Task, b: Task): number =>
   SLOTS.indexOf(a.slot) - SLOTS.indexOf(b.slot) ||
-  compareWords(a.title, b.title) ||
+  compareTitles(a, b) ||
   compareText(a.reminderTimes[0] ?? '', b.reminderTimes[0] ?? '') ||
   compareText(a.taskId, b.taskId);
 
