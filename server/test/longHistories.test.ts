@@ -8,6 +8,7 @@ import { eraseOwnerlessRecords } from '../src/auth/eraseAccount';
 import { Turns } from '../src/jobs/turns';
 import { checkWrite } from '../src/records/checkWrite';
 import { RecordStore, removing, saving } from '../src/records/recordStore';
+import { sync } from '../src/records/sync';
 import { TaskVersions } from '../src/records/taskVersions';
 import { hashToken } from '../src/secret';
 import { reading, taskVersion } from './support/records';
@@ -120,6 +121,39 @@ test('a write that is worked out aside is worked out again if another came first
   interruptions.push(...patient.dates.slice(0, 9).map((instructions) => edit({ instructions })));
   await expect(interrupted.write('patient', edit({ title: 'Jog' }))).rejects.toMatchObject({ statusCode: 423 });
   expect(await titled(patient, 'Jog')).toEqual([]);
+});
+
+test('a batch of long texts, stored in parts, is answered as one and hides no write that came between', async () => {
+  const { user, records } = await server.signIn();
+  const now = server.services.now();
+  const entry = (id, stamp, body = 'word '.repeat(2000)) => ({
+    collection: 'journal-entries',
+    id,
+    stamp,
+    fields: { createdAt: '2026-01-01T20:00:00Z', kind: 'text', title: '', body },
+  });
+  const send = (store, cursor, writes) => sync(store, { cursor, limit: 5000, writes }, () => now);
+  const idsIn = ({ changes }) => changes.flatMap(({ ids }) => ids);
+  const { cursor } = await send(records, null, [entry('held', now - 5), entry('lost', now - 5)]);
+  const filler = Array.from({ length: 100 }, (_, index) => entry(`entry-${index}`, now));
+  const writes = [entry('held', now - 9), entry('lost', now - 9), ...filler, entry('bad', now, 7), entry('held', now)];
+
+  const between = reading();
+  const interrupted = new RecordStore(server.services, user.id);
+  const write = vi.spyOn(interrupted, 'write').mockImplementationOnce(async (...asked) => {
+    const written = await records.write(...asked);
+    await records.writeAll('patient', [saving('readings', between)]);
+    return written;
+  });
+  const reply = await send(interrupted, cursor, writes);
+
+  expect([write.mock.calls.length, reply.refused.map(({ index }) => index), idsIn(reply)]).toEqual([
+    3,
+    [102],
+    ['lost', 'bad'],
+  ]);
+  expect(await records.all('journal-entries')).toHaveLength(102);
+  expect(idsIn(await send(records, reply.cursor, []))).toContain(between.id);
 });
 
 test('whether a task is active, kept up write by write, agrees with the whole plan', () => {

@@ -1,7 +1,6 @@
 import { readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setImmediate, setTimeout as wait } from 'node:timers/promises';
-import { sql } from 'kysely';
 import type { Db } from '../db/database';
 import { isSqlite, truncateLog } from '../db/sqlite';
 import { FileStore, namesIn } from '../media/fileStore';
@@ -23,19 +22,19 @@ const removeSavedMail = async (folder: string, email: string): Promise<void> => 
   }
 };
 
-/** A few at a time, so that other patients' requests get their turns in between. */
+/** A few at a time, so that other patients' requests get their turns in between. Rows written together lie together. */
 const eraseRecords = async (db: Db, owner: string): Promise<void> => {
   for (let isLast = false; !isLast; await setImmediate()) {
     const end = await db
       .selectFrom('records')
-      .select(['collection', 'id'])
+      .select('seq')
       .where('owner', '=', owner)
-      .orderBy(sql`collection, id`)
+      .orderBy('seq')
       .limit(1)
       .offset(ROWS_AT_ONCE)
       .executeTakeFirst();
     const owned = db.deleteFrom('records').where('owner', '=', owner);
-    await (end ? owned.where(sql<boolean>`(collection, id) < (${end.collection}, ${end.id})`) : owned).execute();
+    await (end ? owned.where('seq', '<=', end.seq) : owned).execute();
     isLast = !end;
   }
 };

@@ -8,6 +8,7 @@ import { firstLook } from './firstLook';
 import { redateTasks } from './misdatedTasks';
 import type { RecordStore } from './recordStore';
 import { fieldsIn, type SentRow } from './storedRows';
+import { writeInParts } from './writeInParts';
 
 interface Pull {
   rows: SentRow[];
@@ -93,7 +94,7 @@ export const sync = async (records: RecordStore, request: SyncRequest, now: () =
   // An edit must wait for the record that it changes, which the restore may have lost.
   const redated = await redateTasks(records, restarted ? [] : request.writes, now());
   const { writes, indexes, refused } = sortWrites(redated.writes);
-  const written = writes.length > 0 ? await records.write('patient', writes) : undefined;
+  const written = await writeInParts(records, writes);
   written?.refusals.forEach(({ index, message }) => refused.push({ index: indexes[index] ?? index, message }));
 
   // The places that these writes took are passed over: the device has those rows, or gets them as corrections.

@@ -1,0 +1,55 @@
+// A batch of long texts is stored a part at a time, so that other patients get their turns in between.
+import { keyOfRow } from '@protocol/core/sync';
+import type { WriteResult } from './applyWrites';
+import type { Write } from './checkWrite';
+import type { RecordStore } from './recordStore';
+
+type Written = Omit<WriteResult, 'changed'>;
+
+const CHARACTERS_PER_PART = 400_000;
+
+/** Roughly that of its JSON. Records are shallow, and anything deeper is refused unread. */
+const lengthOf = (value: unknown, depth = 5): number => {
+  if (typeof value !== 'object' || value === null || depth === 0) {
+    return typeof value === 'string' ? value.length : 1;
+  }
+  let length = 0;
+  for (const member of Object.values(value)) {
+    length += lengthOf(member, depth - 1);
+  }
+  return length;
+};
+
+const partsOf = (writes: readonly Write[]): Write[][] => {
+  const parts: Write[][] = [];
+  let room = 0;
+  for (const write of writes) {
+    if (room <= 0) {
+      parts.push([]);
+      room = CHARACTERS_PER_PART;
+    }
+    parts.at(-1)?.push(write);
+    room -= lengthOf(write.record);
+  }
+  return parts;
+};
+
+/** As one `write` of them all. `seqAfter` stops short of any place that another writer took in between. */
+export const writeInParts = async (records: RecordStore, writes: readonly Write[]): Promise<Written | undefined> => {
+  let all: Written | undefined;
+  let first = 0;
+  for (const part of partsOf(writes)) {
+    const written = await records.write('patient', part);
+    const rewritten = new Set(all && part.map(keyOfRow));
+    all = all
+      ? {
+          refusals: [...all.refusals, ...written.refusals.map((each) => ({ ...each, index: first + each.index }))],
+          corrections: [...all.corrections.filter((row) => !rewritten.has(keyOfRow(row))), ...written.corrections],
+          seqBefore: all.seqBefore,
+          seqAfter: written.seqBefore === all.seqAfter ? written.seqAfter : all.seqAfter,
+        }
+      : written;
+    first += part.length;
+  }
+  return all;
+};
