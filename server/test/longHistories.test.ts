@@ -156,6 +156,17 @@ test('a batch of long texts, stored in parts, is answered as one and hides no wr
   expect(idsIn(await send(records, reply.cursor, []))).toContain(between.id);
 });
 
+test('a worker lists a long collection, and refuses a bad cursor as the server does', async () => {
+  const { call } = await patientWithReadings(10_001);
+  const first = (await call('GET', '/readings')).body;
+  const second = (await call('GET', `/readings?cursor=${first.next}`)).body;
+  expect(new Set([...first.items, ...second.items].map(({ id }) => id)).size).toBe(2000);
+  expect(await call('GET', '/readings?cursor=~IA')).toMatchObject({
+    status: 400,
+    body: { message: expect.stringMatching(/^cursor: /) },
+  });
+});
+
 test('whether a task is active, kept up write by write, agrees with the whole plan', () => {
   const today = '2026-01-05';
   const step = fc.tuple(fc.integer({ min: -3, max: 3 }), fc.constantFrom(true, false, null));

@@ -1,7 +1,7 @@
 // Runs in a worker thread, with a connection of its own that only reads.
 import { adherenceIn, type Adherence } from '@protocol/core/adherence';
 import type { DateRange } from '@protocol/core/calendar';
-import type { Writer } from '@protocol/core/records';
+import type { Collection, Writer } from '@protocol/core/records';
 import type { Db } from '../db/database';
 import { connectForReading, type DatabaseAddress } from '../db/reading';
 import { accountDeleted, HttpError } from '../http/httpError';
@@ -9,12 +9,17 @@ import { readAdherenceInputs } from '../records/adherenceInputs';
 import type { Write } from '../records/checkWrite';
 import type { WritePlan } from '../records/planWrites';
 import { RecordStore } from '../records/recordStore';
+import { listRecords } from '../records/rest';
 
 const JOBS = {
   writes: (
     records: RecordStore,
     { writer, writes }: { writer: Writer; writes: readonly Write[] },
   ): Promise<WritePlan> => records.plan(writer, writes),
+  list: (
+    records: RecordStore,
+    { collection, cursor }: { collection: Collection; cursor?: string },
+  ): ReturnType<typeof listRecords> => listRecords(records, collection, cursor),
   adherence: async (records: RecordStore, range: DateRange, now: number): Promise<Adherence> => {
     const { plan, marks, today } = await readAdherenceInputs(records, range, now);
     return adherenceIn(plan, marks, range, today);

@@ -1,6 +1,8 @@
 import { COLLECTION_NAMES, COLLECTIONS, type Collection } from '@protocol/core/records';
 import { z } from 'zod';
 import type { Api, Routes } from '../http/routes';
+import { runHeavyJob } from '../jobs/heavyJobs';
+import type { Services } from '../services';
 import { presentedSchema } from './presentRecords';
 import {
   deleteRecord,
@@ -13,7 +15,10 @@ import {
   writeOfBody,
 } from './rest';
 
-const addRoutes = (api: Api, collection: Collection): void => {
+// A page sorts whole days, and nothing stops all of a collection from falling on one.
+const MOST_LISTED_IN_PLACE = 10_000;
+
+const addRoutes = (api: Api, services: Services, collection: Collection): void => {
   const record = presentedSchema(collection);
   const common = { tags: [collection], params: recordParamsSchema };
   // The writing routes of a read-only collection exist only to refuse clearly.
@@ -23,7 +28,13 @@ const addRoutes = (api: Api, collection: Collection): void => {
   api.get(
     `/${collection}`,
     { schema: { tags: common.tags, querystring: listQuerySchema, response: { 200: page } } },
-    ({ patient, query }) => listRecords(patient.records, collection, query.cursor),
+    async (request) => {
+      const { records } = request.patient;
+      const { cursor } = request.query;
+      return (await records.holdsMoreThan(collection, MOST_LISTED_IN_PLACE))
+        ? runHeavyJob(services, request, 'list', { collection, cursor })
+        : listRecords(records, collection, cursor);
+    },
   );
   api.get(`/${collection}/:id`, { schema: { ...common, response: { 200: record } } }, ({ patient, params }) =>
     getRecord(patient.records, collection, params.id),
@@ -43,7 +54,7 @@ const addRoutes = (api: Api, collection: Collection): void => {
   }
 };
 
-export const collectionRoutes: Routes = (api) => {
+export const collectionRoutes: Routes = (api, services) => {
   // The profile is served as /me.
-  COLLECTION_NAMES.filter((name) => name !== 'profile').forEach((name) => addRoutes(api, name));
+  COLLECTION_NAMES.filter((name) => name !== 'profile').forEach((name) => addRoutes(api, services, name));
 };

@@ -33,7 +33,7 @@ export const firstLook = async (
   const rows: SentRow[] = [];
   for (const [collection, days] of NEEDED) {
     const range = days === undefined ? undefined : { from: shiftDate(today, -days), to: LIMITS.lastDate };
-    for (const row of await records.liveRows(collection, range, limit + 1)) {
+    for (const row of await records.liveRows(collection, range, limit + 1 - rows.length)) {
       rows.push({ ...row, collection });
     }
   }

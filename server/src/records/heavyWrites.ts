@@ -13,7 +13,7 @@ const MOST_COUNTED = 100_000;
 const MOST_READ = 2000;
 const MOST_VERSIONS_WRITTEN = 200;
 
-const exceeds = async (rows: Rows, most: number): Promise<boolean> =>
+export const exceeds = async (rows: Rows, most: number): Promise<boolean> =>
   Boolean(await rows.clearSelect().select('collection').limit(1).offset(most).executeTakeFirst());
 
 /** A write to a task reads every version of every task, and an edit may rewrite all of its own task's. */

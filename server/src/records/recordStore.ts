@@ -19,6 +19,7 @@ import type { Services } from '../services';
 import { applyPlan, applyWrites, type WriteResult } from './applyWrites';
 import type { Write } from './checkWrite';
 import { LIBRARY, readFeeds, reservePlaces, type Feed } from './feeds';
+import { exceeds } from './heavyWrites';
 import { planWrites, type WriteContext, type WritePlan } from './planWrites';
 import { recordOfRow, type SentRow } from './storedRows';
 
@@ -88,6 +89,11 @@ export class RecordStore {
       .where('day', '>=', range?.from ?? '')
       .$if(most !== undefined, (query) => query.limit(most as number));
     return (range ? live.where('day', '<=', range.to) : live).execute();
+  }
+
+  /** Counts no further than it must. Delete markers count too. */
+  holdsMoreThan(collection: Collection, most: number): Promise<boolean> {
+    return exceeds(this.rowsOf(collection), most);
   }
 
   /** Added up by the database, since every upload asks and years of meals hold thousands of photos. */
