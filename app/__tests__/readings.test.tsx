@@ -50,3 +50,26 @@ test.each([
     expect(screen.getAllByText(/3\.2 mmol\/L/)[0]).toBeOnTheScreen();
   },
 );
+
+test.each([
+  ['a finger-stick', reading('high', { value: 320, measuredAt: '2027-01-06T11:30:00-05:00' }), 1],
+  [
+    'a sensor',
+    {
+      collection: 'sensor-days',
+      save: {
+        id: 'file:2027-01-06',
+        date: '2027-01-06',
+        runs: [{ from: '2027-01-06T11:30:00-05:00', gaps: [300], values: [320, 'high'] }],
+      },
+    },
+    0,
+  ],
+])('Ketones of 3.2 after a high glucose from %s', async (_source, record, sheets) => {
+  await renderApp({ records: [record] });
+  await openScreen('ReadingEntry', { type: 'ketone' });
+  fireEvent.changeText(screen.getByLabelText('Blood ketones'), '3.2');
+  await press('button', 'Save');
+  expect(screen.queryAllByText('Get medical help now')).toHaveLength(sheets);
+  expect(screen.getAllByText(/3\.2 mmol\/L/)[0]).toBeOnTheScreen();
+});

@@ -1,4 +1,4 @@
-import { splitDatedId, type Absence, type Meal, type Reading, type Task } from '@protocol/core/records';
+import { isImportedId, splitDatedId, type Absence, type Meal, type Reading, type Task } from '@protocol/core/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, trySaving } from '../components';
@@ -78,12 +78,19 @@ const OverruledNotice = ({ edit }: { edit: OwnEdit }): ReactElement | null => {
     ? `“${String(name).slice(0, LONGEST_VALUE)}”`
     : t(`sync.overruled.subjects.${collection as 'readings'}`, t('sync.overruled.subjects.other'));
   const isDeleted = !standing || overruled.includes('deleted');
+  // The server also removes an imported reading that it holds twice.
+  const mayBeJoined = isDeleted && collection === 'readings' && isImportedId(id);
+  const [title, message] = mayBeJoined
+    ? [t('sync.overruled.joined'), t('sync.overruled.joinedHint')]
+    : isDeleted
+      ? [t('sync.overruled.deleted', { subject }), t('sync.overruled.staysDeleted')]
+      : [t('sync.overruled.changed', { subject }), linesFor(overruled, standing).join('\n')];
   return (
     <Notice
       tone="fair"
       icon="cellphone-link"
-      title={t(isDeleted ? 'sync.overruled.deleted' : 'sync.overruled.changed', { subject })}
-      message={isDeleted ? t('sync.overruled.staysDeleted') : linesFor(overruled, standing).join('\n')}
+      title={title}
+      message={message}
       action={{ label: t('sync.overruled.dismiss'), onPress: () => trySaving(() => replica.dismissOverruled(edit)) }}
     />
   );

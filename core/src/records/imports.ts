@@ -8,6 +8,9 @@ export const IMPORT_PART_SIZE = 500;
 
 export const LONGEST_FILE_NAME = 200;
 
+/** Whether a reading's id has the form that an import gives. */
+export const isImportedId = (id: string): boolean => /\.\d+$/.test(id);
+
 export const MOST_FILE_COLUMNS = 200;
 
 const byHeading = <Value extends z.ZodType>(value: Value): z.ZodRecord<z.ZodString, Value> =>

@@ -6,7 +6,8 @@ const MMOL_COUNTRIES = new Set(
   [
     'GB IE IM JE GG GI MT NL CH LI DK FO GL FI AX IS NO SE',
     'EE LV LT CZ SK HU SI HR BA RS ME MK BG BY UA MD RU KZ UZ KG AM',
-    'CA AU NZ FJ CN HK MO MY SG BN VN ZA NA BW ZW',
+    'CA JM AU NZ FJ CN HK MO MY SG BN VN',
+    'ZA NA BW ZW ZM MW TZ KE UG GH',
   ].flatMap((codes) => codes.split(' ')),
 );
 

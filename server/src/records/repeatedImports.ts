@@ -2,7 +2,7 @@
 // with the patient's work on both: the typed one, else one that was corrected, else the first to arrive.
 import { shiftDate } from '@protocol/core/calendar';
 import { copyFinder, isFromFile, twinsOf } from '@protocol/core/meter-files';
-import { readingSchema, type ImportPart, type Reading } from '@protocol/core/records';
+import { isImportedId, readingSchema, type ImportPart, type Reading } from '@protocol/core/records';
 import { dayOfRow, fieldsOf, keyOfRow, type Fields } from '@protocol/core/sync';
 import type { Db } from '../db/database';
 import { prepared } from '../db/prepared';
@@ -12,8 +12,6 @@ import { notesOf, type WorkingSet } from './workingSet';
 
 /** When the patient changed each field. */
 type Stamps = Record<string, number>;
-
-const IMPORTED_ID = /\.\d+$/;
 
 const keyOf = (id: string): string => keyOfRow({ collection: 'readings', id });
 const readingIn = (row: StoredRow): Reading => recordOfRow('readings', row);
@@ -169,7 +167,7 @@ export const repeatedImports = (
   const newKeys = new Set(ofReadings.map(({ key }) => key).filter((key) => !rows.get(key)));
   return async () => {
     const copies = new Copies(db, owner, rows);
-    const ofImports = ofReadings.filter(({ id }) => IMPORTED_ID.test(id));
+    const ofImports = ofReadings.filter(({ id }) => isImportedId(id));
     if (ofImports.length === 0 && (newKeys.size === 0 || (await selectAnyImport(db, owner)).length === 0)) {
       return;
     }
@@ -184,7 +182,7 @@ export const repeatedImports = (
     // A delete with no stamp to speak of only asks for the record that stands.
     const deleted = ofImports.filter((write) => !write.kind && !write.data && write.stamp !== 0 && isGone(write));
     const [addedIds = [], deletedIds = []] = [added, deleted].map((some) =>
-      some.map(({ id }) => id).filter((id) => IMPORTED_ID.test(id)),
+      some.map(({ id }) => id).filter(isImportedId),
     );
     if (addedIds.length + deletedIds.length > 0) {
       await copies.spreadDeletes(addedIds, deletedIds);

@@ -31,6 +31,8 @@ export const sync = {
   overruled: {
     changed: '{{subject}} was also changed on another device',
     deleted: '{{subject}} was deleted on another device',
+    joined: 'An imported reading was deleted, or joined with its copy',
+    joinedHint: 'If you had this reading twice, you now have it once, with your notes. Please check its value.',
     staysDeleted: 'It stays deleted, though it was changed here.',
     now: '{{field}} is now: {{value}}',
     active: 'In your plan',
