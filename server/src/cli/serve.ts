@@ -17,7 +17,7 @@ const serve = async ({ sample = false }: { sample?: boolean }): Promise<void> =>
       '--sample is only for a server that just this machine can reach. Unset HOST, PUBLIC_URL and TRUST_PROXY',
     );
   }
-  const { runServer } = await import('../operations/runServer');
+  const { runServer } = await import('../runServer');
   const { address, stop } = await runServer(settings, { webRoot: WEB_ROOT, sample });
   let stopping: Promise<void> | undefined;
   for (const signal of ['SIGINT', 'SIGTERM']) {

@@ -1,14 +1,14 @@
-import { buildApp } from '../app';
-import { checkExposure } from '../http/exposure';
-import { everyHour } from '../http/housekeeping';
-import { problemsOnly } from '../http/logging';
-import { createMailer } from '../mail/mailer';
-import { openServices } from '../services';
-import type { Settings } from '../settings';
-import { repeatEndings } from './endings';
-import { requireLedger } from './installation';
-import { dropReplacedData } from './replacedData';
-import { prepareShutdown } from './shutdown';
+import { buildApp } from './app';
+import { checkExposure } from './http/exposure';
+import { everyHour } from './http/housekeeping';
+import { problemsOnly } from './http/logging';
+import { prepareShutdown } from './http/shutdown';
+import { createMailer } from './mail/mailer';
+import { repeatEndings } from './operations/endings';
+import { requireLedger } from './operations/installation';
+import { dropReplacedData } from './operations/replacedData';
+import { openServices } from './services';
+import type { Settings } from './settings';
 
 interface RunningServer {
   address: string;
@@ -37,7 +37,7 @@ export const runServer = async (
   await repeatEndings(services);
   everyHour(app, 'replaced data', () => dropReplacedData(services));
   if (sample) {
-    await (await import('../sample')).addSampleData(services, new Intl.DateTimeFormat().resolvedOptions().timeZone);
+    await (await import('./sample')).addSampleData(services, new Intl.DateTimeFormat().resolvedOptions().timeZone);
   }
   const stop = prepareShutdown(app, () => services.db.destroy());
   const address = await app

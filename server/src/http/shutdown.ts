@@ -1,7 +1,7 @@
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import type { Socket } from 'node:net';
 import { setTimeout as wait } from 'node:timers/promises';
-import type { Api } from '../http/routes';
+import type { Api } from './routes';
 
 // A phone has given up on its request by then.
 const REQUESTS_MS = 10_000;
