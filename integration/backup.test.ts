@@ -1,15 +1,16 @@
 import { cpSync, existsSync, readdirSync, readFileSync, rmSync, statSync, truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import SQLite from 'better-sqlite3';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { DATABASE_FILE, withSqliteFile } from '../server/src/db/sqlite';
+import { namedFiles } from '../server/src/media/namedFiles';
 import { backUp } from '../server/src/operations/backup';
 import * as manifest from '../server/src/operations/manifest';
-import { namedFiles } from '../server/src/operations/namedFiles';
 import { dropReplacedData } from '../server/src/operations/replacedData';
 import { readSettings } from '../server/src/settings';
 import { meal, reading } from '../server/test/support/records';
 import { isOnPostgres } from '../server/test/support/testDatabase';
-import { readKept } from './stored/openKept';
+import { KEPT_VERSIONS, readKept } from './stored/openKept';
 import { newInstallation } from './support/builtServer';
 import { downloadFile, jpegOf, putPhoto } from './support/serverState';
 
@@ -98,6 +99,7 @@ describe.skipIf(isOnPostgres)('the embedded database', () => {
 
     const [, replaced] = /The replaced data is in (\S+)\./.exec(await clinic.restore());
     await clinic.server.start();
+    patient = await clinic.server.signIn(patient.email);
     expect((await patient.call('GET', '/meals')).body.items).toHaveLength(1);
     expect(readFileSync(join(clinic.dataDir, photoPath))).toEqual(jpegOf(500));
 
@@ -135,4 +137,26 @@ describe.skipIf(isOnPostgres)('what 1.1.0 left', () => {
     cpSync(kept('server'), clinic.dataDir, { recursive: true });
     await expect(clinic.backUp()).rejects.toThrow('Start the server once');
   });
+});
+
+test.skipIf(isOnPostgres).each(KEPT_VERSIONS)('replaced data that %s wrote is carried over', async (version) => {
+  const clinic = await newInstallation();
+  onTestFinished(clinic.remove);
+  const replaced = join(import.meta.dirname, 'stored', version, 'server');
+  cpSync(replaced, clinic.dataDir, { recursive: true });
+  rmSync(join(clinic.dataDir, 'media'), { recursive: true });
+  new SQLite(join(clinic.dataDir, DATABASE_FILE))
+    .exec('delete from records where seq > 1; update feeds set seq = 1')
+    .close();
+  await clinic.server.start();
+  await clinic.server.stop();
+  await clinic.backUp();
+  await clinic.restore('--replaced', replaced);
+  await clinic.server.start();
+  const { grant, server: lists } = readKept(version, 'expected.json');
+  const patient = await clinic.server.signIn(grant.user.email);
+  for (const [collection, records] of Object.entries(lists)) {
+    expect((await patient.call('GET', `/${collection}`)).body.items).toMatchObject(records);
+  }
+  expect(await downloadFile(clinic.server, patient, lists.attachments[0].fileId)).toEqual(jpegOf(100));
 });

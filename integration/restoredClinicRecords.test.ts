@@ -23,7 +23,7 @@ const phoneAhead = async (backedUp, later) => {
   onTestFinished(() => phone.syncLoop.stop().finally(server.stop));
   await adoptLedger(server.services);
   const { db } = server.services;
-  const { grant, records } = await server.signIn();
+  const { email, grant, records } = await server.signIn();
   await records.writeAll('server', backedUp);
   const backup = await db.selectFrom('records').selectAll().execute();
   await records.writeAll('server', later);
@@ -33,6 +33,7 @@ const phoneAhead = async (backedUp, later) => {
     await db.deleteFrom('records').execute();
     await db.insertInto('records').values(backup).execute();
     await afterRestore(server.services);
+    await phone.session.signIn((await server.signIn(email)).grant);
   };
   const told = async () =>
     (await phone.replica.read(queries.setbacks)).map(({ type, taskId = type, before, after }) => [

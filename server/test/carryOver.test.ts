@@ -1,17 +1,23 @@
-import { expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { accountIdOf, findOrCreateAccount } from '../src/auth/accounts';
 import { readLog, writeLog } from '../src/clinic/changeLog';
-import { carryOver } from '../src/operations/carryOver';
+import { CarryOver } from '../src/operations/carryOver';
 import { ReplacedDatabase } from '../src/operations/replacedDatabase';
-import { RecordStore, saving } from '../src/records/recordStore';
-import { reading } from './support/records';
+import { RecordStore, removing, saving } from '../src/records/recordStore';
+import { completion, reading } from './support/records';
 import { startTestServer } from './support/testServer';
+
+const carryOver = async (from, to) => {
+  const carried = new CarryOver(to.services);
+  await carried.takeAll(new ReplacedDatabase(from.services.db));
+  return carried;
+};
 
 const twoServers = async () => {
   const servers = [await startTestServer(), await startTestServer()];
   servers.forEach((server) => onTestFinished(server.stop));
   const [restored, old] = servers;
-  return { restored, old, carry: () => carryOver(new ReplacedDatabase(old.services.db), restored.services) };
+  return { restored, old, carry: () => carryOver(old, restored) };
 };
 
 test('a corrected address is carried over, also when the wrong one has an account of its own by now', async () => {
@@ -69,4 +75,67 @@ test('older data changes no address that is in use, and its log is added once', 
   expect(await accountIdOf(restored.services, 'right@example.com')).toBe(user.id);
   expect((await readLog(restored.services.db, {})).items).toHaveLength(2);
   expect(await restored.services.db.selectFrom('unknown_zones').selectAll().execute()).toEqual([]);
+});
+
+const tick = (stamp, status) => ({ ...saving('completions', { ...completion('zinc', '2026-01-05'), status }), stamp });
+const undo = (write) => ({ ...write, kind: 'withdraw' });
+const [skipped, done, later] = [tick(100, 'skipped'), tick(200, 'done'), tick(300, 'skipped')];
+const measured = { ...saving('readings', reading({ id: 'r' })), stamp: 100 };
+const edited = { ...measured, kind: 'edit', stamp: 300, record: { note: 'Edited' } };
+const removed = { ...removing('readings', 'r'), stamp: 200 };
+
+describe.each([
+  ['an Undo', [done], [done, undo(done)], []],
+  ['an Undo that brings back a skip', [skipped, done], [skipped, done, undo(done)], ['skipped']],
+  ['an Undo, and a late skip', [done], [done, undo(done), skipped], ['skipped']],
+  ['a tick after an Undo', [done, undo(done)], [done, undo(done), later], ['skipped']],
+  ['a delete that arrived after a later edit', [measured, edited], [measured, edited, removed], []],
+])('%s stands in another epoch', (_, before, after, statuses) => {
+  test.each([
+    ['the replaced data', before, after],
+    ['the restored data', after, before],
+  ])('if it is in %s', async (__, ...histories) => {
+    const { restored, old, carry } = await twoServers();
+    for (const [index, { services }] of [restored, old].entries()) {
+      await findOrCreateAccount(services, { email: 'pat@example.com' }, 'pat');
+      for (const write of histories[index]) {
+        await new RecordStore(services, 'pat').writeAll('patient', [write]);
+      }
+    }
+    await carry();
+    const records = new RecordStore(restored.services, 'pat');
+    expect((await records.all('completions')).map(({ status }) => status)).toEqual(statuses);
+    expect(await records.all('readings')).toEqual([]);
+  });
+});
+
+test('an Undo that 1.2.0 stored stands, also against a second copy of the tick', async () => {
+  const [{ restored, old, carry }, copy] = [await twoServers(), await startTestServer()];
+  onTestFinished(copy.stop);
+  for (const { services } of [restored, old, copy]) {
+    await findOrCreateAccount(services, { email: 'pat@example.com' }, 'pat');
+    await new RecordStore(services, 'pat').writeAll('patient', services === old.services ? [done, undo(done)] : [done]);
+  }
+  await old.services.db.updateTable('records').set({ merge_notes: null }).execute();
+  await carry();
+  await carryOver(copy, restored);
+  expect(await new RecordStore(restored.services, 'pat').all('completions')).toEqual([]);
+});
+
+test('a history of several batches is carried whole, and only once', async () => {
+  const { restored, old, carry } = await twoServers();
+  const writes = Array.from({ length: 3500 }, (_, index) => ({
+    ...saving('readings', reading({ id: `r${index}` })),
+    stamp: 5,
+  }));
+  for (const [{ services }, count] of [
+    [restored, 1200],
+    [old, 3500],
+  ]) {
+    await findOrCreateAccount(services, { email: 'pat@example.com' }, 'pat');
+    await services.db.updateTable('feeds').set({ epoch: 'same' }).execute();
+    await new RecordStore(services, 'pat').writeAll('patient', writes.slice(0, count));
+  }
+  expect([(await carry()).records, (await carry()).records]).toEqual([2300, 0]);
+  expect(await new RecordStore(restored.services, 'pat').all('readings')).toHaveLength(3500);
 });

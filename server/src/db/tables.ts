@@ -1,7 +1,11 @@
 import type { Collection, Task } from '@protocol/core/records';
-import type { Generated } from 'kysely';
+import type { Generated, Kysely } from 'kysely';
 
 // Times are milliseconds since 1970. A part with tables of its own adds them to `Tables` by declaration merging.
+
+/** For work that treats every table alike. */
+export type AnyRow = Record<string, unknown>;
+export type AnyDb = Kysely<Record<string, AnyRow>>;
 
 export interface RecordsTable {
   owner: string;

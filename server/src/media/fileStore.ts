@@ -8,8 +8,8 @@ import { pipeline } from 'node:stream/promises';
 import { LIMITS, type Attachment } from '@protocol/core/records';
 import { fileTypeFromFile } from 'file-type';
 import { z } from 'zod';
+import { flush, ifMissing } from '../disk';
 import { HttpError } from '../http/httpError';
-import { flush, ifMissing } from '../operations/disk';
 import type { Settings } from '../settings';
 
 export type StoredFile = Pick<Attachment, 'fileId' | 'contentType' | 'bytes'>;

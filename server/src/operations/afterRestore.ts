@@ -1,20 +1,20 @@
+import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { rename } from 'node:fs/promises';
-import { join } from 'node:path';
+import { readdir } from 'node:fs/promises';
+import { basename, dirname, join } from 'node:path';
 import { sql } from 'kysely';
 import type { Db } from '../db/database';
+import { copyPrivately, moveEntries, removeAll } from '../disk';
+import { namedFiles } from '../media/namedFiles';
 import { newEpoch } from '../records/feeds';
 import type { Services } from '../services';
-import type { Settings } from '../settings';
-import { carryClaims, carryOver, carryTable, type Carried } from './carryOver';
-import { listDropped } from './droppedData';
-import { endAllAccess, eraseDeletedAccounts, repeatEndings, type EndedAgain } from './endings';
-import { adoptLedger, hasAccounts, readFact, readLedgerId } from './installation';
-import { ledgerFolder } from './ledger';
-import { copyWithChecksum } from './manifest';
-import { namedFiles } from './namedFiles';
+import { CarryOver } from './carryOver';
+import { DroppedList } from './droppedList';
+import { eraseDeletedAccounts, repeatEndings, type EndedAgain } from './endings';
+import { adoptLedger, hasAccounts, readFacts } from './installation';
+import { checkLedger, readLedgerId } from './ledger';
 import { newReplacedFolder, setAsideOwnerlessMedia } from './replacedData';
-import { holdsDatabase, isDatabaseUrl, withReplacedDatabase, type ReplacedDatabase } from './replacedDatabase';
+import { holdsDatabase, isDatabaseUrl, openReplaced, type ReplacedDatabase } from './replacedDatabase';
 
 export interface RestoreOptions {
   withoutLedger?: boolean;
@@ -23,129 +23,120 @@ export interface RestoreOptions {
   replaced?: string;
 }
 
-/** Without `carried` or `dropped`, nothing is known of the changes since the backup. */
-export interface Recovery {
-  carried?: Carried;
-  dropped?: string[];
-  isOfAnotherServer?: boolean;
-  /** The parts of the replaced data that could not be read whole. */
-  damaged: string[];
+interface Plan extends RestoreOptions {
   hasLedger: boolean;
+  /** Where the replaced data usually is, if it is there. */
+  usual: string | undefined;
+  /** The folder, in the live data folder, for what goes out of use. */
+  aside: string;
+  /** The backup takes over from the embedded database, so its sessions are the latest. */
+  isMove?: boolean;
+}
+
+export interface Recovery extends Plan {
+  carried: CarryOver;
+  /** The replaced databases that told of the changes since the backup. */
+  sources: ReplacedDatabase[];
+  isOfAnotherServer: boolean;
   endedAgain: EndedAgain;
   missingFiles: string[];
-  /** The folder that holds what the backup replaced. */
-  replaced?: string;
 }
 
 const USUAL_NAME = 'replaced';
 
-/** Whether the ledger is the one that the backup belongs to. If it is not, the operator has to say so. */
-export const checkLedger = async (settings: Settings, id: string | undefined, mayBeLost = false): Promise<boolean> => {
-  const hasLedger = id !== undefined && (await readLedgerId(settings)) === id;
-  if (!hasLedger && !mayBeLost) {
-    throw new Error(
-      `The ledger of deleted accounts and revoked keys that this backup needs is not in ${ledgerFolder(settings)}. Move the old server's ledger folder there, or set LEDGER_DIR. If it is lost, add --without-ledger`,
-    );
-  }
-  return hasLedger;
-};
-
 const sharesNothingWith = async (replaced: ReplacedDatabase, db: Db): Promise<boolean> => {
+  const ours = await readFacts(db);
   const theirs = (await replaced.rows('installation')).filter(({ name }) => name !== 'origin');
-  const ours = await Promise.all(theirs.map(({ name }) => readFact(db, name)));
-  return theirs.length > 0 && theirs.every(({ value }, index) => ours[index] !== undefined && ours[index] !== value);
+  return theirs.length > 0 && theirs.every(({ name, value }) => ours[name] !== undefined && ours[name] !== value);
 };
 
 /** As when the server was started on a new disk. Such a database says nothing of what happened since the backup. */
 const isBlank = async (replaced: ReplacedDatabase, db: Db): Promise<boolean> =>
-  (await replaced.rows('users')).length === 0 && replaced.damaged.size === 0 && hasAccounts(db);
+  (await replaced.rows('users')).length === 0 &&
+  replaced.damaged.size === 0 &&
+  ((await replaced.rows('installation')).length === 0 || hasAccounts(db));
 
 /** Copies in the files that only the replaced data has, and gives those that are nowhere. */
-const gatherFiles = async (services: Services, folders: string[], carried?: Carried): Promise<string[]> => {
-  const { dataDir } = services.settings;
+const gatherFiles = async ({ db, settings }: Services, plan: Plan, { owners }: CarryOver): Promise<string[]> => {
+  const folders = [plan.replaced, plan.usual, dirname(plan.aside)].filter((place) => place !== undefined);
   const missing: string[] = [];
-  for (const path of (await namedFiles(services.db)).filter((each) => !existsSync(join(dataDir, each)))) {
-    const [owner, name] = path.split('/').slice(1) as [string, string];
-    const source = [owner, ...(carried?.formerIds.get(owner) ?? [])]
+  for (const path of (await namedFiles(db)).filter((each) => !existsSync(join(settings.dataDir, each)))) {
+    const [owner, name] = [basename(dirname(path)), basename(path)];
+    const source = [owner, ...[...owners].flatMap(([id, { heir }]) => (heir === owner ? id : []))]
       .flatMap((id) => folders.map((folder) => join(folder, 'media', id)))
       .find((folder) => existsSync(join(folder, name)));
-    if (!source || !(await copyWithChecksum(source, join(dataDir, 'media', owner), name))) {
+    if (!source || !(await copyPrivately(source, join(settings.dataDir, dirname(path)), name))) {
       missing.push(path);
     }
   }
   return missing;
 };
 
-/** Makes a database from a backup fit to serve. `liveDir` is the data folder in use until now. It can be run again. */
-export const recover = async (
-  services: Services,
-  { replaced: named, rollBack = false, hasLedger }: RestoreOptions & { hasLedger: boolean },
-  { usual, liveDir }: { usual: string | undefined; liveDir: string },
-): Promise<Recovery> => {
-  const { db, settings } = services;
-  const outcome: Pick<Recovery, 'carried' | 'dropped' | 'isOfAnotherServer'> = {};
-  const damaged: string[] = [];
-  let erased = 0;
-  // A new epoch makes every phone send all that it holds.
-  const renewEpochs = (): Promise<unknown> => db.updateTable('feeds').set({ epoch: newEpoch() }).execute();
+/** A token may have been replaced since the backup. Only the replaced data knows those that stand. */
+const endStaleSessions = async (db: Db, sources: ReplacedDatabase[]): Promise<void> => {
+  const standing = (await Promise.all(sources.map((replaced) => replaced.rows('sessions')))).flat();
+  const hashes = new Set(standing.map(({ refresh_hash }) => refresh_hash));
+  for (const { id, refresh_hash } of await db.selectFrom('sessions').selectAll().execute()) {
+    if (!hashes.has(refresh_hash)) {
+      await db.deleteFrom('sessions').where('id', '=', id).execute();
+    }
+  }
+};
 
-  const takeOrDrop = async (replaced: ReplacedDatabase, place: string): Promise<void> => {
+const recoverFrom = async (opened: ReplacedDatabase[], services: Services, plan: Plan): Promise<Recovery> => {
+  const { db } = services;
+  const carried = new CarryOver(services, plan.rollBack ? new DroppedList(join(plan.aside, 'dropped.txt')) : undefined);
+  const sources: ReplacedDatabase[] = [];
+  let [isOfAnotherServer, erased] = [false, 0];
+  for (const replaced of opened) {
     if (await sharesNothingWith(replaced, db)) {
-      if (place === named) {
+      if (replaced.place === plan.replaced) {
         throw new Error("--replaced: That is another server's data. Nothing was changed");
       }
-      outcome.isOfAnotherServer = true;
-      return;
+      isOfAnotherServer = true;
+      continue;
     }
-    await carryTable(replaced, db, 'deleted_accounts');
     // First, since a deleted account's address may belong to a newer account.
+    await carried.takeTable(replaced, 'deleted_accounts');
     erased += await eraseDeletedAccounts(services);
-    if (await isBlank(replaced, db)) {
-      return;
-    }
-    if (rollBack) {
-      outcome.dropped = [...new Set([...(outcome.dropped ?? []), ...(await listDropped(replaced, services))])];
-      await carryClaims(replaced, services);
-      // Tokens change every hour, so with the backup's every patient would have to sign in again.
-      await carryTable(replaced, db, 'sessions');
-    } else {
-      outcome.carried = await carryOver(replaced, services, outcome.carried);
-    }
-    damaged.push(...replaced.damaged);
-    await renewEpochs();
-  };
-  // Old data that turns up late must not push aside what the server has stored since.
-  const places = [...new Set([named, usual])].filter((place) => place !== undefined);
-  for (const place of places) {
-    const source = { place, dataDir: settings.dataDir, isOptional: rollBack };
-    await withReplacedDatabase(source, (replaced) => takeOrDrop(replaced, place));
+    sources.push(...((await isBlank(replaced, db)) ? [] : [replaced]));
   }
-
+  // A new epoch makes every phone send all that it holds.
+  const renewEpochs = (): Promise<unknown> => db.updateTable('feeds').set({ epoch: newEpoch() }).execute();
+  for (const replaced of sources) {
+    await carried.takeAll(replaced);
+    await renewEpochs();
+  }
   await renewEpochs();
+  const endedAgain = await repeatEndings(services, plan.hasLedger);
+  endedAgain.account += erased;
+  if (!plan.isMove || sources.length > 0) {
+    await endStaleSessions(db, sources);
+  }
   // A code or challenge that was used since the backup must not work again.
   for (const table of ['sign_in_codes', 'passkey_challenges', 'device_consents'] as const) {
     await db.deleteFrom(table).execute();
   }
-  const endedAgain = await repeatEndings(services);
-  endedAgain.account += erased;
-  if (!hasLedger) {
-    await endAllAccess(services);
-  }
-  const folders = [...places.filter((place) => !isDatabaseUrl(place)), liveDir];
-  const missingFiles = await gatherFiles(services, folders, outcome.carried);
+  const missingFiles = await gatherFiles(services, plan, carried);
   await adoptLedger(services);
-  const users = await db.selectFrom('users').select(['id', 'email']).execute();
-  const names = new Map(users.map(({ id, email }) => [id, `the records of ${email}`]));
-  return { ...outcome, damaged: damaged.map((part) => names.get(part) ?? part), hasLedger, endedAgain, missingFiles };
+  return { ...plan, carried, sources, isOfAnotherServer, endedAgain, missingFiles };
 };
 
-/** A database from before there were ledgers belongs to the one that its upgrade began. */
-const ledgerIdOf = async ({ db, settings }: Services): Promise<string | undefined> => {
-  const id = await readFact(db, 'ledger');
-  if (!id && !(await hasAccounts(db))) {
-    throw new Error('This database is empty. Check DATA_DIR and DATABASE_URL, and that the backup was loaded');
+/** Makes a database from a backup fit to serve. It can be run again. */
+export const recover = async (services: Services, plan: Plan): Promise<Recovery> => {
+  const scratch = join(services.settings.dataDir, 'reading-replaced');
+  const opened: ReplacedDatabase[] = [];
+  try {
+    await removeAll(scratch);
+    // Old data that turns up late goes first, so that it cannot push aside what the server has stored since.
+    for (const place of new Set([plan.replaced, plan.usual].filter((each) => each !== undefined))) {
+      opened.push(...(await openReplaced(place, join(scratch, randomUUID()), plan.rollBack)));
+    }
+    return await recoverFrom(opened, services, plan);
+  } finally {
+    await Promise.all(opened.map(({ db }) => db.destroy()));
+    await removeAll(scratch);
   }
-  return id ?? readLedgerId(settings);
 };
 
 /** The database, or the folder in DATA_DIR, that is named "replaced", if there is one. */
@@ -159,14 +150,19 @@ const usualPlace = async ({ db, settings: { databaseUrl, dataDir } }: Services):
 
 /** For a database that other tools have restored. */
 export const afterRestore = async (services: Services, options: RestoreOptions = {}): Promise<Recovery> => {
-  const { dataDir } = services.settings;
-  const hasLedger = await checkLedger(services.settings, await ledgerIdOf(services), options.withoutLedger);
-  const usual = await usualPlace(services);
-  const recovery = await recover(services, { ...options, hasLedger }, { usual, liveDir: dataDir });
-  const folder = newReplacedFolder(dataDir);
-  if (usual && !isDatabaseUrl(usual)) {
-    await rename(usual, folder);
+  const { db, settings } = services;
+  const { ledger } = await readFacts(db);
+  if (!ledger && !(await hasAccounts(db))) {
+    throw new Error('This database is empty. Check DATA_DIR and DATABASE_URL, and that the backup was loaded');
   }
-  await setAsideOwnerlessMedia(services, join(folder, 'media'));
-  return { ...recovery, replaced: existsSync(folder) ? folder : undefined };
+  // A database from before there were ledgers belongs to the one that its upgrade began.
+  const hasLedger = await checkLedger(settings, ledger ?? (await readLedgerId(settings)), options.withoutLedger);
+  const [usual, aside] = [await usualPlace(services), newReplacedFolder(settings.dataDir)];
+  const recovery = await recover(services, { ...options, hasLedger, usual, aside });
+  if (usual && !isDatabaseUrl(usual)) {
+    await moveEntries(usual, aside, await readdir(usual));
+    await removeAll(usual);
+  }
+  await setAsideOwnerlessMedia(services, join(aside, 'media'));
+  return recovery;
 };

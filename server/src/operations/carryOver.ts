@@ -1,147 +1,106 @@
-// Brings into a restored database what the replaced one got after the backup.
-import type { Kysely } from 'kysely';
+// One walk over what a replaced database got after the backup. It stores each thing, or for a rollback names it.
 import { accountIdOf, findOrCreateAccount } from '../auth/accounts';
-import { writeLog } from '../clinic/changeLog';
 import type { Db } from '../db/database';
-import type { Tables } from '../db/tables';
+import type { AnyDb, AnyRow, Tables } from '../db/tables';
 import { LIBRARY, reservePlaces } from '../records/feeds';
 import { saveRows } from '../records/storedRows';
 import type { Services } from '../services';
+import type { DroppedList } from './droppedList';
 import { noteNameOf, readNotes } from './ledger';
+import { newerRecords } from './newerRecords';
 import type { ReplacedDatabase } from './replacedDatabase';
 
-export interface Carried {
-  accounts: string[];
-  /** Deletions included. */
-  records: number;
-  /** By account, the other ids that its address has had, because an earlier loss made it anew. */
-  formerIds: Map<string, string[]>;
-}
-
-type Row = Record<string, unknown>;
-
-interface Merge {
+interface Rule {
   key: string[];
-  /** The replaced row wins unless this column is lower in it. With `never`, only missing rows are added. */
-  wins: 'always' | 'never' | { by: string };
+  /** A row replaces the one held unless this column is lower in it, or always. Without it, only missing rows are added. */
+  by?: 'refreshed_at' | 'counter' | 'always';
+  /** What a rollback calls a row that it drops. Without it, the rows outlast a rollback. */
+  name?: (row: AnyRow) => string;
 }
 
-/** The other tables are dealt with below, or hold only what is short-lived. */
-const MERGES = {
-  sessions: { key: ['id'], wins: { by: 'refreshed_at' } },
-  passkeys: { key: ['credential_id'], wins: { by: 'counter' } },
-  device_links: { key: ['user_id', 'provider'], wins: 'always' },
-  staff_keys: { key: ['name'], wins: 'never' },
-  deleted_accounts: { key: ['id_hash'], wins: 'never' },
-} satisfies Partial<Record<keyof Tables, Merge>>;
+/** Besides accounts and records, the other tables hold only what is short-lived. */
+const RULES = {
+  deleted_accounts: { key: ['id_hash'] },
+  sessions: { key: ['id'], by: 'refreshed_at' },
+  passkeys: { key: ['credential_id'], by: 'counter', name: (row) => `a passkey (${row.platform})` },
+  device_links: { key: ['user_id', 'provider'], by: 'always', name: (row) => `the link to ${row.provider}` },
+  staff_keys: { key: ['name'], name: (row) => `The staff key "${row.name}"` },
+  staff_changes: { key: ['at', 'key_name', 'patient_id', 'action', 'subject', 'summary'] },
+} satisfies Partial<Record<keyof Tables, Rule>>;
 
-/** Rows of accounts that `db` lacks are left out. */
-export const carryTable = async (replaced: ReplacedDatabase, db: Db, table: keyof typeof MERGES): Promise<void> => {
-  const { key, wins }: Merge = MERGES[table];
-  const users = new Set<unknown>((await db.selectFrom('users').select('id').execute()).map(({ id }) => id));
-  const rows = ((await replaced.rows(table)) as Row[]).filter((row) => !('user_id' in row) || users.has(row.user_id));
-  await (db as unknown as Kysely<Record<string, Row>>).transaction().execute(async (trx) => {
-    for (const row of rows) {
-      await trx
-        .insertInto(table)
-        .values(row)
-        .onConflict((conflict) => {
-          if (wins === 'never') {
-            return conflict.doNothing();
-          }
-          const update = conflict.columns(key).doUpdateSet(row);
-          return wins === 'always' ? update : update.where(`${table}.${wins.by}`, '<=', row[wins.by]);
-        })
-        .execute();
-    }
-  });
-};
+export class CarryOver {
+  /** By their ids in the replaced data. `heir` differs from that where an earlier loss gave the address a new account. */
+  readonly owners = new Map<string, { email: string; heir: string; isNew?: boolean }>();
+  /** Deletions included. */
+  records = 0;
 
-/** The replaced database's accounts, but for those that the ledger knows to be deleted. */
-export const livingAccounts = async (
-  replaced: ReplacedDatabase,
-  { settings }: Services,
-): Promise<{ id: string; email: string; created_at: number; has_signed_in: 0 | 1 }[]> => {
-  const deleted = await readNotes(settings, 'account');
-  return (await replaced.rows('users')).filter(({ id }) => !deleted.has(noteNameOf(id)));
-};
+  constructor(
+    private readonly services: Services,
+    readonly dropped?: DroppedList,
+  ) {}
 
-/** Even a rollback keeps who has each account. The clinic may remove one, or readdress it, until somebody signs in. */
-export const carryClaims = async (replaced: ReplacedDatabase, services: Services): Promise<void> => {
-  const { db } = services;
-  for (const { id, email, has_signed_in } of await replaced.rowsNotIn(db, 'users', 'id', 'email', 'has_signed_in')) {
-    const unclaimed = db.updateTable('users').where('id', '=', id).where('has_signed_in', '=', 0);
-    await unclaimed.set({ has_signed_in, ...(!(await accountIdOf(services, email)) && { email }) }).execute();
-  }
-};
-
-/** Gives each owner's id in the restored database. It differs where an earlier loss gave the address a new account. */
-const carryAccounts = async (
-  replaced: ReplacedDatabase,
-  services: Services,
-  carried: Carried,
-): Promise<Map<string, string>> => {
-  const { db } = services;
-  const known = await db.selectFrom('users').select('id').execute();
-  const heirs = new Map([LIBRARY, ...known.map(({ id }) => id)].map((id) => [id, id]));
-  const unzoned = new Set((await replaced.rows('unknown_zones')).map(({ user_id }) => user_id));
-  for (const { id, email, created_at, has_signed_in } of await livingAccounts(replaced, services)) {
-    // A new account gets a profile here, should its own be unreadable.
-    const heir = heirs.get(id) ?? (await findOrCreateAccount(services, { email }, id));
-    if (!unzoned.has(id)) {
-      await db.deleteFrom('unknown_zones').where('user_id', '=', heir).execute();
-    }
-    if (heirs.has(id)) {
-      continue;
-    }
-    heirs.set(id, heir);
-    const account = db.updateTable('users').where('id', '=', heir);
-    if (heir === id) {
-      await account.set({ created_at }).execute();
-      carried.accounts.push(email);
-    } else {
-      carried.formerIds.set(heir, [...(carried.formerIds.get(heir) ?? []), id]);
-    }
-    if (has_signed_in) {
-      await account.set({ has_signed_in }).execute();
-    }
-  }
-  return heirs;
-};
-
-const carryStaffLog = async (replaced: ReplacedDatabase, db: Db, heirs: Map<string, string>): Promise<void> => {
-  const changes = await replaced.rowsNotIn(db, 'staff_changes', 'at', 'key_name', 'action', 'subject', 'summary');
-  await db.transaction().execute(async (trx) => {
-    for (const change of changes) {
-      const patient_id = change.patient_id && heirs.get(change.patient_id);
-      if (patient_id !== undefined) {
-        await writeLog(trx, { ...change, patient_id }, [change]);
+  /** Call it once deleted accounts are erased, and before the feeds get their new epoch. It can be run again. */
+  async takeAll(replaced: ReplacedDatabase): Promise<void> {
+    const { db } = this.services;
+    await this.takeAccounts(replaced);
+    for (const [id, { email, heir }] of this.owners.set(LIBRARY, { email: 'The library', heir: LIBRARY })) {
+      for await (const newer of newerRecords(replaced, id, db, heir)) {
+        const rows = newer.map(({ row }) => row);
+        const store = async (trx: Db): Promise<void> =>
+          saveRows(trx, heir, rows, (await reservePlaces(trx, heir, rows.length)).seq);
+        await (this.dropped?.addRecords(email, newer) ?? db.transaction().execute(store));
+        this.records += rows.length;
       }
     }
-  });
-};
-
-/** Call it before the feeds get their new epoch. It can be run again, and adds to what was `carried` before. */
-export const carryOver = async (
-  replaced: ReplacedDatabase,
-  services: Services,
-  carried: Carried = { accounts: [], records: 0, formerIds: new Map() },
-): Promise<Carried> => {
-  const { db } = services;
-  // First, since the clinic may have corrected an address, and given the old one to a newer account.
-  await carryClaims(replaced, services);
-  const heirs = await carryAccounts(replaced, services, carried);
-  for (const [owner, heir] of heirs) {
-    for await (const rows of replaced.newerRecords(owner, db, heir)) {
-      await db
-        .transaction()
-        .execute(async (trx) => saveRows(trx, heir, rows, (await reservePlaces(trx, heir, rows.length)).seq));
-      carried.records += rows.length;
+    for (const table of Object.keys(RULES) as (keyof typeof RULES)[]) {
+      await this.takeTable(replaced, table);
     }
   }
-  for (const table of ['sessions', 'passkeys', 'device_links', 'staff_keys'] as const) {
-    await carryTable(replaced, db, table);
+
+  async takeTable(replaced: ReplacedDatabase, table: keyof typeof RULES): Promise<void> {
+    const { key, by, name }: Rule = RULES[table];
+    const keyOf = (row: AnyRow): string => JSON.stringify(key.map((column) => row[column]));
+    const [users, rows] = [await this.userIds(), (await replaced.rows(table)) as AnyRow[]];
+    await (this.services.db as unknown as AnyDb).transaction().execute(async (trx) => {
+      const heldRows = new Map((await trx.selectFrom(table).selectAll().execute()).map((row) => [keyOf(row), row]));
+      for (const row of rows) {
+        // The log follows an address to its new account. Tokens and passkeys name the old one, so they cannot.
+        row.patient_id &&= this.owners.get(row.patient_id as string)?.heir ?? row.patient_id;
+        const [user, held] = [(row.user_id ?? row.patient_id) as string | undefined, heldRows.get(keyOf(row))];
+        const insert = trx.insertInto(table).values(row);
+        if (this.dropped && name) {
+          await this.dropped.add(user && this.owners.get(user)?.email, held ? [] : [name(row)]);
+        } else if (!held && (!user || users.has(user))) {
+          await insert.execute();
+        } else if (held && by && (by === 'always' || Number(row[by]) >= Number(held[by]))) {
+          await insert.onConflict((conflict) => conflict.columns(key).doUpdateSet(row)).execute();
+        }
+      }
+    });
   }
-  await carryStaffLog(replaced, db, heirs);
-  return carried;
-};
+
+  private async userIds(): Promise<Set<string>> {
+    return new Set((await this.services.db.selectFrom('users').select('id').execute()).map(({ id }) => id));
+  }
+
+  private async takeAccounts(replaced: ReplacedDatabase): Promise<void> {
+    const { services, dropped } = this;
+    const [known, deleted] = [await this.userIds(), await readNotes(services.settings, 'account')];
+    const unzoned = new Set((await replaced.rows('unknown_zones')).map(({ user_id }) => user_id));
+    const users = (await replaced.rows('users')).filter(({ id }) => !deleted.has(noteNameOf(id)));
+    // Known accounts go first, since the clinic may have corrected an address and given the old one to a newer account.
+    users.sort((a, b) => Number(known.has(b.id)) - Number(known.has(a.id)) || a.email.localeCompare(b.email));
+    for (const { id, email, created_at, has_signed_in } of users) {
+      // A new account gets a profile here, should its own be unreadable.
+      const heir = known.has(id) || dropped ? id : await findOrCreateAccount(services, { email }, id);
+      this.owners.set(id, { email, heir, isNew: this.owners.get(id)?.isNew || !known.has(heir) });
+      await dropped?.add(email, known.has(id) ? [] : ['the account']);
+      // Even a rollback keeps who has each account. Until somebody signs in, the clinic may remove or readdress it.
+      const claim = { created_at, has_signed_in, ...(!(await accountIdOf(services, email)) && { email }) };
+      await services.db.updateTable('users').set(claim).where('id', '=', heir).where('has_signed_in', '=', 0).execute();
+      if (!dropped && !unzoned.has(id)) {
+        await services.db.deleteFrom('unknown_zones').where('user_id', '=', heir).execute();
+      }
+    }
+  }
+}

@@ -1,45 +1,60 @@
 // The ledger is a folder that a restore never rolls back. It holds what has ended for good.
 import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { readdir, rm } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
+import { ifMissing, removeAll, writeWhole } from '../disk';
 import type { Settings } from '../settings';
-import { ifMissing, writeWhole } from './disk';
 
 export type Ending = 'account' | 'session' | 'passkey' | 'staff-key' | 'device-link';
 
-export const ledgerFolder = ({ dataDir, environment }: Settings): string =>
-  resolve(environment.LEDGER_DIR || join(dataDir, 'ledger'));
+// Where 1.1.0 kept each session, with its patient's name and address.
+const FORMER_SESSIONS = 'sessions';
 
-const folderOf = (settings: Settings, kind: Ending): string => join(ledgerFolder(settings), `ended-${kind}s`);
+export const ledgerPath = ({ dataDir, environment }: Settings, ...names: string[]): string =>
+  resolve(environment.LEDGER_DIR || join(dataDir, 'ledger'), ...names);
+
+/** Nothing in the ledger is written twice. */
+export const writeOnce = async (settings: Settings, name: string, text = ''): Promise<void> => {
+  if (!existsSync(ledgerPath(settings, name))) {
+    await writeWhole(ledgerPath(settings, name), text);
+  }
+};
 
 /** An ending is an empty file, named by a hash that says nothing of whose it was. */
 export const noteNameOf = (id: string): string => createHash('sha256').update(id).digest('hex');
 
 export const writeNote = (settings: Settings, kind: Ending, name: string): Promise<void> =>
-  writeWhole(join(folderOf(settings, kind), name), '');
+  writeOnce(settings, join(`ended-${kind}s`, name));
 
 /** Call it once the caller's right to end the thing is checked, and before its row changes. */
 export const noteEnded = (settings: Settings, kind: Ending, id: string): Promise<void> =>
   writeNote(settings, kind, noteNameOf(id));
 
-const inUseMark = (settings: Settings): string => join(ledgerFolder(settings), 'in-use');
-
-// Where 1.1.0 kept each session, with its patient's name and address.
-const formerSessions = (settings: Settings): string => join(ledgerFolder(settings), 'sessions');
+export const readNotes = async (settings: Settings, kind: Ending): Promise<Set<string>> => {
+  const names = (await readdir(ledgerPath(settings, `ended-${kind}s`)).catch(ifMissing)) ?? [];
+  return new Set(names.filter((name) => /^[\da-f]{64}$/.test(name)));
+};
 
 /** Whether any patient has signed in. An empty database then means that data has gone missing. */
 export const isInUse = (settings: Settings): boolean =>
-  [inUseMark(settings), formerSessions(settings)].some(existsSync);
+  ['in-use', FORMER_SESSIONS].some((name) => existsSync(ledgerPath(settings, name)));
 
 export const noteInUse = async (settings: Settings): Promise<void> => {
-  if (!existsSync(inUseMark(settings))) {
-    await writeWhole(inUseMark(settings), '');
-  }
-  await rm(formerSessions(settings), { recursive: true, force: true });
+  await writeOnce(settings, 'in-use');
+  await removeAll(ledgerPath(settings, FORMER_SESSIONS));
 };
 
-export const readNotes = async (settings: Settings, kind: Ending): Promise<Set<string>> => {
-  const names = (await readdir(folderOf(settings, kind)).catch(ifMissing)) ?? [];
-  return new Set(names.filter((name) => /^[\da-f]{64}$/.test(name)));
+export const readLedgerId = (settings: Settings): Promise<string | undefined> =>
+  readFile(ledgerPath(settings, 'id'), 'utf8').catch(ifMissing);
+
+/** Whether the ledger is the one that a backup belongs to. If it is not, the operator has to say so. */
+export const checkLedger = async (settings: Settings, id: string | undefined, mayBeLost = false): Promise<boolean> => {
+  const hasLedger = id !== undefined && (await readLedgerId(settings)) === id;
+  if (!hasLedger && !mayBeLost) {
+    throw new Error(
+      `The ledger of deleted accounts and revoked keys that this backup needs is not in ${ledgerPath(settings)}. Move the old server's ledger folder there, or set LEDGER_DIR. If it is lost, add --without-ledger`,
+    );
+  }
+  return hasLedger;
 };

@@ -1,12 +1,12 @@
 import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
-import { chmod, constants, copyFile, readFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { z } from 'zod';
 import { NewerFormatError } from '../db/migrate';
 import { DATABASE_FILE } from '../db/sqlite';
-import { flush, ifMissing, makePrivateFolder } from './disk';
+import { copyPrivately } from '../disk';
 
 export const BACKUP_FORMAT = 1;
 export const MANIFEST_FILE = 'manifest.json';
@@ -52,15 +52,6 @@ export const checksumOf = async (path: string): Promise<string> => {
   return hash.digest('hex');
 };
 
-/** Copies a file for good, and gives the checksum of the copy. Undefined if there is no such file. */
-export const copyWithChecksum = async (from: string, to: string, path: string): Promise<string | undefined> => {
-  const copy = join(to, path);
-  await makePrivateFolder(dirname(copy));
-  if (!(await copyFile(join(from, path), copy, constants.COPYFILE_FICLONE).then(() => true, ifMissing))) {
-    return undefined;
-  }
-  await chmod(copy, 0o600);
-  await flush(copy);
-  await flush(dirname(copy));
-  return checksumOf(copy);
-};
+/** Gives the checksum of the copy, or undefined if there is no such file. */
+export const copyWithChecksum = async (from: string, to: string, path: string): Promise<string | undefined> =>
+  (await copyPrivately(from, to, path)) ? checksumOf(join(to, path)) : undefined;

@@ -1,8 +1,8 @@
 import { posix } from 'node:path';
 import { fileIdsOf } from '../clinic/publishedFiles';
 import type { Db } from '../db/database';
-import { fileIdField } from '../media/fileStore';
 import { recordOfRow } from '../records/storedRows';
+import { fileIdField } from './fileStore';
 
 /** The paths, inside a data folder, of the media that its records name. */
 export const namedFiles = async (db: Db): Promise<string[]> => {
