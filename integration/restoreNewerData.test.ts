@@ -266,7 +266,8 @@ describe.runIf(isOnPostgres)('PostgreSQL', () => {
   });
 
   test('a move to another machine, which has only the backup and the ledger, keeps phones signed in', async () => {
-    const { clinic, viewOf } = await outgrownBackup('');
+    // With the other records, more than one batch.
+    const { clinic, viewOf } = await outgrownBackup('', readings(999));
     const postgres = await newTestDatabase();
     onTestFinished(postgres.drop);
     rmSync(clinic.backup, { recursive: true });
@@ -277,7 +278,7 @@ describe.runIf(isOnPostgres)('PostgreSQL', () => {
       LEDGER_DIR: join(clinic.dataDir, 'ledger'),
     };
     await clinic.command(['restore', clinic.backup], environment);
-    expect(await viewOf(await clinic.addInstance(environment))).toEqual(WHOLE);
+    expect(await viewOf(await clinic.addInstance(environment))).toEqual({ ...WHOLE, readings: 999 });
   });
 
   test('the database without tables of a new machine counts as lost data', async () => {
