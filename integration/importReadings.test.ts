@@ -291,6 +291,40 @@ describe.each([
   });
 });
 
+test.each([
+  ['before either import', 0],
+  ['between the two', 1],
+  ['after both', 2],
+])(
+  'a restore to %s loses no reading that was joined, or undone and imported again',
+  async (_when, moment) => {
+    const { patient, first, second, syncAll } = await twoPhones();
+    const { db } = server.services;
+    const { owner } = patient.records;
+    const backUp = () => db.selectFrom('records').selectAll().where('owner', '=', owner).execute();
+    const file = series('Glucose', 1100, 60);
+    const backups = [await backUp()];
+    for (const phone of [first, second]) await phone.add(file);
+    await first.sync();
+    backups.push(await backUp());
+    await syncAll();
+    backups.push(await backUp());
+    if (moment === 1) {
+      await undoImport(first.replica, (await first.imports())[0]);
+      await first.add(file);
+      await syncAll();
+    }
+
+    await db.deleteFrom('records').where('owner', '=', owner).execute();
+    await db.insertInto('records').values(backups[moment]).execute();
+    await db.updateTable('feeds').set({ epoch: 'restored' }).where('owner', '=', owner).execute();
+    await syncAll();
+    expect(await patient.records.all('readings')).toHaveLength(1100);
+    expect(await second.readings()).toHaveLength(1100);
+  },
+  60_000,
+);
+
 test("the app's own export adds nothing, in either unit and another zone", async () => {
   const phone = await phoneOf(await server.signIn());
   const levels = [

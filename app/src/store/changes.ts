@@ -50,7 +50,9 @@ const checked = (collection: Collection, draft: object, stamp: number): Fields =
 const removalOf = async (tx: Transaction, change: Removal, stamp: number): Promise<Write> => {
   const { collection, remove: id } = change;
   const held = COLLECTIONS[collection].keptFields && (await readRow(tx, { collection, id })).fields;
-  return { collection, id, stamp, fields: null, ...(held && { saw: marksOf(collection, held) }) };
+  // A reading's empty `saw` tells the patient's own delete from a marker that is sent again after a restore.
+  const saw = held ? marksOf(collection, held) : collection === 'readings' ? {} : undefined;
+  return { collection, id, stamp, fields: null, ...(saw && { saw }) };
 };
 
 const storeWhole = async (tx: Transaction, changes: readonly (Save | Removal)[], now: number): Promise<Write[]> => {

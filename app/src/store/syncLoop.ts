@@ -154,8 +154,11 @@ export class SyncLoop {
   /** Ahead of the edits that change them. If this stops part way, the old cursor is still stored, so the server asks again. */
   private async queueEverything(): Promise<void> {
     const { own } = await this.database.transact(heldRows);
-    for (let start = 0; start < own.length; start += ROWS_PER_PULL) {
-      await this.database.transact((tx) => enqueue(tx, own.slice(start, start + ROWS_PER_PULL), 'front'));
+    // Deletes end up ahead, or the server could drop a reading as the copy of one that is about to go.
+    for (const rows of [own.filter(({ fields }) => fields), own.filter(({ fields }) => !fields)]) {
+      for (let start = 0; start < rows.length; start += ROWS_PER_PULL) {
+        await this.database.transact((tx) => enqueue(tx, rows.slice(start, start + ROWS_PER_PULL), 'front'));
+      }
     }
   }
 

@@ -1,4 +1,4 @@
-import { dateOf, DAY_MS, earlierDate, laterDate, type DateRange, type LivedTime } from '../calendar';
+import { dateOf, DAY_MS, earlierDate, instantOf, laterDate, type DateRange, type LivedTime } from '../calendar';
 import { compareText } from '../order';
 import { IMPORT_PART_SIZE, type ImportPart, type Run } from '../records';
 import { livedTimeOfMoment, unpackRuns, type Moment } from '../sensor';
@@ -52,11 +52,25 @@ export const partFinder = (parts: readonly ImportPart[]): ((reading: { id: strin
   };
 };
 
+/** The instants that hold a part's readings, with a day to spare for another zone or answer. */
+const spanOf = ({ readings }: ImportPart): { from: number; to: number } => {
+  const ends = readings.flatMap(({ from, gaps }) =>
+    [0, gaps.reduce((sum, gap) => sum + gap, 0)].map((seconds) => instantOf(from) + seconds * 1000),
+  );
+  return { from: Math.min(...ends) - DAY_MS, to: Math.max(...ends) + DAY_MS };
+};
+
 /** By id, the ids that other imports gave to the same row. It needs no value, so it also serves a deleted reading. */
 export const twinsOf = (ids: readonly string[], parts: readonly ImportPart[]): Map<string, string[]> => {
   const partOf = partFinder(parts);
   const own = [...new Set(ids.flatMap((id) => partOf({ id }) ?? []))];
-  const others = parts.filter((part) => own.some((each) => mayBeTwins(each, part)));
+  const spans = own.map(spanOf);
+  const others = parts.filter((part) => {
+    const { from, to } = spanOf(part);
+    return spans.some(
+      (span, place) => span.from <= to && from <= span.to && mayBeTwins(own[place] as ImportPart, part),
+    );
+  });
   const byKey = new Map<string, Map<ImportPart, string[]>>();
   for (const part of others.length > 0 ? new Set([...own, ...others]) : []) {
     const readingIds = readingIdsOf(part);

@@ -23,7 +23,10 @@ const writeSchema = z.object({
     .enum(['edit', 'withdraw'])
     .optional()
     .describe('An edit has only the changed fields, null where emptied. A withdraw repeats a tick to take it back'),
-  saw: z.record(z.string(), z.number()).optional().describe("Checksums of a journal entry's text before the change"),
+  saw: z
+    .record(z.string(), z.number())
+    .optional()
+    .describe("Checksums of a journal entry's text before the change. Empty when a person deletes a reading"),
 });
 
 export const syncRequestSchema = z.object({

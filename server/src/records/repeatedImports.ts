@@ -74,10 +74,8 @@ class Copies {
   async spreadDeletes(added: readonly string[], deleted: readonly string[]): Promise<void> {
     const twins = twinsOf([...added, ...deleted], await this.logs());
     await this.load([...twins.values()].flat());
-    const isDeleted = (id: string): boolean => {
-      const row = this.rows.get(keyOf(id));
-      return row?.data === null && !notesOf(row).replacedBy;
-    };
+    deleted.forEach((id) => this.rows.note(keyOf(id), { isUnwanted: true }));
+    const isDeleted = (id: string): boolean => Boolean(notesOf(this.rows.get(keyOf(id))).isUnwanted);
     const pairs = [
       ...added.flatMap(
         (id) =>
@@ -179,8 +177,8 @@ export const repeatedImports = (
     if (added.length > 0) {
       await copies.join(added);
     }
-    // A delete with no stamp to speak of only asks for the record that stands.
-    const deleted = ofImports.filter((write) => !write.kind && !write.data && write.stamp !== 0 && isGone(write));
+    // A marker that is sent again after a restore saw nothing, and may be that of a replaced copy.
+    const deleted = ofImports.filter((write) => !write.kind && (write.saw || write.stamp === null) && isGone(write));
     const [addedIds = [], deletedIds = []] = [added, deleted].map((some) =>
       some.map(({ id }) => id).filter(isImportedId),
     );

@@ -19,6 +19,8 @@ export interface MergeNotes {
   undone?: number[];
   /** On the marker of an imported reading: the id of the copy that stands for it. */
   replacedBy?: string;
+  /** On the marker of an imported reading that the patient deleted. */
+  isUnwanted?: boolean;
 }
 
 const MOST_RIVALS = 8;
