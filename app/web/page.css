@@ -88,8 +88,9 @@ textarea:focus-visible {
 [style*='display: none']:has([role='main']) {
   display: flex !important;
 
+  /* The rest inherit it. With `*`, each step of an animation would restyle everything inside what moves. */
   &,
-  & * {
+  & [style*='visibility'] {
     visibility: hidden !important;
   }
 }
