@@ -5,7 +5,7 @@ import { name } from './app.json';
 import App from './src/App';
 import { playbackService } from './src/device/audioPlayer';
 import { startCrashReports } from './src/device/crashReports';
-import { Home } from './src/navigation/preloading';
+import { Home } from './src/navigation/Home';
 import { answerReminders } from './src/reminders/answering';
 
 startCrashReports();

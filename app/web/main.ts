@@ -4,7 +4,7 @@ import { createRoot } from 'react-dom/client';
 import { enableScreens } from 'react-native-screens';
 import App from '../src/App';
 import { rootOptions, startCrashReports } from '../src/device/crashReports.web';
-import { Home } from '../src/navigation/preloading';
+import { Home } from '../src/navigation/Home';
 import { answerReminders } from '../src/reminders/answering';
 
 startCrashReports();

@@ -4,7 +4,7 @@ import { act, cleanup, render } from '@testing-library/react-native';
 import App from '../../src/App';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import type { ScreenParams } from '../../src/navigation/types';
-import { Home } from '../../src/navigation/preloading';
+import { Home } from '../../src/navigation/Home';
 import { forms, pages, tabs } from '../../src/navigation/routes';
 import { replica, session, syncLoop, type Change } from '../../src/store';
 import { serverReply } from './fakes';

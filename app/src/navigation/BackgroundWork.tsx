@@ -3,11 +3,9 @@ import { useClinicUpkeep } from '../clinic/useClinicUpkeep';
 import { useUploadQueue } from '../diary/useUploadQueue';
 import { useReminderSchedule } from '../reminders/reminderHooks';
 import { useWearableSync } from '../wearables/useWearableSync';
-import { usePreloadedScreens } from './preloading';
 
 /** What goes on for a signed-in patient whichever screen is open. */
 const BackgroundWork = (): null => {
-  usePreloadedScreens();
   useReminderSchedule();
   useUploadQueue();
   useClinicUpkeep();

@@ -6,7 +6,7 @@ import SignIn from '../screens/SignIn';
 import StartUp from '../screens/StartUp';
 import BackgroundWork from './BackgroundWork';
 import { navigationRef } from './navigationRef';
-import { Home } from './preloading';
+import { Home } from './Home';
 import { forms, pages } from './routes';
 import { guardedScreen, Stack, stackScreens, useStackOptions } from './stack';
 import SyncBadge from './SyncBadge';

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import CapsuleTabBar from './CapsuleTabBar';
-import { pages, tabs } from './routes';
+import { forms, pages, tabs } from './routes';
 import { guardedScreen, Stack, stackScreens, useStackOptions } from './stack';
 import type { ScreenName, TabParams } from './types';
 
@@ -15,14 +15,29 @@ const TabStack = ({ firstPage }: { firstPage: ScreenName }): ReactElement => (
 
 const renderTabBar = (props: BottomTabBarProps): ReactElement => <CapsuleTabBar {...props} tabs={tabs} />;
 
-const Tabs = (): ReactElement => (
-  <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false, freezeOnBlur: true }}>
-    {tabs.map(({ firstPage }) => (
-      <Tab.Screen key={firstPage} name={`${firstPage}Tab`}>
-        {() => <TabStack firstPage={firstPage} />}
-      </Tab.Screen>
-    ))}
-  </Tab.Navigator>
-);
+/** Today is drawn first, and a tap can be answered between two screens. */
+const PRELOAD_MS = { first: 1500, between: 20 };
+
+/** Once loaded, a screen opens without a wait, and needs neither a connection nor files that a new release removes. */
+const usePreloadedScreens = (): void =>
+  useEffect(() => {
+    const timers = Object.values({ ...forms, ...pages }).map(({ preload }, index) =>
+      setTimeout(preload, PRELOAD_MS.first + index * PRELOAD_MS.between),
+    );
+    return (): void => timers.forEach(clearTimeout);
+  }, []);
+
+const Tabs = (): ReactElement => {
+  usePreloadedScreens();
+  return (
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false, freezeOnBlur: true }}>
+      {tabs.map(({ firstPage }) => (
+        <Tab.Screen key={firstPage} name={`${firstPage}Tab`}>
+          {() => <TabStack firstPage={firstPage} />}
+        </Tab.Screen>
+      ))}
+    </Tab.Navigator>
+  );
+};
 
 export default Tabs;
