@@ -42,7 +42,7 @@ export const signIn = async (page, server, email = `${randomUUID()}@example.com`
   await codeField.waitFor();
   await codeField.fill(server.codeFor(email));
   await page.keyboard.press('Enter');
-  await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();
+  await page.getByRole('tab', { name: 'Today' }).waitFor();
   return email;
 };
 
