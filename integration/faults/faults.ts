@@ -3,7 +3,9 @@ import assert from 'node:assert/strict';
 import { randomInt } from 'node:crypto';
 import { rmSync } from 'node:fs';
 import { setTimeout as wait } from 'node:timers/promises';
-import { meal } from '../../server/test/support/records';
+import { DEFAULT_TARGETS } from '@protocol/core/records';
+import { startCluster } from '../../server/test/support/postgresCluster';
+import { meal, taskVersion } from '../../server/test/support/records';
 import { runSql } from '../../server/test/support/testDatabase';
 import { downloadFile, jpegOf, putPhoto } from '../support/serverState';
 import { until } from '../support/until';
@@ -100,15 +102,35 @@ const slowReplies = ({ server, crowd }) =>
     return `${crowd.counts.timedOut} requests timed out`;
   });
 
-/** Makes a backup during writes, then more writes and a new account, and stops the server. */
-const outgrowBackup = async ({ server, crowd, installation }) => {
+/** What no phone sends again. Gives a check that all of it stands. */
+const changeWhatOnlyTheServerHolds = async ({ server, installation }) => {
+  const key = await installation.command(['staff-key', 'create', 'desk']);
+  const patient = await server.signIn('photo@example.com');
+  const publish = (path, record) =>
+    server.call('PUT', `/clinic/patients/${patient.user.id}/${path}/${record.id}`, record, key);
+  const zinc = { source: 'assigned', kind: 'supplement', dose: '15 mg', active: false };
+  await publish('tasks', taskVersion('zinc', '2099-01-01', zinc));
+  await publish('targets', { ...DEFAULT_TARGETS, id: 'current', higherRisk: true });
+  await patient.call('PUT', '/meals/supper', meal({ id: 'supper' }));
+  const { fileId } = await putPhoto(server, patient, 'supper', jpegOf(500));
+  await patient.call('POST', '/auth/sign-out');
+  return async () => {
+    assert.equal((await patient.call('GET', '/me')).status, 401);
+    const again = await server.signIn(patient.email);
+    assert.equal((await again.call('GET', '/tasks/zinc:2099-01-01')).body.active, false);
+    assert.equal((await again.call('GET', '/targets/current')).body.higherRisk, true);
+    assert(jpegOf(500).equals(await downloadFile(server, again, fileId)));
+  };
+};
+
+/** Makes a backup during writes, then more writes and a new account. */
+const outgrowBackup = async ({ crowd, installation }) => {
   rmSync(installation.backup, { recursive: true, force: true });
   await crowd.writeDuring(installation.backUp);
   const { saved } = crowd.counts;
   await crowd.addPatient(2);
   await crowd.writeDuring(() => crowd.untilMore('answered', 20 * crowd.phones.length));
   await crowd.check();
-  await server.stop();
   return `${crowd.counts.saved - saved} changes and one account were newer than the backup`;
 };
 
@@ -116,20 +138,40 @@ const olderBackup = async (run) => {
   assert.equal(run.crowd.counts.resent, 0, 'The server went back in time before any restore');
   // Phones that are silent, as signed-out ones are, cannot make up for what the restore failed to carry over.
   const proof = await outgrowBackup(run);
+  const checkTheRest = await changeWhatOnlyTheServerHolds(run);
   await run.crowd.stop();
+  await run.server.stop();
   await run.installation.restore();
   await run.server.start();
   await run.crowd.checkServer();
+  await checkTheRest();
   run.crowd.phones.forEach((phone) => phone.syncLoop.start());
   return proof;
 };
 
 const lostDatabase = async (run) => {
   const proof = await outgrowBackup(run);
+  await run.server.stop();
   run.installation.loseDatabase();
   await run.installation.restore();
   await run.server.start();
   await run.crowd.signInAgain();
+  return proof;
+};
+
+/** It comes last, since the run's own server has no data afterwards. */
+const moveToPostgres = async (run) => {
+  const { server, crowd, installation } = run;
+  const cluster = await startCluster({ isDurable: true });
+  run.clusters.push(cluster);
+  const proof = await outgrowBackup(run);
+  await crowd.stop();
+  await server.stop();
+  await installation.command(['restore', installation.backup], { DATABASE_URL: cluster.url });
+  crowd.servers = [await installation.addInstance({ DATABASE_URL: cluster.url })];
+  await crowd.servers[0].start();
+  await crowd.checkServer();
+  crowd.phones.forEach((phone) => phone.syncLoop.start());
   return proof;
 };
 
@@ -142,4 +184,5 @@ export const faultsFor = (hasCluster) => ({
   'Replies take over 10 s': slowReplies,
   'An older backup is restored': olderBackup,
   'The database is lost, and an older backup is restored': lostDatabase,
+  ...(!hasCluster && { 'An older backup moves to PostgreSQL': moveToPostgres }),
 });
