@@ -69,15 +69,19 @@ export async function makeReleaseBundle(platform: Platform, outputFolder: string
   return { file, libraries: librariesOf(sources) };
 }
 
-/** Gives the size of the bytecode in bytes. */
-export async function compileWithHermes({ file }: Bundle): Promise<number> {
+/** Compiles as Gradle and Xcode do, and gives the bytecode's file. */
+export async function compileWithHermes(file: string, ...flags: string[]): Promise<string> {
   const hermesc = hermescByHost[process.platform];
   if (!hermesc) {
     throw new Error(`React Native ships no hermesc for ${process.platform}`);
   }
   const bytecode = `${file}.hbc`;
   const compiler = join(packageFolder('hermes-compiler'), 'hermesc', hermesc);
-  // As Gradle and Xcode call it. The source map takes the debug tables out of the bytecode.
-  await runTool(compiler, ['-O', '-output-source-map', '-w', '-emit-binary', '-out', bytecode, file]);
-  return (await stat(bytecode)).size;
+  await runTool(compiler, ['-O', '-w', '-emit-binary', ...flags, '-out', bytecode, file]);
+  return bytecode;
+}
+
+/** In bytes, as released: the source map takes the debug tables out of the bytecode. */
+export async function bytecodeSize({ file }: Bundle): Promise<number> {
+  return (await stat(await compileWithHermes(file, '-output-source-map'))).size;
 }

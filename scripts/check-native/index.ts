@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { androidNeeds } from './androidNeeds';
 import { readAndroidProject } from './androidProject';
 import { linkedLibraries, linkingProblems } from './autolinking';
-import { compileWithHermes, makeReleaseBundle } from './bundle';
+import { bytecodeSize, makeReleaseBundle } from './bundle';
 import { runCodegen } from './codegen';
 import { iosNeeds } from './iosNeeds';
 import { readIosProject } from './iosProject';
@@ -29,7 +29,7 @@ async function checkPlatform(platform: Platform, outputFolder: string, tour: Tou
   if (problems.length > 0) {
     throw new Error(problems.join('\n'));
   }
-  const [bytes, screens] = await Promise.all([compileWithHermes(bundle), runTour(tour, platform, bundle.file)]);
+  const [bytes, screens] = await Promise.all([bytecodeSize(bundle), runTour(tour, platform, bundle.file)]);
   const megabytes = (bytes / 1e6).toFixed(1);
   return `${megabytes} MB of bytecode, ${linked.size} libraries linked, ${generatedFiles} files generated, ${screens} screens opened`;
 }

@@ -23,6 +23,8 @@ runInContext(
   `delete Array.prototype.toSorted;
    delete Object.groupBy;
    delete Map.groupBy;
+   delete Array.fromAsync;
+   delete globalThis.FinalizationRegistry;
    delete globalThis.WebAssembly;
    delete globalThis.Iterator;
    Object.getOwnPropertyNames(Intl)

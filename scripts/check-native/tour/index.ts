@@ -3,6 +3,7 @@ import { SourceMap } from 'node:module';
 import { dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { build } from 'tsdown';
+import { compileWithHermes } from '../bundle';
 import { runTool, type Platform } from '../workspace';
 import { prepareSamplePhone, ZONE, type SamplePhone } from './samplePhone';
 import type { Outcome, Scene } from './scene';
@@ -46,12 +47,19 @@ function withSourceLines(fault: string, map: SourceMap, linesBefore: number): st
   });
 }
 
+/** Hermes gets what a phone gives it: the bytecode of React Native's own compiler, and a queue for promises. */
+async function runInEngine(file: string): Promise<string> {
+  const settings = { TZ: ZONE, LC_ALL: 'en_US.UTF-8' };
+  return process.env.HERMES
+    ? runTool(process.env.HERMES, ['-Xmicrotask-queue', await compileWithHermes(file)], settings)
+    : runTool(process.execPath, [here('bareEngine.mjs'), file], settings);
+}
+
 /** Starts the bundle twice, each time in a new engine, and gives the number of screens that opened. */
 export async function runTour({ phone, script }: Tour, platform: Platform, bundleFile: string): Promise<number> {
   const code = await readFile(bundleFile, 'utf8');
   const map = JSON.parse(await readFile(`${bundleFile}.map`, 'utf8'));
   const file = join(dirname(bundleFile), `${platform}.tour.js`);
-  const [engine, ...args] = process.env.HERMES ? [process.env.HERMES] : [process.execPath, here('bareEngine.mjs')];
 
   const startApp = async (start: Scene['start'], kept: Scene['kept']): Promise<Outcome> => {
     const scene: Scene = { ...phone, platform, start, kept, moduleIds: moduleIdsOf(map.sources) };
@@ -59,7 +67,7 @@ export async function runTour({ phone, script }: Tour, platform: Platform, bundl
     await writeFile(file, before + code);
     const explain = (text: string): Error =>
       new Error(withSourceLines(text, new SourceMap(map), before.split('\n').length - 1));
-    const printed = await runTool(engine, [...args, file], { TZ: ZONE }).catch((error: Error) => {
+    const printed = await runInEngine(file).catch((error: Error) => {
       throw explain(error.message);
     });
     if (!printed.trim()) {

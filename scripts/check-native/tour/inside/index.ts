@@ -2,6 +2,7 @@ import type { Outcome } from '../scene';
 import { faults, host, scene, step } from './engine';
 import { installExpo } from './expo';
 import { seen } from './hands';
+import { installNumbers } from './numbers';
 import { openedByIcon } from './openedByIcon';
 import { installReactNative } from './reactNative';
 import { installTime, pass } from './time';
@@ -18,6 +19,7 @@ async function tour(): Promise<void> {
   host.print(JSON.stringify(outcome));
 }
 
+installNumbers();
 installTime();
 installViews();
 installReactNative();

@@ -108,7 +108,7 @@ async function search(): Promise<void> {
   expectText(/\d match/);
 }
 
-/** Node knows every zone, so an engine's refusal is acted out to reach the fallback. */
+/** These engines know every zone, so an engine's refusal is acted out to reach the fallback. */
 async function useZoneFallback(): Promise<void> {
   const working = Intl.DateTimeFormat;
   Object.assign(Intl, {
