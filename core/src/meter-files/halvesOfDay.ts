@@ -28,32 +28,37 @@ const afterNoon = ({ time }: SpelledTime): SpelledTime => ({
 export const inHalf = (time: SpelledTime, half: MeterFileAnswers['halfOfDay']): SpelledTime | undefined =>
   half === 'am' ? time : half === 'pm' ? afterNoon(time) : undefined;
 
+interface DaySoFar extends Pick<Entry, 'measure'> {
+  date: LocalDate | undefined;
+  minute: number;
+  runsForward: boolean;
+}
+
 /**
- * In a diary that runs forward, 7:00, 12:30, 6:15 has passed noon without saying so. Where the clock has 24 hours,
+ * A day that runs forward, as in 7:00, 12:30, 6:15, has passed noon without saying so. Where the clock has 24 hours,
  * only a time with no leading zero is in doubt. A sensor's hour repeats when the clocks go back.
  */
 export const pastNoon = (entries: readonly Entry[], dates: readonly (LocalDate | undefined)[]): Set<Entry> => {
   const known = dates.filter((date) => date !== undefined);
-  const unclear = new Set<Entry>();
-  if ((known[0] ?? '') > (known.at(-1) ?? '')) {
-    return unclear;
-  }
+  const isOldestFirst = (known[0] ?? '') <= (known.at(-1) ?? '');
   const has24Hours = clocksIn(entries).has('24');
-  const above = new Map<ValueColumn['time'], Pick<Entry, 'measure'> & { date?: LocalDate; minute: number }>();
+  const above = new Map<ValueColumn['time'], DaySoFar>();
+  const unclear = new Set<Entry>();
   entries.forEach((entry, place) => {
     const { source, measure, when } = entry;
-    if (when.time && measure !== 'sensor') {
-      const [last, date] = [above.get(source.time), dates[place]];
-      const [written, later] = [when.time, afterNoon(when.time)].map(({ time }) => minutesOfDay(time)) as [
-        number,
-        number,
-      ];
-      const earliest = last && last.date === date ? last.minute - (last.measure === measure ? 0 : SITTING_MINUTES) : 0;
-      const isUnclear =
-        written < earliest && (has24Hours ? when.clock === 'one-digit' && later >= earliest : when.clock);
-      above.set(source.time, { measure, date, minute: isUnclear ? later : written });
-      if (isUnclear) unclear.add(entry);
+    if (!when.time || measure === 'sensor') {
+      return;
     }
+    const date = dates[place];
+    const [written, later] = [minutesOfDay(when.time.time), minutesOfDay(afterNoon(when.time).time)];
+    const last = above.get(source.time);
+    const day = last && last.date === date ? last : { measure, minute: written, runsForward: isOldestFirst };
+    const slack = day.measure === measure ? 0 : SITTING_MINUTES;
+    const mayBeLater = has24Hours ? when.clock === 'one-digit' && later >= day.minute - slack : when.clock;
+    const isUnclear = day.runsForward && written < day.minute - slack && mayBeLater;
+    const runsForward = day.runsForward || written > day.minute + slack;
+    above.set(source.time, { measure, date, minute: isUnclear ? later : written, runsForward });
+    if (isUnclear) unclear.add(entry);
   });
   return unclear;
 };

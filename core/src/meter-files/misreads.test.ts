@@ -95,6 +95,8 @@ describe('times with no AM or PM', () => {
     ['07:00 12:30 06:15 09:30 24@07:00', '07:00 12:30 07:00 bad-time bad-time'],
     ['7:00 18:00 9:30 24@7:00', '07:00 18:00 07:00 bad-time'],
     ['24@18:00 24@9:30 23@7:00', '07:00 09:30 18:00'],
+    ['24@07:00 24@12:30 24@06:15 23@07:00', '07:00 07:00 12:30 bad-time'],
+    ['24@11:00 24@07:00 23@07:00', '07:00 07:00 11:00'],
     ['18:00 09:30', '09:30 18:00'],
   ])('%s gives %s', (cells, expected) => expect(times(cells)).toBe(expected));
 
@@ -149,7 +151,9 @@ describe('people', () => {
     ['Patient', ['23,Sample A,92', '24,sample a,93', '25,,94'], '92 93 94'],
     ['Meal name', ['23,Eggs,92', '23,Soup,93', '24,Eggs,94'], '92 93 94'],
     ['Walked', ['23,Yes,92', '24,No,93', '25,Yes,94'], '92 93 94'],
-    ['Weather', ['23,,92', '24,Rain,93', '24,Sun,94'], '92 93 94'],
+    ['Navn', ['23,Sample A,92', '24,Sample B,140'], 'person'],
+    ['Andet', ['23,træt,92', '24,frisk,93'], '92 93'],
+    ['Vejr', ['23,,92', '24,Rain,93', '24,Sun,94'], '92 93 94'],
   ])('%s with %j gives %s', (heading, rows, expected) => expect(values(heading, rows)).toBe(expected));
 });
 
@@ -172,6 +176,7 @@ describe('rows', () => {
     ['Ketones,Weight', ['1,2', '0.8,70'], '0.8 split-decimal'],
     ['Ketones,Weight', ['1,2'], 'split-decimal'],
     ['Ketones,Mood', ['1,7', '0.8,6'], '1 0.8'],
+    ['Ketones,Hours fasted', ['1,9', '0.8,14'], '1 0.8'],
     ['Ketones,Glucose', ['1,92'], '92 1'],
     ['Glucose (mg/dL),Ketones', ['92,5,', '90,0.8'], '90 0.8 split-decimal split-decimal'],
     ['Glucose (mg/dL),Ketones', ['92,5,'], 'split-decimal split-decimal'],

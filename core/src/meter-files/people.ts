@@ -18,8 +18,8 @@ interface Candidate {
   /** As the file spells them, by `plainName`. */
   names: Map<string, string>;
   byLine: Map<number, string>;
-  /** A name stands on several rows, or a day has several rows. */
-  recurs: boolean;
+  /** A word is capitalised or stands on several rows, or a day has several rows. Remarks do none of this. */
+  isNameLike: boolean;
 }
 
 const couldBeName = (cell: string): boolean => NAME.test(cell) && !THING_VALUE.test(cell) && !contextIn(cell);
@@ -37,7 +37,7 @@ export class People {
       .filter(({ column: { role, words }, isHeaded }) =>
         isHeaded ? role === 'ignored' || role === 'note' : role === 'ignored' && !THING_HEADING.test(words),
       )
-      .map((each) => ({ ...each, above: '', names: new Map(), byLine: new Map(), recurs: false }));
+      .map((each) => ({ ...each, above: '', names: new Map(), byLine: new Map(), isNameLike: false }));
   }
 
   /** `entries` are the row's own. A row with no name has the one above it. */
@@ -49,7 +49,7 @@ export class People {
       each.above = NO_VALUE.test(cell) ? each.above : cell;
       if (entry && each.above) {
         const name = this.plainName(each.above);
-        each.recurs ||= isDateAgain || (each.above === cell && each.names.has(name));
+        each.isNameLike ||= isDateAgain || (each.above === cell && (each.names.has(name) || cell !== cell.toLowerCase()));
         each.names.set(name, each.names.get(name) ?? each.above);
         each.byLine.set(line, name);
       }
@@ -63,7 +63,7 @@ export class People {
     recalled: MeterFileAnswers,
   ): Question | { person?: string; otherOn: (line: number) => string | undefined } {
     const likely = this.candidates
-      .filter(({ names, isHeaded, recurs }) => names.size > 1 && (isHeaded || recurs))
+      .filter(({ names, isHeaded, isNameLike }) => names.size > 1 && (isHeaded || isNameLike))
       .sort((a, b) => Number(b.isHeaded) - Number(a.isHeaded));
     const [first] = likely;
     const person = first && (given.person ?? (first.isHeaded ? undefined : recalled.person));

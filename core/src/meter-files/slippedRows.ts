@@ -7,7 +7,8 @@ import type { SkippedEntry } from './types';
 const HIGHEST_IN_MMOL = allowedRange('glucose', 'mmol/L').max;
 const WHOLE = /^\d{1,3}$/;
 const NUMBER = /^\d+([.,]\d+)?$/;
-const UNDER_TEN = /^\d([.,]\d+)?$/;
+/** Under 40: a column of such numbers, unlike one of weights, may well hold a single digit. */
+const SMALL = /^[1-3]?\d([.,]\d+)?$/;
 
 interface Suspect {
   width: number;
@@ -48,7 +49,7 @@ export class SlippedRows {
     const at = cells.findIndex((_, place) => place <= last && isSplitAt(place));
     this.narrowest = Math.min(this.narrowest, width);
     this.narrowestSound = at < 0 ? Math.min(this.narrowestSound, width) : this.narrowestSound;
-    for (const place of inMmol.filter((each) => !isSplitAt(each) && UNDER_TEN.test(cells[each + 1] ?? ''))) {
+    for (const place of inMmol.filter((each) => !isSplitAt(each) && SMALL.test(cells[each + 1] ?? ''))) {
       this.smallPlaces.add(place + 1);
     }
     if (at >= 0 || width > this.columns.length) {

@@ -185,7 +185,7 @@ export const PERSON_HEADING =
 
 /** Headings over a few recurring words that are nobody's name. One that is missing here costs a question. */
 export const THING_HEADING =
-  /\b(meals?|foods?|breakfast|lunch|dinner|diet|drinks?|mood|feel(ings?)?|energy|sleep|symptoms?|activity|exercise|medications?|supplements?|(week)?day|month|hand|finger|site|location|device|meter|serial|source|manual|status|range|zone|level|trend|(sub)?type|units?|id)\b/;
+  /\b(meals?|foods?|breakfast|lunch|dinner|diet|drinks?|mood|weather|stress|workout|carbs|insulin|pressure|flags?|direction|feel(ings?)?|energy|sleep|symptoms?|activity|exercise|medications?|supplements?|(week)?day|month|hand|finger|site|location|device|meter|serial|source|manual|status|range|zone|level|trend|(sub)?type|units?|id)\b/;
 
 /** Recurring values that are nobody's name. */
 export const THING_VALUE = /^(y|n|yes|no|true|false|x|ok|good|bad|high|low|normal|left|right|before|after|random)\b/i;
