@@ -49,7 +49,8 @@ export class People {
       each.above = NO_VALUE.test(cell) ? each.above : cell;
       if (entry && each.above) {
         const name = this.plainName(each.above);
-        each.isNameLike ||= isDateAgain || (each.above === cell && (each.names.has(name) || cell !== cell.toLowerCase()));
+        each.isNameLike ||=
+          isDateAgain || (each.above === cell && (each.names.has(name) || cell !== cell.toLowerCase()));
         each.names.set(name, each.names.get(name) ?? each.above);
         each.byLine.set(line, name);
       }
