@@ -1,9 +1,12 @@
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { colors } from '../constants/theme';
+import { useQuery } from '../hooks/useRecords';
 import { useSession } from '../hooks/useSession';
 import SignIn from '../screens/SignIn';
+import { liveCodeOf } from '../screens/SignIn/codeRequests';
 import StartUp from '../screens/StartUp';
+import { queries } from '../store';
 import BackgroundWork from './BackgroundWork';
 import { navigationRef } from './navigationRef';
 import { Home } from './Home';
@@ -12,6 +15,13 @@ import { guardedScreen, Stack, stackScreens, useStackOptions } from './stack';
 import SyncBadge from './SyncBadge';
 
 const theme: Theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.page, primary: colors.action } };
+
+/** Today loads while the sign-in code is in the mail. */
+const FirstSignIn = (): ReactElement => {
+  const isCodeSent = !!liveCodeOf(useQuery(queries.codesSent));
+  useEffect(() => void (isCodeSent && Home.preload()), [isCodeSent]);
+  return <SignIn />;
+};
 
 const RootNavigator = (): ReactElement => {
   const { status, account } = useSession();
@@ -29,7 +39,7 @@ const RootNavigator = (): ReactElement => {
             {stackScreens({ ...forms, ...pages })}
           </>
         ) : (
-          <Stack.Screen name="SignIn" component={SignIn} />
+          <Stack.Screen name="SignIn" component={FirstSignIn} />
         )}
       </Stack.Navigator>
       {account && <SyncBadge />}
