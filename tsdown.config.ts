@@ -1,11 +1,11 @@
 import { defineConfig } from 'tsdown';
+import { SCRIPTS } from './server/src/summary/pdf/fonts.ts';
 
 // Of each package, only the weight and the format that the visit summary uses.
 const SCRIPT_FONTS = Object.entries({
   'noto-emoji': '[0-9]*',
-  'noto-sans-arabic': 'arabic',
-  'noto-sans-devanagari': 'devanagari',
-  'noto-sans-hebrew': 'hebrew',
+  ...Object.fromEntries(Object.keys(SCRIPTS).map((script) => [`noto-sans-${script}`, script])),
+  'noto-sans-kr': '[0-9]*',
   'noto-sans-sc': '[0-9]*',
 }).flatMap(([family, subsets]) => [
   { from: `node_modules/@fontsource/${family}/{LICENSE,unicode.json}`, to: `dist/fonts/${family}` },

@@ -200,9 +200,24 @@ test('page one holds an urgent note, days away, the charts and the sensor togeth
     expect(page).toContain(words);
 });
 
-test('prints Chinese, Hindi, Arabic and Hebrew, the last two from the right', async () => {
+test('prints other scripts, Arabic and Hebrew from the right', async () => {
   const patient = await server.signIn();
-  const titles = ['维生素 陳', 'दवा', 'زنك', 'שמן דגים 3 בערב', '🙂'];
+  const fromTheLeft = [
+    '维生素 陳',
+    'दवा',
+    '🙂',
+    '비타민',
+    'ยา',
+    'দাগ',
+    'ਦਵਾ',
+    'દવા',
+    'பல',
+    'పగ',
+    'դեղ',
+    'წამალი',
+    'ዘይት',
+  ];
+  const titles = [...fromTheLeft, 'زنك', 'שמן דגים 3 בערב'];
   await patient.records.writeAll(
     'patient',
     titles.map((title, index) => task(`t${index}`, '2024-01-01', { title })),
@@ -217,7 +232,7 @@ test('prints Chinese, Hindi, Arabic and Hebrew, the last two from the right', as
     // The dots of an Arabic letter are glyphs that stand for no character.
     .replace(/\p{Control}/gu, '');
   const fromTheRight = (text) => [...text].reverse().join('');
-  for (const text of ['维生素 陳', 'दवा', fromTheRight('زنك'), fromTheRight('שמן דגים 3 בערב'), '🙂'])
+  for (const text of [...fromTheLeft, fromTheRight('زنك'), fromTheRight('שמן דגים 3 בערב')])
     expect(drawn).toContain(text);
 });
 

@@ -13,13 +13,23 @@ export const mainFont = (isBold = false): string => `${APP_FONTS}Inter-${isBold 
 const fileOf = (family: string, subset: string): string =>
   `${PACKAGES}${family}/files/${family}-${subset}-400-normal.woff`;
 
-const SCRIPTS = Object.entries({
+/** Each has a font of its name. */
+export const SCRIPTS = {
+  armenian: /[\u0530-\u058F]/,
   hebrew: /[\u0590-\u05FF\uFB1D-\uFB4F]/,
   arabic: /[\u0600-\u06FF\u0750-\u077F\u0870-\u08FF\uFB50-\uFDFF\uFE70-\uFEFC]/,
   devanagari: /[\u0900-\u097F\uA8E0-\uA8FF]/,
-});
+  bengali: /[\u0980-\u09FF]/,
+  gurmukhi: /[\u0A00-\u0A7F]/,
+  gujarati: /[\u0A80-\u0AFF]/,
+  tamil: /[\u0B80-\u0BFF]/,
+  telugu: /[\u0C00-\u0C7F]/,
+  thai: /[\u0E00-\u0E7F]/,
+  georgian: /[\u10A0-\u10FF\u1C90-\u1CBF]/,
+  ethiopic: /[\u1200-\u139F]/,
+};
 
-const FIRST_OTHER_SCRIPT = 0x0590;
+const FIRST_OTHER_SCRIPT = 0x0530;
 // Below it are signs that text uses too, such as ™.
 const FIRST_EMOJI = 0x2300;
 const FIRST_CHINESE = 0x2e80;
@@ -47,8 +57,9 @@ const slicesOf = (family: string): Map<number, string> => {
 export const scriptFont = (character: string): string | undefined => {
   const code = character.codePointAt(0) ?? 0;
   if (code < FIRST_OTHER_SCRIPT) return undefined;
-  const script = SCRIPTS.find(([, pattern]) => pattern.test(character))?.[0];
+  const script = Object.entries(SCRIPTS).find(([, pattern]) => pattern.test(character))?.[0];
   if (script) return fileOf(`noto-sans-${script}`, script);
   if (code >= FIRST_EMOJI && /\p{Emoji}/u.test(character)) return slicesOf('noto-emoji').get(code);
+  if (/\p{Script=Hangul}/u.test(character)) return slicesOf('noto-sans-kr').get(code);
   return code >= FIRST_CHINESE ? slicesOf('noto-sans-sc').get(code) : undefined;
 };
