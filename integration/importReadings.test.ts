@@ -372,6 +372,29 @@ test('a sheet with no times adds nothing when another phone is given other times
   expect(again.fresh).toMatchObject([{ value: 95, measuredAt: '2020-03-02T21:00:00-05:00' }]);
 });
 
+test('an equal reading that is taken after a sheet with no times was imported is another one', async () => {
+  const { first, second, syncAll } = await twoPhones();
+  const preview = await first.preview('Date,Ketones\n2020-03-01,0.5', { times: { '': '07:00' } });
+  await storeImport(first.replica, preview, { id: randomUUID(), importedAt: '2020-03-01T08:00:00-05:00' });
+  await syncAll();
+  const measuredAt = '2020-03-01T10:30:00-05:00';
+  await first.replica.save('readings', { id: 'typed', type: 'ketone', value: 0.5, unit: 'mmol/L', measuredAt });
+  await syncAll();
+  expect(await second.values()).toEqual([0.5, 0.5]);
+});
+
+test("a typed reading stands for only one of a morning's two equal rows", async () => {
+  const { first, second, syncAll } = await twoPhones();
+  const measuredAt = '2020-03-01T07:20:00-05:00';
+  await first.replica.save('readings', { id: 'typed', type: 'ketone', value: 0.5, unit: 'mmol/L', measuredAt });
+  await syncAll();
+  const times = { fasting: '07:00', 'after breakfast': '10:00' };
+  await first.add('Date,Fasting ketones,Ketones after breakfast\n2020-03-01,0.5,0.5', { times });
+  expect(await first.values()).toEqual([0.5, 0.5]);
+  await syncAll();
+  expect(await second.values()).toEqual([0.5, 0.5]);
+});
+
 test('answers follow the account until their import is undone, but the year is asked again', async () => {
   const { first, second: phone, syncAll } = await twoPhones();
   const answers = { columns: { Dato: 'date', Tal: 'glucose' }, dateOrder: 'dmy', times: { '': '07:30' }, year: 2020 };

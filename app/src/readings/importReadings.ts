@@ -21,6 +21,7 @@ import {
   IMPORT_PART_SIZE,
   layoutAnswersSchema,
   LONGEST_FILE_NAME,
+  MOST_APART,
   type ImportPart,
   type SensorLevel,
 } from '@protocol/core/records';
@@ -166,10 +167,11 @@ export const storeImport = async (
       sensorDays: packRuns(days.map(([, values]) => ({ ...(values[0] as Timed<SensorLevel>), value: values.length }))),
     },
   }));
-  const apartFrom = importsAtSameTimes(
+  const atSameTimes = importsAtSameTimes(
     parts.map(({ log }) => log),
     logs,
   );
+  const apartFrom = [...new Set([...atSameTimes, ...preview.lookAlikes])].slice(0, MOST_APART);
   await commitInTurn(
     replica,
     parts,

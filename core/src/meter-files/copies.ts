@@ -69,15 +69,22 @@ export class SameDay {
   }
 
   find(reading: Known, test: (other: Reading) => boolean): Reading | undefined {
+    return this.all(reading)
+      .filter(test)
+      .sort((a, b) => distanceBetween(a, reading) - distanceBetween(b, reading))[0];
+  }
+
+  all(reading: Known): Reading[] {
     const [level] = rowOf(reading);
     const isSameLevel = (other: Reading): boolean =>
       isRepeatOf({ ...reading, measuredAt: other.measuredAt }, other) || Boolean(level && level === rowOf(other)[0]);
-    return this.byDate
-      .get(dateOf(reading.measuredAt))
-      ?.filter((other) => test(other) && isSameLevel(other))
-      .sort((a, b) => distanceBetween(a, reading) - distanceBetween(b, reading))[0];
+    return this.byDate.get(dateOf(reading.measuredAt))?.filter(isSameLevel) ?? [];
   }
 }
+
+/** The importing phone held this reading and found its rows to be others, or it was taken only after the import. */
+const isRuledOut = (part: ImportPart | undefined, reading: Reading): boolean =>
+  Boolean(part && (part.apartFrom.includes(reading.id) || instantOf(reading.measuredAt) > instantOf(part.importedAt)));
 
 /**
  * For a reading that reaches the server, finds the held one that its phone did not know of. One of the two is always
@@ -101,6 +108,9 @@ export const copyFinder = (
     const isAtAnsweredTime = (other: Reading): boolean => {
       const [ours, theirs] = [partOf(added), partOf(other)];
       if (!(ours ?? theirs)?.untimed || (ours && theirs && !mayBeTwins(ours, theirs))) {
+        return false;
+      }
+      if (isRuledOut(ours, other) || isRuledOut(theirs, added)) {
         return false;
       }
       return isNearUsualTime(added, other) || Boolean(theirs?.untimed && theirs.fileName === ours?.fileName);

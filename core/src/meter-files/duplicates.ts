@@ -23,6 +23,8 @@ export interface SortedReadings {
   fresh: FreshReading[];
   /** Those of the fresh ones whose time of day was an answer. */
   untimed: Set<FreshReading>;
+  /** The ids of held readings that equal one of those, yet are others. The server must not join them. */
+  lookAlikes: string[];
   duplicates: FileReading[];
   /** Imported before, and then deleted or corrected. Adding one again would undo that. */
   removed: FileReading[];
@@ -73,10 +75,9 @@ const vacancyClaimer = (
  */
 const heldThatDay = (
   untimed: ReadonlySet<FileReading>,
-  held: readonly Reading[],
+  sameDay: SameDay,
   isOfSameSheet: (reading: Reading) => boolean,
 ): Set<FileReading> => {
-  const sameDay = new SameDay(untimed.size > 0 ? held : []);
   const [found, taken] = [new Set<FileReading>(), new Set<Reading>()];
   for (const isMatch of [isNearUsualTime, (other: Reading) => isOfSameSheet(other)]) {
     for (const reading of untimed) {
@@ -111,9 +112,10 @@ export function* separateDuplicates(
   const partOf = partFinder(earlierImports);
   const claimsVacancy = vacancyClaimer(earlierImports, held, isSameSheet);
   const corrected = new Set(held.map(({ externalId }) => externalId));
-  const heldUntimed = heldThatDay(untimed, held, (other) => isSameSheet(partOf(other)));
+  const sameDay = new SameDay(untimed.size > 0 ? held : []);
+  const heldUntimed = heldThatDay(untimed, sameDay, (other) => isSameSheet(partOf(other)));
   const seen = new Set<string>();
-  const sorted: SortedReadings = { fresh: [], untimed: new Set(), duplicates: [], removed: [] };
+  const sorted: SortedReadings = { fresh: [], untimed: new Set(), lookAlikes: [], duplicates: [], removed: [] };
   for (const reading of incoming) {
     const [at, wall] = [instantOf(reading.measuredAt), wallInstantOf(reading.measuredAt)];
     const externalId = externalIdOf(reading);
@@ -128,7 +130,10 @@ export function* separateDuplicates(
     } else {
       const fresh = { ...reading, externalId };
       sorted.fresh.push(fresh);
-      if (untimed.has(reading)) sorted.untimed.add(fresh);
+      if (untimed.has(reading)) {
+        sorted.untimed.add(fresh);
+        sorted.lookAlikes.push(...sameDay.all(reading).map(({ id }) => id));
+      }
     }
     seen.add(externalId);
     if (++done % ROWS_PER_STEP === 0) {

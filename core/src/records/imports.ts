@@ -6,6 +6,8 @@ import { runsField } from './sensor';
 /** Readings, or days of a sensor. */
 export const IMPORT_PART_SIZE = 500;
 
+export const MOST_APART = 1000;
+
 export const LONGEST_FILE_NAME = 200;
 
 /** Whether a reading's id has the form that an import gives. */
@@ -46,8 +48,8 @@ export const importPartSchema = z
     untimed: z.boolean().nullish(),
     /** In an import's first part. */
     answers: layoutAnswersSchema.nullish(),
-    /** Imports with other readings at the same times, which are therefore no copies of this one. */
-    apartFrom: z.array(idField).max(1000).default([]),
+    /** What the importing phone held and found to be no copy: imports at the same times, and equal readings. */
+    apartFrom: z.array(idField).max(MOST_APART).default([]),
   })
   .refine(({ id }) => /^.{1,100}\.\d{1,9}$/.test(id), { path: ['id'], error: 'End the id with a dot and a number' })
   .refine(({ readings, sensorDays }) => readings.length + sensorDays.length > 0, {
