@@ -66,6 +66,7 @@ test('a shared sheet asks whose rows count, and whether 9:30 is the evening', as
   await expect(page.getByText('Are all these readings yours?')).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('button', { name: /marked “Sample B”/ }).click();
+  await expect(page.getByText('no AM or PM, such as 9:30.')).toBeVisible();
   await page.getByRole('button', { name: /afternoon or evening/ }).click();
   await expect(page.getByText('Only the rows marked “Sample B”')).toBeVisible();
   await button(page, 'Add 1 reading').click();
@@ -79,6 +80,16 @@ test('a file with nothing usable says why at the top', async ({ page, server }) 
   await begin(page, server);
   await choose(page, 'old.csv', 'Date,Glucose\n1961-04-12 07:00,95');
   await expect(page.getByText(/line 2 says “1961-04-12 07:00”\. The date is/)).toBeInViewport();
+});
+
+test('a file that is held already still owns up to what was skipped', async ({ page, server }) => {
+  await begin(page, server);
+  await choose(page, 'log.csv', 'Date,Glucose\n2024-11-23 07:00,95');
+  await button(page, 'Add 1 reading').click();
+  await button(page, 'Done').click();
+  await openImport(page);
+  await choose(page, 'log.csv', 'Date,Glucose\n2024-11-23 07:00,95\n2024-11-24 07:00,950');
+  await expect(page.getByText(/You already have .* 1 value could not be used/)).toBeVisible();
 });
 
 test('a workbook is read offline', async ({ page, server, context }) => {

@@ -48,7 +48,7 @@ const clockOf = (cells: readonly string[]): Column['clock'] => {
   if (cells.some((cell) => /\d\s?[ap]\.? ?m\b/i.test(cell))) {
     return 12;
   }
-  return cells.some((cell) => /(^|[ T])(0\d|1[3-9]|2[0-3]):\d\d/.test(cell)) ? 24 : undefined;
+  return cells.some((cell) => /(^|[ T])(00|1[3-9]|2[0-3]):\d\d/.test(cell)) ? 24 : undefined;
 };
 
 const most = (cells: readonly string[], test: (cell: string) => boolean): boolean =>

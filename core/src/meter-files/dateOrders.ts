@@ -64,7 +64,15 @@ export const correctYearFirst = (dates: readonly CellDate[]): void => {
   }
 };
 
-/** The dates that lie far from the rows around them, and would lie among them with their parts in another order. */
+const runOneWay = (dates: readonly LocalDate[]): boolean => {
+  const sorted = [...dates].sort();
+  return dates.join() === sorted.join() || dates.join() === sorted.reverse().join();
+};
+
+/**
+ * The dates that lie far from the rows around them, and would lie among them with their parts in another order.
+ * One that is in its turn only as it stands follows a pause.
+ */
 export const strayDates = (
   ofRows: readonly (CellDate | undefined)[],
   order: DateOrder | undefined,
@@ -75,15 +83,19 @@ export const strayDates = (
   });
   const strays = dates.filter(({ date, read }, place) => {
     const others = [date.dmy, date.mdy, date.ymd].filter((other) => other && other !== read);
-    const around = dates
-      .slice(Math.max(0, place - DATES_AROUND), others.length > 0 ? place + DATES_AROUND + 1 : 0)
-      .filter((each) => each.date !== date);
+    const nearby = dates.slice(Math.max(0, place - DATES_AROUND), others.length > 0 ? place + DATES_AROUND + 1 : 0);
+    const around = nearby.filter((each) => each.date !== date);
+    const isInTurn = (as = read): boolean => runOneWay(nearby.map((each) => (each.date === date ? as : each.read)));
     const gapsTo = (from?: LocalDate): number[] =>
       around.map((each) => gapIn(date.hasYear && each.date.hasYear, from, each.read)).sort((a, b) => a - b);
     const [nearest = 0] = gapsTo(read);
     return (
       nearest > (around.length > 1 ? SLACK_DAYS : SHORTEST_LEAP) &&
-      others.some((other) => FAR_FACTOR * (gapsTo(other)[Math.floor(around.length / 2)] as number) < nearest)
+      others.some(
+        (other) =>
+          FAR_FACTOR * (gapsTo(other)[Math.floor(around.length / 2)] as number) < nearest &&
+          (isInTurn(other) || !isInTurn()),
+      )
     );
   });
   return new Set(strays.map(({ date }) => date));

@@ -1,8 +1,6 @@
-import type { LocalDate } from '../calendar';
 import { allowedRange } from '../records';
 import { strayDates } from './dateOrders';
 import type { Entry } from './entries';
-import { pastNoon } from './halvesOfDay';
 import type { Settled } from './settle';
 import type { SkipReason } from './types';
 import type { ValueColumn } from './valueColumns';
@@ -29,11 +27,10 @@ const sourcesWhere = (
   return new Set([...counts].flatMap(([source, { odd, all }]) => (isTooMany(odd, all) ? source : [])));
 };
 
-/** `dates` are those of the entries. `isUnitGiven` says that a person named the glucose unit. */
+/** `isUnitGiven` says that a person named the glucose unit. */
 export const doubtsAbout = (
   entries: readonly Entry[],
-  dates: readonly (LocalDate | undefined)[],
-  { order, eitherHalf, answers }: Settled,
+  { order, outOfTurn, eitherHalf, answers }: Settled,
   isUnitGiven: boolean,
 ): Doubt => {
   const offScale = sourcesWhere(
@@ -46,7 +43,6 @@ export const doubtsAbout = (
     (value) => value <= HIGHEST_IN_GRAMS,
     (odd, all) => odd > all / 2,
   );
-  const unclear = pastNoon(entries, dates);
   const strays = strayDates(
     entries.map(({ when }) => when.date),
     order,
@@ -61,6 +57,6 @@ export const doubtsAbout = (
     if (strays.has(entry.when.date)) {
       return 'stray-date';
     }
-    return unclear.has(entry) && !(answers.halfOfDay === 'pm' && eitherHalf.has(entry)) ? 'bad-time' : undefined;
+    return outOfTurn.has(entry) && !(answers.halfOfDay === 'pm' && eitherHalf.has(entry)) ? 'bad-time' : undefined;
   };
 };

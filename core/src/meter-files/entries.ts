@@ -215,6 +215,7 @@ export class EntryReader {
     const isTimeTaken = measure !== 'sensor' && sharing.some(({ when }) => source.time && when.slot === undefined);
     // Keto-Mojo writes LO as zero.
     const isLow = level.value === 0 && isValueColumn && measure === 'glucose';
+    const context = source.context ?? this.contextOf(cells);
     return {
       line,
       text,
@@ -223,9 +224,9 @@ export class EntryReader {
       unit,
       value: isLow ? null : level.value,
       qualifier: isLow ? 'low' : level.qualifier,
-      context: source.context ?? this.contextOf(cells),
+      context,
       note: (cells[source.note?.place ?? -1] ?? '').slice(0, LONGEST_NOTE),
-      when: this.times.of(cells, source, isTimeTaken),
+      when: this.times.of(cells, source, isTimeTaken, context === 'fasting'),
     };
   }
 }

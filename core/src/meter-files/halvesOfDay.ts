@@ -8,17 +8,28 @@ import type { ValueColumn } from './valueColumns';
 
 /** Glucose and ketones of one sitting stand in either order. */
 const SITTING_MINUTES = 15;
+const MOST_EXAMPLES = 6;
 
 const clocksIn = (entries: readonly Entry[]): Set<Entry['when']['clock']> =>
   new Set(entries.map(({ when }) => when.clock));
 
-/** The entries whose time only a person can place. */
-export const inEitherHalf = (entries: readonly Entry[]): Set<Entry> => {
+/** The entries whose time only a person can place. In a sheet that passes noon unsaid, a leading zero proves nothing. */
+export const inEitherHalf = (entries: readonly Entry[], passesNoon: boolean): Set<Entry> => {
   const clocks = clocksIn(entries);
-  const isOpen = !clocks.has('24') && (clocks.has('one-digit') || !clocks.has('padded'));
-  return new Set(
-    isOpen ? entries.filter(({ when: { clock } }) => clock === 'one-digit' || clock === 'two-digits') : [],
-  );
+  const isOpen = !clocks.has('24') && (passesNoon || clocks.has('one-digit') || !clocks.has('padded'));
+  const isUnclear = ({ when: { clock } }: Entry): boolean =>
+    clock === 'one-digit' || clock === 'two-digits' || (passesNoon && clock === 'padded');
+  return new Set(isOpen ? entries.filter(isUnclear) : []);
+};
+
+/** One time for each of the first few hours, since a diary's first row is nearly always a morning's. */
+export const examplesOf = (entries: Iterable<Entry>): string[] => {
+  const byHour = new Map<number, string>();
+  for (const { when } of entries) {
+    const [hour, minute] = (when.time as SpelledTime).time.split(':');
+    if (!byHour.has(Number(hour))) byHour.set(Number(hour), `${Number(hour)}:${minute}`);
+  }
+  return [...byHour.values()].slice(0, MOST_EXAMPLES);
 };
 
 const afterNoon = ({ time }: SpelledTime): SpelledTime => ({
@@ -40,7 +51,7 @@ interface DaySoFar extends Pick<Entry, 'measure'> {
  */
 export const pastNoon = (entries: readonly Entry[], dates: readonly (LocalDate | undefined)[]): Set<Entry> => {
   const known = dates.filter((date) => date !== undefined);
-  const isOldestFirst = (known[0] ?? '') <= (known.at(-1) ?? '');
+  const isOldestFirst = (known[0] ?? '') < (known.at(-1) ?? '');
   const has24Hours = clocksIn(entries).has('24');
   const above = new Map<ValueColumn['time'], DaySoFar>();
   const unclear = new Set<Entry>();

@@ -18,6 +18,7 @@ describe('dates', () => {
     [MISTYPED, 'dateOrder'],
     ['03/04/2026 04/13/2026 05/04/2026 06/04/2026', 'dateOrder'],
     ['11/02/2026 13/03/2026', 'dateOrder'],
+    ['1/13/2026 1/14/2026 1/15/2026 3/1/2026', '2026-01-13 2026-01-14 2026-01-15 2026-03-01'],
     ['11/11/2026 12/11/2026 13/11/2026', '2026-11-11 2026-11-12 2026-11-13'],
     ['12/31 1/2 1/3', 'year'],
     ['26/11/23 26/11/24 26/12/01', '2026-11-23 2026-11-24 2026-12-01'],
@@ -92,10 +93,12 @@ describe('times with no AM or PM', () => {
     ['07:00 24@9:30', 'halfOfDay'],
     ['07:00 24@10:30', '07:00 10:30'],
     ['9:30 24@18:00', '09:30 18:00'],
-    ['07:00 12:30 06:15 09:30 24@07:00', '07:00 12:30 07:00 bad-time bad-time'],
+    ['07:00 12:30 06:15 09:30 24@07:00', 'halfOfDay'],
+    ['18:10 13:00 7:10', '07:10 13:00 18:10'],
+    ['10:10 07:10', '07:10 10:10'],
     ['7:00 18:00 9:30 24@7:00', '07:00 18:00 07:00 bad-time'],
     ['24@18:00 24@9:30 23@7:00', '07:00 09:30 18:00'],
-    ['24@07:00 24@12:30 24@06:15 23@07:00', '07:00 07:00 12:30 bad-time'],
+    ['24@07:00 24@12:30 24@06:15 23@07:00', 'halfOfDay'],
     ['24@11:00 24@07:00 23@07:00', '07:00 07:00 11:00'],
     ['18:00 09:30', '09:30 18:00'],
   ])('%s gives %s', (cells, expected) => expect(times(cells)).toBe(expected));
@@ -107,6 +110,21 @@ describe('times with no AM or PM', () => {
   ])('the answer %s gives %s, also when it is recalled', (halfOfDay, expected) => {
     expect(times('12:15 24@9:30', { halfOfDay })).toBe(expected);
     expect(times('12:15 24@9:30', { recall: () => ({ halfOfDay }) })).toBe(expected);
+  });
+
+  test('the question shows the different hours, and is asked again once a morning log passes noon', () => {
+    const text = 'Date,Time,Glucose\n2026-11-23,7:05,92\n2026-11-24,7:10,93\n2026-11-24,6:15,130';
+    expect(read(text, { recall: () => ({ halfOfDay: 'am' }) }).examples).toEqual(['7:05', '6:15']);
+    expect(times('07:00 12:30 06:15 24@07:00', { halfOfDay: 'am' })).toBe('07:00 12:30 07:00 bad-time');
+  });
+
+  test('a second fasting reading at an earlier hour may be the evening', () => {
+    expect(times('7:05 6:00 24@7:05', {}, 'Fasting glucose')).toBe('07:05 07:05 bad-time');
+  });
+
+  test('a clock of 24 hours counts for more than a stale tag', () => {
+    const text = 'Date,Time,Glucose,Meal\n2026-11-23,22:00,110,Bedtime\n2026-11-24,07:00,92,Bedtime';
+    expect(read(text).readings[1].measuredAt).toContain('T07:00');
   });
 
   test.each(['Fasting glucose', 'Glucose before breakfast', 'Morning glucose'])('"%s" needs no question', (heading) => {
@@ -150,11 +168,21 @@ describe('people', () => {
     ['Patient ID', ['23,1,', '23,,92', '24,2,', '24,,140'], 'person'],
     ['Patient', ['23,Sample A,92', '24,sample a,93', '25,,94'], '92 93 94'],
     ['Meal name', ['23,Eggs,92', '23,Soup,93', '24,Eggs,94'], '92 93 94'],
+    ['Mahlzeit', ['23,Breakfast,92', '23,Lunch,93'], '92 93'],
     ['Walked', ['23,Yes,92', '24,No,93', '25,Yes,94'], '92 93 94'],
     ['Navn', ['23,Sample A,92', '24,Sample B,140'], 'person'],
     ['Andet', ['23,træt,92', '24,frisk,93'], '92 93'],
     ['Vejr', ['23,,92', '24,Rain,93', '24,Sun,94'], '92 93 94'],
   ])('%s with %j gives %s', (heading, rows, expected) => expect(values(heading, rows)).toBe(expected));
+
+  test.each([
+    [['23,Kopfweh', '24,Sport', '25,Kopfweh'], '92 92 92'],
+    [['23,Kopfweh', '23,Sport', '24,'], '92 92 92'],
+    [['23,Sample A', '23,Sample B', '24,Sample A'], 'person'],
+  ])('after the readings, %j gives %s', (rows, expected) => {
+    const lines = rows.map((row) => `2026-11-${row.replace(',', ' 07:00,92,')}`);
+    expect(outcome(read(['Date,Glucose,Andet', ...lines].join('\n')), ({ value }) => value)).toBe(expected);
+  });
 });
 
 describe('rows', () => {
@@ -183,8 +211,19 @@ describe('rows', () => {
     ['Glucose (mg/dL),Ketones,Notes', ['92,5,0.8'], 'split-decimal split-decimal'],
     ['Glucose (mg/dL),Ketones', ['92,1,', '90,0.8,'], '92 1 90 0.8'],
     ['Weight,Ketones,Notes', ['70,5,0.8', '70,0.9,'], '0.9 split-decimal'],
+    ['Glucose,Ketones,Notes', ['5,1,walk', '5.2,0.8'], '5 1 5.2 0.8'],
+    ['Glucose,Ketones,Sleep,Notes', ['92,1,8,walk', '95,0.8,7'], '92 1 95 0.8'],
+    ['Glucose,Notes', ['5,4,tired, late'], 'extra-cells'],
+    ['Food,Carbs,Glucose,Notes', ['eggs, bacon,40,92,tired', 'eggs, bacon,40,HI,tired'], 'extra-cells extra-cells'],
     ['Food,Carbs,Glucose,Notes', ['eggs, bacon,40,92,', 'soup,30,95,'], '95 extra-cells'],
   ])('%s with %j gives %s', (headings, rows, expected) => expect(values(headings, rows)).toBe(expected));
+
+  test('a last note keeps its own commas', () => {
+    const { readings } = read(
+      'Date,Glucose,Notes\n2026-11-23 07:00,92,eggs, bacon, 2 coffees\n2026-11-24 07:00,93,eggs, bacon',
+    );
+    expect(readings.map(({ note }) => note)).toEqual(['eggs, bacon, 2 coffees', 'eggs, bacon']);
+  });
 
   test("a workbook's whole numbers are whole", () => {
     expect(values('Glucose,Ketones', ['5,4'], 'Sheet1')).toBe('5 4');

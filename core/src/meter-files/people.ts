@@ -1,5 +1,5 @@
 import { plainName, type TableRow } from '../csv';
-import type { Column } from './columns';
+import { READING_ROLES, type Column } from './columns';
 import type { Entry } from './entries';
 import { EVERYONE, type MeterFileAnswers, type Question } from './types';
 import { contextIn, NO_VALUE, PERSON_HEADING, remembering, THING_HEADING, THING_VALUE } from './vocabulary';
@@ -20,39 +20,59 @@ interface Candidate {
   byLine: Map<number, string>;
   /** A word is capitalised or stands on several rows, or a day has several rows. Remarks do none of this. */
   isNameLike: boolean;
+  /** Remarks and foods stand there too, so more is needed: no row is left blank, and the word changes within a day. */
+  followsReadings: boolean;
+  hasBlanks: boolean;
+  changesInDay: boolean;
+  byDate: Map<unknown, string>;
 }
 
 const couldBeName = (cell: string): boolean => NAME.test(cell) && !THING_VALUE.test(cell) && !contextIn(cell);
 
+const isLikely = ({ names, isHeaded, isNameLike, followsReadings, hasBlanks, changesInDay }: Candidate): boolean =>
+  names.size > 1 && (isHeaded || (followsReadings ? changesInDay && !hasBlanks : isNameLike));
+
 /** Finds out whether a sheet may hold several people's readings, in any language. It must see every row in order. */
 export class People {
   private candidates: Candidate[];
-  private readonly dates = new Set<unknown>();
   private readonly plainName = remembering(plainName);
   private readonly couldBeName = remembering(couldBeName);
 
   constructor(columns: readonly Column[]) {
+    const firstReading = columns.findIndex(({ role }) => READING_ROLES.includes(role));
     this.candidates = columns
       .map((column) => ({ column, isHeaded: PERSON_HEADING.test(column.words) }))
       .filter(({ column: { role, words }, isHeaded }) =>
         isHeaded ? role === 'ignored' || role === 'note' : role === 'ignored' && !THING_HEADING.test(words),
       )
-      .map((each) => ({ ...each, above: '', names: new Map(), byLine: new Map(), isNameLike: false }));
+      .map((each) => ({
+        ...each,
+        above: '',
+        names: new Map(),
+        byLine: new Map(),
+        byDate: new Map(),
+        isNameLike: false,
+        followsReadings: each.column.place > firstReading,
+        hasBlanks: false,
+        changesInDay: false,
+      }));
   }
 
   /** `entries` are the row's own. A row with no name has the one above it. */
   see({ line, cells }: TableRow<string>, [entry]: readonly Entry[]): void {
-    const isDateAgain = this.dates.has(entry?.when.date);
-    if (entry) this.dates.add(entry.when.date);
     this.candidates = this.candidates.filter((each) => {
       const cell = (cells[each.column.place] ?? '').slice(0, LONGEST_NAME);
       each.above = NO_VALUE.test(cell) ? each.above : cell;
+      each.hasBlanks ||= Boolean(entry) && NO_VALUE.test(cell);
       if (entry && each.above) {
         const name = this.plainName(each.above);
+        const earlier = each.byDate.get(entry.when.date);
+        each.changesInDay ||= (earlier ?? name) !== name;
         each.isNameLike ||=
-          isDateAgain || (each.above === cell && (each.names.has(name) || cell !== cell.toLowerCase()));
+          earlier !== undefined || (each.above === cell && (each.names.has(name) || cell !== cell.toLowerCase()));
         each.names.set(name, each.names.get(name) ?? each.above);
         each.byLine.set(line, name);
+        each.byDate.set(entry.when.date, name);
       }
       return each.isHeaded || !entry || (this.couldBeName(each.above) && each.names.size <= MOST_IN_HOUSEHOLD);
     });
@@ -63,9 +83,7 @@ export class People {
     given: MeterFileAnswers,
     recalled: MeterFileAnswers,
   ): Question | { person?: string; otherOn: (line: number) => string | undefined } {
-    const likely = this.candidates
-      .filter(({ names, isHeaded, isNameLike }) => names.size > 1 && (isHeaded || isNameLike))
-      .sort((a, b) => Number(b.isHeaded) - Number(a.isHeaded));
+    const likely = this.candidates.filter(isLikely).sort((a, b) => Number(b.isHeaded) - Number(a.isHeaded));
     const [first] = likely;
     const person = first && (given.person ?? (first.isHeaded ? undefined : recalled.person));
     const name = plainName(person ?? '');

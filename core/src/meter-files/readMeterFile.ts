@@ -25,7 +25,6 @@ import {
   type Steps,
 } from './types';
 import { hasUnclearTime, valueColumnsOf, type ValueColumn } from './valueColumns';
-import { datesOfRows } from './years';
 
 const FIRST_PASS_SHARE = 0.7;
 
@@ -59,14 +58,9 @@ function* placeEntries(
   settled: Settled,
   { timezone, now = Infinity, unit: givenUnit }: MeterFileOptions,
 ): Steps<Pick<MeterFileContents, 'readings' | 'untimed' | 'sensor' | 'skipped'>> {
-  const { order, units, eitherHalf, answers } = settled;
+  const { days, units, eitherHalf, answers } = settled;
   const place = timePlacer(timezone);
-  const dates = datesOfRows(
-    entries.map(({ when }) => when.date),
-    order,
-    answers.year,
-  );
-  const doubtOf = doubtsAbout(entries, dates, settled, Boolean(givenUnit));
+  const doubtOf = doubtsAbout(entries, settled, Boolean(givenUnit));
   const readings: { at: number; item: FileReading }[] = [];
   const sensor: { at: number; item: FileSensorValue }[] = [];
   const untimed = new Set<FileReading>();
@@ -76,7 +70,7 @@ function* placeEntries(
   for (const [index, entry] of entries.entries()) {
     const { line, when, source, measure, value, context, note, qualifier } = entry;
     const [type, unit] = [measure === 'sensor' ? 'glucose' : measure, entry.unit ?? units.get(source) ?? 'mg/dL'];
-    const date = dates[index];
+    const date = days[index];
     const written = when.time && eitherHalf.has(entry) ? inHalf(when.time, answers.halfOfDay) : when.time;
     const time = when.slot === undefined ? written : { time: `${answers.times?.[when.slot]}:00` };
     const near = measure === 'sensor' ? lastTimes.get(source) : undefined;
@@ -156,7 +150,8 @@ export function* readMeterFileInSteps(sheets: readonly FileSheet[], options: Met
   // Rows above the readings, such as a sensor's alert levels, would make misleading samples.
   const ofReadings = used.map((): Pick<FileColumn, 'samples'> => ({ samples: [] }));
   let count = 0;
-  for (const row of table.rows()) {
+  for (const split of table.rows()) {
+    const row = slipped?.withWholeNote(split) ?? split;
     const before = reader.entries.length;
     reader.read(row);
     const ofRow = reader.entries.slice(before);

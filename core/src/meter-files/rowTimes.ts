@@ -10,16 +10,19 @@ export interface RowTime {
   slot: string | undefined;
   /**
    * What a time that was read as written says of the sheet's clock. 18:30 proves one of 24 hours, 09:30 suggests it, and
-   * 9:30 and 10:30 leave it open. Undefined where AM, PM, an offset or the row's words settle this time.
+   * 9:30 and 10:30 leave it open, unless a word such as "fasting" suggests the morning. Undefined where AM, PM, an offset
+   * or a word such as "dinner" settles this time.
    */
-  clock?: '24' | 'padded' | 'one-digit' | 'two-digits';
+  clock?: '24' | 'padded' | 'one-digit' | 'two-digits' | 'morning';
   text: string;
 }
 
 const hourOf = (time: SpelledTime): number => Number(time.time.slice(0, 2));
 
-// "7:30" may be morning or evening; "07:30" and "7:30 AM" may not.
+// "7:30" may be morning or evening.
 const EITHER_HALF = /^([1-9]|1[012])([:.]\d\d){1,2}$/;
+// A workbook's 9:30 comes as "09:30:00", so the row's words still count for more than the zero.
+const PADDED = /^0[1-9][:.]\d\d(:00)?$/;
 const NO_HALF = /^[^ap]*$/i;
 const ISO_TIMESTAMP = /^\d{4}-\d\d-\d\d[T ]\d/i;
 const EARLIEST_MORNING_HOUR = 4;
@@ -64,7 +67,7 @@ export class RowTimes {
   }
 
   /** `isTimeTaken` says that the row's time belongs to an earlier reading of the same type. */
-  of(cells: readonly string[], value: ValueColumn, isTimeTaken: boolean): RowTime {
+  of(cells: readonly string[], value: ValueColumn, isTimeTaken: boolean, isFasting: boolean): RowTime {
     const dateCell = cells[value.date.place] ?? '';
     const timeCell = cells[value.time?.place ?? -1] ?? '';
     const dayPart = cells[value.dayPart?.place ?? -1] ?? '';
@@ -79,7 +82,7 @@ export class RowTimes {
         ? (date as SpelledTime)
         : undefined;
     if (value.time && !(time && this.isOthers(time, value)) && !isTimeTaken) {
-      const clock = time && !dayPart ? this.clockShownBy(timeText, time, cells, value) : undefined;
+      const clock = time && !dayPart ? this.clockShownBy(timeText, time, cells, value, isFasting) : undefined;
       return { date, time, slot: undefined, clock, text: `${dateText || dateCell} ${timeText}`.trim() };
     }
     const slot = [value.slot || (isTimeTaken ? value.column.name : ''), plainName(dayPart)].filter(Boolean).join(' ');
@@ -91,6 +94,7 @@ export class RowTimes {
     time: SpelledTime,
     cells: readonly string[],
     value: ValueColumn,
+    isFasting: boolean,
   ): RowTime['clock'] {
     if (time.offset !== undefined || time.time !== this.readTime(text)?.time || !NO_HALF.test(text)) {
       return undefined;
@@ -102,9 +106,12 @@ export class RowTimes {
     }
     const isMorning = (other: ValueColumn): boolean =>
       other.time === value.time && Boolean(cells[other.column.place]) && this.saysMorning(other.column.words);
-    const isSaid = this.values.some(isMorning) || this.saysMorning(cells[this.contextPlace] ?? '');
-    if (this.hoursIn(cells, value) || (isSaid && hour >= EARLIEST_MORNING_HOUR)) {
+    const isSaid = isFasting || this.values.some(isMorning) || this.saysMorning(cells[this.contextPlace] ?? '');
+    if (this.hoursIn(cells, value)) {
       return undefined;
+    }
+    if (isSaid && hour >= EARLIEST_MORNING_HOUR) {
+      return 'morning';
     }
     if (hour < 10) {
       return text.startsWith('0') ? 'padded' : 'one-digit';
@@ -156,7 +163,8 @@ export class RowTimes {
     if (rowHalf) {
       return read(`${text} ${rowHalf}`) ?? read(text);
     }
-    if (!EITHER_HALF.test(text)) {
+    const isPadded = PADDED.test(text) && value.time?.clock !== 24;
+    if (!isPadded && !EITHER_HALF.test(text)) {
       return read(text);
     }
     const isAlone = (other: ValueColumn): boolean =>
@@ -165,8 +173,9 @@ export class RowTimes {
       return read(`${text} pm`);
     }
     const hours = value.time?.clock === 24 ? undefined : this.hoursIn(cells, value);
-    if (hours) {
-      return [read(`${text} am`), read(`${text} pm`)].find((time) => time && isWithin(time, hours));
+    const fitting = hours && [read(`${text} am`), read(`${text} pm`)].find((time) => time && isWithin(time, hours));
+    if (hours || isPadded) {
+      return fitting ?? (isPadded ? read(text) : undefined);
     }
     // Where other rows say AM or PM, a time with neither is unclear.
     const isUnclear = value.dayPart ? !dayPart : value.time?.clock === 12 && value.half !== 'am';

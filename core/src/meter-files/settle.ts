@@ -3,15 +3,20 @@ import { isAmbiguousDate, plainName, provenDateOrder, type DateOrder } from '../
 import { allowedRange, isInRange, LIMITS, UNITS, type Unit } from '../records';
 import { isThinProof } from './dateOrders';
 import type { Entry } from './entries';
-import { inEitherHalf } from './halvesOfDay';
+import { examplesOf, inEitherHalf, pastNoon } from './halvesOfDay';
 import type { CellDate } from './cellDates';
 import type { MeterFileAnswers, Question, TimeSlot } from './types';
 import type { ValueColumn } from './valueColumns';
+import { datesOfRows } from './years';
 
 /** What the cells leave open, as the file proves it or a person answered. */
 export interface Settled {
   order: DateOrder | undefined;
+  /** Those of the entries. */
+  days: (LocalDate | undefined)[];
   units: Map<ValueColumn, Unit>;
+  /** The entries that stand below a later time of their day. */
+  outOfTurn: Set<Entry>;
   /** The entries that the answer about the half of the day applies to. */
   eitherHalf: Set<Entry>;
   /** Those that were needed. The times are by their slots' names. */
@@ -86,12 +91,22 @@ export const settle = (
     answers.times = Object.fromEntries(times);
   }
 
-  const eitherHalf = inEitherHalf(entries.filter(({ when }) => when.date));
+  const days = datesOfRows(
+    entries.map(({ when }) => when.date),
+    order,
+    answers.year,
+  );
+  const outOfTurn = pastNoon(entries, days);
+  const eitherHalf = inEitherHalf(
+    entries.filter(({ when }) => when.date),
+    outOfTurn.size > 0,
+  );
   const [unclear] = eitherHalf;
   if (unclear) {
-    answers.halfOfDay = given.halfOfDay ?? recalled.halfOfDay;
+    // A log of mornings may since have gained evenings.
+    answers.halfOfDay = given.halfOfDay ?? (outOfTurn.size > 0 ? undefined : recalled.halfOfDay);
     if (!answers.halfOfDay) {
-      return { about: 'halfOfDay', line: unclear.line, text: unclear.when.text };
+      return { about: 'halfOfDay', line: unclear.line, text: unclear.when.text, examples: examplesOf(eitherHalf) };
     }
   }
 
@@ -108,5 +123,5 @@ export const settle = (
     units.set(source, unit);
     answers.unit = unit === shown ? answers.unit : unit;
   }
-  return { order, units, eitherHalf, answers };
+  return { order, days, units, outOfTurn, eitherHalf, answers };
 };

@@ -1,11 +1,13 @@
 import type { TableRow } from '../csv';
 import { allowedRange } from '../records';
-import type { Column } from './columns';
+import { READING_ROLES, type Column } from './columns';
 import { skipping, type Entry } from './entries';
 import type { SkippedEntry } from './types';
+import { NO_VALUE, qualifierIn } from './vocabulary';
 
 const HIGHEST_IN_MMOL = allowedRange('glucose', 'mmol/L').max;
 const WHOLE = /^\d{1,3}$/;
+const UNIT = /mg\/?dl|mmol(\/?l)?/i;
 const NUMBER = /^\d+([.,]\d+)?$/;
 /** Under 40: a column of such numbers, unlike one of weights, may well hold a single digit. */
 const SMALL = /^[1-3]?\d([.,]\d+)?$/;
@@ -18,7 +20,13 @@ interface Suspect {
   hasNumberAsNote: boolean;
   /** The places of single digits that follow a whole reading in mmol/L. */
   tenths: number[];
+  /** Words follow those digits. If the row had slipped, they would belong in the digits' column. */
+  hasWordsNext: boolean;
 }
+
+/** No reading could be written so. */
+const isWords = (cell = ''): boolean =>
+  /[^\d\s.,]/.test(cell.replace(UNIT, '')) && !NO_VALUE.test(cell) && !qualifierIn(cell);
 
 const isInMmol = ({ unit, value }: Entry): boolean => unit !== 'mg/dL' && (value ?? Infinity) <= HIGHEST_IN_MMOL;
 
@@ -39,6 +47,18 @@ export class SlippedRows {
     this.notePlaces = columns.filter(({ role }) => role === 'note').map(({ place }) => place);
   }
 
+  /** Joins a last note that was split at its own commas. A reading that had slipped would be among those cells. */
+  withWholeNote(row: TableRow<string>): TableRow<string> {
+    const [reading, note] = this.columns.slice(-2);
+    if (!row.hasExtraCells || !reading || !READING_ROLES.includes(reading.role) || note?.role !== 'note') {
+      return row;
+    }
+    const parts = row.cells.slice(note.place);
+    return parts.every((part) => isWords(part))
+      ? { ...row, cells: [...row.cells.slice(0, note.place), parts.join(', ')], hasExtraCells: false }
+      : row;
+  }
+
   /** `entries` are the row's own. */
   see({ line, cells }: TableRow<string>, entries: readonly Entry[]): void {
     const width = cells.length;
@@ -52,13 +72,17 @@ export class SlippedRows {
     for (const place of inMmol.filter((each) => !isSplitAt(each) && SMALL.test(cells[each + 1] ?? ''))) {
       this.smallPlaces.add(place + 1);
     }
+    const tenths = inMmol
+      .filter((place) => isSplitAt(place) && cells[place + 1]?.length === 1)
+      .map((place) => place + 1);
     if (at >= 0 || width > this.columns.length) {
       this.suspects.set(line, {
         width,
         text: cells.join(' | '),
         split: at < 0 ? undefined : `${cells[at]},${cells[at + 1]}`,
         hasNumberAsNote: this.notePlaces.some((place) => place > at && NUMBER.test(cells[place] ?? '')),
-        tenths: inMmol.filter((place) => isSplitAt(place) && cells[place + 1]?.length === 1).map((place) => place + 1),
+        hasWordsNext: tenths.every((place) => isWords(cells[place + 1])),
+        tenths,
       });
     }
   }
@@ -73,7 +97,9 @@ export class SlippedRows {
     const isTooWide =
       row.width > Math.max(this.columns.length, this.narrowestSound < Infinity ? this.narrowestSound : 0);
     // A program gives all rows one width. Where a person left out last cells, a split row can fit exactly.
-    const isMisplaced = row.tenths.some((place) => row.width > this.narrowest || !this.smallPlaces.has(place));
+    const isMisplaced = row.tenths.some(
+      (place) => (row.width > this.narrowest && !row.hasWordsNext) || !this.smallPlaces.has(place),
+    );
     if (row.split && (isTooWide || isMisplaced || row.hasNumberAsNote)) {
       return skipping(line, 'split-decimal', row.split);
     }

@@ -115,7 +115,7 @@ export type Question =
   /** `dates` is what the text would mean in each order. */
   | ({ about: 'dateOrder'; dates: Record<DateOrder, LocalDate>; hasYear: boolean } & Quote)
   | ({ about: 'year' } & Quote)
-  | ({ about: 'halfOfDay' } & Quote)
+  | ({ about: 'halfOfDay'; examples: string[] } & Quote)
   | { about: 'person'; column: string; names: string[] }
   | { about: 'times'; slots: TimeSlot[] };
 

@@ -160,6 +160,7 @@ export const hoursOfOccasion = lookUp<{ from: number; to: number } | undefined>(
   [/\bnight\b/, { from: 19, to: 30 }],
   [/\b(dinner|supper)\b/, { from: 16, to: 23 }],
   [/\b(lunch|midday|noon)\b/, { from: 10, to: 17 }],
+  [/\b(afternoon|evening)\b/, { from: 12, to: 23 }],
 ]);
 
 export const halfOfDayIn = lookUp<'am' | 'pm'>([
@@ -185,10 +186,11 @@ export const PERSON_HEADING =
 
 /** Headings over a few recurring words that are nobody's name. One that is missing here costs a question. */
 export const THING_HEADING =
-  /\b(meals?|foods?|breakfast|lunch|dinner|diet|drinks?|mood|weather|stress|workout|carbs|insulin|pressure|flags?|direction|feel(ings?)?|energy|sleep|symptoms?|activity|exercise|medications?|supplements?|(week)?day|month|hand|finger|site|location|device|meter|serial|source|manual|status|range|zone|level|trend|(sub)?type|units?|id)\b/;
+  /\b(notes?|comments?|when|period|ate|meds|felt|meals?|foods?|breakfast|lunch|dinner|diet|drinks?|mood|weather|stress|workout|carbs|insulin|pressure|flags?|direction|feel(ings?)?|energy|sleep|symptoms?|activity|exercise|medications?|supplements?|(week)?day|month|hand|finger|site|location|device|meter|serial|source|manual|status|range|zone|level|trend|(sub)?type|units?|id)\b/;
 
 /** Recurring values that are nobody's name. */
-export const THING_VALUE = /^(y|n|yes|no|true|false|x|ok|good|bad|high|low|normal|left|right|before|after|random)\b/i;
+export const THING_VALUE =
+  /^(y|n|yes|no|true|false|x|ok|good|bad|high|low|normal|left|right|before|after|pre|post|random|breakfast|lunch|dinner|supper|bed(time)?)\b/i;
 
 export const DAY_PART = /^([ap]\.? ?m\.?|morning|midday|noon|afternoon|evening|night|bedtime)$/i;
 

@@ -25,16 +25,16 @@ export const importing = {
     hint: 'Line {{line}} of the file says “{{text}}”. Your answer is used for the whole file.',
     year: 'Which year is this?',
     yearHint: 'Line {{line}} of the file says “{{text}}”. The other rows follow on from it, also past New Year.',
-    halfOfDay: 'Is this morning or evening?',
-    halfOfDayHint:
-      'Line {{line}} of the file says “{{text}}”, with no AM or PM. Your answer is used for every such time.',
+    halfOfDay: 'When were these readings taken?',
+    halfOfDayHint: 'The file has times with no AM or PM, such as {{times}}. Your answer is used for all of them.',
     halves: {
-      am: 'All are in the morning',
-      pm: 'All are in the afternoon or evening',
-      both: 'Some of each: leave these out',
+      am: 'Always in the morning',
+      pm: 'Always in the afternoon or evening',
+      both: 'Some of each: leave them out for now',
     },
     person: 'Are all these readings yours?',
-    personHint: 'The column “{{column}}” may name more than one person.',
+    personHint:
+      'The column “{{column}}” seems to name more than one person. If these are not names, choose “They are all mine”.',
     only: 'Mine are only those marked “{{name}}”',
     everyone: 'They are all mine',
     times: 'When do you usually measure?',

@@ -19,12 +19,15 @@ interface PreviewListProps extends HowReadProps {
   onAdd: () => void;
 }
 
-const whyNothing = (
-  { removed, duplicates, heldSensorCount, skipped: [first] }: ImportPreview,
-  t: TFunction,
-): string => {
-  if (removed.length > 0) return t('importing.nothing.removed');
-  if (duplicates.length + heldSensorCount > 0) return t('importing.nothing.held');
+const someSkipped = (count: number, t: TFunction): string =>
+  t('importing.someSkipped', { count, total: formatNumber(count) });
+
+const whyNothing = ({ removed, duplicates, heldSensorCount, skipped }: ImportPreview, t: TFunction): string => {
+  const [first] = skipped;
+  if (removed.length + duplicates.length + heldSensorCount > 0) {
+    const why = t(removed.length > 0 ? 'importing.nothing.removed' : 'importing.nothing.held');
+    return first ? `${why} ${someSkipped(skipped.length, t)}` : why;
+  }
   return first
     ? t('importing.nothing.skipped', { ...first, reason: t(`importing.reasons.${first.reason}`) })
     : t('importing.nothing.empty');
@@ -48,7 +51,7 @@ const PreviewList = ({ another, onAdd, ...howRead }: PreviewListProps): ReactEle
   const leftOut = [
     heldSensorCount > 0 &&
       t('importing.sensorHeld', { amount: formatAmount({ readingCount: 0, sensorCount: heldSensorCount }) }),
-    skipped.length > 0 && t('importing.someSkipped', { count: skipped.length, total: formatNumber(skipped.length) }),
+    skipped.length > 0 && someSkipped(skipped.length, t),
   ].filter(Boolean);
   return (
     <ListScreen<FileReading | SkippedEntry>

@@ -8,7 +8,7 @@ import { MenuRow, Section, Text } from '../../components';
 import { useToday } from '../../hooks/useToday';
 import { formatFullDate, formatShortDate } from '../../locales/format';
 
-const HINTS = { unit: 'hint', dateOrder: 'hint', year: 'yearHint', halfOfDay: 'halfOfDayHint' } as const;
+const HINTS = { unit: 'hint', dateOrder: 'hint', year: 'yearHint' } as const;
 
 interface QuestionProps {
   question: Exclude<MeterFileQuestion, { about: 'columns' | 'times' }>;
@@ -59,7 +59,10 @@ const Question = ({ question, onAnswer }: QuestionProps): ReactElement => {
       {question.about === 'person' && (
         <Text color="secondary">{t('importing.questions.personHint', { column: question.column })}</Text>
       )}
-      {'line' in question && (
+      {question.about === 'halfOfDay' && (
+        <Text color="secondary">{t('importing.questions.halfOfDayHint', { times: question.examples.join(', ') })}</Text>
+      )}
+      {'line' in question && question.about !== 'halfOfDay' && (
         <Text color="secondary">
           {t(`importing.questions.${HINTS[question.about]}`, { line: question.line, text: question.text })}
         </Text>
