@@ -43,8 +43,62 @@ test('after one visit to the sign-in form the worker holds every screen, and the
   await openOtherScreens(page);
 });
 
+test('a worker that could not be installed is installed once the connection is back', async ({
+  page,
+  context,
+  server,
+}) => {
+  await context.route('**/service-worker.js', (route) => route.abort());
+  const failed = page.waitForEvent('console', (message) => message.text().includes('will not open offline'));
+  await page.goto(server.url);
+  await failed;
+  await context.unrouteAll();
+  await context.setOffline(true);
+  await context.setOffline(false);
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+});
+
 test.describe('with no worker', () => {
   test.use(VISIBLE_REQUESTS);
+
+  test('the page says that it is opening until its script arrives', async ({ page, server }) => {
+    const script = new Promise((resolve) => page.route('**/assets/index-*.js', resolve));
+    await page.goto(server.url, { waitUntil: 'commit' });
+    await expect(page.getByRole('status')).toHaveText('Patient Protocol Opening…');
+    await (await script).continue();
+    await field(page, 'E-mail').waitFor();
+    await expect(page.getByText('Opening…')).toHaveCount(0);
+  });
+
+  test('offline as soon as Today shows, a low reading gets its advice, and the rest loads on reconnecting', async ({
+    page,
+    context,
+    server,
+  }) => {
+    // Stands in for the link, since `context.setOffline` here loads every screen first.
+    await page.addInitScript(() =>
+      Object.defineProperty(navigator, 'onLine', {
+        get: () => 'isBack' in window || !document.querySelector('[data-testid="screen-Today"]'),
+      }),
+    );
+    await signIn(page, server);
+    await context.route('**/assets/*.js', (route) => route.abort());
+    await page.evaluate(() => window.dispatchEvent(new Event('offline')));
+    await button(page, 'Glucose').click();
+    await field(page, 'Blood glucose').fill('45');
+    await button(page, 'Save').click();
+    await expect(page.getByRole('dialog')).toContainText('Get medical help now');
+    // Past the time at which the other screens would have been asked for.
+    await page.waitForTimeout(3000);
+
+    await context.unrouteAll();
+    await page.evaluate(() => Object.assign(window, { isBack: true }).dispatchEvent(new Event('online')));
+    await screensLoaded(page);
+    const loaded = await page.evaluate(
+      `Promise.all(${JSON.stringify(SCREEN_FILES)}.map((file) => import('/assets/' + file))).then((all) => all.length)`,
+    );
+    expect(loaded).toBe(SCREEN_FILES.length);
+  });
 
   test('a first visit takes under 0.5 MB to the sign-in form, and under 1 MB with every screen', async ({
     page,

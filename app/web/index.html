@@ -15,6 +15,13 @@
   </head>
   <body>
     <noscript>Patient Protocol needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root">
+      <!-- Shown while the script downloads, which takes seconds on a slow link. The app replaces it. -->
+      <div class="opening" role="status">
+        <strong>Patient Protocol</strong>
+        <img src="./icon.svg" alt="" width="48" height="48" />
+        Opening…
+      </div>
+    </div>
   </body>
 </html>

@@ -24,7 +24,11 @@ if ('serviceWorker' in navigator) {
   navigator.serviceWorker.addEventListener('message', ({ ports }) =>
     ports[0]?.postMessage(new URL(import.meta.url).pathname),
   );
-  navigator.serviceWorker
-    .register('/service-worker.js')
-    .catch((error: unknown) => console.warn('The app will not open offline.', error));
+  const register = (): unknown =>
+    navigator.serviceWorker
+      .register('/service-worker.js')
+      .catch((error: unknown) => console.warn('The app will not open offline.', error));
+  register();
+  // A first install that lost the connection is not tried again by the browser.
+  window.addEventListener('online', register);
 }

@@ -60,6 +60,20 @@ body {
   background: #121212;
 }
 
+.opening {
+  display: grid;
+  justify-items: center;
+  gap: 16px;
+  margin: auto;
+  color: #bdbdbd;
+  font: 1.0625rem system-ui;
+
+  & strong {
+    color: #fff;
+    font-size: 1.625rem;
+  }
+}
+
 :focus-visible {
   outline: 2px solid #409cff;
   outline-offset: -2px;

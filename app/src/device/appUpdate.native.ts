@@ -2,3 +2,5 @@
 export const reloadApp: (() => void) | undefined = undefined;
 
 export const reloadIfReachable: (() => Promise<void>) | undefined = undefined;
+
+export const canLoadCode = (): boolean => true;

@@ -6,3 +6,6 @@ export const reloadIfReachable: (() => Promise<void>) | undefined = async () => 
   if (!(await fetch('/')).ok) throw new Error('The page is not being served');
   window.location.reload();
 };
+
+/** A browser asks only once a page for a file of code, so asking offline would also spoil it for later. */
+export const canLoadCode = (): boolean => navigator.onLine || !!navigator.serviceWorker?.controller;

@@ -1,5 +1,7 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useEffect, type ReactElement } from 'react';
+import { canLoadCode } from '../device/appUpdate';
+import { useIsOffline } from '../hooks/useSyncStatus';
 import CapsuleTabBar from './CapsuleTabBar';
 import { forms, pages, tabs } from './routes';
 import { guardedScreen, Stack, stackScreens, useStackOptions } from './stack';
@@ -19,17 +21,20 @@ const renderTabBar = (props: BottomTabBarProps): ReactElement => <CapsuleTabBar 
 const PRELOAD_MS = { first: 1500, between: 20 };
 
 /** Once loaded, a screen opens without a wait, and needs neither a connection nor files that a new release removes. */
-const usePreloadedScreens = (): void =>
+const Preloading = (): null => {
+  // Those that had to wait for a connection get another turn.
+  const isOffline = useIsOffline();
   useEffect(() => {
     const timers = Object.values({ ...forms, ...pages }).map(({ preload }, index) =>
-      setTimeout(preload, PRELOAD_MS.first + index * PRELOAD_MS.between),
+      setTimeout(() => canLoadCode() && preload(), PRELOAD_MS.first + index * PRELOAD_MS.between),
     );
     return (): void => timers.forEach(clearTimeout);
-  }, []);
+  }, [isOffline]);
+  return null;
+};
 
-const Tabs = (): ReactElement => {
-  usePreloadedScreens();
-  return (
+const Tabs = (): ReactElement => (
+  <>
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false, freezeOnBlur: true }}>
       {tabs.map(({ firstPage }) => (
         <Tab.Screen key={firstPage} name={`${firstPage}Tab`}>
@@ -37,7 +42,8 @@ const Tabs = (): ReactElement => {
         </Tab.Screen>
       ))}
     </Tab.Navigator>
-  );
-};
+    <Preloading />
+  </>
+);
 
 export default Tabs;
