@@ -150,6 +150,8 @@ test('without exact alarms Android alone reminds inexactly, and says so', async 
   expect(phone.pending.get('2027-01-07T08:00').trigger).toMatchObject({
     alarmManager: { type: isAndroid ? AlarmType.SET_AND_ALLOW_WHILE_IDLE : AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
   });
+  // Android rations inexact alarms, so none is spent on looking ahead.
+  expect(phone.pending.size).toBe(reminders().length);
 });
 
 test('a tap opens its day: from a cold start, in front and from behind', async () => {

@@ -53,9 +53,12 @@ const prepare = async (): Promise<void> => {
   isPrepared = true;
 };
 
-/** Android runs the app only after a delivery, too late to hold back a dose that was ticked or stopped elsewhere. */
-const lookAheadTo = (next: DoseNotice | undefined): DoseNotice[] =>
-  Platform.OS === 'android' && next && next.instant - LOOK_AHEAD_MS > Date.now()
+/**
+ * Android runs the app only after a delivery, too late to hold back a dose that was ticked or stopped elsewhere.
+ * Inexact alarms get no look: they can run an hour late, and a seldom opened app may have only one an hour.
+ */
+const lookAheadTo = (next: DoseNotice | undefined, access: NotificationAccess): DoseNotice[] =>
+  Platform.OS === 'android' && access === 'granted' && next && next.instant - LOOK_AHEAD_MS > Date.now()
     ? [{ ...next, id: `${LOOK_AHEAD}/${next.instant}`, key: LOOK_AHEAD, instant: next.instant - LOOK_AHEAD_MS }]
     : [];
 
@@ -107,7 +110,7 @@ const updateShown = async (standing: WantedNotifications['standing'], overdue: r
 
 const schedule = async ({ pending, standing }: WantedNotifications, access: NotificationAccess): Promise<void> => {
   await prepare();
-  const [alarms, zone] = [[...pending, ...lookAheadTo(pending[0])], deviceTimeZone()];
+  const [alarms, zone] = [[...pending, ...lookAheadTo(pending[0], access)], deviceTimeZone()];
   await updateShown(standing, await cancelAlarmsBut(alarms));
   for (const alarm of alarms) await setAlarm(alarm, access, zone);
 };
