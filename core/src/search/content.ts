@@ -34,17 +34,17 @@ const finderOf = (word: string): Finder => {
   };
 };
 
-/** Also finds a long word with one letter wrong, missing or extra. */
+/** Also finds a long word with one letter wrong, missing or extra, or two swapped. */
 const forgivingFinderOf = (word: string): Finder => {
   const isIn = finderOf(word);
   if (word.length < LONG_WORD) return isIn;
-  const slips = Array.from(
-    { length: word.length + 1 },
-    (_, at) => `${word.slice(0, at)}(?:.?|.${word.charAt(at)})${word.slice(at + 1)}`,
-  );
+  const slips = Array.from({ length: word.length + 1 }, (_, at) => {
+    const [before, letter, next, rest] = [word.slice(0, at), word.charAt(at), word.charAt(at + 1), word.slice(at + 2)];
+    return `${before}(?:(?:.?|.${letter})${next}|${next}${letter})${rest}`;
+  });
   const nearly = new RegExp(`^(?:${slips.join('|')})$`);
-  // One slip leaves one half whole, which rules out most titles cheaply.
-  const halves = [word.slice(0, word.length / 2), word.slice(word.length / 2)];
+  // One slip leaves one side of the middle letter whole, which rules out most titles cheaply.
+  const halves = [word.slice(0, word.length / 2), word.slice(word.length / 2 + 1)];
   return (text) =>
     isIn(text) ||
     (halves.some((half) => text.includes(half)) &&
