@@ -14,6 +14,7 @@ import {
 import { join } from 'node:path';
 import { DEFAULT_TARGETS } from '@protocol/core/records';
 import { SYNC_PROTOCOL } from '@protocol/core/sync';
+import SQLite from 'better-sqlite3';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { DATABASE_FILE } from '../server/src/db/sqlite';
 import { meal, reading, taskVersion } from '../server/test/support/records';
@@ -184,16 +185,48 @@ describe.skipIf(isOnPostgres)('the embedded database', () => {
     }
   };
 
+  const ruinPage = (clinic, page) => {
+    const file = openSync(join(clinic.dataDir, DATABASE_FILE), 'r+');
+    writeSync(file, Buffer.alloc(4096, 255), 0, 4096, page * 4096);
+    closeSync(file);
+  };
+
+  /** The first page of a table or index that holds its rows. */
+  const ruinFirstLeaf = (clinic, name) => {
+    const database = new SQLite(join(clinic.dataDir, DATABASE_FILE));
+    const leaves = database.prepare("select pageno - 1 from dbstat where name = ? and pagetype = 'leaf' order by path");
+    const page = leaves.pluck().get(name);
+    database.close();
+    ruinPage(clinic, page);
+  };
+
+  test('a ruined index costs no record', async () => {
+    const { clinic, view } = await outgrownBackup();
+    ruinFirstLeaf(clinic, 'records_by_seq');
+    expect(await clinic.restore()).not.toContain('could not be read');
+    expect(await view()).toEqual(WHOLE);
+  });
+
+  test('a ruined page of accounts costs only the newer accounts on it', async () => {
+    const { clinic, view } = await outgrownBackup();
+    await clinic.server.start();
+    const key = await clinic.command(['staff-key', 'create', 'intake']);
+    for (let index = 0; index < 80; index++) {
+      await clinic.server.call('POST', '/clinic/patients', { email: `patient-${index}@example.com` }, key);
+    }
+    await clinic.server.stop();
+    ruinFirstLeaf(clinic, 'users');
+    expect(await clinic.restore()).toContain('could not be read whole:\n  - users');
+    expect(await view()).toEqual(WHOLE);
+    expect(await clinic.command(['accounts', 'list'])).toContain('patient-79@example.com');
+  });
+
   test('a ruined page costs only the records on it', async () => {
     const { clinic, view } = await outgrownBackup(
       '',
       readings(300, (index) => `Note ${index}.`),
     );
-    const path = join(clinic.dataDir, DATABASE_FILE);
-    const page = Math.floor(readFileSync(path).indexOf('Note 150.') / 4096);
-    const file = openSync(path, 'r+');
-    writeSync(file, Buffer.alloc(4096, 255), 0, 4096, page * 4096);
-    closeSync(file);
+    ruinPage(clinic, Math.floor(readFileSync(join(clinic.dataDir, DATABASE_FILE)).indexOf('Note 150.') / 4096));
 
     expect(await clinic.restore()).toContain(`could not be read whole:\n  - the records of ${EMAIL}`);
     expect(await view()).toEqual({ ...WHOLE, readings: expect.toSatisfy((count) => count > 270 && count < 300) });

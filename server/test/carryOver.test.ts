@@ -139,3 +139,21 @@ test('a history of several batches is carried whole, and only once', async () =>
   expect([(await carry()).records, (await carry()).records]).toEqual([2300, 0]);
   expect(await new RecordStore(restored.services, 'pat').all('readings')).toHaveLength(3500);
 });
+
+test('a carry-over that was cut short between batches is finished by the next', async () => {
+  const { restored, old, carry } = await twoServers();
+  for (const { services } of [restored, old]) {
+    await findOrCreateAccount(services, { email: 'pat@example.com' }, 'pat');
+    await services.db.updateTable('feeds').set({ epoch: 'same' }).execute();
+  }
+  // The second batch then lands on the very places that it had, as if the backup held it.
+  const writes = Array.from({ length: 3000 }, (_, index) => saving('readings', reading({ id: `r${index}` })));
+  await new RecordStore(old.services, 'pat').writeAll('patient', writes);
+  const replaced = new ReplacedDatabase(old.services.db);
+  const read = replaced.records.bind(replaced);
+  replaced.records = (owner, after, through) =>
+    after > 1 ? read(owner, after, through) : Promise.reject(new Error('The connection was lost'));
+  await expect(new CarryOver(restored.services).takeAll(replaced)).rejects.toThrow('The connection was lost');
+  await carry();
+  expect((await new RecordStore(restored.services, 'pat').all('readings')).length).toBe(3000);
+});

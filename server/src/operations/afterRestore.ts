@@ -101,13 +101,11 @@ const recoverFrom = async (opened: ReplacedDatabase[], services: Services, plan:
     erased += await eraseDeletedAccounts(services);
     sources.push(...((await isBlank(replaced, db)) ? [] : [replaced]));
   }
-  // A new epoch makes every phone send all that it holds.
-  const renewEpochs = (): Promise<unknown> => db.updateTable('feeds').set({ epoch: newEpoch() }).execute();
   for (const replaced of sources) {
     await carried.takeAll(replaced);
-    await renewEpochs();
   }
-  await renewEpochs();
+  // A new epoch makes every phone send all that it holds.
+  await db.updateTable('feeds').set({ epoch: newEpoch() }).execute();
   const endedAgain = await repeatEndings(services, plan.hasLedger);
   endedAgain.account += erased;
   if (!plan.isMove || sources.length > 0) {

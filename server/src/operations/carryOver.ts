@@ -2,7 +2,7 @@
 import { accountIdOf, findOrCreateAccount } from '../auth/accounts';
 import type { Db } from '../db/database';
 import type { AnyDb, AnyRow, Tables } from '../db/tables';
-import { LIBRARY, reservePlaces } from '../records/feeds';
+import { LIBRARY, newEpoch, reservePlaces } from '../records/feeds';
 import { saveRows } from '../records/storedRows';
 import type { Services } from '../services';
 import type { DroppedList } from './droppedList';
@@ -46,8 +46,11 @@ export class CarryOver {
     for (const [id, { email, heir }] of this.owners.set(LIBRARY, { email: 'The library', heir: LIBRARY })) {
       for await (const newer of newerRecords(replaced, id, db, heir)) {
         const rows = newer.map(({ row }) => row);
-        const store = async (trx: Db): Promise<void> =>
-          saveRows(trx, heir, rows, (await reservePlaces(trx, heir, rows.length)).seq);
+        const store = async (trx: Db): Promise<void> => {
+          await saveRows(trx, heir, rows, (await reservePlaces(trx, heir, rows.length)).seq);
+          // Its places no longer match those of any replaced data, should this be cut short or another source follow.
+          await trx.updateTable('feeds').set({ epoch: newEpoch() }).where('owner', '=', heir).execute();
+        };
         await (this.dropped?.addRecords(email, newer) ?? db.transaction().execute(store));
         this.records += rows.length;
       }
@@ -60,7 +63,7 @@ export class CarryOver {
   async takeTable(replaced: ReplacedDatabase, table: keyof typeof RULES): Promise<void> {
     const { key, by, name }: Rule = RULES[table];
     const keyOf = (row: AnyRow): string => JSON.stringify(key.map((column) => row[column]));
-    const [users, rows] = [await this.userIds(), (await replaced.rows(table)) as AnyRow[]];
+    const [users, rows] = [await this.emailsById(), (await replaced.rows(table)) as AnyRow[]];
     await (this.services.db as unknown as AnyDb).transaction().execute(async (trx) => {
       const heldRows = new Map((await trx.selectFrom(table).selectAll().execute()).map((row) => [keyOf(row), row]));
       for (const row of rows) {
@@ -79,15 +82,18 @@ export class CarryOver {
     });
   }
 
-  private async userIds(): Promise<Set<string>> {
-    return new Set((await this.services.db.selectFrom('users').select('id').execute()).map(({ id }) => id));
+  private async emailsById(): Promise<Map<string, string>> {
+    const users = await this.services.db.selectFrom('users').selectAll().orderBy('email').execute();
+    return new Map(users.map(({ id, email }) => [id, email]));
   }
 
   private async takeAccounts(replaced: ReplacedDatabase): Promise<void> {
     const { services, dropped } = this;
-    const [known, deleted] = [await this.userIds(), await readNotes(services.settings, 'account')];
+    const [known, deleted] = [await this.emailsById(), await readNotes(services.settings, 'account')];
+    // An account's records may be readable although its own row is not.
+    known.forEach((email, id) => this.owners.set(id, this.owners.get(id) ?? { email, heir: id }));
     const unzoned = new Set((await replaced.rows('unknown_zones')).map(({ user_id }) => user_id));
-    const users = (await replaced.rows('users')).filter(({ id }) => !deleted.has(noteNameOf(id)));
+    const users = (await replaced.users()).filter(({ id }) => !deleted.has(noteNameOf(id)));
     // Known accounts go first, since the clinic may have corrected an address and given the old one to a newer account.
     users.sort((a, b) => Number(known.has(b.id)) - Number(known.has(a.id)) || a.email.localeCompare(b.email));
     for (const { id, email, created_at, has_signed_in } of users) {

@@ -10,7 +10,7 @@ export const requireEmpty = async (db: Db): Promise<void> => {
   for (const table of ['users', 'records', 'staff_keys', 'deleted_accounts'] as const) {
     if (await db.selectFrom(table).selectAll().limit(1).executeTakeFirst()) {
       throw new Error(
-        'The database at DATABASE_URL is not empty, and was left as it is. A backup of the embedded database loads only into an empty one',
+        'The database at DATABASE_URL is not empty, and was left as it is. A backup of the embedded database loads only into an empty one. If a move into it was cut short, make it anew and run this again',
       );
     }
   }

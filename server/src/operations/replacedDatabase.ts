@@ -36,6 +36,16 @@ export class ReplacedDatabase {
     return ((await this.attempt(table, query.execute())) ?? []) as Selectable<Tables[Table]>[];
   }
 
+  /** A damaged table is read account by account, so that a page hides only those on it. */
+  async users(): Promise<Selectable<Tables['users']>[]> {
+    const users = await this.rows('users');
+    for (const { owner } of this.damaged.has('users') && users.length === 0 ? await this.rows('feeds') : []) {
+      const user = this.db.selectFrom('users').selectAll().where('id', '=', owner);
+      users.push(...((await this.attempt('users', user.execute())) ?? []));
+    }
+    return users;
+  }
+
   /** If the feed cannot be read, the last record tells its end. */
   async feedOf(owner: string): Promise<{ epoch?: string; seq: number }> {
     const feed = this.db.selectFrom('feeds').selectAll().where('owner', '=', owner);
@@ -65,6 +75,22 @@ export class ReplacedDatabase {
   }
 }
 
+/** Records are found through this index, so a damaged one would hide sound rows. If rows are damaged, it stays. */
+const rebuildPlaceIndex = (database: SQLite.Database): void => {
+  const rereadSchema = 'pragma writable_schema = RESET; pragma writable_schema = ON';
+  // "drop index" would have to read the damaged pages.
+  const steps = `delete from sqlite_schema where name = 'records_by_seq'; ${rereadSchema};
+    create index records_by_seq on records (owner, seq)`;
+  try {
+    database.transaction(() => database.exec(steps))();
+  } catch (error) {
+    if (!isDamage(error as Error)) {
+      throw error;
+    }
+    database.exec(rereadSchema);
+  }
+};
+
 /** It works on a copy, since an older database has to be upgraded before it can be read. */
 const openCopy = async (folder: string, scratch: string): Promise<Db> => {
   await copyPrivately(folder, scratch, DATABASE_FILE);
@@ -72,7 +98,9 @@ const openCopy = async (folder: string, scratch: string): Promise<Db> => {
   const database = new SQLite(join(scratch, DATABASE_FILE));
   // Without this, SQLite reads nothing of a file that was cut short.
   database.unsafeMode().pragma('writable_schema = ON');
-  return migrated(new SqliteDialect({ database }));
+  const db = await migrated(new SqliteDialect({ database }));
+  rebuildPlaceIndex(database);
+  return db;
 };
 
 const openOnPostgres = async (url: string): Promise<Db> => {
