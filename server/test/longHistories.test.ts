@@ -1,7 +1,7 @@
 import { buildPlan, countActiveTasks } from '@protocol/core/adherence';
-import { shiftDate } from '@protocol/core/calendar';
+import { dateAt, DAY_MS, shiftDate } from '@protocol/core/calendar';
 import { LIMITS } from '@protocol/core/records';
-import { SYNC_PROTOCOL } from '@protocol/core/sync';
+import { fromChanges, SYNC_PROTOCOL } from '@protocol/core/sync';
 import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
 import { eraseOwnerlessRecords } from '../src/auth/eraseAccount';
@@ -154,6 +154,23 @@ test('a batch of long texts, stored in parts, is answered as one and hides no wr
   ]);
   expect(await records.all('journal-entries')).toHaveLength(102);
   expect(idsIn(await send(records, reply.cursor, []))).toContain(between.id);
+});
+
+test('the answer to a misdated change hides no version that another device wrote meanwhile', async () => {
+  const { user, records } = await server.signIn();
+  const stamp = server.services.now() + 30 * DAY_MS;
+  const from = dateAt(stamp, user.timezone);
+  const planned = taskVersion('walk', from, { title: 'Planned' });
+  const interrupted = new RecordStore(server.services, user.id);
+  vi.spyOn(interrupted, 'write').mockImplementationOnce(async (...asked) => {
+    await records.writeAll('patient', [saving('tasks', planned)]);
+    return records.write(...asked);
+  });
+  const writes = [
+    { collection: 'tasks', id: planned.id, stamp, fields: { ...planned, from: undefined, title: 'Now' } },
+  ];
+  const { changes } = await sync(interrupted, { cursor: null, limit: 5000, writes }, server.services.now);
+  expect(fromChanges(changes).findLast(({ id }) => id === planned.id).fields?.title).toBe('Planned');
 });
 
 test('a worker lists a long collection, and refuses a bad cursor as the server does', async () => {

@@ -116,8 +116,9 @@ export const sync = async (records: RecordStore, request: SyncRequest, now: () =
     completeFrom: look?.completeFrom,
     restarted,
     refused,
+    // Of two copies of a row the phone keeps the second, so that must be no older.
     changes: toChanges(
-      [...own.rows, ...redated.corrections, ...(written?.corrections ?? []), ...library.rows].map(rowOf),
+      [...redated.corrections, ...own.rows, ...(written?.corrections ?? []), ...library.rows].map(rowOf),
     ),
   };
 };
