@@ -93,3 +93,18 @@ test('a photo of unstated size is cut off at the limit', async () => {
   const reply = await fetch(`${server.url}/media/meals/lunch/photo`, { method: 'PUT', headers, body, duplex: 'half' });
   expect(reply.status).toBe(413);
 });
+
+test.each([
+  [
+    'POST',
+    '/sync',
+    '{"protocol":PROTOCOL,"writes":[{"collection":"meals","id":"lunch","stamp":5,"kind":"edit","fields":DEEP}]}',
+  ],
+  ['PUT', '/meals/lunch', 'DEEP'],
+])('a body nested too deeply to copy is refused: %s %s', async (method, url, shape) => {
+  const deep = `{"tags":${'['.repeat(20_000)}${']'.repeat(20_000)}}`;
+  const headers = { authorization: `Bearer ${patient.token}`, 'content-type': 'application/json' };
+  const body = shape.replace('PROTOCOL', SYNC_PROTOCOL).replace('DEEP', deep);
+  const reply = await server.app.inject({ method, url, headers, body });
+  expect([reply.statusCode, reply.json().message]).toEqual([400, 'JSON may be nested up to 20 levels deep']);
+});

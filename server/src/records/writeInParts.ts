@@ -8,14 +8,14 @@ type Written = Omit<WriteResult, 'changed'>;
 
 const CHARACTERS_PER_PART = 400_000;
 
-/** Roughly that of its JSON. Records are shallow, and anything deeper is refused unread. */
-const lengthOf = (value: unknown, depth = 5): number => {
-  if (typeof value !== 'object' || value === null || depth === 0) {
+/** Roughly that of its JSON. */
+const lengthOf = (value: unknown): number => {
+  if (typeof value !== 'object' || value === null) {
     return typeof value === 'string' ? value.length : 1;
   }
   let length = 0;
   for (const member of Object.values(value)) {
-    length += lengthOf(member, depth - 1);
+    length += lengthOf(member);
   }
   return length;
 };
