@@ -100,11 +100,12 @@ test.each([
     '/sync',
     '{"protocol":PROTOCOL,"writes":[{"collection":"meals","id":"lunch","stamp":5,"kind":"edit","fields":DEEP}]}',
   ],
+  ['POST', '/sync', '{"protocol":LISTS}'],
   ['PUT', '/meals/lunch', 'DEEP'],
 ])('a body nested too deeply to copy is refused: %s %s', async (method, url, shape) => {
-  const deep = `{"tags":${'['.repeat(20_000)}${']'.repeat(20_000)}}`;
+  const lists = '['.repeat(20_000) + ']'.repeat(20_000);
   const headers = { authorization: `Bearer ${patient.token}`, 'content-type': 'application/json' };
-  const body = shape.replace('PROTOCOL', SYNC_PROTOCOL).replace('DEEP', deep);
+  const body = shape.replace('PROTOCOL', SYNC_PROTOCOL).replace('DEEP', '{"tags":LISTS}').replace('LISTS', lists);
   const reply = await server.app.inject({ method, url, headers, body });
   expect([reply.statusCode, reply.json().message]).toEqual([400, 'JSON may be nested up to 20 levels deep']);
 });

@@ -6,8 +6,8 @@ import { sync } from './sync';
 
 /** Comes before the body is checked, since an older app's writes have another shape. */
 const requireProtocol = async ({ body }: { body: unknown }): Promise<void> => {
-  const { protocol = 0 } = (body ?? {}) as { protocol?: number };
-  if (protocol < SYNC_PROTOCOL) {
+  const { protocol = 0 } = (body ?? {}) as { protocol?: unknown };
+  if (typeof protocol === 'number' && protocol < SYNC_PROTOCOL) {
     throw new HttpError(426, 'protocol: This app is too old for the server. Update it, and its changes will be sent');
   }
 };
