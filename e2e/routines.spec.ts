@@ -250,7 +250,19 @@ test('a reminder from the service worker has two buttons, and the first ticks it
       ]),
     );
   await expect(task(page, 'Sample morning 10')).toBeVisible();
-  await page.clock.runFor(1000);
+  // Setting the reminders ends with a look at those on show. The clock must not jump before that.
+  await page.evaluate(
+    () =>
+      new Promise((resolve) => {
+        const { prototype } = ServiceWorkerRegistration;
+        const { getNotifications } = prototype;
+        prototype.getNotifications = function () {
+          resolve();
+          return getNotifications.call(this);
+        };
+        document.dispatchEvent(new Event('visibilitychange'));
+      }),
+  );
   await setClocks(page, server, at('08:00'));
   await page.clock.fastForward(30_000);
   await expect.poll(shown).toEqual([[3, 'All done', 'Remind me in 15 minutes']]);

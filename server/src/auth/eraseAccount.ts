@@ -1,6 +1,6 @@
 import { readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { setImmediate, setTimeout as wait } from 'node:timers/promises';
+import { setTimeout as wait } from 'node:timers/promises';
 import type { Db } from '../db/database';
 import { isSqlite, truncateLog } from '../db/sqlite';
 import { FileStore, namesIn } from '../media/fileStore';
@@ -9,6 +9,8 @@ import { hashToken } from '../secret';
 import type { Services } from '../services';
 
 const ROWS_AT_ONCE = 250;
+// Long enough for a waiting sync to run from start to end.
+const PAUSE_MS = 3;
 const LOG_TRIES = 50;
 const LOG_RETRY_MS = 100;
 
@@ -24,18 +26,20 @@ const removeSavedMail = async (folder: string, email: string): Promise<void> => 
 
 /** A few at a time, so that other patients' requests get their turns in between. Rows written together lie together. */
 const eraseRecords = async (db: Db, owner: string): Promise<void> => {
-  for (let isLast = false; !isLast; await setImmediate()) {
-    const end = await db
+  // Each step starts where the last ended, since PostgreSQL would search its dead rows again.
+  for (let after: number | undefined = -1; after !== undefined; await wait(PAUSE_MS)) {
+    const end: { seq: number } | undefined = await db
       .selectFrom('records')
       .select('seq')
       .where('owner', '=', owner)
+      .where('seq', '>', after)
       .orderBy('seq')
       .limit(1)
       .offset(ROWS_AT_ONCE)
       .executeTakeFirst();
     const owned = db.deleteFrom('records').where('owner', '=', owner);
-    await (end ? owned.where('seq', '<=', end.seq) : owned).execute();
-    isLast = !end;
+    await (end ? owned.where('seq', '>', after).where('seq', '<=', end.seq) : owned).execute();
+    after = end?.seq;
   }
 };
 
