@@ -19,6 +19,7 @@ let pending: readonly DoseNotice[] = [];
 let timer: ReturnType<typeof setTimeout> | undefined;
 let listener: ReminderListener | undefined;
 const shownByPage = new Set<Notification>();
+// Chromium forgets a notification if the list is read while it is being shown, so the two take turns.
 const inTurn = takeTurns();
 
 const showFromPage = ({ title, date }: DoseNotice, options: NotificationOptions): void => {
@@ -40,6 +41,8 @@ const show = async (reminder: DoseNotice, silent = false): Promise<void> => {
   const actions = buttons.map((action) => ({ action, title: i18n.t(`reminders.buttons.${action}`) }));
   return worker.showNotification(reminder.title, { ...options, actions } as NotificationOptions);
 };
+
+const showInTurn = (reminder: DoseNotice): Promise<void> => inTurn(() => show(reminder));
 
 const updateShown = async (standing: WantedNotifications['standing']): Promise<void> => {
   const worker = await navigator.serviceWorker?.getRegistration();
@@ -64,7 +67,7 @@ const showDue = (): void => {
   const isPassed = pending.some(({ instant }) => instant <= now);
   pending = pending.filter(({ instant }) => instant > now);
   if (pending[0]) timer = setTimeout(showDue, Math.min(pending[0].instant - now, LONGEST_WAIT_MS));
-  if (isPassed) void Promise.allSettled([...due.values()].map((each) => show(each))).then(listener?.onDelivery);
+  if (isPassed) void Promise.allSettled([...due.values()].map(showInTurn)).then(listener?.onDelivery);
 };
 
 const ACCESS = { granted: 'granted', default: 'denied', denied: 'blocked' } as const;
@@ -84,10 +87,12 @@ export const notifications: Notifications = {
     // A timer may run late. What it still owes is shown as it reads now.
     const overdue = wanted.standing.filter(({ id }) => pending.some((each) => each.id === id));
     pending = access === 'granted' ? [...overdue, ...wanted.pending] : [];
+    // This goes first, or it would withdraw one that has fallen due since `wanted` was worked out.
+    const updated = inTurn(() => updateShown(wanted.standing));
     showDue();
-    return inTurn(() => updateShown(wanted.standing));
+    return updated;
   },
-  show,
+  show: showInTurn,
   cancelAll: () => {
     pending = [];
     return inTurn(() => updateShown([]));
