@@ -3,6 +3,7 @@ import { checkExposure } from './http/exposure';
 import { everyHour } from './http/housekeeping';
 import { problemsOnly } from './http/logging';
 import { prepareShutdown } from './http/shutdown';
+import { checkpointAside } from './jobs/checkpoints';
 import { createMailer } from './mail/mailer';
 import { repeatEndings } from './operations/endings';
 import { requireLedger } from './operations/installation';
@@ -39,7 +40,8 @@ export const runServer = async (
   if (sample) {
     await (await import('./sample')).addSampleData(services, new Intl.DateTimeFormat().resolvedOptions().timeZone);
   }
-  const stop = prepareShutdown(app, () => services.db.destroy());
+  const endCheckpoints = await checkpointAside(services.db, (err) => app.log.warn({ err }, 'checkpoint failed'));
+  const stop = prepareShutdown(app, () => endCheckpoints().then(() => services.db.destroy()));
   const address = await app
     .listen({ host: settings.host, port: settings.port })
     .catch((error: NodeJS.ErrnoException) => Promise.reject(explainListenError(settings, error)));

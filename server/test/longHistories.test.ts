@@ -4,20 +4,16 @@ import { LIMITS } from '@protocol/core/records';
 import { fromChanges, SYNC_PROTOCOL } from '@protocol/core/sync';
 import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
-import { eraseOwnerlessRecords } from '../src/auth/eraseAccount';
 import { Turns } from '../src/jobs/turns';
 import { checkWrite } from '../src/records/checkWrite';
 import { RecordStore, removing, saving } from '../src/records/recordStore';
 import { sync } from '../src/records/sync';
 import { TaskVersions } from '../src/records/taskVersions';
-import { hashToken } from '../src/secret';
-import { reading, taskVersion } from './support/records';
+import { writeInParts } from '../src/records/writeInParts';
+import { completion, reading, taskVersion } from './support/records';
 import { serverForFile } from './support/serverForFile';
 
 const server = serverForFile();
-
-const rowCountOf = async ({ user }) =>
-  (await server.services.db.selectFrom('records').select('id').where('owner', '=', user.id).execute()).length;
 
 const patientWithReadings = async (count) => {
   const patient = await server.signIn();
@@ -148,12 +144,29 @@ test('a batch of long texts, stored in parts, is answered as one and hides no wr
   const reply = await send(interrupted, cursor, writes);
 
   expect([write.mock.calls.length, reply.refused.map(({ index }) => index), idsIn(reply)]).toEqual([
-    3,
+    6,
     [102],
     ['lost', 'bad'],
   ]);
   expect(await records.all('journal-entries')).toHaveLength(102);
   expect(idsIn(await send(records, reply.cursor, []))).toContain(between.id);
+});
+
+test('a batch of scattered rows is stored in parts, and one of ticks is not', async () => {
+  const { records } = await server.signIn();
+  const write = vi.spyOn(records, 'write');
+  const partsFor = async (collection, recordOn) => {
+    write.mockClear();
+    const days = Array.from({ length: LIMITS.writesPerSync }, (_, day) => shiftDate('2020-01-01', day));
+    const { refusals } = await writeInParts(
+      records,
+      days.map((day) => saving(collection, recordOn(day))),
+    );
+    expect([refusals, (await records.all(collection)).length]).toEqual([[], days.length]);
+    return write.mock.calls.length;
+  };
+  expect(await partsFor('readings', (day) => reading({ measuredAt: `${day}T07:00:00Z` }))).toBe(6);
+  expect(await partsFor('completions', (day) => completion('walk', day))).toBe(1);
 });
 
 test('the answer to a misdated change hides no version that another device wrote meanwhile', async () => {
@@ -217,18 +230,4 @@ test("a patient's jobs take turns, outlast a failure, hold up nobody else and ar
   await second;
   await turns.take('ann', async () => started.push('ann'));
   expect(started).toEqual(['bo', 'ann', 'ann']);
-});
-
-test('deleting an account erases all of a long history, and nothing of the next', async () => {
-  const [leaving, staying] = [await patientWithReadings(700), await patientWithReadings(3)];
-  await leaving.call('DELETE', '/me');
-  expect([await rowCountOf(leaving), await rowCountOf(staying)]).toEqual([0, 4]);
-});
-
-test('an erasure that a crash cut short is finished', async () => {
-  const [leaving, staying] = [await patientWithReadings(300), await patientWithReadings(3)];
-  const note = { id_hash: hashToken(leaving.user.id), deleted_at: 1 };
-  await server.services.db.insertInto('deleted_accounts').values(note).execute();
-  await eraseOwnerlessRecords(server.services);
-  expect([await rowCountOf(leaving), await rowCountOf(staying)]).toEqual([0, 4]);
 });

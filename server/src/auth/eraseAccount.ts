@@ -3,12 +3,13 @@ import { join } from 'node:path';
 import { setTimeout as wait } from 'node:timers/promises';
 import type { Db } from '../db/database';
 import { isSqlite, truncateLog } from '../db/sqlite';
+import { keepLogShort } from '../jobs/checkpoints';
 import { FileStore, namesIn } from '../media/fileStore';
 import { noteEnded } from '../operations/ledger';
 import { hashToken } from '../secret';
 import type { Services } from '../services';
 
-const ROWS_AT_ONCE = 250;
+const ROWS_AT_ONCE = 150;
 // Long enough for a waiting sync to run from start to end.
 const PAUSE_MS = 3;
 const LOG_TRIES = 50;
@@ -39,6 +40,7 @@ const eraseRecords = async (db: Db, owner: string): Promise<void> => {
       .executeTakeFirst();
     const owned = db.deleteFrom('records').where('owner', '=', owner);
     await (end ? owned.where('seq', '>', after).where('seq', '<=', end.seq) : owned).execute();
+    await keepLogShort(db);
     after = end?.seq;
   }
 };
@@ -50,8 +52,16 @@ const clearLog = async (db: Db): Promise<void> => {
   }
 };
 
-/** Finishes the erasures that a crash, or a backup, caught half-way. */
-export const eraseOwnerlessRecords = async ({ db }: Services): Promise<void> => {
+/** The records go last, since any that are left show that this was cut short. */
+export const eraseHistory = async ({ db, settings }: Services, userId: string): Promise<void> => {
+  await new FileStore(settings, userId).removeAll();
+  await eraseRecords(db, userId);
+  await clearLog(db);
+};
+
+/** Finishes the erasures that a stop, a failure or a backup caught half-way. */
+export const eraseOwnerlessRecords = async (services: Services): Promise<void> => {
+  const { db } = services;
   const ownerAfter = async (last: string): Promise<string | undefined> =>
     (await db.selectFrom('records').select('owner').where('owner', '>', last).orderBy('owner').limit(1).execute())[0]
       ?.owner;
@@ -59,14 +69,13 @@ export const eraseOwnerlessRecords = async ({ db }: Services): Promise<void> => 
     if (
       await db.selectFrom('deleted_accounts').selectAll().where('id_hash', '=', hashToken(owner)).executeTakeFirst()
     ) {
-      await eraseRecords(db, owner);
-      await clearLog(db);
+      await eraseHistory(services, owner);
     }
   }
 };
 
-/** Ends every session at once, then erases every record and file. Only an opaque note of the deletion remains. */
-export const eraseAccount = async (services: Services, userId: string): Promise<void> => {
+/** After this nobody can reach the account, and its address is free. `eraseHistory` must follow. */
+export const endAccount = async (services: Services, userId: string): Promise<void> => {
   const { settings, secret } = services;
   await noteEnded(settings, 'account', userId);
   for (const listener of services.erasureListeners) {
@@ -86,10 +95,13 @@ export const eraseAccount = async (services: Services, userId: string): Promise<
       .execute();
     return user?.email;
   });
-  await new FileStore(settings, userId).removeAll();
   if (email) {
     await removeSavedMail(join(settings.dataDir, 'mail'), email);
   }
-  await eraseRecords(services.db, userId);
-  await clearLog(services.db);
+};
+
+/** Only an opaque note of the deletion remains. */
+export const eraseAccount = async (services: Services, userId: string): Promise<void> => {
+  await endAccount(services, userId);
+  await eraseHistory(services, userId);
 };

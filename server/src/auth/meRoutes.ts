@@ -1,8 +1,13 @@
+import { setTimeout as wait } from 'node:timers/promises';
 import { livedTimeField, PROFILE_ID, profileFields, userSchema } from '@protocol/core/records';
 import { z } from 'zod';
+import { everyHour } from '../http/housekeeping';
 import type { Routes } from '../http/routes';
 import { readUser } from './accounts';
-import { eraseAccount } from './eraseAccount';
+import { endAccount, eraseHistory, eraseOwnerlessRecords } from './eraseAccount';
+
+// Many years take longer to erase than a phone waits, so the rest goes after the reply.
+const ERASURE_WAIT_MS = 3000;
 
 export const meRoutes: Routes = (api, services) => {
   api.get('/me', { schema: { summary: 'The signed-in user', response: { 200: userSchema } } }, ({ patient }) =>
@@ -29,7 +34,12 @@ export const meRoutes: Routes = (api, services) => {
   );
 
   api.delete('/me', { schema: { summary: 'Delete the account and all its data' } }, async ({ patient }, reply) => {
-    await eraseAccount(services, patient.id);
+    await endAccount(services, patient.id);
+    const erased = eraseHistory(services, patient.id).catch((err: unknown) =>
+      api.log.warn({ err }, 'erasure cut short'),
+    );
+    await Promise.race([erased, wait(ERASURE_WAIT_MS, undefined, { ref: false })]);
     return reply.code(204).send();
   });
+  everyHour(api, 'erasures', () => eraseOwnerlessRecords(services));
 };

@@ -5,7 +5,7 @@ import { Kysely, sql } from 'kysely';
 import { randomToken } from '../secret';
 import type { Services } from '../services';
 import type { Db } from './database';
-import { readOnlySqlite } from './sqlite';
+import { fileOf, readOnlySqlite } from './sqlite';
 
 export type DatabaseAddress = { url: string } | { file: string };
 
@@ -16,9 +16,9 @@ export const withDatabaseAddress = async <T>(
   if (settings.databaseUrl) {
     return work({ url: settings.databaseUrl });
   }
-  const { rows } = await sql<{ file: string }>`pragma database_list`.execute(db);
-  if (rows[0]?.file) {
-    return work({ file: rows[0].file });
+  const live = await fileOf(db);
+  if (live) {
+    return work({ file: live });
   }
   // Threads cannot share a database that is in memory.
   const file = join(settings.dataDir, `copy-${randomToken(6)}.sqlite`);

@@ -7,6 +7,7 @@ import type { Tables } from './tables';
 export const DATABASE_FILE = 'patient-protocol.sqlite';
 
 const BUSY_MS = 5000;
+const CHECKPOINT_PASSES = 4;
 
 export const isSqlite = <T>(db: Kysely<T>): boolean => db.introspection instanceof SqliteIntrospector;
 
@@ -27,14 +28,42 @@ export const sqliteDialect = (file: string, lock?: FolderLock): Dialect => {
   return new SqliteDialect({ database: withStatementCache(database, close) });
 };
 
+/** Empty for a database in memory. */
+export const fileOf = async (db: Kysely<Tables>): Promise<string> =>
+  (await sql<{ file: string }>`pragma database_list`.execute(db)).rows[0]?.file ?? '';
+
+/** In pages. `busy` is 1 if another connection was in the way. */
+interface LogState {
+  busy: number;
+  log: number;
+  checkpointed: number;
+}
+
+/** Copies the log into the database file, as far as readers allow. `noop` only looks. */
+export const checkpoint = async (db: Kysely<Tables>, mode: 'noop' | 'passive' | 'truncate'): Promise<LogState> =>
+  (await sql<LogState>`pragma wal_checkpoint(${sql.raw(mode)})`.execute(db)).rows[0] as LogState;
+
+/** A passive checkpoint, on a connection of its own. */
+export const checkpointFile = (file: string): void => {
+  const database = new SQLite(file, { fileMustExist: true, timeout: BUSY_MS });
+  try {
+    // SQLite flushes the file only after a pass during which nothing was written. Each pass is shorter than the last.
+    for (let pass = 0; pass < CHECKPOINT_PASSES; pass++) {
+      database.pragma('wal_checkpoint(passive)');
+    }
+  } finally {
+    database.close();
+  }
+};
+
 /** False if another connection is reading. It does not wait for that, since the whole thread would wait too. */
 export const truncateLog = (db: Kysely<Tables>): Promise<boolean> =>
   db.connection().execute(async (connection) => {
     await sql`pragma busy_timeout = 0`.execute(connection);
-    const { rows } = await sql<{ busy: number }>`pragma wal_checkpoint(truncate)`
-      .execute(connection)
-      .finally(() => sql`pragma busy_timeout = ${sql.lit(BUSY_MS)}`.execute(connection));
-    return rows[0]?.busy === 0;
+    const { busy } = await checkpoint(connection, 'truncate').finally(() =>
+      sql`pragma busy_timeout = ${sql.lit(BUSY_MS)}`.execute(connection),
+    );
+    return busy === 0;
   });
 
 /** Opens a database as it is, without upgrading it. */

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { dateAt, shiftDate, type LocalDate } from '@protocol/core/calendar';
 import { LIMITS, type Collection } from '@protocol/core/records';
 import type { RecordStore } from './recordStore';
@@ -36,6 +37,8 @@ export const firstLook = async (
     for (const row of await records.liveRows(collection, range, limit + 1 - rows.length)) {
       rows.push({ ...row, collection });
     }
+    // Other patients get their turns between reads.
+    await setImmediate();
   }
   return rows.length > limit ? undefined : { rows, completeFrom: shiftDate(today, -RECENT_DAYS) };
 };

@@ -1,4 +1,5 @@
-// A batch of long texts is stored a part at a time, so that other patients get their turns in between.
+// A batch of long texts or of scattered rows is stored a part at a time, so that other patients get their turns in between.
+import { COLLECTIONS } from '@protocol/core/records';
 import { keyOfRow } from '@protocol/core/sync';
 import type { WriteResult } from './applyWrites';
 import type { Write } from './checkWrite';
@@ -6,7 +7,9 @@ import type { RecordStore } from './recordStore';
 
 type Written = Omit<WriteResult, 'changed'>;
 
-const CHARACTERS_PER_PART = 400_000;
+const CHARACTERS_PER_PART = 200_000;
+// In a long history, a row with a random id changes index pages that no other row of its batch shares.
+const CHARACTERS_PER_RANDOM_ID = 1000;
 
 /** Roughly that of its JSON. */
 const lengthOf = (value: unknown): number => {
@@ -29,7 +32,7 @@ const partsOf = (writes: readonly Write[]): Write[][] => {
       room = CHARACTERS_PER_PART;
     }
     parts.at(-1)?.push(write);
-    room -= lengthOf(write.record);
+    room -= lengthOf(write.record) + (COLLECTIONS[write.collection].fieldsOfId ? 0 : CHARACTERS_PER_RANDOM_ID);
   }
   return parts;
 };
