@@ -47,3 +47,10 @@ test.each([
 ])('"%s" finds %j', (query, firstWords) => {
   expect(search(query).map(({ title }) => title.split(' ')[0])).toEqual(firstWords);
 });
+
+test('reading ahead takes each page once, in steps, and changes no result', () => {
+  const pages = ['Oil', 'Salt', 'Oil and salt'].map((text, index) => item(`Page ${index}`, '', [text]));
+  const ahead = indexContent(pages);
+  expect([ahead.readAhead(2), ahead('salt'), ahead.readAhead(2)]).toEqual([true, pages.slice(1), false]);
+  expect(ahead('oil')).toEqual([pages[0], pages[2]]);
+});

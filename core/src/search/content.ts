@@ -51,7 +51,11 @@ const forgivingFinderOf = (word: string): Finder => {
       wordsOf(text).some((other) => nearly.test(other) || nearly.test(stemmer(other))));
 };
 
-export type ContentSearch = (query: string) => ContentItem[];
+export interface ContentSearch {
+  (query: string): ContentItem[];
+  /** Prepares this many more pages, which a search would otherwise have to. False once all are ready. */
+  readAhead: (count: number) => boolean;
+}
 
 /**
  * Finds the items that hold every word: those with all of them in the title first, then in the summary or tags, each
@@ -70,7 +74,13 @@ export const indexContent = (items: readonly ContentItem[]): ContentSearch => {
     };
   });
 
-  return (typed) => {
+  let ready = 0;
+  const readAhead = (count: number): boolean => {
+    entries.slice(ready, (ready += count)).forEach(({ readBody }) => readBody());
+    return ready < entries.length;
+  };
+
+  const search = (typed: string): ContentItem[] => {
     // The longest word rules out the most items.
     const words = wordsOf(typed).sort((a, b) => b.length - a.length);
     if (words.length === 0) return [];
@@ -83,4 +93,5 @@ export const indexContent = (items: readonly ContentItem[]): ContentSearch => {
     }
     return [...inTitle, ...inAbout, ...inBody];
   };
+  return Object.assign(search, { readAhead });
 };

@@ -35,7 +35,8 @@ const Learn = (): ReactElement => {
   const [category, setCategory] = useState<Category>('guide');
   const [query, setQuery] = useState('');
   const isSearching = query.trim() !== '' && library?.length !== 0;
-  const matches = useSearch(library, query);
+  const [isFocused, setIsFocused] = useState(false);
+  const matches = useSearch(library, query, isFocused);
   const listed = isSearching ? matches : (library ?? front);
   const shown = useMemo(() => listed?.filter((item) => item.category === category) ?? [], [listed, category]);
   const elsewhere = CONTENT_CATEGORIES.map((section) => ({
@@ -57,6 +58,8 @@ const Learn = (): ReactElement => {
         returnKeyType="search"
         value={query}
         onChangeText={setQuery}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
       />
       <TextTabs
         label={t('learn.sections')}

@@ -10,7 +10,7 @@ const outcomeOf = (error: unknown): DeletionOutcome => {
   return isUnreachable(error) ? 'offline' : 'failed';
 };
 
-/** The device is wiped only once the server has erased the account. */
+/** The device is wiped only once the server has ended the account. */
 export const deleteAccount = async (): Promise<DeletionOutcome> => {
   try {
     await api.request('DELETE', '/me');
