@@ -8,6 +8,7 @@ import { followRenewals, readCertificate } from './http/certificate';
 import { handleError } from './http/errorHandler';
 import { refusePlainHttp } from './http/exposure';
 import { notFound } from './http/httpError';
+import { limitJsonBodies } from './http/jsonBodies';
 import { installLogging, loggingOptions, type LogStream } from './http/logging';
 import type { Api } from './http/routes';
 import { installSchemas } from './http/schemas';
@@ -44,6 +45,7 @@ export const buildApp = async (services: Services, { webRoot, log }: AppOptions 
   api.setErrorHandler(handleError);
   api.setNotFoundHandler((_request, reply) => reply.code(404).send(notFound().body));
   await api.register(compress, { encodings: ['gzip'], globalDecompression: false, zlibOptions: GZIP_OPTIONS });
+  limitJsonBodies(api);
   await installSchemas(api);
 
   for (const routes of OPEN_ROUTES) {

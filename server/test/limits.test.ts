@@ -109,3 +109,28 @@ test.each([
   const reply = await server.app.inject({ method, url, headers, body });
   expect([reply.statusCode, reply.json().message]).toEqual([400, 'JSON may be nested up to 20 levels deep']);
 });
+
+const namesOf = (count) => Object.fromEntries(Array.from({ length: count }, (_, index) => [`name${index}`, 0]));
+
+test.each([
+  ['600,000 values', Array(599_000).fill(0), Array(600_001).fill(0)],
+  ['50,000 objects, lists and names', Array(49_000).fill({}), Array(25_001).fill({ name: 0 })],
+  ['500 names in one object', [namesOf(500), namesOf(500)], { ...namesOf(500), inner: {}, last: 0 }],
+])('a body may hold %s, and is refused unread past that', async (limit, within, past) => {
+  const put = (extra) => patient.call('PUT', '/meals/dinner', { ...meal({ id: 'dinner' }), extra });
+  expect(await put(past)).toMatchObject({ status: 413, body: { message: `JSON may hold up to ${limit}` } });
+  expect((await patient.call('POST', '/auth/code', { past })).status).toBe(413);
+  expect((await put(within)).status).toBe(200);
+});
+
+test("a patient's writing counts as one value, whatever marks it holds", async () => {
+  const entries = ['"[{:,\\'.repeat(1000), `${'[:'.repeat(1000)}\\`, '['.repeat(30)].map((body) =>
+    journalEntry({ body }),
+  );
+  const writes = entries.map(({ id, ...fields }) => ({ collection: 'journal-entries', id, stamp: 5, fields }));
+  const { status, body } = await patient.call('POST', '/sync', { protocol: SYNC_PROTOCOL, writes });
+  expect([status, body.refused]).toEqual([200, []]);
+  for (const entry of entries) {
+    expect((await patient.records.get('journal-entries', entry.id)).body).toBe(entry.body);
+  }
+});

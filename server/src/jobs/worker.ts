@@ -2,6 +2,7 @@
 import { adherenceIn, type Adherence } from '@protocol/core/adherence';
 import type { DateRange } from '@protocol/core/calendar';
 import type { Collection, Writer } from '@protocol/core/records';
+import type { RowKey } from '@protocol/core/sync';
 import type { Db } from '../db/database';
 import { connectForReading, type DatabaseAddress } from '../db/reading';
 import { accountDeleted, HttpError } from '../http/httpError';
@@ -9,7 +10,7 @@ import { readAdherenceInputs } from '../records/adherenceInputs';
 import type { Write } from '../records/checkWrite';
 import type { WritePlan } from '../records/planWrites';
 import { RecordStore } from '../records/recordStore';
-import { listRecords } from '../records/rest';
+import { getRecord, listRecords, standingRecord } from '../records/rest';
 
 const JOBS = {
   writes: (
@@ -20,6 +21,9 @@ const JOBS = {
     records: RecordStore,
     { collection, cursor }: { collection: Collection; cursor?: string },
   ): ReturnType<typeof listRecords> => listRecords(records, collection, cursor),
+  record: (records: RecordStore, { collection, id }: RowKey): Promise<object> => getRecord(records, collection, id),
+  standing: (records: RecordStore, { collection, id }: RowKey): Promise<object | undefined> =>
+    standingRecord(records, collection, id),
   adherence: async (records: RecordStore, range: DateRange, now: number): Promise<Adherence> => {
     const { plan, marks, today } = await readAdherenceInputs(records, range, now);
     return adherenceIn(plan, marks, range, today);

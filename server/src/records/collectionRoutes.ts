@@ -1,4 +1,5 @@
 import { COLLECTION_NAMES, COLLECTIONS, type Collection } from '@protocol/core/records';
+import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Api, Routes } from '../http/routes';
 import { runHeavyJob } from '../jobs/heavyJobs';
@@ -10,13 +11,13 @@ import {
   listQuerySchema,
   listRecords,
   putBodySchema,
-  putRecord,
   recordParamsSchema,
+  standingRecord,
   writeOfBody,
 } from './rest';
 
-// A page sorts whole days, and nothing stops all of a collection from falling on one.
-const MOST_LISTED_IN_PLACE = 10_000;
+// A page sorts whole days, a meal is graded against its day, and nothing stops all records from falling on one.
+const MOST_READ_IN_PLACE = 3000;
 
 const addRoutes = (api: Api, services: Services, collection: Collection): void => {
   const record = presentedSchema(collection);
@@ -24,6 +25,8 @@ const addRoutes = (api: Api, services: Services, collection: Collection): void =
   // The writing routes of a read-only collection exist only to refuse clearly.
   const hide = !COLLECTIONS[collection].writers.includes('patient');
   const page = z.object({ items: z.array(record), next: z.string().nullable() });
+  const readsMuch = async ({ patient }: FastifyRequest): Promise<boolean> =>
+    collection === 'meals' && patient.records.holdsMoreThan(collection, MOST_READ_IN_PLACE);
 
   api.get(
     `/${collection}`,
@@ -31,19 +34,27 @@ const addRoutes = (api: Api, services: Services, collection: Collection): void =
     async (request) => {
       const { records } = request.patient;
       const { cursor } = request.query;
-      return (await records.holdsMoreThan(collection, MOST_LISTED_IN_PLACE))
+      return (await records.holdsMoreThan(collection, MOST_READ_IN_PLACE))
         ? runHeavyJob(services, request, 'list', { collection, cursor })
         : listRecords(records, collection, cursor);
     },
   );
-  api.get(`/${collection}/:id`, { schema: { ...common, response: { 200: record } } }, ({ patient, params }) =>
-    getRecord(patient.records, collection, params.id),
-  );
+  api.get(`/${collection}/:id`, { schema: { ...common, response: { 200: record } } }, async (request) => {
+    const { id } = request.params;
+    return (await readsMuch(request))
+      ? runHeavyJob(services, request, 'record', { collection, id })
+      : getRecord(request.patient.records, collection, id);
+  });
   api.put(
     `/${collection}/:id`,
     { schema: { ...common, hide, body: putBodySchema(collection), response: { 200: record } } },
-    ({ patient, params, body }) =>
-      putRecord(patient.records, 'patient', writeOfBody('patient', collection, params.id, body)),
+    async (request) => {
+      const [{ records }, { id }] = [request.patient, request.params];
+      await records.writeAll('patient', [writeOfBody('patient', collection, id, request.body)]);
+      return (await readsMuch(request))
+        ? runHeavyJob(services, request, 'standing', { collection, id })
+        : standingRecord(records, collection, id);
+    },
   );
   // Deleting a device means disconnecting it, which is the wearables' route.
   if (collection !== 'devices') {

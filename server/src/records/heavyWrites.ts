@@ -1,4 +1,4 @@
-// Most writes read only their own rows. Those that may read thousands are told apart here, by counts that stop early.
+// Most writes read only their own rows. Those that may read or check thousands of things are told apart here, by counts that stop early.
 import { COLLECTIONS, dateField, splitDatedId, type Collection } from '@protocol/core/records';
 import { shiftDate } from '@protocol/core/calendar';
 import type { SelectQueryBuilder } from 'kysely';
@@ -12,6 +12,7 @@ type Rows = SelectQueryBuilder<Tables, 'records', { id: string }>;
 const MOST_COUNTED = 100_000;
 const MOST_READ = 2000;
 const MOST_VERSIONS_WRITTEN = 200;
+const MOST_LIST_ITEMS = 2000;
 
 export const exceeds = async (rows: Rows, most: number): Promise<boolean> =>
   Boolean(await rows.clearSelect().select('collection').limit(1).offset(most).executeTakeFirst());
@@ -41,6 +42,18 @@ const hasManyNeighbours = async (held: Rows, writes: readonly Write[]): Promise<
   );
 };
 
+/** Each may be wrong, and the schemas work out a message for every one that is. It stops once past `most`. */
+const listItemsIn = (value: unknown, most: number): number => {
+  if (typeof value !== 'object' || value === null) {
+    return 0;
+  }
+  let count = Array.isArray(value) ? value.length : 0;
+  for (const member of count > most ? [] : Object.values(value)) {
+    count += listItemsIn(member, most - count);
+  }
+  return count;
+};
+
 const CHECKS: Partial<Record<Collection, typeof hasManyVersions>> = {
   tasks: hasManyVersions,
   readings: hasManyNeighbours,
@@ -52,6 +65,9 @@ export const isHeavy = async (
   writes: readonly Write[],
   feedLength: number,
 ): Promise<boolean> => {
+  if (writes.reduce((count, { record }) => count + listItemsIn(record, MOST_LIST_ITEMS), 0) > MOST_LIST_ITEMS) {
+    return true;
+  }
   for (const collection of new Set(writes.map((write) => write.collection))) {
     const held = (): Rows =>
       db.selectFrom('records').select('id').where('owner', '=', owner).where('collection', '=', collection);

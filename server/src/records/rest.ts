@@ -63,7 +63,7 @@ export const listRecords = async (
 };
 
 /** The record, or its marker if a delete stands. */
-const standingRecord = async (
+export const standingRecord = async (
   records: RecordStore,
   collection: Collection,
   id: string,
@@ -96,11 +96,6 @@ export const writeOfBody = (writer: Writer, collection: Collection, id: string, 
     ...(collection === 'tasks' && { source: TASK_SOURCES[writer] }),
   };
   return { collection, id, stamp: sent.updatedAt ? Date.parse(sent.updatedAt) : null, record: { ...implied, ...sent } };
-};
-
-export const putRecord = async (records: RecordStore, writer: Writer, write: Write): Promise<object | undefined> => {
-  await records.writeAll(writer, [write]);
-  return standingRecord(records, write.collection, write.id);
 };
 
 export const deleteRecord = async (
