@@ -1,5 +1,5 @@
 import SQLite from 'better-sqlite3';
-import { Kysely, sql, SqliteDialect, SqliteIntrospector, type Dialect } from 'kysely';
+import { Kysely, sql, SqliteDialect, SqliteIntrospector, type Dialect, type SqliteDatabase } from 'kysely';
 import type { FolderLock } from './folderLock';
 import { withStatementCache } from './statementCache';
 import type { Tables } from './tables';
@@ -67,8 +67,13 @@ export const truncateLog = (db: Kysely<Tables>): Promise<boolean> =>
   });
 
 /** Opens a database as it is, without upgrading it. */
-export const readOnlySqlite = (file: string): Kysely<Tables> =>
-  new Kysely({ dialect: new SqliteDialect({ database: async () => new SQLite(file, { readonly: true }) }) });
+export const readOnlySqlite = (file: string): Kysely<Tables> => {
+  const open = async (): Promise<SqliteDatabase> => {
+    const database = new SQLite(file, { readonly: true });
+    return withStatementCache(database, () => database.close());
+  };
+  return new Kysely({ dialect: new SqliteDialect({ database: open }) });
+};
 
 export const withSqliteFile = async <T>(file: string, read: (db: Kysely<Tables>) => Promise<T>): Promise<T> => {
   const db = readOnlySqlite(file);

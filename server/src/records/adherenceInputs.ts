@@ -16,10 +16,11 @@ export const readAdherenceInputs = async (
   range: DateRange,
   now: number,
 ): Promise<AdherenceInputs> => {
-  const completions = (await records.liveRows('completions', wholeWeeksOf(range))).map((row) => ({
-    ...splitDatedId(row.id),
-    status: fieldsIn(row)?.status as Completion['status'],
-  }));
+  const completions = (await records.liveRows('completions', wholeWeeksOf(range))).map((row) => {
+    // Spreading these two would take longer than reading the row.
+    const { taskId, date } = splitDatedId(row.id);
+    return { taskId, date, status: fieldsIn(row)?.status as Completion['status'] };
+  });
   return {
     plan: buildPlan(await records.all('tasks')),
     marks: buildMarks(completions),
