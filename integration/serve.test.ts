@@ -2,7 +2,10 @@ import { once } from 'node:events';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { connect } from 'node:net';
 import { join } from 'node:path';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { endAccount } from '../server/src/auth/eraseAccount';
+import { openServices } from '../server/src/services';
+import { readSettings } from '../server/src/settings';
 import { reading } from '../server/test/support/records';
 import { isOnPostgres, runSql } from '../server/test/support/testDatabase';
 import { newInstallation } from './support/builtServer';
@@ -51,6 +54,18 @@ test.each(['DATA_DIR', 'LEDGER_DIR'])('a %s that cannot be written is named', as
   writeFileSync(file, '');
   const environment = { DATA_DIR: join(clinic.folder, 'new'), DATABASE_URL: '', [setting]: join(file, 'below') };
   await expect(clinic.command(['serve'], environment)).rejects.toThrow(`${setting}: Cannot write to ${file}/below`);
+});
+
+test('a start finishes an erasure that the last stop cut short', async () => {
+  const { user } = await clinic.server.signIn('leaving@example.com');
+  await clinic.server.stop();
+  const services = await openServices(readSettings({ DATA_DIR: clinic.dataDir, DATABASE_URL: clinic.databaseUrl }));
+  onTestFinished(() => services.db.destroy());
+  const rowsLeft = () => services.db.selectFrom('records').select('id').where('owner', '=', user.id).execute();
+  await endAccount(services, user.id);
+  expect(await rowsLeft()).toHaveLength(1);
+  await clinic.server.start();
+  await expect.poll(rowsLeft, { timeout: 15_000 }).toEqual([]);
 });
 
 test('a stop answers the request in flight, and is not held up by idle or hung connections', async () => {

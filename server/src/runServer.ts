@@ -1,4 +1,5 @@
 import { buildApp } from './app';
+import { eraseOwnerlessRecords } from './auth/eraseAccount';
 import { checkExposure } from './http/exposure';
 import { everyHour } from './http/housekeeping';
 import { problemsOnly } from './http/logging';
@@ -37,6 +38,7 @@ export const runServer = async (
   const app = await buildApp(services, { webRoot, log: sample ? problemsOnly(process.stderr) : process.stderr });
   await repeatEndings(services);
   everyHour(app, 'replaced data', () => dropReplacedData(services));
+  everyHour(app, 'erasures', () => eraseOwnerlessRecords(services), { atStart: true });
   if (sample) {
     await (await import('./sample')).addSampleData(services, new Intl.DateTimeFormat().resolvedOptions().timeZone);
   }

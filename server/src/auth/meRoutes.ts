@@ -1,10 +1,9 @@
 import { setTimeout as wait } from 'node:timers/promises';
 import { livedTimeField, PROFILE_ID, profileFields, userSchema } from '@protocol/core/records';
 import { z } from 'zod';
-import { everyHour } from '../http/housekeeping';
 import type { Routes } from '../http/routes';
 import { readUser } from './accounts';
-import { endAccount, eraseHistory, eraseOwnerlessRecords } from './eraseAccount';
+import { endAccount, eraseHistory } from './eraseAccount';
 
 // Many years take longer to erase than a phone waits, so the rest goes after the reply.
 const ERASURE_WAIT_MS = 3000;
@@ -41,5 +40,4 @@ export const meRoutes: Routes = (api, services) => {
     await Promise.race([erased, wait(ERASURE_WAIT_MS, undefined, { ref: false })]);
     return reply.code(204).send();
   });
-  everyHour(api, 'erasures', () => eraseOwnerlessRecords(services));
 };

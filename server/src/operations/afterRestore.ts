@@ -3,6 +3,7 @@ import { existsSync } from 'node:fs';
 import { readdir } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 import { sql } from 'kysely';
+import { eraseOwnerlessRecords } from '../auth/eraseAccount';
 import type { Db } from '../db/database';
 import { copyPrivately, moveEntries, removeAll } from '../disk';
 import { namedFiles } from '../media/namedFiles';
@@ -108,6 +109,7 @@ const recoverFrom = async (opened: ReplacedDatabase[], services: Services, plan:
   await db.updateTable('feeds').set({ epoch: newEpoch() }).execute();
   const endedAgain = await repeatEndings(services, plan.hasLedger);
   endedAgain.account += erased;
+  await eraseOwnerlessRecords(services);
   if (!plan.isMove || sources.length > 0) {
     await endStaleSessions(db, sources);
   }

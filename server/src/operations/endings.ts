@@ -1,4 +1,4 @@
-import { eraseAccount, eraseOwnerlessRecords } from '../auth/eraseAccount';
+import { eraseAccount } from '../auth/eraseAccount';
 import { RecordStore } from '../records/recordStore';
 import type { Services } from '../services';
 import { removeLink } from '../wearables/linking';
@@ -48,9 +48,7 @@ const endNoted = async <Row extends { id: string }>(
 export const eraseDeletedAccounts = async (services: Services): Promise<number> => {
   await shareEndings(services);
   const [notes, users] = [await readNotes(services.settings, 'account'), services.db.selectFrom('users').select('id')];
-  const count = await endNoted(notes, users, ({ id }) => eraseAccount(services, id));
-  await eraseOwnerlessRecords(services);
-  return count;
+  return endNoted(notes, users, ({ id }) => eraseAccount(services, id));
 };
 
 /** Ends whatever the ledger says has ended, after a restore or a crash. With no ledger, no access can be trusted. */
