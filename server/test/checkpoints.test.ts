@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { copyFileSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { copyFileSync, mkdtempSync, readdirSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import SQLite from 'better-sqlite3';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { checkpoint, DATABASE_FILE } from '../src/db/sqlite';
+import { eraseOwnerlessRecords } from '../src/auth/eraseAccount';
+import { checkpoint, DATABASE_FILE, truncateLog } from '../src/db/sqlite';
 import { checkpointAside, keepLogShort } from '../src/jobs/checkpoints';
 import { connectTo } from './support/testDatabase';
 
@@ -58,6 +59,18 @@ test('a reader holds the copying up without holding up writes, and it resumes af
   reader.close();
   await expect.poll(() => uncopiedPages(db), PATIENTLY).toBe(0);
   expect([rowsIn(file), onFailure.mock.calls]).toEqual([2, []]);
+});
+
+test('a log that a reader kept an erasure from emptying is emptied by the next look for erasures', async () => {
+  const { db, file } = await openWithThread();
+  await write(db, 1);
+  const reader = new SQLite(file, { readonly: true });
+  reader.exec('begin; select count(*) from filler');
+  await sql`delete from filler`.execute(db);
+  expect(await truncateLog(db)).toBe(false);
+  reader.close();
+  await eraseOwnerlessRecords({ db });
+  expect(statSync(`${file}-wal`).size).toBe(0);
 });
 
 test('a stop during a checkpoint leaves one whole file', async () => {

@@ -4,6 +4,9 @@ import { LIMITS } from './limits';
 
 const YEARS_MESSAGE = 'Use a date from 2000 to 2100';
 
+/** Room for nanoseconds and an offset. */
+const LONGEST_TIME = 40;
+
 const isInSupportedYears = (text: string): boolean => {
   const date = text.slice(0, 10);
   return date >= LIMITS.firstDate && date <= LIMITS.lastDate;
@@ -26,6 +29,7 @@ export const dateField = z.iso
 
 export const livedTimeField = z.iso
   .datetime({ offset: true, error: 'Use a time with its UTC offset, such as 2027-01-06T07:30:00-05:00', abort: true })
+  .max(LONGEST_TIME, 'Use fewer digits after the seconds')
   .refine(isInSupportedYears, YEARS_MESSAGE);
 
 export const clockTimeField = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Use a 24-hour time written as HH:mm');

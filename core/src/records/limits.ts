@@ -3,6 +3,8 @@ const MB = 1024 * 1024;
 export const LIMITS = {
   jsonBodyBytes: 5 * MB,
   writesPerSync: 1000,
+  /** Of a patient's record as JSON. A sensor's day with a value every five seconds takes under half. */
+  recordCharacters: 250_000,
   photoBytes: 10 * MB,
   pdfBytes: 50 * MB,
   videoBytes: 1024 * MB,

@@ -47,7 +47,11 @@ const eraseRecords = async (db: Db, owner: string): Promise<void> => {
 
 /** SQLite's log still holds the old pages. PostgreSQL's dead rows are left to autovacuum. */
 const clearLog = async (db: Db): Promise<void> => {
-  for (let tries = isSqlite(db) ? LOG_TRIES : 0; tries > 0 && !(await truncateLog(db)); tries--) {
+  for (let tries = isSqlite(db) ? LOG_TRIES : 0; tries > 0; tries--) {
+    await keepLogShort(db);
+    if (await truncateLog(db)) {
+      return;
+    }
     await wait(LOG_RETRY_MS);
   }
 };
@@ -72,6 +76,8 @@ export const eraseOwnerlessRecords = async (services: Services): Promise<void> =
       await eraseHistory(services, owner);
     }
   }
+  // A long backup may have been reading the log when the last one ended.
+  await clearLog(db);
 };
 
 /** After this nobody can reach the account, and its address is free. `eraseHistory` must follow. */

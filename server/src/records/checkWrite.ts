@@ -2,6 +2,7 @@ import { DAY_MS, hasBegunOnEarth, instantOf } from '@protocol/core/calendar';
 import {
   COLLECTIONS,
   idField,
+  LIMITS,
   providerOfId,
   PROVIDERS,
   type Collection,
@@ -78,6 +79,10 @@ export const checkWrite = (writer: Writer, write: Write, now: number): CheckedWr
   const record = parseOrRefuse(schemaOf(collection), draft);
   checkTimes(collection, record, now);
   const fields = fieldsOf(collection, record);
+  const data = JSON.stringify(fields);
+  if (writer === 'patient' && data.length > LIMITS.recordCharacters) {
+    throw new HttpError(400, `A record may take up to ${LIMITS.recordCharacters.toLocaleString('en')} characters`);
+  }
   return {
     key,
     collection,
@@ -85,7 +90,7 @@ export const checkWrite = (writer: Writer, write: Write, now: number): CheckedWr
     stamp,
     kind,
     day: dayOfRow(collection, id, fields) ?? '',
-    data: JSON.stringify(fields),
+    data,
     task_source: collection === 'tasks' ? (record.source as Task['source']) : null,
   };
 };

@@ -18,6 +18,7 @@ import {
 
 // A page sorts whole days, a meal is graded against its day, and nothing stops all records from falling on one.
 const MOST_READ_IN_PLACE = 3000;
+const MOST_SENSOR_DAYS_IN_PLACE = 8;
 
 const addRoutes = (api: Api, services: Services, collection: Collection): void => {
   const record = presentedSchema(collection);
@@ -34,7 +35,11 @@ const addRoutes = (api: Api, services: Services, collection: Collection): void =
     async (request) => {
       const { records } = request.patient;
       const { cursor } = request.query;
-      return (await records.holdsMoreThan(collection, MOST_READ_IN_PLACE))
+      // A list of readings looks through the sensor days too.
+      const isLong =
+        (await records.holdsMoreThan(collection, MOST_READ_IN_PLACE)) ||
+        (collection === 'readings' && (await records.holdsMoreThan('sensor-days', MOST_SENSOR_DAYS_IN_PLACE)));
+      return isLong
         ? runHeavyJob(services, request, 'list', { collection, cursor })
         : listRecords(records, collection, cursor);
     },

@@ -40,15 +40,28 @@ export const saving = <C extends Collection>(collection: C, record: DraftOf<C>):
 
 export const removing = (collection: Collection, id: string): Write => ({ collection, id, stamp: null, record: null });
 
+/** Stands for the data of a long row, since hundreds of those must not be read at once. */
+export const UNREAD = '';
+
+const SHORT_DATA = sql<string | null>`case when octet_length(data) > 4000 then ${sql.lit(UNREAD)} else data end`;
+
 const selectChanges = prepared((db, owner: string, after: number, through: number, limit: number) =>
   db
     .selectFrom('records')
-    .select(['collection', 'id', 'stamp', 'data', 'seq'])
+    .select(['collection', 'id', 'stamp', SHORT_DATA.as('data'), 'seq'])
     .where('owner', '=', owner)
     .where('seq', '>', after)
     .where('seq', '<=', through)
     .orderBy('seq')
     .limit(limit),
+);
+
+const selectChange = prepared((db, owner: string, seq: number) =>
+  db
+    .selectFrom('records')
+    .select(['collection', 'id', 'stamp', 'data'])
+    .where('owner', '=', owner)
+    .where('seq', '=', seq),
 );
 
 /** One owner's records, and the shared library. Nothing here can reach another patient's rows. */
@@ -130,7 +143,7 @@ export class RecordStore {
     return readFeeds(this.context.db, this.owner);
   }
 
-  /** The rows after place `after`, up to and including place `through`, in order. */
+  /** The rows after place `after`, up to and including place `through`, in order. Long ones are `UNREAD`. */
   changes(
     feed: 'own' | 'library',
     after: number,
@@ -138,6 +151,11 @@ export class RecordStore {
     limit: number,
   ): Promise<(SentRow & { seq: number })[]> {
     return selectChanges(this.context.db, feed === 'own' ? this.owner : LIBRARY, after, through, limit);
+  }
+
+  /** The whole row at this place. Undefined if it has been written again since, and so has a later place. */
+  async change(feed: 'own' | 'library', seq: number): Promise<SentRow | undefined> {
+    return (await selectChange(this.context.db, feed === 'own' ? this.owner : LIBRARY, seq))[0];
   }
 
   /** Stores the writes that pass and reports the others. */

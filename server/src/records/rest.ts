@@ -18,7 +18,11 @@ import { findWearableReading, pageOfReadings } from './wearableReadings';
 // What the REST routes do with a record, for the patient and for the clinic alike.
 
 const ITEMS_PER_PAGE = 1000;
-const SENSOR_DAYS_PER_PAGE = 50;
+const LONG_ITEMS_PER_PAGE: Partial<Record<Collection, number>> = {
+  'sensor-days': 20,
+  imports: 20,
+  'journal-entries': 100,
+};
 
 export const listQuerySchema = z.object({
   cursor: z
@@ -55,7 +59,7 @@ export const listRecords = async (
   const after: ListPosition = [day, id && parseOrRefuse(z.object({ cursor: idField }), { cursor: id }).cursor];
   const { items, next } = await (collection === 'readings'
     ? pageOfReadings(records, after, ITEMS_PER_PAGE)
-    : records.page(collection, after, collection === 'sensor-days' ? SENSOR_DAYS_PER_PAGE : ITEMS_PER_PAGE));
+    : records.page(collection, after, LONG_ITEMS_PER_PAGE[collection] ?? ITEMS_PER_PAGE));
   return {
     items: await presentRecords(records, collection, items),
     next: next && `${next[0]}~${Buffer.from(next[1]).toString('base64url')}`,

@@ -6,7 +6,7 @@ import type { Write } from './checkWrite';
 import type { Feed } from './feeds';
 import { firstLook } from './firstLook';
 import { redateTasks } from './misdatedTasks';
-import type { RecordStore } from './recordStore';
+import { UNREAD, type RecordStore } from './recordStore';
 import { fieldsIn, type SentRow } from './storedRows';
 import { writeInParts } from './writeInParts';
 
@@ -45,10 +45,13 @@ const pull = async (
   while (seq < through && rows.length < most && room >= 0) {
     const wanted = Math.min(ROWS_PER_READ, most - rows.length);
     const found = await records.changes(feed, seq, through, wanted);
-    for (const row of found) {
-      rows.push(row);
-      seq = row.seq;
-      if ((room -= row.data?.length ?? 0) < 0) {
+    for (const listed of found) {
+      const row = listed.data === UNREAD ? await records.change(feed, listed.seq) : listed;
+      seq = listed.seq;
+      if (row) {
+        rows.push(row);
+      }
+      if ((room -= row?.data?.length ?? 0) < 0) {
         break;
       }
     }
