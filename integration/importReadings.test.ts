@@ -420,3 +420,13 @@ test("a year of a sensor's values takes under 1.5 MB, reaches another phone, and
   const again = await second.preview(series('Sensor glucose', 2000, 5), { timezone: 'Asia/Tokyo' });
   expect(again).toMatchObject({ sensor: [], heldSensorCount: 2000 });
 }, 120_000);
+
+test('an import of any size is stored 5,000 readings at a time at most', async () => {
+  const reading = { type: 'glucose', value: 90, unit: 'mg/dL', measuredAt: '2020-01-01T07:00:00Z' };
+  const fresh = Array(150_000).fill(reading);
+  const preview = { fileName: '', layout: '', answers: {}, fresh, untimed: new Set(), sensor: [], lookAlikes: [] };
+  const sizes = [];
+  const commit = async (changes) => sizes.push(changes.filter(({ collection }) => collection === 'readings').length);
+  await storeImport({ range: async () => [], commit }, preview, { id: 'file', importedAt: reading.measuredAt });
+  expect(sizes).toEqual(Array(30).fill(5000));
+});

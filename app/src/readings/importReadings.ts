@@ -49,7 +49,9 @@ export interface ImportPreview
 const LONGEST_PAUSE_MS = 40;
 const READING_SHARE = 0.8;
 // Each commit rewrites the index of all readings, so a fixed number of them keeps the time linear.
-const MOST_COMMITS = 20;
+const USUAL_COMMITS = 20;
+// More would touch more keys than an older Android's storage takes at once.
+const MOST_PARTS_PER_COMMIT = 10;
 const SENSOR_DAYS_PER_PART = 28;
 
 const letScreenDraw = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
@@ -132,7 +134,7 @@ const commitInTurn = async <Item>(
   changesOf: (item: Item) => Change[],
   onProgress: OnProgress,
 ): Promise<void> => {
-  const groups = inGroupsOf(Math.ceil(items.length / MOST_COMMITS), items);
+  const groups = inGroupsOf(Math.min(Math.ceil(items.length / USUAL_COMMITS), MOST_PARTS_PER_COMMIT), items);
   for (const [place, group] of groups.entries()) {
     await replica.commit(group.flatMap(changesOf));
     onProgress((place + 1) / groups.length);

@@ -1,10 +1,9 @@
 // Most writes read only their own rows. Those that may read or check thousands of things are told apart here, by counts that stop early.
-import { COLLECTIONS, dateField, idField, splitDatedId, type Collection } from '@protocol/core/records';
+import { COLLECTIONS, dateField, splitDatedId, type Collection } from '@protocol/core/records';
 import { shiftDate } from '@protocol/core/calendar';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import type { SelectQueryBuilder } from 'kysely';
 import type { Db } from '../db/database';
 import type { Tables } from '../db/tables';
-import { HttpError } from '../http/httpError';
 import type { Write } from './checkWrite';
 
 type Rows = SelectQueryBuilder<Tables, 'records', { id: string }>;
@@ -14,10 +13,6 @@ const MOST_COUNTED = 100_000;
 const MOST_READ = 2000;
 const MOST_VERSIONS_WRITTEN = 200;
 const MOST_LIST_ITEMS = 2000;
-const MOST_STORED_BYTES = 200_000;
-
-// What stands of a record may be sent back, so no worker can make more than this harmless.
-const REFUSED_STORED_BYTES = 5_000_000;
 
 export const exceeds = async (rows: Rows, most: number): Promise<boolean> =>
   Boolean(await rows.clearSelect().select('collection').limit(1).offset(most).executeTakeFirst());
@@ -47,18 +42,6 @@ const hasManyNeighbours = async (held: Rows, writes: readonly Write[]): Promise<
   );
 };
 
-/** Even the shortest write reads all of its record, and each edit checks it again. */
-const hasLongRecords = async (held: Rows, writes: readonly Write[]): Promise<boolean> => {
-  const ids = writes.map(({ id }) => id).filter((id) => idField.safeParse(id).success);
-  const sized = held.select(sql<number | null>`octet_length(data)`.as('bytes')).where('id', 'in', ids);
-  const sizes = new Map((ids.length > 0 ? await sized.execute() : []).map(({ id, bytes }) => [id, bytes]));
-  const total = ids.reduce((sum, id) => sum + (sizes.get(id) ?? 0), 0);
-  if (total > REFUSED_STORED_BYTES && writes.length > 1) {
-    throw new HttpError(413, 'writes: These change too many long records. Send fewer at once');
-  }
-  return total > MOST_STORED_BYTES;
-};
-
 /** Each may be wrong, and the schemas work out a message for every one that is. It stops once past `most`. */
 const listItemsIn = (value: unknown, most: number): number => {
   if (typeof value !== 'object' || value === null) {
@@ -74,26 +57,30 @@ const listItemsIn = (value: unknown, most: number): number => {
 const CHECKS: Partial<Record<Collection, typeof hasManyVersions>> = {
   tasks: hasManyVersions,
   readings: hasManyNeighbours,
-  'sensor-days': hasLongRecords,
-  imports: hasLongRecords,
-  'journal-entries': hasLongRecords,
 };
 
-/** Throws if they are too heavy even for a worker, which is why every check is made. */
 export const isHeavy = async (
   db: Db,
   owner: string,
   writes: readonly Write[],
   feedLength: number,
 ): Promise<boolean> => {
-  let isFound = writes.reduce((count, { record }) => count + listItemsIn(record, MOST_LIST_ITEMS), 0) > MOST_LIST_ITEMS;
+  if (writes.reduce((count, { record }) => count + listItemsIn(record, MOST_LIST_ITEMS), 0) > MOST_LIST_ITEMS) {
+    return true;
+  }
   for (const collection of new Set(writes.map((write) => write.collection))) {
     const held = (): Rows =>
       db.selectFrom('records').select('id').where('owner', '=', owner).where('collection', '=', collection);
     const isCounted = feedLength > Math.max(MOST_COUNTED, COLLECTIONS[collection].cap - 2 * writes.length);
-    const own = writes.filter((write) => write.collection === collection);
-    isFound =
-      (await CHECKS[collection]?.(held(), own)) || isFound || (isCounted && (await exceeds(held(), MOST_COUNTED)));
+    if (
+      (isCounted && (await exceeds(held(), MOST_COUNTED))) ||
+      (await CHECKS[collection]?.(
+        held(),
+        writes.filter((write) => write.collection === collection),
+      ))
+    ) {
+      return true;
+    }
   }
-  return isFound;
+  return false;
 };
