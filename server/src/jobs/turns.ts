@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { HttpError } from '../http/httpError';
 
 /** Runs each patient's jobs one after another, and refuses more than `most` at once. */
@@ -13,7 +14,8 @@ export class Turns {
         headers: { 'retry-after': '5' },
       });
     }
-    const result = line.last.then(job);
+    // SQLite answers without yielding, so only this pause lets others' requests in between.
+    const result = line.last.then(() => setImmediate()).then(job);
     line.last = result.catch(() => undefined);
     line.length += 1;
     this.lines.set(patientId, line);
@@ -26,3 +28,8 @@ export class Turns {
     }
   }
 }
+
+const MOST_PAGES_PER_PATIENT = 20;
+
+/** For syncs and lists. One page is quick to make, but many at once would keep everyone waiting. */
+export const pageTurns = new Turns(MOST_PAGES_PER_PATIENT);

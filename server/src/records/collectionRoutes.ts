@@ -3,6 +3,7 @@ import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Api, Routes } from '../http/routes';
 import { runHeavyJob } from '../jobs/heavyJobs';
+import { pageTurns } from '../jobs/turns';
 import type { Services } from '../services';
 import { presentedSchema } from './presentRecords';
 import {
@@ -41,7 +42,7 @@ const addRoutes = (api: Api, services: Services, collection: Collection): void =
         (collection === 'readings' && (await records.holdsMoreThan('sensor-days', MOST_SENSOR_DAYS_IN_PLACE)));
       return isLong
         ? runHeavyJob(services, request, 'list', { collection, cursor })
-        : listRecords(records, collection, cursor);
+        : pageTurns.take(records.owner, () => listRecords(records, collection, cursor));
     },
   );
   api.get(`/${collection}/:id`, { schema: { ...common, response: { 200: record } } }, async (request) => {

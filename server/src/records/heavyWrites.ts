@@ -1,7 +1,8 @@
 // Most writes read only their own rows. Those that may read or check thousands of things are told apart here, by counts that stop early.
-import { COLLECTIONS, dateField, splitDatedId, type Collection } from '@protocol/core/records';
+import { COLLECTIONS, dateField, idField, splitDatedId, type Collection } from '@protocol/core/records';
 import { shiftDate } from '@protocol/core/calendar';
-import type { SelectQueryBuilder } from 'kysely';
+import { keyOfRow } from '@protocol/core/sync';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Db } from '../db/database';
 import type { Tables } from '../db/tables';
 import type { Write } from './checkWrite';
@@ -13,6 +14,9 @@ const MOST_COUNTED = 100_000;
 const MOST_READ = 2000;
 const MOST_VERSIONS_WRITTEN = 200;
 const MOST_LIST_ITEMS = 2000;
+const MOST_STORED_BYTES = 200_000;
+
+const WITH_LONG_RECORDS: readonly Collection[] = ['sensor-days', 'imports', 'journal-entries'];
 
 export const exceeds = async (rows: Rows, most: number): Promise<boolean> =>
   Boolean(await rows.clearSelect().select('collection').limit(1).offset(most).executeTakeFirst());
@@ -42,6 +46,29 @@ const hasManyNeighbours = async (held: Rows, writes: readonly Write[]): Promise<
   );
 };
 
+/** Even the shortest write reads all of its record, and each edit checks it again. Short records are not counted. */
+export const storedBytesOf = async (db: Db, owner: string, writes: readonly Write[]): Promise<number> => {
+  const long = writes.filter(
+    ({ collection, id }) => WITH_LONG_RECORDS.includes(collection) && idField.safeParse(id).success,
+  );
+  if (long.length === 0) {
+    return 0;
+  }
+  const rows = await db
+    .selectFrom('records')
+    .select(['collection', 'id', sql<number | null>`octet_length(data)`.as('bytes')])
+    .where('owner', '=', owner)
+    .where('collection', 'in', WITH_LONG_RECORDS)
+    .where(
+      'id',
+      'in',
+      long.map(({ id }) => id),
+    )
+    .execute();
+  const sizes = new Map(rows.map((row) => [keyOfRow(row), row.bytes]));
+  return long.reduce((sum, write) => sum + (sizes.get(keyOfRow(write)) ?? 0), 0);
+};
+
 /** Each may be wrong, and the schemas work out a message for every one that is. It stops once past `most`. */
 const listItemsIn = (value: unknown, most: number): number => {
   if (typeof value !== 'object' || value === null) {
@@ -65,7 +92,8 @@ export const isHeavy = async (
   writes: readonly Write[],
   feedLength: number,
 ): Promise<boolean> => {
-  if (writes.reduce((count, { record }) => count + listItemsIn(record, MOST_LIST_ITEMS), 0) > MOST_LIST_ITEMS) {
+  const listItems = writes.reduce((count, { record }) => count + listItemsIn(record, MOST_LIST_ITEMS), 0);
+  if (listItems > MOST_LIST_ITEMS || (await storedBytesOf(db, owner, writes)) > MOST_STORED_BYTES) {
     return true;
   }
   for (const collection of new Set(writes.map((write) => write.collection))) {

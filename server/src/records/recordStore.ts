@@ -19,7 +19,7 @@ import type { Services } from '../services';
 import { applyPlan, applyWrites, type WriteResult } from './applyWrites';
 import type { Write } from './checkWrite';
 import { LIBRARY, readFeeds, reservePlaces, type Feed } from './feeds';
-import { exceeds } from './heavyWrites';
+import { exceeds, storedBytesOf } from './heavyWrites';
 import { planWrites, type WriteContext, type WritePlan } from './planWrites';
 import { recordOfRow, type SentRow } from './storedRows';
 
@@ -107,6 +107,11 @@ export class RecordStore {
   /** Counts no further than it must. Delete markers count too. */
   holdsMoreThan(collection: Collection, most: number): Promise<boolean> {
     return exceeds(this.rowsOf(collection), most);
+  }
+
+  /** Of the long records that these writes would change. */
+  storedBytesOf(writes: readonly Write[]): Promise<number> {
+    return storedBytesOf(this.context.db, this.owner, writes);
   }
 
   /** Added up by the database, since every upload asks and years of meals hold thousands of photos. */

@@ -19,9 +19,9 @@ import { findWearableReading, pageOfReadings } from './wearableReadings';
 
 const ITEMS_PER_PAGE = 1000;
 const LONG_ITEMS_PER_PAGE: Partial<Record<Collection, number>> = {
-  'sensor-days': 20,
-  imports: 20,
-  'journal-entries': 100,
+  'sensor-days': 10,
+  imports: 10,
+  'journal-entries': 50,
 };
 
 export const listQuerySchema = z.object({

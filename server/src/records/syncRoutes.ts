@@ -2,6 +2,7 @@ import { SYNC_PROTOCOL, syncReplySchema, syncRequestSchema } from '@protocol/cor
 import { z } from 'zod';
 import { HttpError } from '../http/httpError';
 import type { Routes } from '../http/routes';
+import { pageTurns } from '../jobs/turns';
 import { sync } from './sync';
 
 /** Comes before the body is checked, since an older app's writes have another shape. */
@@ -23,6 +24,6 @@ export const syncRoutes: Routes = (api, { now }) => {
         response: { 200: syncReplySchema },
       },
     },
-    ({ patient, body }) => sync(patient.records, body, now),
+    ({ patient, body }) => pageTurns.take(patient.id, () => sync(patient.records, body, now)),
   );
 };

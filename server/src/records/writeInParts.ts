@@ -1,6 +1,7 @@
 // A batch of long texts or of scattered rows is stored a part at a time, so that other patients get their turns in between.
 import { COLLECTIONS } from '@protocol/core/records';
 import { keyOfRow } from '@protocol/core/sync';
+import { HttpError } from '../http/httpError';
 import type { WriteResult } from './applyWrites';
 import type { Write } from './checkWrite';
 import type { RecordStore } from './recordStore';
@@ -10,6 +11,8 @@ type Written = Omit<WriteResult, 'changed'>;
 const CHARACTERS_PER_PART = 200_000;
 // In a long history, a row with a random id changes index pages that no other row of its batch shares.
 const CHARACTERS_PER_RANDOM_ID = 1000;
+// What stands of each record may be sent back in the one reply.
+const MOST_STORED_BYTES = 5_000_000;
 
 /** Roughly that of its JSON. */
 const lengthOf = (value: unknown): number => {
@@ -39,6 +42,9 @@ const partsOf = (writes: readonly Write[]): Write[][] => {
 
 /** As one `write` of them all. `seqAfter` stops short of any place that another writer took in between. */
 export const writeInParts = async (records: RecordStore, writes: readonly Write[]): Promise<Written | undefined> => {
+  if (writes.length > 1 && (await records.storedBytesOf(writes)) > MOST_STORED_BYTES) {
+    throw new HttpError(413, 'writes: These change too many long records. Send fewer at once');
+  }
   let all: Written | undefined;
   let first = 0;
   for (const part of partsOf(writes)) {
