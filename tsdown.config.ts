@@ -16,7 +16,11 @@ const SCRIPT_FONTS = Object.entries({
 ]);
 
 export default defineConfig({
-  entry: { 'patient-protocol': 'server/src/cli/main.ts', worker: 'server/src/jobs/worker.ts' },
+  entry: {
+    'patient-protocol': 'server/src/cli/main.ts',
+    worker: 'server/src/jobs/worker.ts',
+    checkpointer: 'server/src/jobs/checkpointer.ts',
+  },
   platform: 'node',
   target: 'node20',
   tsconfig: 'server/tsconfig.json',

@@ -7,7 +7,6 @@ import type { Tables } from './tables';
 export const DATABASE_FILE = 'patient-protocol.sqlite';
 
 const BUSY_MS = 5000;
-const CHECKPOINT_PASSES = 4;
 
 export const isSqlite = <T>(db: Kysely<T>): boolean => db.introspection instanceof SqliteIntrospector;
 
@@ -42,19 +41,6 @@ interface LogState {
 /** Copies the log into the database file, as far as readers allow. `noop` only looks. */
 export const checkpoint = async (db: Kysely<Tables>, mode: 'noop' | 'passive' | 'truncate'): Promise<LogState> =>
   (await sql<LogState>`pragma wal_checkpoint(${sql.raw(mode)})`.execute(db)).rows[0] as LogState;
-
-/** A passive checkpoint, on a connection of its own. */
-export const checkpointFile = (file: string): void => {
-  const database = new SQLite(file, { fileMustExist: true, timeout: BUSY_MS });
-  try {
-    // SQLite flushes the file only after a pass during which nothing was written. Each pass is shorter than the last.
-    for (let pass = 0; pass < CHECKPOINT_PASSES; pass++) {
-      database.pragma('wal_checkpoint(passive)');
-    }
-  } finally {
-    database.close();
-  }
-};
 
 /** False if another connection is reading. It does not wait for that, since the whole thread would wait too. */
 export const truncateLog = (db: Kysely<Tables>): Promise<boolean> =>

@@ -13,8 +13,7 @@ const MOST_LOG_PAGES = 50_000;
 
 // Not one of the heavy jobs' threads, which may all be busy for long.
 const thread = new Piscina<string, void>({
-  filename: new URL('worker.mjs', import.meta.url).href,
-  name: 'checkpointFile',
+  filename: new URL('checkpointer.mjs', import.meta.url).href,
   minThreads: 0,
   maxThreads: 1,
   idleTimeout: 5 * MINUTE_MS,

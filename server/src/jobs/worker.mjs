@@ -2,6 +2,4 @@
 import { register } from 'tsx/esm/api';
 
 register();
-const worker = await import('./worker.ts');
-export default worker.default;
-export const { checkpointFile } = worker;
+export default (await import('./worker.ts')).default;

@@ -1,4 +1,4 @@
-// Runs in a worker thread, with a connection of its own. A patient's job only reads.
+// Runs in a worker thread, with a connection of its own that only reads.
 import { adherenceIn, type Adherence } from '@protocol/core/adherence';
 import type { DateRange } from '@protocol/core/calendar';
 import type { Collection, Writer } from '@protocol/core/records';
@@ -70,5 +70,3 @@ const runJob = async ({ name, database, owner, input, now }: Job): Promise<Outco
 };
 
 export default runJob;
-
-export { checkpointFile } from '../db/sqlite';

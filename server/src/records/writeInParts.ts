@@ -1,4 +1,5 @@
 // A batch of long texts or of scattered rows is stored a part at a time, so that other patients get their turns in between.
+import { setImmediate } from 'node:timers/promises';
 import { COLLECTIONS } from '@protocol/core/records';
 import { keyOfRow } from '@protocol/core/sync';
 import { HttpError } from '../http/httpError';
@@ -48,6 +49,10 @@ export const writeInParts = async (records: RecordStore, writes: readonly Write[
   let all: Written | undefined;
   let first = 0;
   for (const part of partsOf(writes)) {
+    if (part.length < writes.length) {
+      // A waiting tick needs two turns of the event loop, and should not meet a part on both.
+      await setImmediate();
+    }
     const written = await records.write('patient', part);
     const rewritten = new Set(all && part.map(keyOfRow));
     all = all

@@ -1,0 +1,5 @@
+// As worker.mjs, for checkpointer.ts.
+import { register } from 'tsx/esm/api';
+
+register();
+export default (await import('./checkpointer.ts')).default;
